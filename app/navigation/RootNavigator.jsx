@@ -1,0 +1,46 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+
+import { NAVIGATION_THEME } from "../constants/theme";
+import { useSocketBridge } from "../hooks/useSocketBridge";
+import { usePreferencesStore } from "../stores/preferencesStore";
+import { useSessionStore } from "../stores/sessionStore";
+import DrawerNavigator from "./DrawerNavigator";
+import { DRAWER_ROUTE_NAME, navigationRef } from "./navigationRef";
+import { overlays } from "./overlays";
+import { stackRoutes } from "./routes";
+import { profileSetupRoutes, signInRoutes, welcomeRoutes } from "./routes/authRoutes";
+
+const Stack = createNativeStackNavigator();
+
+const signedInRoutes = [{ name: DRAWER_ROUTE_NAME, component: DrawerNavigator }, ...stackRoutes];
+
+const selectRoutes = (session, hasSeenWelcome) => {
+  if (!session) return hasSeenWelcome ? signInRoutes : welcomeRoutes;
+  return session.needsProfileSetup ? profileSetupRoutes : signedInRoutes;
+};
+
+const RootNavigator = ({ initialState }) => {
+  const session = useSessionStore((state) => state.session);
+  const hasSeenWelcome = usePreferencesStore((state) => state.hasSeenWelcome);
+  const routes = selectRoutes(session, hasSeenWelcome);
+  useSocketBridge();
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={NAVIGATION_THEME}
+      initialState={initialState}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {routes.map(({ name, component, options }) => (
+          <Stack.Screen key={name} name={name} component={component} options={options} />
+        ))}
+      </Stack.Navigator>
+      {routes === signedInRoutes && overlays.map((Overlay, index) => <Overlay key={index} />)}
+    </NavigationContainer>
+  );
+};
+
+export default RootNavigator;

@@ -1,0 +1,2 @@
+/** Components that stay mounted above every screen while a user is signed in. A later one covers an earlier one. */
+export const overlays = [];

@@ -1,0 +1,11 @@
+import { registerRootComponent } from "expo";
+import { createElement } from "react";
+import { Platform } from "react-native";
+
+import App from "../App";
+
+// require() evaluates only the chosen module; several phone adapters throw when a browser imports them.
+const { services } =
+  Platform.OS === "web" ? require("./services/browserServices") : require("./services/phoneServices");
+
+registerRootComponent(() => createElement(App, { services }));

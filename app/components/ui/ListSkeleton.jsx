@@ -1,0 +1,38 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { colors, radii, spacing } from "../../constants/theme";
+import Skeleton from "./Skeleton";
+
+const ListSkeleton = ({ rowCount = 5, style }) => {
+  const { t } = useTranslation();
+
+  return (
+    <View accessible role="progressbar" aria-label={t("common.loading")} style={style}>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <View key={index} style={styles.row}>
+          <Skeleton width={44} height={44} radius={radii.md} />
+          <View style={styles.texts}>
+            <Skeleton width="75%" />
+            <Skeleton width="45%" height={10} />
+          </View>
+          <Skeleton width={70} />
+        </View>
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.fillStrong,
+  },
+  texts: { flex: 1, gap: spacing.sm },
+});
+
+export default ListSkeleton;

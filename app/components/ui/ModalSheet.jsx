@@ -1,0 +1,93 @@
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { colors, radii, spacing } from "../../constants/theme";
+import IconButton from "./IconButton";
+import ModalLayer from "./ModalLayer";
+import SlideInView from "./SlideInView";
+import Text from "./Text";
+
+/** iOS presents one modal per parent, so a sheet that opens over another must be rendered among its children. */
+const ModalSheet = ({
+  isVisible,
+  onClose,
+  title,
+  footer,
+  isScrollable = true,
+  isDismissible = true,
+  style,
+  children,
+}) => {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  if (!isVisible) return null;
+
+  const handleClose = () => {
+    if (isDismissible) onClose();
+  };
+
+  return (
+    <ModalLayer onClose={handleClose}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.scrim}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={handleClose}
+          style={[styles.backdrop, { minHeight: insets.top + spacing.lg }]}
+        />
+        <SlideInView
+          offsetY={320}
+          onAccessibilityEscape={handleClose}
+          style={[styles.sheet, { paddingBottom: insets.bottom }]}
+        >
+          <View style={styles.header}>
+            <Text role={title ? "heading" : undefined} variant="title" style={styles.title}>
+              {title}
+            </Text>
+            {isDismissible && (
+              <IconButton icon="close" color="textSecondary" label={t("common.close")} onPress={handleClose} />
+            )}
+          </View>
+          {isScrollable ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={styles.body}
+              contentContainerStyle={[styles.content, style]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.body, styles.content, style]}>{children}</View>
+          )}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </SlideInView>
+      </KeyboardAvoidingView>
+    </ModalLayer>
+  );
+};
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  backdrop: { flex: 1 },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.page,
+  },
+  header: {
+    minHeight: 64,
+    flexDirection: "row",
+    alignItems: "center",
+    padding: spacing.sm,
+    paddingTop: spacing.md,
+    paddingLeft: spacing.lg,
+  },
+  title: { flex: 1 },
+  body: { flexGrow: 0, flexShrink: 1 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});
+
+export default ModalSheet;

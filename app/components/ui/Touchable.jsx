@@ -1,0 +1,17 @@
+import { Pressable, StyleSheet } from "react-native";
+
+const Touchable = ({ label, role = "button", isDisabled = false, style, ...pressableProps }) => (
+  <Pressable
+    role={role}
+    aria-label={label}
+    disabled={isDisabled}
+    style={({ pressed }) => [style, pressed && styles.pressed]}
+    {...pressableProps}
+  />
+);
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.7 },
+});
+
+export default Touchable;

@@ -1,0 +1,21 @@
+import { t } from "i18next";
+import { create } from "zustand";
+
+/** `dialogs` is a queue; the first entry is on screen. */
+export const useDialogStore = create(() => ({ dialogs: [] }));
+
+/**
+ * Resolves to true if the user confirms and to false otherwise.
+ * Options: tone, illustration, title, message, confirmTitle, cancelTitle (adds a second button), isDestructive.
+ */
+export const showDialog = (options) =>
+  new Promise((resolve) => {
+    useDialogStore.setState(({ dialogs }) => ({ dialogs: [...dialogs, { ...options, resolve }] }));
+  });
+
+export const confirmAction = (options) => showDialog({ tone: "warning", cancelTitle: t("common.cancel"), ...options });
+
+export const closeDialog = (dialog, isConfirmed) => {
+  useDialogStore.setState(({ dialogs }) => ({ dialogs: dialogs.filter((entry) => entry !== dialog) }));
+  dialog.resolve(isConfirmed);
+};

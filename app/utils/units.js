@@ -1,0 +1,19 @@
+import { t } from "i18next";
+
+export const formatDecimal = (value) => value.toFixed(1).replace(".", t("common.formats.decimalSeparator"));
+
+export const formatDistance = (distanceKm) => `${formatDecimal(distanceKm)} km`;
+
+export const formatDuration = (durationSeconds) => {
+  const totalMinutes = Math.max(1, Math.round(durationSeconds / 60));
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  const parts = [hours > 0 && t("common.hours", { hours }), minutes > 0 && t("common.minutes", { minutes })];
+  return parts.filter(Boolean).join(" ");
+};
+
+/** Formats 245 as "4:05". */
+export const formatCountdown = (seconds) => {
+  const wholeSeconds = Math.max(0, Math.floor(seconds));
+  return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, "0")}`;
+};

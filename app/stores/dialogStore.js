@@ -1,5 +1,6 @@
-import { t } from "i18next";
 import { create } from "zustand";
+
+import i18n from "../locales";
 
 /** `dialogs` is a queue; the first entry is on screen. */
 export const useDialogStore = create(() => ({ dialogs: [] }));
@@ -13,7 +14,7 @@ export const showDialog = (options) =>
     useDialogStore.setState(({ dialogs }) => ({ dialogs: [...dialogs, { ...options, resolve }] }));
   });
 
-export const confirmAction = (options) => showDialog({ tone: "warning", cancelTitle: t("common.cancel"), ...options });
+export const confirmAction = (options) => showDialog({ tone: "warning", cancelTitle: i18n.t("common.cancel"), ...options });
 
 export const closeDialog = (dialog, isConfirmed) => {
   useDialogStore.setState(({ dialogs }) => ({ dialogs: dialogs.filter((entry) => entry !== dialog) }));

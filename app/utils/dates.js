@@ -1,12 +1,14 @@
 import dayjs from "dayjs";
 import "dayjs/locale/id";
-import { t } from "i18next";
+
+import i18n from "../locales";
 
 const ZONE_NAMES_BY_OFFSET_MINUTES = { 420: "WIB", 480: "WITA", 540: "WIT" };
 
-const formatWithPattern = (timestamp, pattern) => dayjs(timestamp).locale(t("common.formats.locale")).format(pattern);
+const formatWithPattern = (timestamp, pattern) =>
+  dayjs(timestamp).locale(i18n.t("common.formats.locale")).format(pattern);
 
-export const formatTime = (timestamp) => formatWithPattern(timestamp, t("common.formats.time"));
+export const formatTime = (timestamp) => formatWithPattern(timestamp, i18n.t("common.formats.time"));
 
 export const formatDate = (timestamp) => formatWithPattern(timestamp, "D MMMM YYYY");
 
@@ -21,12 +23,12 @@ export const formatDateTime = (timestamp) => {
 const isToday = (timestamp) => dayjs().isSame(timestamp, "day");
 
 export const formatDayLabel = (timestamp) => {
-  if (isToday(timestamp)) return t("common.today");
-  if (dayjs().subtract(1, "day").isSame(timestamp, "day")) return t("common.yesterday");
+  if (isToday(timestamp)) return i18n.t("common.today");
+  if (dayjs().subtract(1, "day").isSame(timestamp, "day")) return i18n.t("common.yesterday");
   return formatDate(timestamp);
 };
 
 export const formatUpdatedAt = (timestamp) =>
   isToday(timestamp)
-    ? t("common.updatedAtTime", { time: formatTime(timestamp) })
-    : t("common.updatedAtDate", { date: formatWithPattern(timestamp, "D MMM"), time: formatTime(timestamp) });
+    ? i18n.t("common.updatedAtTime", { time: formatTime(timestamp) })
+    : i18n.t("common.updatedAtDate", { date: formatWithPattern(timestamp, "D MMM"), time: formatTime(timestamp) });

@@ -1,6 +1,6 @@
-import { t } from "i18next";
+import i18n from "../locales";
 
-export const formatDecimal = (value) => value.toFixed(1).replace(".", t("common.formats.decimalSeparator"));
+export const formatDecimal = (value) => value.toFixed(1).replace(".", i18n.t("common.formats.decimalSeparator"));
 
 export const formatDistance = (distanceKm) => `${formatDecimal(distanceKm)} km`;
 
@@ -8,7 +8,7 @@ export const formatDuration = (durationSeconds) => {
   const totalMinutes = Math.max(1, Math.round(durationSeconds / 60));
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
-  const parts = [hours > 0 && t("common.hours", { hours }), minutes > 0 && t("common.minutes", { minutes })];
+  const parts = [hours > 0 && i18n.t("common.hours", { hours }), minutes > 0 && i18n.t("common.minutes", { minutes })];
   return parts.filter(Boolean).join(" ");
 };
 

@@ -1,8 +1,8 @@
-import { t } from "i18next";
 import { Component } from "react";
 import { StyleSheet } from "react-native";
 
 import { colors } from "../../constants/theme";
+import i18n from "../../locales";
 import EmptyState from "./EmptyState";
 
 class ErrorBoundary extends Component {
@@ -18,9 +18,9 @@ class ErrorBoundary extends Component {
     return (
       <EmptyState
         illustration="tools"
-        title={t("common.crash.title")}
-        message={t("common.crash.message")}
-        actionTitle={t("common.crash.action")}
+        title={i18n.t("common.crash.title")}
+        message={i18n.t("common.crash.message")}
+        actionTitle={i18n.t("common.crash.action")}
         onActionPress={() => this.setState({ hasError: false })}
         style={styles.page}
       />

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import useErrorMessage from "../../hooks/useErrorMessage";
-import useIsOffline from "../../hooks/useIsOffline";
+import { useErrorMessage } from "../../hooks/useErrorMessage";
+import { useIsOffline } from "../../hooks/useIsOffline";
 import EmptyState from "./EmptyState";
 
 const ErrorState = ({ error, onRetry, style }) => {

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { colors, spacing } from "../../constants/theme";
-import useIsOffline from "../../hooks/useIsOffline";
+import { useIsOffline } from "../../hooks/useIsOffline";
 import { formatUpdatedAt } from "../../utils/dates";
 import Icon from "./Icon";
 import Text from "./Text";

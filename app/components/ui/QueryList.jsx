@@ -1,4 +1,3 @@
-import { useMemo } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
 import { spacing } from "../../constants/theme";
@@ -9,14 +8,8 @@ import SectionHeader from "./SectionHeader";
 import StaleDataNotice from "./StaleDataNotice";
 import useRefreshControl from "./useRefreshControl";
 
-const getItems = (data) => {
-  if (data === undefined) return [];
-  if (Array.isArray(data)) return data;
-  return data.pages ? data.pages.flatMap((page) => page.items) : data.items;
-};
-
 /**
- * A virtualized list of a query whose data is an array, `{ items }`, or pages of `{ items }`.
+ * A virtualized list of a query whose data is an array or `{ items }`. One from usePagedQuery loads more on scroll.
  * Consecutive items with the same `getGroupTitle(item)` share one heading.
  */
 const QueryList = ({
@@ -33,7 +26,7 @@ const QueryList = ({
 }) => {
   useReportCacheTimestamp(query);
   const refreshControl = useRefreshControl(onRefresh);
-  const items = useMemo(() => getItems(query.data), [query.data]);
+  const items = query.data?.items ?? query.data ?? [];
 
   const handleEndReached = () => {
     if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) query.fetchNextPage();

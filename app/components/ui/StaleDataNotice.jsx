@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import useIsOffline from "../../hooks/useIsOffline";
+import { useIsOffline } from "../../hooks/useIsOffline";
 import { formatUpdatedAt } from "../../utils/dates";
 import Notice from "./Notice";
 

@@ -1,0 +1,6 @@
+import { WALLET_KEY } from "./useWallet";
+
+export default {
+  // Events can arrive out of order, so the balance is refetched instead of being read from the event.
+  "wallet:update": (_data, { queryClient }) => queryClient.invalidateQueries({ queryKey: WALLET_KEY }),
+};

@@ -1,0 +1,8 @@
+import { useQuery } from "@tanstack/react-query";
+
+import { getWallet } from "../../api/generated/operations";
+
+/** Also the prefix of the history and top-up keys, so that invalidating it refreshes all of them. */
+export const WALLET_KEY = ["wallet"];
+
+export const useWallet = () => useQuery({ queryKey: WALLET_KEY, queryFn: getWallet });

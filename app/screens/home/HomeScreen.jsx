@@ -1,0 +1,25 @@
+import { useQueryClient } from "@tanstack/react-query";
+
+import ServiceTiles from "../../components/home/ServiceTiles";
+import { Screen, StaleDataNotice } from "../../components/ui";
+import BalanceCard from "../../components/wallet/BalanceCard";
+import { useWallet } from "../../hooks/wallet/useWallet";
+
+const HomeScreen = ({ navigation }) => {
+  const queryClient = useQueryClient();
+  const walletQuery = useWallet();
+
+  return (
+    <Screen
+      isScrollable
+      updatedAt={walletQuery.dataUpdatedAt}
+      onRefresh={() => queryClient.refetchQueries({ type: "active" })}
+    >
+      <BalanceCard walletQuery={walletQuery} onPress={() => navigation.navigate("Wallet")} />
+      <StaleDataNotice query={walletQuery} />
+      <ServiceTiles />
+    </Screen>
+  );
+};
+
+export default HomeScreen;

@@ -1,0 +1,81 @@
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Animated, { useAnimatedStyle, useReducedMotion, useSharedValue, withTiming } from "react-native-reanimated";
+import Svg, { Circle, Path } from "react-native-svg";
+
+import { colors, radii } from "../../constants/theme";
+import { useServices } from "../../hooks/useServices";
+import { useDriverPosition } from "../../stores/driverPositionStore";
+import { getShortestRotation } from "../../utils/geometry";
+import { Illustration } from "../ui";
+
+const MARKER_SIZE = { width: 64, height: 64 };
+const MARKER_ANCHOR = { x: 0.5, y: 0.5 };
+const HEADING_POINTER_OUTLINE = "M32 2 40 14H24Z";
+// Positions arrive every 5 s. Apple Maps takes whole seconds, and drops a move that starts during another.
+const GLIDE_DURATION_MS = 4_000;
+const ROTATION_DURATION_MS = 600;
+
+const useHeadingStyle = (heading) => {
+  const rotation = useSharedValue(heading ?? 0);
+
+  useEffect(() => {
+    if (typeof heading === "number") {
+      const nextRotation = rotation.get() + getShortestRotation(rotation.get(), heading);
+      rotation.set(withTiming(nextRotation, { duration: ROTATION_DURATION_MS }));
+    }
+  }, [rotation, heading]);
+
+  return useAnimatedStyle(() => ({ transform: [{ rotate: `${rotation.get()}deg` }] }));
+};
+
+/** The only part of the map that subscribes to the driver's position. The pointer on its rim shows the heading. */
+const DriverMarker = ({ positionKey, vehicle = "motorcycle", isStale = false }) => {
+  const { t } = useTranslation();
+  const { Marker } = useServices().mapRenderer;
+  const position = useDriverPosition(positionKey);
+  const headingStyle = useHeadingStyle(position?.heading);
+  const glideDurationMs = useReducedMotion() ? 0 : GLIDE_DURATION_MS;
+  if (!position) return null;
+
+  const color = isStale ? colors.inputBorder : colors.brand;
+  return (
+    <Marker location={position} size={MARKER_SIZE} anchor={MARKER_ANCHOR} glideDurationMs={glideDurationMs}>
+      <View
+        accessible
+        role="img"
+        aria-label={t(isStale ? "map.markers.staleDriver" : "map.markers.driver")}
+        testID="driver-marker"
+        style={styles.marker}
+      >
+        <Animated.View testID="driver-heading" style={[StyleSheet.absoluteFill, headingStyle]}>
+          <Svg {...MARKER_SIZE}>
+            <Circle cx={32} cy={32} r={31} fill={color} opacity={0.18} />
+            {typeof position.heading === "number" && <Path d={HEADING_POINTER_OUTLINE} fill={color} />}
+          </Svg>
+        </Animated.View>
+        <View style={[styles.disc, isStale && styles.staleDisc, { borderColor: color }]}>
+          <Illustration name={vehicle} size={26} style={isStale && styles.staleVehicle} />
+        </View>
+      </View>
+    </Marker>
+  );
+};
+
+const styles = StyleSheet.create({
+  marker: { ...MARKER_SIZE, alignItems: "center", justifyContent: "center" },
+  disc: {
+    width: 42,
+    height: 42,
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 2,
+    borderRadius: radii.full,
+    backgroundColor: colors.page,
+  },
+  staleDisc: { backgroundColor: colors.border },
+  staleVehicle: { opacity: 0.35 },
+});
+
+export default DriverMarker;

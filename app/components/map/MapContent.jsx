@@ -1,0 +1,89 @@
+import { use, useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { colors } from "../../constants/theme";
+import { useServices } from "../../hooks/useServices";
+import { decodePolyline } from "../../utils/geometry";
+import { unprojectPoint } from "./camera";
+import DriverMarker from "./DriverMarker";
+import MapControls from "./MapControls";
+import { MapInsetsContext } from "./MapInsetsContext";
+import MapPin, { PIN_ANCHOR, PIN_SIZE } from "./MapPin";
+import { useMapCamera } from "./useMapCamera";
+
+const ROUTE_STROKES = [
+  { color: colors.page, width: 9 },
+  { color: colors.brand, width: 5 },
+];
+// Room for the pins, which extend above their location, and for the attribution.
+const FIT_MARGINS = { top: PIN_SIZE.height + 8, right: 48, bottom: 36, left: 48 };
+const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
+
+const useRoute = (polyline) =>
+  useMemo(() => (polyline ? { locations: decodePolyline(polyline), strokes: ROUTE_STROKES } : null), [polyline]);
+
+const useFitPadding = (hasCenterPin) => {
+  const { top, bottom } = use(MapInsetsContext);
+  return useMemo(
+    () =>
+      hasCenterPin ? NO_PADDING : { ...FIT_MARGINS, top: FIT_MARGINS.top + top, bottom: FIT_MARGINS.bottom + bottom },
+    [hasCenterPin, top, bottom],
+  );
+};
+
+const MapContent = (props) => {
+  const { tileSource, viewport, polyline, markers = [], driver, focusPoints, centerPin, isInteractive = true } = props;
+  const { Surface, Marker } = useServices().mapRenderer;
+  const route = useRoute(polyline);
+  const { surfaceRef, initialCamera, recenter, stopFollowing } = useMapCamera({
+    subjectLocations: focusPoints ?? markers.map((marker) => marker.location),
+    routeLocations: focusPoints ? undefined : route?.locations,
+    positionKey: driver?.positionKey,
+    defaultLocation: tileSource.center,
+    viewport,
+    padding: useFitPadding(Boolean(centerPin)),
+  });
+
+  const handleGestureStart = () => {
+    stopFollowing();
+    centerPin?.onMoveStart();
+  };
+  const handleRecenterPress = () => {
+    recenter();
+    centerPin?.onRecenter();
+  };
+
+  return (
+    <>
+      <Surface
+        ref={surfaceRef}
+        tileSource={tileSource}
+        initialCamera={initialCamera}
+        viewport={viewport}
+        route={route}
+        isInteractive={isInteractive}
+        onGestureStart={handleGestureStart}
+        onGestureEnd={(camera) => centerPin?.onMoveEnd(unprojectPoint(camera))}
+      >
+        {markers.map(({ type, location }) => (
+          <Marker key={type} location={location} size={PIN_SIZE} anchor={PIN_ANCHOR}>
+            <MapPin type={type} />
+          </Marker>
+        ))}
+        {driver && <DriverMarker key={driver.positionKey} {...driver} />}
+      </Surface>
+      {centerPin && (
+        <View style={styles.centerPin}>
+          <MapPin type={centerPin.type} />
+        </View>
+      )}
+      <MapControls isSample={tileSource.isSample} onRecenterPress={isInteractive ? handleRecenterPress : undefined} />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  centerPin: { position: "absolute", bottom: "50%", alignSelf: "center", pointerEvents: "none" },
+});
+
+export default MapContent;

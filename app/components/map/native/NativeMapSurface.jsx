@@ -1,0 +1,79 @@
+import { useImperativeHandle, useRef } from "react";
+import { StyleSheet } from "react-native";
+import MapView, { Polyline, UrlTile } from "react-native-maps";
+
+import { CAMERA_ANIMATION_MS, MAX_ZOOM, MIN_ZOOM } from "../camera";
+import { toCamera, toCoordinate, toRegion } from "./region";
+
+const NativeMapSurface = (props) => {
+  const { ref, tileSource, initialCamera, viewport, route, isInteractive, onGestureStart, onGestureEnd } = props;
+  const mapRef = useRef(null);
+  // Apple Maps does not report whether a region change came from a gesture, so touches are tracked here.
+  const isGestureActive = useRef(false);
+
+  useImperativeHandle(ref, () => ({
+    moveCamera: (camera) => mapRef.current.animateToRegion(toRegion(camera, viewport), CAMERA_ANIMATION_MS),
+  }));
+
+  const handleGesture = () => {
+    if (!isGestureActive.current) {
+      isGestureActive.current = true;
+      onGestureStart();
+    }
+  };
+  const handleRegionChangeComplete = (region, details) => {
+    if (details?.isGesture) {
+      handleGesture();
+    }
+    if (isGestureActive.current) {
+      isGestureActive.current = false;
+      onGestureEnd(toCamera(region, viewport));
+    }
+  };
+
+  return (
+    <MapView
+      ref={mapRef}
+      testID="native-map"
+      style={styles.map}
+      mapType="none"
+      initialRegion={toRegion(initialCamera, viewport)}
+      minZoomLevel={MIN_ZOOM}
+      maxZoomLevel={MAX_ZOOM}
+      scrollEnabled={isInteractive}
+      zoomEnabled={isInteractive}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onPanDrag={handleGesture}
+      onDoublePress={handleGesture}
+      onRegionChangeComplete={handleRegionChangeComplete}
+    >
+      <UrlTile
+        urlTemplate={tileSource.urlTemplate}
+        tileSize={tileSource.tileSize}
+        maximumNativeZ={tileSource.maxZoom}
+        shouldReplaceMapContent
+        zIndex={-1}
+      />
+      {route?.strokes.map(({ color, width }, index) => (
+        <Polyline
+          key={color}
+          testID="map-route"
+          coordinates={route.locations.map(toCoordinate)}
+          strokeColor={color}
+          strokeWidth={width}
+          zIndex={index}
+        />
+      ))}
+      {props.children}
+    </MapView>
+  );
+};
+
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+});
+
+export default NativeMapSurface;

@@ -1,0 +1,86 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useDeleteAddress, useSaveAddress } from "../../hooks/places/useSavedAddresses";
+import { useErrorMessage } from "../../hooks/useErrorMessage";
+import { confirmAction } from "../../stores/dialogStore";
+import { getAddressIcon } from "../../utils/places";
+import { Button, ChipRow, ModalSheet, Notice, TextField } from "../ui";
+
+const MAX_LABEL_LENGTH = 40;
+const MAX_TEXT_LENGTH = 200;
+const PRESET_LABEL_KEYS = ["places.saved.home", "places.saved.work"];
+
+/** Edits `draft` (`{id?, label, text, lat, lng}`), which the screen owns so that it survives a change of location. */
+const SavedAddressSheet = ({ draft, onChange, onChangeLocation, onClose }) => {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const saveMutation = useSaveAddress();
+  const deleteMutation = useDeleteAddress();
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const label = draft.label.trim();
+  const text = draft.text.trim();
+  const error = saveMutation.error ?? deleteMutation.error;
+
+  const handleSave = () => {
+    setHasSubmitted(true);
+    if (label && text) {
+      saveMutation.mutate({ id: draft.id, label, text, lat: draft.lat, lng: draft.lng }, { onSuccess: onClose });
+    }
+  };
+
+  const handleDelete = async () => {
+    const isConfirmed = await confirmAction({
+      title: t("places.saved.deleteTitle"),
+      message: text,
+      confirmTitle: t("common.delete"),
+      isDestructive: true,
+    });
+    if (isConfirmed) deleteMutation.mutate(draft.id, { onSuccess: onClose });
+  };
+
+  return (
+    <ModalSheet
+      isVisible
+      title={t(draft.id ? "places.saved.edit" : "places.saved.add")}
+      onClose={onClose}
+      footer={<Button title={t("common.save")} isLoading={saveMutation.isPending} onPress={handleSave} />}
+    >
+      {error && <Notice tone="error" message={getErrorMessage(error)} />}
+      <TextField
+        label={t("places.saved.label")}
+        placeholder={t("places.saved.labelPlaceholder")}
+        value={draft.label}
+        onChangeText={(value) => onChange({ label: value })}
+        maxLength={MAX_LABEL_LENGTH}
+        error={hasSubmitted && !label ? t("places.saved.labelRequired") : undefined}
+      />
+      <ChipRow
+        isWrapped
+        options={PRESET_LABEL_KEYS.map((key) => ({ value: t(key), label: t(key), icon: getAddressIcon(t(key)) }))}
+        value={label}
+        onChange={(value) => onChange({ label: value })}
+      />
+      <TextField
+        multiline
+        label={t("places.saved.text")}
+        hint={t("places.saved.textHint")}
+        value={draft.text}
+        onChangeText={(value) => onChange({ text: value })}
+        maxLength={MAX_TEXT_LENGTH}
+        error={hasSubmitted && !text ? t("places.saved.textRequired") : undefined}
+      />
+      <Button variant="small" icon="map" title={t("places.saved.changeLocation")} onPress={onChangeLocation} />
+      {draft.id && (
+        <Button
+          variant="danger"
+          title={t("places.saved.delete")}
+          isLoading={deleteMutation.isPending}
+          onPress={handleDelete}
+        />
+      )}
+    </ModalSheet>
+  );
+};
+
+export default SavedAddressSheet;

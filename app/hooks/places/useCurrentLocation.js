@@ -1,0 +1,30 @@
+import { useEffect, useEffectEvent, useMemo } from "react";
+
+import { toLocation } from "../../utils/places";
+import { useCurrentPosition } from "./useCurrentPosition";
+import { useLocationPermission } from "./useLocationPermission";
+import { usePlaceAt } from "./usePlaceAt";
+
+/**
+ * Provides the device's position as `location` (`{text, lat, lng}`), and asks for the permission if it was never
+ * asked. `location` stays undefined if the position or its address cannot be found; the user then chooses one.
+ */
+export const useCurrentLocation = ({ isEnabled = true } = {}) => {
+  const { status, requestPermission } = useLocationPermission();
+  const { position, isLoading: isLoadingPosition } = useCurrentPosition();
+  const placeQuery = usePlaceAt(isEnabled ? position : undefined);
+  const place = placeQuery.data;
+  const shouldRequestPermission = isEnabled && status === "undetermined";
+  const handleUndeterminedPermission = useEffectEvent(() => requestPermission());
+
+  useEffect(() => {
+    if (shouldRequestPermission) handleUndeterminedPermission();
+  }, [shouldRequestPermission]);
+
+  return {
+    location: useMemo(() => place && toLocation(place), [place]),
+    position,
+    isLoading: isEnabled && (isLoadingPosition || placeQuery.isLoading),
+    isDenied: status === "denied",
+  };
+};

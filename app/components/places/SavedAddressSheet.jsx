@@ -6,12 +6,13 @@ import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { confirmAction } from "../../stores/dialogStore";
 import { getAddressIcon } from "../../utils/places";
 import { Button, ChipRow, ModalSheet, Notice, TextField } from "../ui";
+import DriverNoteField from "./DriverNoteField";
 
-const MAX_LABEL_LENGTH = 40;
-const MAX_TEXT_LENGTH = 200;
+const MAX_LABEL_LENGTH = 30;
+const MAX_TEXT_LENGTH = 300;
 const PRESET_LABEL_KEYS = ["places.saved.home", "places.saved.work"];
 
-/** Edits `draft` (`{id?, label, text, lat, lng}`), which the screen owns so that it survives a change of location. */
+/** Edits `draft` (`{id?, label, text, note?, lat, lng}`), which the screen owns so that it survives a change of location. */
 const SavedAddressSheet = ({ draft, onChange, onChangeLocation, onClose }) => {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
@@ -25,7 +26,8 @@ const SavedAddressSheet = ({ draft, onChange, onChangeLocation, onClose }) => {
   const handleSave = () => {
     setHasSubmitted(true);
     if (label && text) {
-      saveMutation.mutate({ id: draft.id, label, text, lat: draft.lat, lng: draft.lng }, { onSuccess: onClose });
+      const { id, lat, lng } = draft;
+      saveMutation.mutate({ id, label, text, note: draft.note?.trim() || null, lat, lng }, { onSuccess: onClose });
     }
   };
 
@@ -62,14 +64,13 @@ const SavedAddressSheet = ({ draft, onChange, onChangeLocation, onClose }) => {
         onChange={(value) => onChange({ label: value })}
       />
       <TextField
-        multiline
         label={t("places.saved.text")}
-        hint={t("places.saved.textHint")}
         value={draft.text}
         onChangeText={(value) => onChange({ text: value })}
         maxLength={MAX_TEXT_LENGTH}
         error={hasSubmitted && !text ? t("places.saved.textRequired") : undefined}
       />
+      <DriverNoteField value={draft.note ?? ""} onChangeText={(value) => onChange({ note: value })} />
       <Button variant="small" icon="map" title={t("places.saved.changeLocation")} onPress={onChangeLocation} />
       {draft.id && (
         <Button

@@ -2,6 +2,18 @@ import { registerRootComponent } from "expo";
 import { createElement } from "react";
 
 import App from "./App";
+import { selectMapRenderer } from "./app/components/map/selectMapRenderer";
 import { deviceServices } from "./app/services/deviceServices";
+import { createTileService } from "./app/services/tileService";
 
-registerRootComponent(() => createElement(App, { services: deviceServices }));
+const services = {
+  ...deviceServices,
+  mapRenderer: selectMapRenderer(),
+  // `npm run map:build` writes these files.
+  tiles: createTileService({
+    archiveModule: require("./assets/map/tiles.zip"),
+    manifest: require("./assets/map/manifest.json"),
+  }),
+};
+
+registerRootComponent(() => createElement(App, { services }));

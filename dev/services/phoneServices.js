@@ -1,8 +1,19 @@
+import { selectMapRenderer } from "../../app/components/map/selectMapRenderer";
 import { deviceServices } from "../../app/services/deviceServices";
 import { apiUrl } from "../settings";
+import { createPhoneTileService } from "./phoneTileService";
+import { simulatedLocationService } from "./simulatedLocationService";
 
 /** The services of a phone in development: the real adapters, except those that need a vendor account. */
 export const services = {
   ...deviceServices,
   apiUrl,
+  // The permission is the phone's own; the position is simulated, so that it lies inside the sample map.
+  location: {
+    ...deviceServices.location,
+    getPosition: simulatedLocationService.getPosition,
+    watchPosition: simulatedLocationService.watchPosition,
+  },
+  mapRenderer: selectMapRenderer(),
+  tiles: createPhoneTileService(apiUrl),
 };

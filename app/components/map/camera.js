@@ -91,6 +91,9 @@ export const fitCamera = ({ locations, viewport, padding }) => {
 export const isLocationVisible = ({ location, camera, viewport, padding }) => {
   const { x, y } = toScreenPoint(projectLocation(location), camera, viewport);
   return (
-    x >= padding.left && x <= viewport.width - padding.right && y >= padding.top && y <= viewport.height - padding.bottom
+    x >= padding.left &&
+    x <= viewport.width - padding.right &&
+    y >= padding.top &&
+    y <= viewport.height - padding.bottom
   );
 };

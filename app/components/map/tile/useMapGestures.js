@@ -2,7 +2,15 @@ import { Gesture } from "react-native-gesture-handler";
 import { cancelAnimation, Easing, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { alignCamera, CAMERA_ANIMATION_MS, clampValue, getWorldSize, MAX_ZOOM, MIN_ZOOM, toWorldPoint } from "../camera";
+import {
+  alignCamera,
+  CAMERA_ANIMATION_MS,
+  clampValue,
+  getWorldSize,
+  MAX_ZOOM,
+  MIN_ZOOM,
+  toWorldPoint,
+} from "../camera";
 
 // A fling continues for the distance that its release velocity covers in this time.
 const FLING_SECONDS = 0.15;

@@ -1,0 +1,130 @@
+// Generated from server/openapi.json by `npm run generate`. Do not edit.
+import { sendRequest } from "../client";
+
+/** @typedef {import("./schema").operations} Operations */
+
+/**
+ * @param {{ signal?: AbortSignal }} request
+ * @returns {Promise<Operations["getProfile"]["responses"][200]["content"]["application/json"]>}
+ */
+export const getProfile = ({ signal } = {}) =>
+  sendRequest({ method: "get", url: `/me`, signal });
+
+/**
+ * @param {{ body: NonNullable<Operations["updateProfile"]["requestBody"]>["content"]["application/json"], signal?: AbortSignal }} request
+ * @returns {Promise<Operations["updateProfile"]["responses"][200]["content"]["application/json"]>}
+ */
+export const updateProfile = ({ body, signal } = {}) =>
+  sendRequest({ method: "patch", url: `/me`, data: body, signal });
+
+/**
+ * @param {{ signal?: AbortSignal }} request
+ * @returns {Promise<Operations["listAddresses"]["responses"][200]["content"]["application/json"]>}
+ */
+export const listAddresses = ({ signal } = {}) =>
+  sendRequest({ method: "get", url: `/me/addresses`, signal });
+
+/**
+ * @param {{ body: NonNullable<Operations["createAddress"]["requestBody"]>["content"]["application/json"], signal?: AbortSignal }} request
+ * @returns {Promise<Operations["createAddress"]["responses"][201]["content"]["application/json"]>}
+ */
+export const createAddress = ({ body, signal } = {}) =>
+  sendRequest({ method: "post", url: `/me/addresses`, data: body, signal });
+
+/**
+ * @param {{ addressId: NonNullable<Operations["updateAddress"]["parameters"]["path"]>["address_id"], body: NonNullable<Operations["updateAddress"]["requestBody"]>["content"]["application/json"], signal?: AbortSignal }} request
+ * @returns {Promise<Operations["updateAddress"]["responses"][200]["content"]["application/json"]>}
+ */
+export const updateAddress = ({ addressId, body, signal } = {}) =>
+  sendRequest({ method: "put", url: `/me/addresses/${encodeURIComponent(addressId)}`, data: body, signal });
+
+/**
+ * @param {{ addressId: NonNullable<Operations["deleteAddress"]["parameters"]["path"]>["address_id"], signal?: AbortSignal }} request
+ * @returns {Promise<null>}
+ */
+export const deleteAddress = ({ addressId, signal } = {}) =>
+  sendRequest({ method: "delete", url: `/me/addresses/${encodeURIComponent(addressId)}`, signal });
+
+/**
+ * @param {{ body: NonNullable<Operations["requestCode"]["requestBody"]>["content"]["application/json"], signal?: AbortSignal }} request
+ * @returns {Promise<Operations["requestCode"]["responses"][200]["content"]["application/json"]>}
+ */
+export const requestCode = ({ body, signal } = {}) =>
+  sendRequest({ method: "post", url: `/auth/code`, data: body, signal });
+
+/**
+ * @param {{ body: NonNullable<Operations["verifyCode"]["requestBody"]>["content"]["application/json"], signal?: AbortSignal }} request
+ * @returns {Promise<Operations["verifyCode"]["responses"][200]["content"]["application/json"]>}
+ */
+export const verifyCode = ({ body, signal } = {}) =>
+  sendRequest({ method: "post", url: `/auth/verify`, data: body, signal });
+
+/**
+ * @param {{ signal?: AbortSignal }} request
+ * @returns {Promise<null>}
+ */
+export const signOut = ({ signal } = {}) =>
+  sendRequest({ method: "post", url: `/auth/logout`, signal });
+
+/**
+ * @param {{ key: NonNullable<Operations["getStoredResponse"]["parameters"]["path"]>["key"], signal?: AbortSignal }} request
+ * @returns {Promise<Operations["getStoredResponse"]["responses"][200]["content"]["application/json"]>}
+ */
+export const getStoredResponse = ({ key, signal } = {}) =>
+  sendRequest({ method: "get", url: `/idempotency-keys/${encodeURIComponent(key)}`, signal });
+
+/**
+ * @param {{ signal?: AbortSignal }} request
+ * @returns {Promise<Operations["getHealth"]["responses"][200]["content"]["application/json"]>}
+ */
+export const getHealth = ({ signal } = {}) =>
+  sendRequest({ method: "get", url: `/health`, signal });
+
+/**
+ * @param {{ signal?: AbortSignal }} request
+ * @returns {Promise<Operations["getWallet"]["responses"][200]["content"]["application/json"]>}
+ */
+export const getWallet = ({ signal } = {}) =>
+  sendRequest({ method: "get", url: `/wallet`, signal });
+
+/**
+ * @param {{ type?: NonNullable<Operations["listTransactions"]["parameters"]["query"]>["type"], cursor?: NonNullable<Operations["listTransactions"]["parameters"]["query"]>["cursor"], limit?: NonNullable<Operations["listTransactions"]["parameters"]["query"]>["limit"], signal?: AbortSignal }} request
+ * @returns {Promise<Operations["listTransactions"]["responses"][200]["content"]["application/json"]>}
+ */
+export const listTransactions = ({ type, cursor, limit, signal } = {}) =>
+  sendRequest({ method: "get", url: `/wallet/transactions`, params: { "type": type, "cursor": cursor, "limit": limit }, signal });
+
+/**
+ * @param {{ transactionId: NonNullable<Operations["getTransaction"]["parameters"]["path"]>["transaction_id"], signal?: AbortSignal }} request
+ * @returns {Promise<Operations["getTransaction"]["responses"][200]["content"]["application/json"]>}
+ */
+export const getTransaction = ({ transactionId, signal } = {}) =>
+  sendRequest({ method: "get", url: `/wallet/transactions/${encodeURIComponent(transactionId)}`, signal });
+
+/**
+ * @param {{ body: NonNullable<Operations["setPin"]["requestBody"]>["content"]["application/json"], signal?: AbortSignal }} request
+ * @returns {Promise<null>}
+ */
+export const setPin = ({ body, signal } = {}) =>
+  sendRequest({ method: "put", url: `/me/pin`, data: body, signal });
+
+/**
+ * @param {{ signal?: AbortSignal }} request
+ * @returns {Promise<Operations["getTopupOptions"]["responses"][200]["content"]["application/json"]>}
+ */
+export const getTopupOptions = ({ signal } = {}) =>
+  sendRequest({ method: "get", url: `/wallet/topup-options`, signal });
+
+/**
+ * @param {{ idempotencyKey: NonNullable<Operations["createTopup"]["parameters"]["header"]>["Idempotency-Key"], body: NonNullable<Operations["createTopup"]["requestBody"]>["content"]["application/json"], signal?: AbortSignal }} request
+ * @returns {Promise<Operations["createTopup"]["responses"][201]["content"]["application/json"]>}
+ */
+export const createTopup = ({ idempotencyKey, body, signal } = {}) =>
+  sendRequest({ method: "post", url: `/wallet/topups`, headers: { "Idempotency-Key": idempotencyKey }, data: body, signal });
+
+/**
+ * @param {{ topupId: NonNullable<Operations["getTopup"]["parameters"]["path"]>["topup_id"], signal?: AbortSignal }} request
+ * @returns {Promise<Operations["getTopup"]["responses"][200]["content"]["application/json"]>}
+ */
+export const getTopup = ({ topupId, signal } = {}) =>
+  sendRequest({ method: "get", url: `/wallet/topups/${encodeURIComponent(topupId)}`, signal });

@@ -1,0 +1,281 @@
+"""Create schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "idempotency_keys",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("request_fingerprint", sa.Text(), nullable=False),
+        sa.Column("status_code", sa.BigInteger(), nullable=False),
+        sa.Column("response_body", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.PrimaryKeyConstraint("user_id", "key", name=op.f("pk_idempotency_keys")),
+    )
+    op.create_index(op.f("ix_idempotency_keys_created_at"), "idempotency_keys", ["created_at"], unique=False)
+    op.create_table(
+        "ledger_entries",
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column("line_index", sa.SmallInteger(), nullable=False),
+        sa.Column(
+            "account_type",
+            sa.Enum(
+                "balance",
+                "hold",
+                "commission_debt",
+                "restaurant",
+                "merchant",
+                "gateway",
+                "biller",
+                "revenue",
+                "promotions",
+                "compensation",
+                "payouts",
+                name="accounttype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("reference", "line_index", name=op.f("pk_ledger_entries")),
+    )
+    op.create_index(
+        op.f("ix_ledger_entries_account_type_owner_id_created_at"),
+        "ledger_entries",
+        ["account_type", "owner_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "sms_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("phone_hash", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("failed_attempt_count", sa.BigInteger(), nullable=False),
+        sa.Column("used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sms_codes")),
+    )
+    op.create_index(op.f("ix_sms_codes_created_at"), "sms_codes", ["created_at"], unique=False)
+    op.create_index(op.f("ix_sms_codes_phone_hash_created_at"), "sms_codes", ["phone_hash", "created_at"], unique=False)
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("language", sa.Enum("id", "en", name="language", native_enum=False, length=32), nullable=False),
+        sa.Column("pin_hash", sa.Text(), nullable=True),
+        sa.Column("biometric_enabled", sa.Boolean(), nullable=False),
+        sa.Column("is_driver", sa.Boolean(), nullable=False),
+        sa.Column("deletion_requested_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
+    )
+    op.create_table(
+        "addresses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_addresses_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_addresses")),
+    )
+    op.create_index(op.f("ix_addresses_user_id"), "addresses", ["user_id"], unique=False)
+    op.create_table(
+        "ledger_user_accounts",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("balance", sa.BigInteger(), nullable=False),
+        sa.Column("held_amount", sa.BigInteger(), nullable=False),
+        sa.Column("commission_debt", sa.BigInteger(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.CheckConstraint(
+            "balance >= 0 AND held_amount >= 0 AND commission_debt >= 0",
+            name=op.f("ck_ledger_user_accounts_non_negative"),
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_ledger_user_accounts_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_ledger_user_accounts")),
+    )
+    op.create_table(
+        "pending_notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "channel",
+            sa.Enum("orders", "offers", "chat", "wallet", name="notificationchannel", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("texts_by_language", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("data", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_pending_notifications_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_notifications")),
+    )
+    op.create_index(
+        op.f("ix_pending_notifications_next_attempt_at"), "pending_notifications", ["next_attempt_at"], unique=False
+    )
+    op.create_index(op.f("ix_pending_notifications_user_id"), "pending_notifications", ["user_id"], unique=False)
+    op.create_table(
+        "topups",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum("virtual_account", "retail_outlet", name="topupmethod", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "channel",
+            sa.Enum(
+                "bca",
+                "mandiri",
+                "bri",
+                "bni",
+                "alfamart",
+                "indomaret",
+                name="topupchannel",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "success", "failed", name="transactionstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("payment_code", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_topups_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_topups")),
+    )
+    op.create_index(
+        op.f("ix_topups_next_check_at"),
+        "topups",
+        ["next_check_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(op.f("ix_topups_user_id"), "topups", ["user_id"], unique=False)
+    op.create_table(
+        "user_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
+    )
+    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "wallet_security",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("failed_pin_count", sa.BigInteger(), nullable=False),
+        sa.Column("frozen_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_frozen_by_operator", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_wallet_security_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_wallet_security")),
+    )
+    op.create_table(
+        "wallet_transactions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "topup",
+                "transfer_in",
+                "transfer_out",
+                "payment",
+                "refund",
+                "earning",
+                "tip",
+                "commission",
+                "withdrawal",
+                name="transactiontype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "success", "failed", name="transactionstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("is_credit", sa.Boolean(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "ride",
+                "food",
+                "courier",
+                "bill",
+                "qr_payment",
+                "transfer",
+                "topup",
+                "withdrawal",
+                "commission_debt",
+                "balance_forfeit",
+                name="transactionsource",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("ref_id", sa.Uuid(), nullable=False),
+        sa.Column("variant", sa.Text(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("counterparty_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint("amount > 0", name=op.f("ck_wallet_transactions_positive_amount")),
+        sa.ForeignKeyConstraint(["counterparty_id"], ["users.id"], name=op.f("fk_wallet_transactions_counterparty_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_wallet_transactions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_wallet_transactions")),
+    )
+    op.create_index(op.f("ix_wallet_transactions_ref_id"), "wallet_transactions", ["ref_id"], unique=False)
+    op.create_index(
+        op.f("ix_wallet_transactions_user_id_created_at_id"),
+        "wallet_transactions",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_wallet_transactions_user_id_type_created_at_id"),
+        "wallet_transactions",
+        ["user_id", "type", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "push_tokens",
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "platform", sa.Enum("android", "ios", name="pushplatform", native_enum=False, length=32), nullable=False
+        ),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["user_sessions.id"], name=op.f("fk_push_tokens_session_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_push_tokens")),
+    )
+    op.create_index(op.f("ix_push_tokens_session_id"), "push_tokens", ["session_id"], unique=False)

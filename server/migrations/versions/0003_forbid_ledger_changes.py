@@ -1,0 +1,17 @@
+"""Forbid ledger changes"""
+
+from alembic import op
+
+revision = "0003"
+down_revision = "0002"
+
+
+def upgrade() -> None:
+    op.execute("""
+        CREATE FUNCTION refuse_ledger_change() RETURNS trigger LANGUAGE plpgsql
+        AS $$ BEGIN RAISE EXCEPTION 'ledger_entries is append-only'; END $$
+    """)
+    op.execute("""
+        CREATE TRIGGER ledger_entries_append_only BEFORE UPDATE OR DELETE ON ledger_entries
+        FOR EACH STATEMENT EXECUTE FUNCTION refuse_ledger_change()
+    """)

@@ -1,0 +1,75 @@
+"""One-time SMS codes, for sign-in and for a PIN reset."""
+
+import secrets
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import Select, func, select, update
+
+from serba.auth.errors import CodeAttemptsExceededError, CodeExpiredError, WrongCodeError
+from serba.auth.models import SmsCode
+from serba.auth.schemas import CodeResponse
+from serba.infrastructure.clock import get_remaining_seconds
+from serba.infrastructure.database import with_row_lock
+from serba.infrastructure.errors import RateLimitedError
+from serba.infrastructure.hashing import compute_keyed_hash, hash_secret, verify_secret
+from serba.infrastructure.unit_of_work import UnitOfWork
+from serba.providers.sms import SmsMessage
+from serba.users.models import Language
+
+CODE_LIFETIME = timedelta(minutes=5)
+CODE_LIMIT_WINDOW = timedelta(hours=1)
+MAX_CODES_PER_WINDOW = 5
+MAX_CODE_ATTEMPTS = 5
+RESEND_DELAY_SECONDS = 60
+SMS_TEMPLATES = {
+    Language.INDONESIAN: "{code} adalah kode Serba kamu. Berlaku 5 menit. Jangan berikan kepada siapa pun.",
+    Language.ENGLISH: "{code} is your Serba code. It is valid for 5 minutes. Do not share it with anyone.",
+}
+
+
+def select_codes_newest_first(phone_hash: str) -> Select[SmsCode]:
+    return select(SmsCode).where(SmsCode.phone_hash == phone_hash).order_by(SmsCode.created_at.desc())
+
+
+async def check_code_limit(uow: UnitOfWork, phone_hash: str) -> None:
+    # A new number has no row to lock, so an advisory lock serializes its requests.
+    await uow.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(phone_hash, 0))))
+    statement = select_codes_newest_first(phone_hash).where(SmsCode.created_at > uow.now - CODE_LIMIT_WINDOW)
+    recent_codes = (await uow.session.scalars(statement)).all()
+    if len(recent_codes) >= MAX_CODES_PER_WINDOW:
+        retry_after_seconds = get_remaining_seconds(recent_codes[-1].created_at + CODE_LIMIT_WINDOW, uow.now)
+        raise RateLimitedError(limit_name="codes_per_phone", retry_after_seconds=retry_after_seconds)
+
+
+async def send_code(uow: UnitOfWork, *, phone: str, language: Language) -> CodeResponse:
+    phone_hash = compute_keyed_hash(uow.settings, phone)
+    await check_code_limit(uow, phone_hash)
+    code = f"{secrets.randbelow(1_000_000):06}"
+    uow.session.add(SmsCode(phone_hash=phone_hash, code_hash=await hash_secret(uow.settings, code), created_at=uow.now))
+    await uow.providers.sms.send_sms(SmsMessage(phone=phone, text=SMS_TEMPLATES[language].format(code=code)))
+    return CodeResponse(
+        phone=phone, resend_in_seconds=RESEND_DELAY_SECONDS, expires_in_seconds=int(CODE_LIFETIME.total_seconds())
+    )
+
+
+async def check_code(uow: UnitOfWork, *, phone: str, code: str) -> UUID:
+    """Evaluate one attempt under a row lock, in its own transaction so that a refusal cannot roll back the count."""
+    statement = select_codes_newest_first(compute_keyed_hash(uow.settings, phone)).limit(1)
+    async with uow.resources.create_attempt_session.begin() as session:
+        sms_code = await session.scalar(with_row_lock(statement))
+        if sms_code is None or sms_code.used_at or uow.now >= sms_code.created_at + CODE_LIFETIME:
+            raise CodeExpiredError()
+        if sms_code.failed_attempt_count >= MAX_CODE_ATTEMPTS:
+            raise CodeAttemptsExceededError(max_attempts=MAX_CODE_ATTEMPTS)
+        if await verify_secret(uow.settings, code, sms_code.code_hash):
+            return sms_code.id
+        sms_code.failed_attempt_count += 1
+    raise WrongCodeError(attempts_left=MAX_CODE_ATTEMPTS - sms_code.failed_attempt_count)
+
+
+async def consume_code(uow: UnitOfWork, *, phone: str, code: str) -> None:
+    code_id = await check_code(uow, phone=phone, code=code)
+    statement = update(SmsCode).where(SmsCode.id == code_id, SmsCode.used_at.is_(None)).values(used_at=uow.now)
+    if await uow.session.scalar(statement.returning(SmsCode.id)) is None:
+        raise CodeExpiredError()

@@ -1,0 +1,45 @@
+from typing import Annotated
+
+from fastapi import Depends, Header, Request
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from serba.auth.models import UserSession
+from serba.auth.sessions import authenticate_token
+from serba.infrastructure.dependencies import UnitOfWorkDep
+from serba.infrastructure.errors import UnauthorizedError
+from serba.infrastructure.idempotency import Idempotency
+from serba.users.models import User
+
+IDEMPOTENCY_KEY_PATTERN = r"^[A-Za-z0-9._:-]{1,128}$"
+
+bearer_scheme = HTTPBearer(scheme_name="SessionToken", auto_error=False)
+
+
+async def get_current_session(
+    uow: UnitOfWorkDep, credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]
+) -> UserSession:
+    if credentials is None:
+        raise UnauthorizedError()
+    return await authenticate_token(uow, credentials.credentials)
+
+
+CurrentSession = Annotated[UserSession, Depends(get_current_session)]
+
+
+async def get_current_user(user_session: CurrentSession) -> User:
+    return user_session.user
+
+
+CurrentUser = Annotated[User, Depends(get_current_user)]
+
+
+async def get_idempotency(
+    request: Request,
+    uow: UnitOfWorkDep,
+    user: CurrentUser,
+    key: Annotated[str, Header(alias="Idempotency-Key", pattern=IDEMPOTENCY_KEY_PATTERN)],
+) -> Idempotency:
+    return Idempotency(uow, user.id, key, request.url.path, status_code=request.scope["route"].status_code or 200)
+
+
+IdempotencyDep = Annotated[Idempotency, Depends(get_idempotency)]

@@ -1,0 +1,65 @@
+import json
+from dataclasses import dataclass
+from hashlib import sha256
+from uuid import UUID
+
+from pydantic import BaseModel
+from sqlalchemy.dialects.postgresql import insert
+
+from serba.infrastructure.errors import ConflictError
+from serba.infrastructure.idempotency_models import IdempotencyKey
+from serba.infrastructure.unit_of_work import UnitOfWork
+
+SECRET_FIELDS = {"pin", "biometric_credential"}
+
+
+class IdempotencyKeyReusedError(ConflictError):
+    code = "idempotency_key_reused"
+    message_template = "key={key} was used with a different request"
+
+
+class RepeatedRequestError(Exception):
+    """Ends a repeated request; the exception handler sends the first response again."""
+
+    def __init__(self, record: IdempotencyKey) -> None:
+        self.status_code = record.status_code
+        self.body = record.response_body
+
+
+@dataclass
+class Idempotency:
+    """A route calls `claim_key` first and returns through `store_response`."""
+
+    uow: UnitOfWork
+    user_id: UUID
+    key: str
+    path: str
+    status_code: int
+
+    async def claim_key(self, body: BaseModel) -> None:
+        payload = json.dumps([self.path, body.model_dump(mode="json", exclude=SECRET_FIELDS)], sort_keys=True)
+        fingerprint = sha256(payload.encode()).hexdigest()
+        # The insert waits for a concurrent transaction with the same key to commit or roll back.
+        record = await self.uow.session.scalar(
+            insert(IdempotencyKey)
+            .values(
+                user_id=self.user_id,
+                key=self.key,
+                created_at=self.uow.now,
+                request_fingerprint=fingerprint,
+                status_code=self.status_code,
+            )
+            .on_conflict_do_nothing()
+            .returning(IdempotencyKey)
+        )
+        if record is not None:
+            self.record = record
+            return
+        first_record = await self.uow.session.get_one(IdempotencyKey, (self.user_id, self.key))
+        if first_record.request_fingerprint != fingerprint:
+            raise IdempotencyKeyReusedError(key=self.key)
+        raise RepeatedRequestError(first_record)
+
+    def store_response[T: BaseModel](self, response: T) -> T:
+        self.record.response_body = response.model_dump(mode="json")
+        return response

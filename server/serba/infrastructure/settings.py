@@ -1,0 +1,42 @@
+from pathlib import Path
+from typing import Annotated
+from zoneinfo import ZoneInfo
+
+from pydantic import AfterValidator, Field, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+SERVER_DIRECTORY = Path(__file__).resolve().parents[2]
+ENV_FILE = SERVER_DIRECTORY.parent / ".env"
+DEVELOPMENT_SECRET_PREFIX = "development-only"
+
+
+def refuse_development_secret(secret: SecretStr) -> SecretStr:
+    if secret.get_secret_value().startswith(DEVELOPMENT_SECRET_PREFIX):
+        raise ValueError("The value is a published development secret")
+    return secret
+
+
+Secret = Annotated[SecretStr, Field(min_length=32), AfterValidator(refuse_development_secret)]
+
+
+class EnvironmentSettings(BaseSettings):
+    model_config = SettingsConfigDict(
+        env_file=ENV_FILE, extra="ignore", env_ignore_empty=True, hide_input_in_errors=True
+    )
+
+
+class Settings(EnvironmentSettings):
+    """Each field is read from the environment variable of the same name in upper case."""
+
+    database_url: str
+    database_pool_size: int = 10
+    redis_url: str
+    redis_prefix: str = "serba"
+    secret_key: Secret
+    public_url: str
+    timezone: ZoneInfo = ZoneInfo("Asia/Jakarta")
+    map_directory: Path = SERVER_DIRECTORY / "data" / "map"
+    map_assets_directory: Path = SERVER_DIRECTORY.parent / "assets" / "map"
+    upload_directory: Path = SERVER_DIRECTORY / "data" / "uploads"
+    traffic_duration_factor: float = 2.3
+    commission_pct: int = Field(default=20, ge=0, le=100)

@@ -1,0 +1,76 @@
+from collections.abc import Iterable
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import func, select
+
+from serba.infrastructure.database import with_row_lock
+from serba.infrastructure.unit_of_work import UnitOfWork
+from serba.ledger.models import AccountType, LedgerEntry, UserAccount
+
+USER_ACCOUNT_TYPES = {AccountType.BALANCE, AccountType.HOLD, AccountType.COMMISSION_DEBT}
+
+
+class Line(NamedTuple):
+    """A positive `amount` credits the account and a negative one debits it."""
+
+    account_type: AccountType
+    amount: int
+    owner_id: UUID | None = None
+
+
+def open_account(uow: UnitOfWork, user_id: UUID) -> None:
+    uow.session.add(UserAccount(user_id=user_id))
+
+
+async def lock_accounts(uow: UnitOfWork, user_ids: Iterable[UUID]) -> dict[UUID, UserAccount]:
+    """Lock until the transaction ends. A transaction that changes several users locks them all in its first call."""
+    required_ids = set(user_ids)
+    locked_accounts: dict[UUID, UserAccount] = uow.session.info.setdefault("locked_accounts", {})
+    if missing_ids := required_ids - locked_accounts.keys():
+        # Lock in user_id order to prevent deadlocks.
+        statement = select(UserAccount).where(UserAccount.user_id.in_(missing_ids)).order_by(UserAccount.user_id)
+        locked_accounts |= {account.user_id: account for account in await uow.session.scalars(with_row_lock(statement))}
+    return {user_id: locked_accounts[user_id] for user_id in required_ids}
+
+
+async def lock_account(uow: UnitOfWork, user_id: UUID) -> UserAccount:
+    return (await lock_accounts(uow, [user_id]))[user_id]
+
+
+def apply_line(account: UserAccount, line: Line) -> None:
+    match line.account_type:
+        case AccountType.BALANCE:
+            account.balance += line.amount
+        case AccountType.HOLD:
+            account.held_amount += line.amount
+        case AccountType.COMMISSION_DEBT:
+            account.commission_debt -= line.amount
+    account.version += 1
+
+
+async def record_posting(uow: UnitOfWork, reference: str, lines: list[Line]) -> list[UserAccount]:
+    """Append a balanced posting and return the changed user accounts. A repeated `reference` fails the transaction."""
+    if total := sum(line.amount for line in lines):
+        raise ValueError(f"Posting reference={reference} sums to {total}, not 0")
+    nonzero_lines = [line for line in lines if line.amount]
+    user_lines = [
+        (line.owner_id, line) for line in nonzero_lines if line.owner_id and line.account_type in USER_ACCOUNT_TYPES
+    ]
+    accounts = await lock_accounts(uow, (user_id for user_id, _ in user_lines))
+    for user_id, line in user_lines:
+        apply_line(accounts[user_id], line)
+    now = uow.now
+    uow.session.add_all(
+        LedgerEntry(reference=reference, line_index=index, created_at=now, **line._asdict())
+        for index, line in enumerate(nonzero_lines)
+    )
+    return list(accounts.values())
+
+
+async def calculate_balance(uow: UnitOfWork, account_type: AccountType, owner_id: UUID | None = None) -> int:
+    """Sum the entries of an account that has no stored balance."""
+    statement = select(func.sum(LedgerEntry.amount)).where(
+        LedgerEntry.account_type == account_type, LedgerEntry.owner_id == owner_id
+    )
+    return int(await uow.session.scalar(statement) or 0)

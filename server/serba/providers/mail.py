@@ -1,0 +1,40 @@
+from email.message import EmailMessage
+from typing import Protocol
+from urllib.parse import unquote, urlsplit
+
+import aiosmtplib
+
+from serba.providers.errors import ProviderError
+from serba.providers.signed_http import TIMEOUT_SECONDS
+
+
+class MailSender(Protocol):
+    async def send_mail(self, *, recipient: str, subject: str, text: str) -> None: ...
+
+
+class SmtpMailSender:
+    """`smtps://` connects with TLS; `smtp://` uses STARTTLS when the server offers it."""
+
+    def __init__(self, url: str, sender: str, timeout_seconds: float = TIMEOUT_SECONDS) -> None:
+        self.url = urlsplit(url)
+        self.sender = sender
+        self.timeout_seconds = timeout_seconds
+
+    async def send_mail(self, *, recipient: str, subject: str, text: str) -> None:
+        message = EmailMessage()
+        message["From"] = self.sender
+        message["To"] = recipient
+        message["Subject"] = subject
+        message.set_content(text)
+        try:
+            await aiosmtplib.send(
+                message,
+                hostname=self.url.hostname,
+                port=self.url.port,
+                username=self.url.username and unquote(self.url.username),
+                password=self.url.password and unquote(self.url.password),
+                use_tls=self.url.scheme == "smtps",
+                timeout=self.timeout_seconds,
+            )
+        except aiosmtplib.SMTPException as error:
+            raise ProviderError("mail", type(error).__name__) from None

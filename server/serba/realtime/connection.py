@@ -1,0 +1,97 @@
+import asyncio
+import json
+
+from fastapi import WebSocket
+from pydantic import ValidationError
+
+from serba.auth.models import UserSession
+from serba.auth.sessions import authenticate_token
+from serba.infrastructure.errors import UnauthorizedError
+from serba.infrastructure.events import get_user_channel
+from serba.infrastructure.resources import Resources
+from serba.infrastructure.unit_of_work import open_unit_of_work
+from serba.realtime.hub import EventHub
+from serba.realtime.schemas import AuthMessage, AuthOkEvent, InvalidMessageEvent, PingMessage, PongEvent
+
+AUTH_TIMEOUT_SECONDS = 5
+MAX_MESSAGE_BYTES = 8 * 1024
+MAX_QUEUED_EVENTS = 256
+CLOSE_MESSAGE_TOO_BIG = 1009
+CLOSE_TRY_AGAIN = 1013
+CLOSE_UNAUTHORIZED = 4401
+
+
+class SocketClosedError(Exception):
+    def __init__(self, close_code: int) -> None:
+        super().__init__(f"The socket ends with close_code={close_code}")
+        self.close_code = close_code
+
+
+async def receive_message(websocket: WebSocket) -> bytes:
+    frame = await websocket.receive()
+    if frame["type"] == "websocket.disconnect":
+        raise SocketClosedError(frame["code"])
+    message: bytes = frame.get("bytes") or (frame.get("text") or "").encode()
+    if len(message) > MAX_MESSAGE_BYTES:
+        raise SocketClosedError(CLOSE_MESSAGE_TOO_BIG)
+    return message
+
+
+async def authenticate_socket(websocket: WebSocket, resources: Resources) -> UserSession:
+    try:
+        message = await asyncio.wait_for(receive_message(websocket), AUTH_TIMEOUT_SECONDS)
+        token = AuthMessage.model_validate_json(message).data.token
+        async with open_unit_of_work(resources) as uow:
+            return await authenticate_token(uow, token)
+    except (TimeoutError, ValidationError, UnauthorizedError) as error:
+        raise SocketClosedError(CLOSE_UNAUTHORIZED) from error
+
+
+class Connection:
+    """One authenticated socket: forwards the user's events and handles the client's messages."""
+
+    def __init__(self, websocket: WebSocket, hub: EventHub, user_session: UserSession) -> None:
+        self.websocket = websocket
+        self.hub = hub
+        self.user_id = user_session.user_id
+        self.session_id = user_session.id
+        # None marks that events were lost.
+        self.outgoing_events: asyncio.Queue[str | None] = asyncio.Queue()
+
+    def receive_event(self, message: str) -> None:
+        queue_size = self.outgoing_events.qsize()
+        if queue_size <= MAX_QUEUED_EVENTS:
+            self.outgoing_events.put_nowait(message if queue_size < MAX_QUEUED_EVENTS else None)
+
+    def handle_event_loss(self) -> None:
+        self.outgoing_events.put_nowait(None)
+
+    async def run(self) -> None:
+        channel = get_user_channel(self.user_id)
+        try:
+            await self.hub.subscribe(channel, self)
+            await self.websocket.send_text(AuthOkEvent().model_dump_json())
+            async with asyncio.TaskGroup() as task_group:
+                task_group.create_task(self.forward_events())
+                task_group.create_task(self.handle_messages())
+        finally:
+            await self.hub.unsubscribe(channel, self)
+
+    async def forward_events(self) -> None:
+        while (message := await self.outgoing_events.get()) is not None:
+            event = json.loads(message)
+            if event["type"] != "session:revoked":
+                await self.websocket.send_text(message)
+            elif str(self.session_id) in event["data"]["sessionIds"]:
+                raise SocketClosedError(CLOSE_UNAUTHORIZED)
+        raise SocketClosedError(CLOSE_TRY_AGAIN)
+
+    async def handle_messages(self) -> None:
+        while True:
+            message = await receive_message(self.websocket)
+            try:
+                PingMessage.model_validate_json(message)
+            except ValidationError:
+                self.receive_event(InvalidMessageEvent(data={"code": "invalid_request"}).model_dump_json())
+            else:
+                self.receive_event(PongEvent().model_dump_json())

@@ -1,0 +1,26 @@
+from contextlib import suppress
+
+from fastapi import APIRouter, WebSocket, WebSocketDisconnect
+from redis.exceptions import RedisError
+from starlette.websockets import WebSocketState
+
+from serba.infrastructure.dependencies import ResourcesDep
+from serba.realtime.connection import CLOSE_TRY_AGAIN, Connection, SocketClosedError, authenticate_socket
+
+router = APIRouter()
+
+
+@router.websocket("/ws")
+async def serve_socket(websocket: WebSocket, resources: ResourcesDep) -> None:
+    await websocket.accept()
+    close_code = CLOSE_TRY_AGAIN
+    try:
+        user_session = await authenticate_socket(websocket, resources)
+        await Connection(websocket, websocket.app.state.event_hub, user_session).run()
+    except* SocketClosedError as group:
+        close_code = next(error.close_code for error in group.exceptions if isinstance(error, SocketClosedError))
+    except* (WebSocketDisconnect, RedisError, TimeoutError):
+        pass
+    if websocket.client_state == websocket.application_state == WebSocketState.CONNECTED:
+        with suppress(WebSocketDisconnect):
+            await websocket.close(close_code)

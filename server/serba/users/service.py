@@ -1,0 +1,55 @@
+from uuid import UUID
+
+from sqlalchemy import select
+
+from serba.infrastructure.database import with_row_lock
+from serba.infrastructure.errors import NotFoundError
+from serba.infrastructure.unit_of_work import UnitOfWork
+from serba.users.errors import AddressLimitReachedError
+from serba.users.models import Address, User
+from serba.users.schemas import AddressRequest, ProfileUpdate
+
+MAX_ADDRESS_COUNT = 20
+
+
+async def find_user_by_phone(uow: UnitOfWork, phone: str) -> User | None:
+    return await uow.session.scalar(select(User).where(User.phone == phone))
+
+
+async def lock_user(uow: UnitOfWork, user_id: UUID) -> User:
+    return (await uow.session.scalars(with_row_lock(select(User).where(User.id == user_id)))).one()
+
+
+def update_profile(user: User, update: ProfileUpdate) -> None:
+    user.name = update.name or user.name
+    user.language = update.language or user.language
+    if "email" in update.model_fields_set:
+        user.email = update.email
+
+
+async def list_addresses(uow: UnitOfWork, user_id: UUID) -> list[Address]:
+    return list(
+        await uow.session.scalars(select(Address).where(Address.user_id == user_id).order_by(Address.created_at))
+    )
+
+
+async def get_address(uow: UnitOfWork, *, user_id: UUID, address_id: UUID) -> Address:
+    address = await uow.session.scalar(select(Address).where(Address.id == address_id, Address.user_id == user_id))
+    if address is None:
+        raise NotFoundError(resource="address")
+    return address
+
+
+async def create_address(uow: UnitOfWork, *, user_id: UUID, request: AddressRequest) -> Address:
+    await lock_user(uow, user_id)
+    if len(await list_addresses(uow, user_id)) >= MAX_ADDRESS_COUNT:
+        raise AddressLimitReachedError(max_count=MAX_ADDRESS_COUNT)
+    address = Address(user_id=user_id, created_at=uow.now, **dict(request))
+    uow.session.add(address)
+    await uow.session.flush()
+    return address
+
+
+def update_address(address: Address, request: AddressRequest) -> None:
+    for field_name, value in request:
+        setattr(address, field_name, value)

@@ -1,0 +1,80 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from serba.infrastructure.database import Base, Entity
+from serba.users.models import User
+
+
+class TransactionType(StrEnum):
+    TOPUP = "topup"
+    TRANSFER_IN = "transfer_in"
+    TRANSFER_OUT = "transfer_out"
+    PAYMENT = "payment"
+    REFUND = "refund"
+    EARNING = "earning"
+    TIP = "tip"
+    COMMISSION = "commission"
+    WITHDRAWAL = "withdrawal"
+
+
+class TransactionStatus(StrEnum):
+    PENDING = "pending"
+    SUCCESS = "success"
+    FAILED = "failed"
+
+
+class TransactionSource(StrEnum):
+    """What a transaction's `ref_id` identifies."""
+
+    RIDE = "ride"
+    FOOD = "food"
+    COURIER = "courier"
+    BILL = "bill"
+    QR_PAYMENT = "qr_payment"
+    TRANSFER = "transfer"
+    TOPUP = "topup"
+    WITHDRAWAL = "withdrawal"
+    COMMISSION_DEBT = "commission_debt"
+    BALANCE_FORFEIT = "balance_forfeit"
+
+
+class WalletSecurity(Base):
+    """PIN attempts and freezes. A user without a row has neither."""
+
+    __tablename__ = "wallet_security"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    failed_pin_count: Mapped[int] = mapped_column(default=0)
+    frozen_until: Mapped[datetime | None]
+    is_frozen_by_operator: Mapped[bool] = mapped_column(default=False)
+
+
+class WalletTransaction(Entity):
+    """A row of the history that users see. A pending payment or withdrawal is an open hold."""
+
+    __tablename__ = "wallet_transactions"
+    __table_args__ = (
+        Index(None, "user_id", "created_at", "id"),
+        Index(None, "user_id", "type", "created_at", "id"),
+        CheckConstraint("amount > 0", "positive_amount"),
+    )
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    type: Mapped[TransactionType]
+    status: Mapped[TransactionStatus]
+    amount: Mapped[int]
+    is_credit: Mapped[bool]
+    source: Mapped[TransactionSource]
+    ref_id: Mapped[UUID] = mapped_column(index=True)
+    # A code that refines `source`, which the app translates: a vehicle, a bill category or a top-up channel.
+    variant: Mapped[str | None]
+    # A proper name: the destination, restaurant, merchant or product.
+    title: Mapped[str | None]
+    note: Mapped[str | None]
+    counterparty_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+
+    counterparty: Mapped[User | None] = relationship(foreign_keys=[counterparty_id], lazy="raise")

@@ -1,0 +1,58 @@
+from uuid import UUID
+
+from sqlalchemy import Select, select
+from sqlalchemy.orm import joinedload
+
+from serba.infrastructure.errors import NotFoundError
+from serba.infrastructure.pagination import Page, PageRequest, fetch_newest_first
+from serba.infrastructure.unit_of_work import UnitOfWork
+from serba.ledger.models import UserAccount
+from serba.wallet.freeze import get_frozen_seconds
+from serba.wallet.models import TransactionType, WalletSecurity, WalletTransaction
+from serba.wallet.schemas import TransactionResponse, WalletResponse, WalletTotals
+
+
+async def get_wallet(uow: UnitOfWork, user_id: UUID) -> WalletResponse:
+    statement = (
+        select(UserAccount, WalletSecurity)
+        .outerjoin(WalletSecurity, WalletSecurity.user_id == UserAccount.user_id)
+        .where(UserAccount.user_id == user_id)
+    )
+    account, security = (await uow.session.execute(statement)).one()
+    is_frozen_by_operator = security is not None and security.is_frozen_by_operator
+    frozen_seconds = get_frozen_seconds(security, uow.now)
+    return WalletResponse(
+        **dict(WalletTotals.model_validate(account)),
+        status="frozen" if is_frozen_by_operator or frozen_seconds else "active",
+        frozen_for_seconds=None if is_frozen_by_operator else frozen_seconds or None,
+    )
+
+
+def select_transactions(user_id: UUID) -> Select[WalletTransaction]:
+    statement = select(WalletTransaction).where(WalletTransaction.user_id == user_id)
+    return statement.options(joinedload(WalletTransaction.counterparty))
+
+
+def serialize_transaction(transaction: WalletTransaction) -> TransactionResponse:
+    response = TransactionResponse.model_validate(transaction)
+    if transaction.counterparty:
+        response.counterparty_name = transaction.counterparty.name or None
+        response.counterparty_phone = transaction.counterparty.phone
+    return response
+
+
+async def list_transactions(
+    uow: UnitOfWork, *, user_id: UUID, types: list[TransactionType] | None, page: PageRequest
+) -> Page[TransactionResponse]:
+    statement = select_transactions(user_id)
+    if types:
+        statement = statement.where(WalletTransaction.type.in_(types))
+    transactions, next_cursor = await fetch_newest_first(uow.session, statement, WalletTransaction, page)
+    return Page(items=[serialize_transaction(transaction) for transaction in transactions], next_cursor=next_cursor)
+
+
+async def get_transaction(uow: UnitOfWork, *, user_id: UUID, transaction_id: UUID) -> WalletTransaction:
+    transaction = await uow.session.scalar(select_transactions(user_id).where(WalletTransaction.id == transaction_id))
+    if transaction is None:
+        raise NotFoundError(resource="transaction")
+    return transaction

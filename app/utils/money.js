@@ -18,13 +18,19 @@ export const parseAmount = (text) => {
   return WHOLE_AMOUNT.test(numberText) ? Number(numberText.replace(/[.,]/g, "")) : null;
 };
 
+const isOneCharacterEdit = (text, previousText) => {
+  const [shorterText, longerText] = text.length < previousText.length ? [text, previousText] : [previousText, text];
+  return [...longerText].some((_, index) => longerText.slice(0, index) + longerText.slice(index + 1) === shorterText);
+};
+
 /**
- * Returns the text of an amount field after an edit. Typing or deleting one character regroups the digits.
- * Pasted text is parsed as a whole and kept unchanged if invalid, so that "50.000,50" never becomes 5.000.050.
+ * Returns the text of an amount field after an edit. Typing or deleting one digit regroups the digits, and a valid
+ * pasted amount is normalized. Any other text is kept, so that "50.000,50" never becomes 5.000.050.
  */
 export const formatAmountInput = (text, previousText) => {
-  const isKeystroke = Math.abs(text.length - previousText.length) === 1;
-  const isRegroupable = isKeystroke && /^[\d.]*$/.test(text) && /^[\d.]*$/.test(previousText);
-  const amount = parseAmount(isRegroupable ? text.replaceAll(".", "") : text);
+  const isKeystroke = isOneCharacterEdit(text, previousText);
+  if (isKeystroke && !/^[\d.]*$/.test(text + previousText)) return text;
+
+  const amount = parseAmount(isKeystroke ? text.replaceAll(".", "") : text);
   return amount === null ? text : groupThousands(amount);
 };

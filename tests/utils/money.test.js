@@ -27,7 +27,8 @@ test("formatSignedRupiah prefixes a credit with a plus sign", () => {
 });
 
 describe("formatAmountInput", () => {
-  const typeCharacters = (characters) => [...characters].reduce((text, character) => formatAmountInput(text + character, text), "");
+  const typeCharacters = (characters) =>
+    [...characters].reduce((text, character) => formatAmountInput(text + character, text), "");
 
   test.each(typedInputs.amounts)("typing $input one character at a time yields $expected", ({ input, expected }) => {
     expect(parseAmount(typeCharacters(input))).toBe(expected);

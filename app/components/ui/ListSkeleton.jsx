@@ -4,11 +4,12 @@ import { StyleSheet, View } from "react-native";
 import { colors, radii, spacing } from "../../constants/theme";
 import Skeleton from "./Skeleton";
 
-const ListSkeleton = ({ rowCount = 5, style }) => {
+const ListSkeleton = ({ rowCount = 5, hasGroupTitle = false, style }) => {
   const { t } = useTranslation();
 
   return (
     <View accessible role="progressbar" aria-label={t("common.loading")} style={style}>
+      {hasGroupTitle && <Skeleton width={72} height={12} style={styles.groupTitle} />}
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={styles.row}>
           <Skeleton width={44} height={44} radius={radii.md} />
@@ -24,6 +25,7 @@ const ListSkeleton = ({ rowCount = 5, style }) => {
 };
 
 const styles = StyleSheet.create({
+  groupTitle: { marginTop: spacing.xxl, marginBottom: 2 },
   row: {
     flexDirection: "row",
     alignItems: "center",

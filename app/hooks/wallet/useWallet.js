@@ -5,4 +5,8 @@ import { getWallet } from "../../api/generated/operations";
 /** Also the prefix of the history and top-up keys, so that invalidating it refreshes all of them. */
 export const WALLET_KEY = ["wallet"];
 
-export const useWallet = () => useQuery({ queryKey: WALLET_KEY, queryFn: getWallet });
+// The server sends no event when a freeze ends.
+const getFreezeEndInterval = ({ state }) => (state.data?.frozenForSeconds ? state.data.frozenForSeconds * 1000 : false);
+
+export const useWallet = () =>
+  useQuery({ queryKey: WALLET_KEY, queryFn: getWallet, refetchInterval: getFreezeEndInterval });

@@ -1,0 +1,19 @@
+import { listTransactions } from "../../api/generated/operations";
+import { usePagedQuery } from "../usePagedQuery";
+import { WALLET_KEY } from "./useWallet";
+
+export const TRANSACTION_TYPES_BY_FILTER = {
+  all: undefined,
+  topups: ["topup"],
+  transfers: ["transfer_in", "transfer_out"],
+  payments: ["payment"],
+  refunds: ["refund"],
+  tips: ["tip"],
+  earnings: ["earning", "commission", "withdrawal"],
+};
+
+export const useTransactions = (filter) =>
+  usePagedQuery({
+    queryKey: [...WALLET_KEY, "transactions", filter],
+    fetchPage: ({ cursor, signal }) => listTransactions({ type: TRANSACTION_TYPES_BY_FILTER[filter], cursor, signal }),
+  });

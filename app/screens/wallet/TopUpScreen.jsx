@@ -1,0 +1,64 @@
+import { useTranslation } from "react-i18next";
+
+import { AmountField, Button, Notice, QueryView, Screen } from "../../components/ui";
+import TopupMethodPicker from "../../components/wallet/TopupMethodPicker";
+import TopupSkeleton from "../../components/wallet/TopupSkeleton";
+import { useErrorMessage } from "../../hooks/useErrorMessage";
+import { useIsOffline } from "../../hooks/useIsOffline";
+import { useTopupForm } from "../../hooks/wallet/useTopupForm";
+
+const PRESET_AMOUNTS = [20_000, 50_000, 100_000, 200_000, 500_000, 1_000_000];
+
+const TopUpScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const getErrorMessage = useErrorMessage();
+  const form = useTopupForm({
+    suggestedAmount: route.params?.amount,
+    onCreated: (topup) => navigation.replace("TopUpStatus", { topupId: topup.id }),
+  });
+  const { error, isChecking, isPending } = form.mutation;
+
+  const footer = (
+    <>
+      {error && <Notice tone="error" message={getErrorMessage(error)} />}
+      {isChecking && <Notice message={t("wallet.topUp.checking")} />}
+      <Button
+        title={t("common.continue")}
+        price={form.amount || undefined}
+        isLoading={isPending}
+        isDisabled={isOffline || !form.optionsQuery.data}
+        onPress={form.submit}
+      />
+    </>
+  );
+
+  return (
+    <Screen isScrollable title={t("common.topUp")} footer={footer}>
+      <QueryView query={form.optionsQuery} skeleton={<TopupSkeleton blockHeights={[112, 88, 72, 72]} />}>
+        {(options) => (
+          <>
+            <AmountField
+              label={t("wallet.topUp.amount")}
+              value={form.amountText}
+              onChangeText={form.setAmountText}
+              presets={PRESET_AMOUNTS}
+              hint={t(
+                options.maxAmount < options.minAmount ? "wallet.topUp.capReached" : "wallet.topUp.limits",
+                options,
+              )}
+              error={form.amountError}
+            />
+            <TopupMethodPicker
+              channelsByMethod={options.channelsByMethod}
+              value={form.payment}
+              onChange={form.setPayment}
+            />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+};
+
+export default TopUpScreen;

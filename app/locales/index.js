@@ -1,4 +1,3 @@
-import { getLocales } from "expo-localization";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 
@@ -6,7 +5,7 @@ import { formatRupiah } from "../utils/formatRupiah";
 import en from "./en";
 import id from "./id";
 
-const DEFAULT_LANGUAGE = "id";
+export const DEFAULT_LANGUAGE = "id";
 const SECONDS_PER_MINUTE = 60;
 
 /** A file's name is its key prefix, and the `errors` objects of all files are merged under `errors`. */
@@ -16,12 +15,6 @@ const mergeFiles = (files) => ({
 });
 
 export const translations = { id: mergeFiles(id), en: mergeFiles(en) };
-
-export const getDeviceLanguage = () =>
-  getLocales()
-    // Android reports Indonesian as "in" before version 15.
-    .map(({ languageCode }) => (languageCode === "in" ? "id" : languageCode))
-    .find((languageCode) => languageCode in translations) ?? DEFAULT_LANGUAGE;
 
 const i18n = createInstance();
 

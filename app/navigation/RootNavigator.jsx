@@ -20,19 +20,14 @@ const selectRoutes = (session, hasSeenWelcome) => {
   return session.needsProfileSetup ? profileSetupRoutes : signedInRoutes;
 };
 
-const RootNavigator = ({ initialState }) => {
+const RootNavigator = () => {
   const session = useSessionStore((state) => state.session);
   const hasSeenWelcome = usePreferencesStore((state) => state.hasSeenWelcome);
   const routes = selectRoutes(session, hasSeenWelcome);
   useSocketBridge();
 
   return (
-    <NavigationContainer
-      ref={navigationRef}
-      theme={NAVIGATION_THEME}
-      initialState={initialState}
-      documentTitle={{ enabled: false }}
-    >
+    <NavigationContainer ref={navigationRef} theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {routes.map(({ name, component, options }) => (
           <Stack.Screen key={name} name={name} component={component} options={options} />

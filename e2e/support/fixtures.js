@@ -1,0 +1,87 @@
+import path from "node:path";
+
+import { test as base, expect } from "@playwright/test";
+
+import i18n from "../../app/locales";
+import { createApiClient } from "./apiClient";
+import { loadApp } from "./appPage";
+import { writeContactSheets } from "./contactSheets";
+import { collectErrors, expectNamedControls } from "./pageChecks";
+import { LONG_NAME, registerUser } from "./users";
+
+const SCREENSHOT_DIRECTORY = path.join(__dirname, "../../screenshots");
+
+const checkPage = async (page, errors) => {
+  if (!page.isClosed()) {
+    await page.unrouteAll({ behavior: "ignoreErrors" });
+    await expectNamedControls(page);
+  }
+  expect(errors, "console errors").toEqual([]);
+};
+
+const waitForRender = (page) =>
+  page.waitForFunction(
+    () => document.fonts.status === "loaded" && [...document.images].every((image) => image.complete),
+  );
+
+export const test = base.extend({
+  /** True in the small-phone project, whose scenarios use long names and large amounts. */
+  isExtreme: [false, { option: true }],
+
+  /** A client without a session. Each test starts with the simulated drivers, restaurants and gateway stopped. */
+  api: [
+    async ({}, use) => {
+      const api = createApiClient();
+      await api.put("/dev/simulation", { isEnabled: false });
+      await use(api);
+    },
+    { auto: true },
+  ],
+
+  page: async ({ page }, use) => {
+    const errors = collectErrors(page);
+    await use(page);
+    await checkPage(page, errors);
+  },
+
+  t: ({ locale }, use) => use(i18n.getFixedT(locale.slice(0, 2))),
+
+  createUser: ({ isExtreme }, use) =>
+    use((options) => registerUser({ name: isExtreme ? LONG_NAME : "Sari Wulandari", ...options })),
+
+  /** `openApp(user, { route, params })` opens `page` signed in. Without a user it is a fresh install. */
+  openApp: ({ page }, use) => use((user, options) => loadApp(page, user, options)),
+
+  /** Like openApp, on a second device. Resolves to that device's page. */
+  openSecondApp: async ({ browser }, use) => {
+    const context = await browser.newContext();
+    const page = await context.newPage();
+    const errors = collectErrors(page);
+    await use((user, options) => loadApp(page, user, options));
+    await checkPage(page, errors);
+    await context.close();
+  },
+
+  capturedDirectories: [
+    async ({ browser }, use) => {
+      const directories = new Set();
+      await use(directories);
+      for (const directory of directories) await writeContactSheets(browser, directory);
+    },
+    { scope: "worker" },
+  ],
+
+  /** `capture(name)` writes screenshots/<spec>-<language>/<name>.png. */
+  capture: async ({ page, locale, capturedDirectories }, use, testInfo) => {
+    const directory = path.join(
+      SCREENSHOT_DIRECTORY,
+      `${path.basename(testInfo.file, ".spec.js")}-${locale.slice(0, 2)}`,
+    );
+    await use(async (name, targetPage = page) => {
+      await waitForRender(targetPage);
+      await expectNamedControls(targetPage);
+      await targetPage.screenshot({ path: path.join(directory, `${name}.png`), animations: "disabled" });
+      capturedDirectories.add(directory);
+    });
+  },
+});

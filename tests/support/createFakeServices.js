@@ -1,0 +1,13 @@
+const createFakeSecureStore = () => {
+  const values = new Map();
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => values.set(key, value),
+    removeItem: async (key) => values.delete(key),
+  };
+};
+
+export const createFakeServices = () => ({
+  apiUrl: "https://api.serba.test",
+  secureStore: createFakeSecureStore(),
+});

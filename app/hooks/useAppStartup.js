@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 
 import { configureApiClient } from "../api/client";
 import { monitorConnectivity } from "../api/connectivity";
-import { FONT_ASSETS } from "../constants/theme";
+import { FONT_ASSETS } from "../constants/fonts";
 import i18n from "../locales";
 import { getDeviceLanguage } from "../locales/getDeviceLanguage";
 import { usePreferencesStore } from "../stores/preferencesStore";

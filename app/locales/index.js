@@ -1,7 +1,7 @@
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 
-import { formatRupiah } from "../utils/formatRupiah";
+import { formatRupiah } from "../utils/money";
 import en from "./en";
 import id from "./id";
 

@@ -1,7 +1,7 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
-import { NAVIGATION_THEME } from "../constants/theme";
+import { navigationTheme } from "../constants/navigationTheme";
 import { useSocketBridge } from "../hooks/useSocketBridge";
 import { usePreferencesStore } from "../stores/preferencesStore";
 import { useSessionStore } from "../stores/sessionStore";
@@ -27,7 +27,7 @@ const RootNavigator = () => {
   useSocketBridge();
 
   return (
-    <NavigationContainer ref={navigationRef} theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
+    <NavigationContainer ref={navigationRef} theme={navigationTheme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {routes.map(({ name, component, options }) => (
           <Stack.Screen key={name} name={name} component={component} options={options} />

@@ -1,7 +1,7 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 
-import { getMe } from "../api/generated/operations";
+import { getProfile } from "../api/generated/operations";
 import { socket } from "../api/socket";
 import { useSessionStore } from "../stores/sessionStore";
 import { SOCKET_HANDLERS } from "./socketHandlers";
@@ -21,7 +21,7 @@ export const useSocketBridge = () => {
       onEvent: (type, data) => SOCKET_HANDLERS.forEach((handlers) => handlers[type]?.(data, { queryClient, services })),
       onSubscribed: () => queryClient.invalidateQueries(),
       // The server also sends 4401 when a slow network delays the auth message, so only an HTTP 401 signs out.
-      onUnauthorized: () => Promise.allSettled([getMe()]),
+      onUnauthorized: () => Promise.allSettled([getProfile()]),
     });
   }, [queryClient, services, token]);
 };

@@ -2,6 +2,7 @@ import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import { navigationTheme } from "../constants/navigationTheme";
+import { useLanguageSync } from "../hooks/auth/useLanguageSync";
 import { useSocketBridge } from "../hooks/useSocketBridge";
 import { usePreferencesStore } from "../stores/preferencesStore";
 import { useSessionStore } from "../stores/sessionStore";
@@ -25,6 +26,7 @@ const RootNavigator = () => {
   const hasSeenWelcome = usePreferencesStore((state) => state.hasSeenWelcome);
   const routes = selectRoutes(session, hasSeenWelcome);
   useSocketBridge();
+  useLanguageSync();
 
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme} documentTitle={{ enabled: false }}>

@@ -1,7 +1,7 @@
 import { randomUUID } from "expo-crypto";
 
 import { ApiError, CLIENT_ERROR_CODES, isRefusal } from "../api/ApiError";
-import { getIdempotencyKey } from "../api/generated/operations";
+import { getStoredResponse } from "../api/generated/operations";
 import { getCurrentUserStorage } from "./userStorage";
 
 const LOOKUP_DELAYS_MS = [0, 1_000, 2_000];
@@ -24,7 +24,7 @@ const createKeyRecord = (scope) => {
 /** Resolves to `{ status: "succeeded", body }`, `{ status: "absent" }` or `{ status: "unknown" }`. */
 const lookUpOutcome = async (key) => {
   try {
-    return { status: "succeeded", body: (await getIdempotencyKey({ key })).body };
+    return { status: "succeeded", body: (await getStoredResponse({ key })).body };
   } catch (error) {
     return { status: error.status === 404 ? "absent" : "unknown" };
   }

@@ -15,7 +15,7 @@ export const navigate = async (page, name, params) => {
 };
 
 export const loadApp = async (page, user, { route, params } = {}) => {
-  const session = user && { id: user.phone, token: user.token, needsProfileSetup: false };
+  const session = user && { id: user.id, token: user.token, needsProfileSetup: false };
   await page.addInitScript(prepareBrowser, { apiUrl: API_URL, session });
   await page.goto("/");
   if (route) await navigate(page, route, params);

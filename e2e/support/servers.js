@@ -21,10 +21,15 @@ databaseUrl.pathname += "_e2e";
 const servers = [
   {
     name: "api",
-    command: "poetry -C server run python -m dev.start --reset",
+    command: "poetry -C server run python -m dev.start --reset --host 127.0.0.1",
     cwd: repositoryRoot,
     url: `${API_URL}/health`,
-    env: { DATABASE_URL: databaseUrl.href, REDIS_PREFIX: `${REDIS_PREFIX}_e2e`, API_PORT: E2E_API_PORT },
+    env: {
+      DATABASE_URL: databaseUrl.href,
+      REDIS_PREFIX: `${REDIS_PREFIX}_e2e`,
+      API_PORT: E2E_API_PORT,
+      IS_SIMULATION_ENABLED: "false",
+    },
   },
   {
     // A production-mode bundle loads several times faster, and Metro still rebuilds only the edited files.

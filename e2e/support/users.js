@@ -2,9 +2,8 @@ import { randomInt } from "node:crypto";
 
 import { createApiClient } from "./apiClient";
 
-export const TEST_PIN = "582947";
+export const TEST_PIN = "147258";
 export const LONG_NAME = "Raden Ayu Kusumawardhani Prameswari Notonegoro";
-const MAX_TOPUP_AMOUNT = 10_000_000;
 
 const anonymousApi = createApiClient();
 
@@ -12,25 +11,8 @@ export const createPhoneNumber = () => `+62812${randomInt(10_000_000, 100_000_00
 
 export const getSmsCode = async (phone) => (await anonymousApi.get(`/dev/sms?phone=${encodeURIComponent(phone)}`)).code;
 
-export const signIn = async (phone) => {
-  await anonymousApi.post("/auth/code", { phone });
-  const { token } = await anonymousApi.post("/auth/verify", { phone, code: await getSmsCode(phone) });
-  return { phone, token, api: createApiClient(token) };
-};
-
-export const fundUser = async (user, amount) => {
-  for (let remaining = amount; remaining > 0; remaining -= MAX_TOPUP_AMOUNT) {
-    const body = { amount: Math.min(remaining, MAX_TOPUP_AMOUNT), method: "virtual_account" };
-    const topup = await user.api.post("/wallet/topups", body);
-    await anonymousApi.post(`/dev/topups/${topup.id}/confirm`);
-  }
-};
-
-/** Registers a user through the public API. `balance` is 0 or at least the minimum top-up; `pin: null` sets no PIN. */
-export const registerUser = async ({ name, balance = 0, pin = TEST_PIN }) => {
-  const user = await signIn(createPhoneNumber());
-  const { id } = await user.api.patch("/me", { name });
-  if (pin) await user.api.put("/me/pin", { pin });
-  await fundUser(user, balance);
-  return { ...user, id, name, pin };
+/** Registers a user and opens a session. `pin: null` sets no PIN. An existing `phone` only gets a new session. */
+export const registerUser = async ({ name, phone = createPhoneNumber(), balance = 0, pin = TEST_PIN }) => {
+  const { token, user } = await anonymousApi.post("/dev/users", { phone, name, balance, pin });
+  return { ...user, token, pin, api: createApiClient(token) };
 };

@@ -10,6 +10,7 @@ export const TEST_USER = {
   id: "7b0c6a52-3f0e-4c4b-9d55-0c1f6e2a9a01",
   phone: "+6281234500123",
   name: "Sari Wulandari",
+  language: "en",
   hasPin: true,
 };
 
@@ -96,6 +97,6 @@ export const fakeApi = {
     httpClient.defaults.adapter = handleRequest;
     requests.length = 0;
     handlers.clear();
-    this.on("getMe", TEST_USER);
+    this.on("getProfile", TEST_USER);
   },
 };

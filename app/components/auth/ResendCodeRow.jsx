@@ -2,13 +2,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../constants/theme";
-import { RESEND_DELAY_SECONDS } from "../../hooks/auth/useRequestCode";
 import { useRemainingSeconds } from "../../hooks/useRemainingSeconds";
 import { Button, CountdownRing, Text } from "../ui";
 
 const RING_SIZE = 68;
 
-const ResendCodeRow = ({ resendAt, isPending, onResendPress }) => {
+const ResendCodeRow = ({ resendAt, resendDelaySeconds, isPending, onResendPress }) => {
   const { t } = useTranslation();
   const remainingSeconds = useRemainingSeconds(resendAt);
 
@@ -28,7 +27,7 @@ const ResendCodeRow = ({ resendAt, isPending, onResendPress }) => {
 
   return (
     <View style={styles.row}>
-      <CountdownRing remainingSeconds={remainingSeconds} totalSeconds={RESEND_DELAY_SECONDS} size={RING_SIZE} />
+      <CountdownRing remainingSeconds={remainingSeconds} totalSeconds={resendDelaySeconds} size={RING_SIZE} />
       <View style={styles.text}>
         <Text variant="bodyStrong">{t("auth.code.notReceived")}</Text>
         <Text variant="label" weight="regular" color="textSecondary">

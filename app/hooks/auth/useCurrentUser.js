@@ -1,7 +1,11 @@
 import { useQuery } from "@tanstack/react-query";
 
-import { getMe } from "../../api/generated/operations";
+import { getProfile } from "../../api/generated/operations";
+import { useSessionStore } from "../../stores/sessionStore";
 
 export const CURRENT_USER_KEY = ["me"];
 
-export const useCurrentUser = () => useQuery({ queryKey: CURRENT_USER_KEY, queryFn: getMe });
+export const useCurrentUser = () => {
+  const isSignedIn = useSessionStore((state) => state.session !== null);
+  return useQuery({ queryKey: CURRENT_USER_KEY, queryFn: getProfile, enabled: isSignedIn });
+};

@@ -1,4 +1,4 @@
-import { logOut } from "../../api/generated/operations";
+import { signOut } from "../../api/generated/operations";
 import { endSession } from "../../stores/sessionLifecycle";
 import { useServices } from "../useServices";
 
@@ -6,6 +6,6 @@ import { useServices } from "../useServices";
 export const useSignOut = () => {
   const { secureStore } = useServices();
   return async () => {
-    await Promise.allSettled([logOut(), endSession(secureStore)]);
+    await Promise.allSettled([signOut(), endSession(secureStore)]);
   };
 };

@@ -21,7 +21,7 @@ const CodeEntryScreen = ({ navigation, route }) => {
   const getErrorMessage = useErrorMessage();
   const requestCode = useRequestCode();
   const verifyCode = useVerifyCode();
-  const resendAt = useCodeRequestStore((state) => state.resendAt);
+  const { resendAt, resendDelaySeconds } = useCodeRequestStore();
   const [code, setCode] = useState("");
   const [error, setError] = useState(null);
 
@@ -73,6 +73,7 @@ const CodeEntryScreen = ({ navigation, route }) => {
       />
       <ResendCodeRow
         resendAt={resendAt}
+        resendDelaySeconds={resendDelaySeconds}
         isPending={requestCode.isPending}
         onResendPress={() => requestCode.mutate(phone, { onSuccess: handleResent, onError: setError })}
       />

@@ -1,0 +1,88 @@
+import { createPhoneNumber, expect, getSmsCode, holdRequests, LONG_NAME, setOffline, test, TEST_PIN } from "../support";
+
+const pressButton = (page, name) => page.getByRole("button", { name, exact: true }).click();
+
+const captureAfterText = async (page, capture, text, name) => {
+  await expect(page.getByText(text).first()).toBeVisible();
+  await capture(name);
+};
+
+const requestCode = async (page, t) => {
+  const phone = createPhoneNumber();
+  await pressButton(page, t("auth.welcome.skip"));
+  await page.getByLabel(t("auth.phone.label")).fill(phone.slice(3));
+  await pressButton(page, t("auth.phone.submit"));
+  await expect(page.getByLabel(t("auth.code.label"))).toBeVisible();
+  return getSmsCode(phone);
+};
+
+test("welcome", async ({ page, t, openApp, capture }) => {
+  await openApp();
+  for (const name of ["rides", "deliveries", "wallet"]) {
+    await expect(page.getByRole("heading", { name: t(`auth.welcome.${name}.title`) })).toBeInViewport({ ratio: 1 });
+    await capture(`welcome-${name}`);
+    await pressButton(page, t(name === "wallet" ? "auth.welcome.start" : "common.continue"));
+  }
+});
+
+test("phone entry", async ({ page, t, openApp, capture }) => {
+  await openApp();
+  await pressButton(page, t("auth.welcome.skip"));
+  await captureAfterText(page, capture, t("auth.phone.title"), "phone");
+
+  await page.getByLabel(t("auth.phone.label")).fill("812");
+  await pressButton(page, t("auth.phone.submit"));
+  await captureAfterText(page, capture, t("errors.invalid_phone_number"), "phone-invalid");
+
+  await page.getByLabel(t("auth.phone.label")).fill("0895 3450 01234");
+  await setOffline(page);
+  await captureAfterText(page, capture, t("common.offline"), "phone-offline");
+
+  await setOffline(page, false);
+  await holdRequests(page, "/auth/code");
+  await pressButton(page, t("auth.phone.submit"));
+  await capture("phone-submitting");
+
+  await pressButton(page, t("auth.privacy.title"));
+  await captureAfterText(page, capture, t("auth.privacy.message"), "privacy");
+});
+
+test("code entry", async ({ page, t, api, openApp, capture }) => {
+  await page.clock.install();
+  await openApp();
+  const code = await requestCode(page, t);
+  const codeField = page.getByLabel(t("auth.code.label"));
+  await codeField.fill("482");
+  await capture("code");
+
+  await codeField.fill(code === "000000" ? "111111" : "000000");
+  await captureAfterText(page, capture, t("errors.wrong_code", { attemptsLeft: 4 }), "code-wrong");
+
+  await api.post("/dev/clock", { advanceSeconds: 301 });
+  await page.clock.fastForward(301_000);
+  await codeField.fill(code);
+  await captureAfterText(page, capture, t("errors.code_expired"), "code-expired");
+});
+
+test("profile setup", async ({ page, t, openApp, capture, isExtreme }) => {
+  await openApp();
+  await page.getByLabel(t("auth.code.label")).fill(await requestCode(page, t));
+  await captureAfterText(page, capture, t("auth.profile.title"), "profile");
+
+  await page.getByLabel(t("auth.profile.name")).fill(isExtreme ? LONG_NAME : "Sari Wulandari");
+  await page.getByLabel(t("auth.profile.email")).fill("sari@contoh");
+  await pressButton(page, t("common.continue"));
+  await captureAfterText(page, capture, t("auth.profile.emailInvalid"), "profile-invalid");
+
+  await page.getByLabel(t("auth.profile.email")).fill("");
+  await pressButton(page, t("common.continue"));
+  const pinField = page.getByLabel(t("auth.pin.label"), { exact: true });
+  await pinField.fill("147");
+  await capture("pin");
+
+  await pinField.fill(TEST_PIN);
+  await captureAfterText(page, capture, t("auth.pin.confirmMessage"), "pin-confirm");
+
+  await page.getByLabel(t("auth.pin.confirmLabel")).fill("999999");
+  await captureAfterText(page, capture, t("auth.pin.mismatch"), "pin-mismatch");
+});

@@ -1,0 +1,14 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+export const pressButton = async (name) => {
+  const button = await screen.findByRole("button", { name });
+  await act(async () => fireEvent.press(button));
+};
+
+export const enterText = async (label, text) => {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+};
+
+/** Needs jest.useFakeTimers() before the app renders. */
+export const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Notice, TextField } from "../ui";
 
-const MAX_NAME_LENGTH = 60;
+const MAX_NAME_LENGTH = 80;
 const MAX_EMAIL_LENGTH = 254;
 
 /** The name and email fields of `form`, which comes from useProfileForm. */

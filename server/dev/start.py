@@ -14,6 +14,7 @@ from honcho.manager import Manager
 from dev.databases import drop_database, ensure_database
 from dev.logins import LOGINS, TEST_PIN
 from dev.resources import create_dev_resources
+from dev.sample_map.setup import ensure_map
 from dev.settings import DevSettings, load_dev_settings
 from serba.infrastructure.discovery import import_modules
 from serba.infrastructure.migrations import migrate_database
@@ -71,6 +72,7 @@ def start_server(
 ) -> None:
     settings = load_dev_settings()
     prepare_servers(settings, should_reset=should_reset)
+    ensure_map(settings)
     asyncio.run(run_seeds())
     typer.echo(f"API: {settings.local_url}\nTest logins (PIN {TEST_PIN}; the app shows the SMS code):")
     for login in LOGINS:

@@ -25,7 +25,14 @@ class EnvironmentSettings(BaseSettings):
     )
 
 
-class Settings(EnvironmentSettings):
+class MapSettings(EnvironmentSettings):
+    """All that the map importer needs, so that it runs without a database or secrets."""
+
+    map_directory: Path = SERVER_DIRECTORY / "data" / "map"
+    map_assets_directory: Path = SERVER_DIRECTORY.parent / "assets" / "map"
+
+
+class Settings(MapSettings):
     """Each field is read from the environment variable of the same name in upper case."""
 
     database_url: str
@@ -35,8 +42,6 @@ class Settings(EnvironmentSettings):
     secret_key: Secret
     public_url: str
     timezone: ZoneInfo = ZoneInfo("Asia/Jakarta")
-    map_directory: Path = SERVER_DIRECTORY / "data" / "map"
-    map_assets_directory: Path = SERVER_DIRECTORY.parent / "assets" / "map"
     upload_directory: Path = SERVER_DIRECTORY / "data" / "uploads"
     traffic_duration_factor: float = 2.3
     commission_pct: int = Field(default=20, ge=0, le=100)

@@ -1,0 +1,40 @@
+"""The places file of a map build."""
+
+import json
+from collections.abc import Sequence
+from dataclasses import astuple, dataclass
+from pathlib import Path
+
+import shapely
+
+from serba.geo.places.areas import NamedArea
+from serba.geo.schemas import Coordinates, PlaceCategory
+
+
+@dataclass(frozen=True, slots=True)
+class Place:
+    category: PlaceCategory
+    name: str
+    aliases: list[str]
+    address: str
+    lat: float
+    lng: float
+    importance: float
+
+    @property
+    def coordinates(self) -> Coordinates:
+        return Coordinates(lat=self.lat, lng=self.lng)
+
+
+def write_places_file(path: Path, places: Sequence[Place], areas: Sequence[NamedArea]) -> None:
+    content = {
+        "places": [astuple(place) for place in places],
+        "areas": [(area.name, shapely.to_wkt(area.geometry)) for area in areas],
+    }
+    path.write_text(json.dumps(content), encoding="utf-8")
+
+
+def read_places_file(path: Path) -> tuple[list[Place], list[NamedArea]]:
+    content = json.loads(path.read_bytes())
+    places = [Place(PlaceCategory(category), *fields) for category, *fields in content["places"]]
+    return places, [NamedArea(name, shapely.from_wkt(wkt)) for name, wkt in content["areas"]]

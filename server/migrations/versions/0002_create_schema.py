@@ -191,6 +191,7 @@ def upgrade() -> None:
         sa.Column("failed_pin_count", sa.BigInteger(), nullable=False),
         sa.Column("frozen_until", sa.DateTime(timezone=True), nullable=True),
         sa.Column("is_frozen_by_operator", sa.Boolean(), nullable=False),
+        sa.Column("payouts_blocked_until", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_wallet_security_user_id")),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_wallet_security")),
     )
@@ -266,6 +267,19 @@ def upgrade() -> None:
         ["user_id", "type", "created_at", "id"],
         unique=False,
     )
+    op.create_table(
+        "biometric_credentials",
+        sa.Column("credential_hash", sa.Text(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["user_sessions.id"], name=op.f("fk_biometric_credentials_session_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_biometric_credentials_user_id")),
+        sa.PrimaryKeyConstraint("credential_hash", name=op.f("pk_biometric_credentials")),
+    )
+    op.create_index(op.f("ix_biometric_credentials_session_id"), "biometric_credentials", ["session_id"], unique=False)
+    op.create_index(op.f("ix_biometric_credentials_user_id"), "biometric_credentials", ["user_id"], unique=False)
     op.create_table(
         "push_tokens",
         sa.Column("token", sa.Text(), nullable=False),

@@ -49,3 +49,33 @@ class WrongPinError(ConflictError):
 class WeakPinError(ConflictError):
     code = "weak_pin"
     message_template = "The PIN consists of equal or consecutive digits"
+
+
+class BiometricCredentialInvalidError(ConflictError):
+    code = "biometric_credential_invalid"
+    message_template = "biometricCredential is unknown or revoked"
+
+
+class PayoutsBlockedError(ConflictError):
+    code = "payouts_blocked"
+    message_template = "Payouts are blocked after a PIN reset for remaining_seconds={remaining_seconds}"
+
+
+class DeletionPendingError(ConflictError):
+    code = "deletion_pending"
+    message_template = "The user has requested account deletion"
+
+
+class AmountBelowMinimumError(ConflictError):
+    code = "amount_below_minimum"
+    message_template = "amount={amount} is below min_amount={min_amount}"
+
+
+class AmountAboveMaximumError(ConflictError):
+    code = "amount_above_maximum"
+    message_template = "amount={amount} is above max_amount={max_amount}"
+
+
+class DailyLimitExceededError(ConflictError):
+    code = "daily_limit_exceeded"
+    message_template = "The amount exceeds remaining_amount={remaining_amount} of daily_limit={daily_limit}"

@@ -43,7 +43,7 @@ class TransactionSource(StrEnum):
 
 
 class WalletSecurity(Base):
-    """PIN attempts and freezes. A user without a row has neither."""
+    """PIN attempts, freezes and the payout block after a PIN reset. A user without a row has none of them."""
 
     __tablename__ = "wallet_security"
 
@@ -51,6 +51,17 @@ class WalletSecurity(Base):
     failed_pin_count: Mapped[int] = mapped_column(default=0)
     frozen_until: Mapped[datetime | None]
     is_frozen_by_operator: Mapped[bool] = mapped_column(default=False)
+    payouts_blocked_until: Mapped[datetime | None]
+
+
+class BiometricCredential(Base):
+    """A random secret that replaces the PIN. It belongs to one session, so signing out revokes it."""
+
+    __tablename__ = "biometric_credentials"
+
+    credential_hash: Mapped[str] = mapped_column(primary_key=True)
+    session_id: Mapped[UUID] = mapped_column(ForeignKey("user_sessions.id", ondelete="CASCADE"), index=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
 
 
 class WalletTransaction(Entity):

@@ -1,32 +1,26 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncSession
-
+from serba.auth.codes import consume_code
+from serba.auth.models import UserSession
+from serba.auth.sessions import revoke_sessions
 from serba.infrastructure.hashing import hash_secret, verify_secret
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.users.models import User
 from serba.users.service import lock_user
+from serba.wallet.biometrics import revoke_credentials
 from serba.wallet.errors import CurrentPinRequiredError, PinNotSetError, WalletFrozenError, WeakPinError, WrongPinError
-from serba.wallet.freeze import get_frozen_seconds
-from serba.wallet.models import WalletSecurity
+from serba.wallet.freeze import get_frozen_seconds, lock_wallet_security
 
 MAX_PIN_ATTEMPTS = 5
 FREEZE_DURATION = timedelta(minutes=30)
+PAYOUT_BLOCK_DURATION = timedelta(hours=24)
 DIGIT_RUN = "01234567890"
 
 
 def check_pin_strength(pin: str) -> None:
     if len(set(pin)) == 1 or pin in DIGIT_RUN or pin in DIGIT_RUN[::-1]:
         raise WeakPinError()
-
-
-async def lock_wallet_security(session: AsyncSession, user_id: UUID) -> WalletSecurity:
-    """Create the row if it is absent; the no-op update locks an existing one."""
-    statement = insert(WalletSecurity).values(user_id=user_id)
-    statement = statement.on_conflict_do_update(index_elements=["user_id"], set_={"user_id": user_id})
-    return (await session.scalars(statement.returning(WalletSecurity).execution_options(populate_existing=True))).one()
 
 
 async def verify_pin(uow: UnitOfWork, user: User, pin: str) -> None:
@@ -58,3 +52,19 @@ async def set_pin(uow: UnitOfWork, *, user_id: UUID, pin: str, current_pin: str 
             raise CurrentPinRequiredError()
         await verify_pin(uow, user, current_pin)
     user.pin_hash = await hash_secret(uow.settings, pin)
+
+
+async def reset_pin(uow: UnitOfWork, user_session: UserSession, *, code: str, pin: str) -> None:
+    """Replace a forgotten PIN. A freeze continues, because whoever guessed the PIN may also hold the SIM card."""
+    check_pin_strength(pin)
+    user = await lock_user(uow, user_session.user_id)
+    if user.phone is None or not user.has_pin:
+        raise PinNotSetError()
+    await consume_code(uow, phone=user.phone, code=code)
+
+    user.pin_hash = await hash_secret(uow.settings, pin)
+    security = await lock_wallet_security(uow.session, user.id)
+    security.failed_pin_count = 0
+    security.payouts_blocked_until = uow.now + PAYOUT_BLOCK_DURATION
+    await revoke_credentials(uow, user)
+    await revoke_sessions(uow, user.id, UserSession.id != user_session.id)

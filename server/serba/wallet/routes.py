@@ -6,9 +6,9 @@ from fastapi import APIRouter, Query
 from serba.auth.dependencies import CurrentUser
 from serba.infrastructure.dependencies import UnitOfWorkDep
 from serba.infrastructure.pagination import Page, PageRequestDep
-from serba.wallet import pins, service
+from serba.wallet import service
 from serba.wallet.models import TransactionType
-from serba.wallet.schemas import PinUpdate, TransactionResponse, WalletResponse
+from serba.wallet.schemas import TransactionResponse, WalletResponse
 
 router = APIRouter(tags=["wallet"])
 
@@ -33,8 +33,3 @@ async def list_transactions(
 async def get_transaction(transaction_id: UUID, user: CurrentUser, uow: UnitOfWorkDep) -> TransactionResponse:
     transaction = await service.get_transaction(uow, user_id=user.id, transaction_id=transaction_id)
     return service.serialize_transaction(transaction)
-
-
-@router.put("/me/pin", status_code=204)
-async def set_pin(body: PinUpdate, user: CurrentUser, uow: UnitOfWorkDep) -> None:
-    await pins.set_pin(uow, user_id=user.id, pin=body.pin, current_pin=body.current_pin)

@@ -1,6 +1,8 @@
 from datetime import datetime
-from typing import Literal
+from typing import Annotated, Literal, Self
 from uuid import UUID
+
+from pydantic import Field, model_validator
 
 from serba.infrastructure.events import Event
 from serba.infrastructure.schemas import RequestModel, ResponseModel, SixDigits
@@ -44,3 +46,29 @@ class TransactionResponse(ResponseModel):
 class PinUpdate(RequestModel):
     pin: SixDigits
     current_pin: SixDigits | None = None
+
+
+class PinConfirmation(RequestModel):
+    pin: SixDigits
+
+
+class PinReset(RequestModel):
+    code: SixDigits
+    pin: SixDigits
+
+
+class BiometricCredentialResponse(ResponseModel):
+    credential: str
+
+
+class PinOrBiometricRequest(RequestModel):
+    """Exactly one of `pin` and `biometricCredential` is required."""
+
+    pin: SixDigits | None = None
+    biometric_credential: Annotated[str, Field(pattern=r"^[A-Za-z0-9_-]+$", max_length=100)] | None = None
+
+    @model_validator(mode="after")
+    def check_single_secret(self) -> Self:
+        if (self.pin is None) == (self.biometric_credential is None):
+            raise ValueError("Exactly one of pin and biometricCredential is required")
+        return self

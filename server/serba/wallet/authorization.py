@@ -1,0 +1,27 @@
+from serba.infrastructure.clock import get_remaining_seconds
+from serba.infrastructure.unit_of_work import UnitOfWork
+from serba.users.models import User
+from serba.wallet.biometrics import verify_credential
+from serba.wallet.errors import DeletionPendingError, PayoutsBlockedError
+from serba.wallet.freeze import check_wallet_active
+from serba.wallet.models import WalletSecurity
+from serba.wallet.pins import verify_pin
+
+
+async def authorize_payout(
+    uow: UnitOfWork, user: User, *, pin: str | None = None, biometric_credential: str | None = None
+) -> None:
+    """Authorize a transfer, QR payment, bill or withdrawal. Call it before locking, because hashing a PIN is slow."""
+    if user.deletion_requested_at:
+        raise DeletionPendingError()
+    security = await uow.session.get(WalletSecurity, user.id)
+    check_wallet_active(security, uow.now)
+    if security and security.payouts_blocked_until and security.payouts_blocked_until > uow.now:
+        raise PayoutsBlockedError(remaining_seconds=get_remaining_seconds(security.payouts_blocked_until, uow.now))
+
+    if pin is not None:
+        await verify_pin(uow, user, pin)
+    elif biometric_credential is not None:
+        await verify_credential(uow, user.id, biometric_credential)
+    else:
+        raise ValueError("Either pin or biometric_credential is required")

@@ -2,8 +2,11 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
+from sqlalchemy import delete
+from sqlalchemy.dialects.postgresql import insert
+
 from serba.infrastructure.unit_of_work import UnitOfWork
-from serba.notifications.models import NotificationChannel, PendingNotification
+from serba.notifications.models import NotificationChannel, PendingNotification, PushPlatform, PushToken
 from serba.users.models import Language
 
 
@@ -43,3 +46,11 @@ def queue_notification(
             expires_at=now + template.lifetime,
         )
     )
+
+
+async def register_push_token(uow: UnitOfWork, *, session_id: UUID, token: str, platform: PushPlatform) -> None:
+    """Replace the session's token. A token moves to the session that registered it last."""
+    await uow.session.execute(delete(PushToken).where(PushToken.session_id == session_id))
+    owner = {"session_id": session_id, "platform": platform}
+    statement = insert(PushToken).values(token=token, **owner)
+    await uow.session.execute(statement.on_conflict_do_update(index_elements=["token"], set_=owner))

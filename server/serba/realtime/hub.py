@@ -39,7 +39,7 @@ class EventHub:
         self.reader_task.cancel()
         with suppress(asyncio.CancelledError):
             await self.reader_task
-        await self.pubsub.aclose()  # type: ignore[no-untyped-call]
+        await self.pubsub.aclose()
 
     async def subscribe(self, channel_name: str, subscriber: Subscriber) -> None:
         """Return once Redis has confirmed the subscription, so that no later event is missed."""

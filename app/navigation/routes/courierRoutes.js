@@ -1,1 +1,3 @@
-export default [];
+import CourierBookingScreen from "../../screens/courier/CourierBookingScreen";
+
+export default [{ name: "CourierBooking", component: CourierBookingScreen }];

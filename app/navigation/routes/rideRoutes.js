@@ -1,1 +1,3 @@
-export default [];
+import RideBookingScreen from "../../screens/ride/RideBookingScreen";
+
+export default [{ name: "RideBooking", component: RideBookingScreen }];

@@ -1,0 +1,32 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import MissingPickupNotice from "../checkout/MissingPickupNotice";
+import PaymentRow from "../checkout/PaymentRow";
+import QuoteErrorNotice from "../checkout/QuoteErrorNotice";
+import { Notice } from "../ui";
+import DriverNoteButton from "./DriverNoteButton";
+import VehicleOptions from "./VehicleOptions";
+
+const RideOptions = ({ booking }) => {
+  const { t } = useTranslation();
+  const { stops, quoteQuery, option, checkout } = booking;
+  const hasEstimates = Boolean(quoteQuery.options) || quoteQuery.isFetching || stops.isLocating;
+
+  return (
+    <>
+      <MissingPickupNotice stops={stops} service="ride" />
+      <QuoteErrorNotice query={quoteQuery} onChangeAddress={stops.chooseRefusedStop} />
+      {hasEstimates && (
+        <VehicleOptions options={quoteQuery.options} selectedVehicle={booking.vehicle} onSelect={booking.setVehicle} />
+      )}
+      {option?.hasToll && <Notice tone="warning" icon="information-circle" message={t("ride.tollNotice")} />}
+      <View>
+        <PaymentRow checkout={checkout} />
+        <DriverNoteButton note={booking.pickupNote} onChange={booking.setPickupNote} />
+      </View>
+    </>
+  );
+};
+
+export default RideOptions;

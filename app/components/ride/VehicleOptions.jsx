@@ -1,0 +1,77 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "../../constants/theme";
+import { formatRupiah } from "../../utils/money";
+import { formatDistance, formatDuration } from "../../utils/units";
+import SelectableCard from "../checkout/SelectableCard";
+import { Illustration, Skeleton, Text } from "../ui";
+
+const VEHICLES = ["motorcycle", "car"];
+
+const Estimate = ({ option }) => (
+  <>
+    <Text variant="caption" color="textSecondary">
+      {formatDistance(option.distanceKm)} · {formatDuration(option.durationSeconds)}
+    </Text>
+    <View style={styles.prices}>
+      <Text variant="subtitle" weight="bold">
+        {formatRupiah(option.total)}
+      </Text>
+      {option.discount > 0 && (
+        <Text aria-hidden variant="caption" color="textSecondary" style={styles.originalFare}>
+          {formatRupiah(option.fare)}
+        </Text>
+      )}
+    </View>
+  </>
+);
+
+const EstimateSkeleton = () => (
+  <View style={styles.skeleton}>
+    <Skeleton width="70%" height={12} />
+    <Skeleton width="55%" height={18} />
+  </View>
+);
+
+/** `options` is undefined while the quote loads. A vehicle that has no option has no route. */
+const VehicleOptions = ({ options, selectedVehicle, onSelect }) => {
+  const { t } = useTranslation();
+
+  return (
+    <View role="radiogroup" style={styles.row}>
+      {VEHICLES.map((vehicle) => {
+        const option = options?.find((candidate) => candidate.vehicle === vehicle);
+        const isUnavailable = Boolean(options) && !option;
+        return (
+          <SelectableCard
+            key={vehicle}
+            isSelected={vehicle === selectedVehicle}
+            isDisabled={isUnavailable}
+            onSelect={() => onSelect(vehicle)}
+          >
+            <Illustration name={vehicle} size={52} style={styles.illustration} />
+            <Text variant="subtitle">{t(`ride.vehicles.${vehicle}`)}</Text>
+            {option && <Estimate option={option} />}
+            {!options && <EstimateSkeleton />}
+            {isUnavailable && (
+              <Text variant="caption" color="textSecondary">
+                {t("ride.vehicleUnavailable")}
+              </Text>
+            )}
+          </SelectableCard>
+        );
+      })}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: spacing.md },
+  illustration: { marginTop: -spacing.sm, marginBottom: spacing.xs },
+  prices: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: spacing.xs },
+  originalFare: { textDecorationLine: "line-through" },
+  skeleton: { height: 42, justifyContent: "space-evenly" },
+});
+
+export default VehicleOptions;

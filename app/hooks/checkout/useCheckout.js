@@ -1,0 +1,64 @@
+import { useNavigation } from "@react-navigation/native";
+import { useQueryClient } from "@tanstack/react-query";
+import { useState } from "react";
+
+import { isRefusal } from "../../api/ApiError";
+import { createOrder } from "../../api/generated/operations";
+import { usePaymentMethodStore } from "../../stores/paymentMethodStore";
+import { triggerHaptic } from "../../utils/haptics";
+import { useIsOffline } from "../useIsOffline";
+import { useMoneyMutation } from "../useMoneyMutation";
+import { WALLET_KEY } from "../wallet/useWallet";
+import { useOrderRefusal } from "./useOrderRefusal";
+
+const usePaymentMethod = (initialPaymentMethod) => {
+  const [paymentMethod, setPaymentMethod] = useState(
+    () => initialPaymentMethod ?? usePaymentMethodStore.getState().paymentMethod,
+  );
+  const choosePaymentMethod = (nextMethod) => {
+    setPaymentMethod(nextMethod);
+    usePaymentMethodStore.setState({ paymentMethod: nextMethod });
+  };
+  return [paymentMethod, choosePaymentMethod];
+};
+
+/**
+ * Holds the payment method and turns `option`, one option of `quoteQuery`, into an order.
+ * `placeOrder(fields)` takes the order's other fields. On success only Home and Tracking remain on the stack.
+ */
+export const useCheckout = ({ scope, quoteQuery, option, initialPaymentMethod, onRemovePromo, onPlaced }) => {
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const isOffline = useIsOffline();
+  const [paymentMethod, setPaymentMethod] = usePaymentMethod(initialPaymentMethod);
+  const explainRefusal = useOrderRefusal({ onPayCash: () => setPaymentMethod("cash"), onRemovePromo });
+
+  const { submit, isPending, isChecking } = useMoneyMutation({
+    scope: `order:${scope}`,
+    mutationFn: (body, idempotencyKey) => createOrder({ body, idempotencyKey }),
+    onSuccess: (order) => {
+      triggerHaptic("success");
+      queryClient.invalidateQueries({ queryKey: WALLET_KEY });
+      queryClient.invalidateQueries({ queryKey: ["orders"] });
+      navigation.reset({ index: 1, routes: [{ name: "Main" }, { name: "Tracking", params: { orderId: order.id } }] });
+      onPlaced?.(order);
+    },
+    onError: (error) => {
+      if (isRefusal(error)) {
+        quoteQuery.refetch();
+        queryClient.invalidateQueries({ queryKey: WALLET_KEY });
+      }
+      explainRefusal(error);
+    },
+  });
+
+  return {
+    total: option?.total,
+    paymentMethod,
+    setPaymentMethod,
+    canPlaceOrder: Boolean(option) && !isOffline,
+    placeOrder: (fields) => submit({ quoteId: option.quoteId, paymentMethod, ...fields }),
+    isPending,
+    isChecking,
+  };
+};

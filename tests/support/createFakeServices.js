@@ -1,3 +1,6 @@
+import { tileMapRenderer } from "../../app/components/map/tile/tileMapRenderer";
+import { createFakeLocationService, createFakeTileService } from "./fakeMapServices";
+
 const createFakeSecureStore = () => {
   const values = new Map();
   return {
@@ -9,5 +12,8 @@ const createFakeSecureStore = () => {
 
 export const createFakeServices = () => ({
   apiUrl: "https://api.serba.test",
+  location: createFakeLocationService(),
+  mapRenderer: tileMapRenderer,
   secureStore: createFakeSecureStore(),
+  tiles: createFakeTileService(),
 });

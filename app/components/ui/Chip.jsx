@@ -5,7 +5,7 @@ import Icon from "./Icon";
 import Text from "./Text";
 import Touchable from "./Touchable";
 
-const Chip = ({ label, icon, isSelected = false, isDisabled, style, ...touchableProps }) => {
+const Chip = ({ label, icon, isSelected = false, isDisabled, numberOfLines, style, ...touchableProps }) => {
   const color = isSelected ? "brandText" : "banner";
 
   return (
@@ -18,7 +18,13 @@ const Chip = ({ label, icon, isSelected = false, isDisabled, style, ...touchable
       {...touchableProps}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
-      <Text variant="label" weight={isSelected ? "semibold" : "medium"} color={color} style={styles.label}>
+      <Text
+        variant="label"
+        weight={isSelected ? "semibold" : "medium"}
+        color={color}
+        numberOfLines={numberOfLines}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

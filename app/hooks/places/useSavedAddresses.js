@@ -1,6 +1,7 @@
-import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useQuery, useQueryClient } from "@tanstack/react-query";
 
 import { createAddress, deleteAddress, listAddresses, updateAddress } from "../../api/generated/operations";
+import { useSingleMutation } from "../useSingleMutation";
 
 const SAVED_ADDRESSES_KEY = ["savedAddresses"];
 
@@ -14,7 +15,10 @@ export const useSavedAddresses = () =>
 const useAddressMutation = (mutationFn) => {
   const queryClient = useQueryClient();
   // The list is also refetched after a failure, because a request that timed out may have been applied.
-  return useMutation({ mutationFn, onSettled: () => queryClient.invalidateQueries({ queryKey: SAVED_ADDRESSES_KEY }) });
+  return useSingleMutation({
+    mutationFn,
+    onSettled: () => queryClient.invalidateQueries({ queryKey: SAVED_ADDRESSES_KEY }),
+  });
 };
 
 /** Updates the address if the variables have an `id`, and otherwise creates it. */

@@ -2,6 +2,7 @@ import account from "./account.json";
 import auth from "./auth.json";
 import bills from "./bills.json";
 import chat from "./chat.json";
+import checkout from "./checkout.json";
 import common from "./common.json";
 import courier from "./courier.json";
 import dramas from "./dramas.json";
@@ -27,6 +28,7 @@ export default {
   auth,
   bills,
   chat,
+  checkout,
   common,
   courier,
   dramas,

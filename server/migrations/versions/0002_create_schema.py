@@ -56,6 +56,84 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "promos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("valid_date", sa.Date(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("discount_pct", sa.BigInteger(), nullable=False),
+        sa.Column("max_discount", sa.BigInteger(), nullable=False),
+        sa.Column("min_spend", sa.BigInteger(), nullable=False),
+        sa.Column("services", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("per_user_limit", sa.BigInteger(), nullable=False),
+        sa.Column("total_quota", sa.BigInteger(), nullable=True),
+        sa.Column("redemption_count", sa.BigInteger(), nullable=False),
+        sa.CheckConstraint("discount_pct BETWEEN 1 AND 100", name=op.f("ck_promos_discount_pct_range")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_promos")),
+        sa.UniqueConstraint("code", "valid_date", name=op.f("uq_promos_code_valid_date")),
+    )
+    op.create_index(op.f("ix_promos_valid_date"), "promos", ["valid_date"], unique=False)
+    op.create_table(
+        "restaurants",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "cuisine",
+            sa.Enum(
+                "indonesian",
+                "padang",
+                "chicken",
+                "noodles",
+                "satay",
+                "seafood",
+                "chinese",
+                "japanese",
+                "korean",
+                "western",
+                "healthy",
+                "snacks",
+                "drinks",
+                "other",
+                name="cuisine",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("opens_at", sa.Time(), nullable=False),
+        sa.Column("closes_at", sa.Time(), nullable=False),
+        sa.Column("is_accepting_orders", sa.Boolean(), nullable=False),
+        sa.Column("is_listed", sa.Boolean(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("dish_names", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("photo_key", sa.Text(), nullable=True),
+        sa.Column("thumbnail_key", sa.Text(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_restaurants")),
+        sa.UniqueConstraint("code", name=op.f("uq_restaurants_code")),
+    )
+    op.create_index(op.f("ix_restaurants_cuisine"), "restaurants", ["cuisine"], unique=False)
+    op.create_index(
+        "ix_restaurants_position",
+        "restaurants",
+        [sa.literal_column("point(radians(lng), asinh(tan(radians(lat))))")],
+        unique=False,
+        postgresql_using="gist",
+    )
+    op.create_index(
+        op.f("ix_restaurants_search_text"),
+        "restaurants",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_table(
         "sms_codes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -111,6 +189,27 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_ledger_user_accounts")),
     )
     op.create_table(
+        "menu_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("restaurant_id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("section", sa.Text(), nullable=False),
+        sa.Column("sort_order", sa.BigInteger(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("price", sa.BigInteger(), nullable=False),
+        sa.Column("available", sa.Boolean(), nullable=False),
+        sa.Column("photo_key", sa.Text(), nullable=True),
+        sa.Column("thumbnail_key", sa.Text(), nullable=True),
+        sa.CheckConstraint("price > 0", name=op.f("ck_menu_items_positive_price")),
+        sa.ForeignKeyConstraint(
+            ["restaurant_id"], ["restaurants.id"], name=op.f("fk_menu_items_restaurant_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_menu_items")),
+        sa.UniqueConstraint("restaurant_id", "code", name=op.f("uq_menu_items_restaurant_id_code")),
+    )
+    op.create_table(
         "pending_notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -131,6 +230,20 @@ def upgrade() -> None:
         op.f("ix_pending_notifications_next_attempt_at"), "pending_notifications", ["next_attempt_at"], unique=False
     )
     op.create_index(op.f("ix_pending_notifications_user_id"), "pending_notifications", ["user_id"], unique=False)
+    op.create_table(
+        "promo_redemptions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("promo_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("phone_hash", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["promo_id"], ["promos.id"], name=op.f("fk_promo_redemptions_promo_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_promo_redemptions")),
+        sa.UniqueConstraint("order_id", name=op.f("uq_promo_redemptions_order_id")),
+    )
+    op.create_index(
+        op.f("ix_promo_redemptions_promo_id_phone_hash"), "promo_redemptions", ["promo_id", "phone_hash"], unique=False
+    )
     op.create_table(
         "topups",
         sa.Column("id", sa.Uuid(), nullable=False),

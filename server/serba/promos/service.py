@@ -1,0 +1,71 @@
+from datetime import date
+
+from sqlalchemy import Select, func, select
+from sqlalchemy.dialects.postgresql import insert
+
+from serba.infrastructure.hashing import compute_keyed_hash
+from serba.infrastructure.pagination import MAX_PAGE_SIZE
+from serba.infrastructure.unit_of_work import UnitOfWork
+from serba.pricing.schemas import OrderKind
+from serba.promos.models import Promo, PromoRedemption
+from serba.promos.rules import PromoEvaluation, PromoUsage, evaluate_usage
+from serba.promos.schemas import PromoInput, PromoOffer, PromoResponse, PromoTerms
+from serba.users.models import User
+
+
+def compute_phone_hash(uow: UnitOfWork, user: User) -> str:
+    return compute_keyed_hash(uow.settings, f"promo:{user.phone}")
+
+
+def select_usages(uow: UnitOfWork, user: User) -> Select[Promo, int]:
+    use_count = select(func.count()).where(
+        PromoRedemption.promo_id == Promo.id, PromoRedemption.phone_hash == compute_phone_hash(uow, user)
+    )
+    return select(Promo, use_count.scalar_subquery())
+
+
+async def list_promo_usages(uow: UnitOfWork, *, user: User, valid_date: date) -> list[PromoUsage]:
+    statement = select_usages(uow, user).where(Promo.valid_date == valid_date).order_by(Promo.created_at, Promo.code)
+    return [PromoUsage(*row) for row in await uow.session.execute(statement.limit(MAX_PAGE_SIZE))]
+
+
+async def find_promo_usage(uow: UnitOfWork, *, user: User, code: str) -> PromoUsage | None:
+    """Return today's promo with this upper-case code, or else one of another day."""
+    statement = select_usages(uow, user).where(Promo.code == code).order_by(Promo.valid_date != uow.today).limit(1)
+    row = (await uow.session.execute(statement)).first()
+    return PromoUsage(*row) if row else None
+
+
+async def evaluate_promo(uow: UnitOfWork, *, user: User, code: str, service: OrderKind, total: int) -> PromoEvaluation:
+    usage = await find_promo_usage(uow, user=user, code=code)
+    return evaluate_usage(usage, code=code, service=service, total=total, today=uow.today)
+
+
+async def list_promo_offers(uow: UnitOfWork, *, user: User, service: OrderKind, total: int) -> list[PromoOffer]:
+    """Rank today's promos: the largest saving first, then those closest to their minimum spend, then the rest."""
+    usages = await list_promo_usages(uow, user=user, valid_date=uow.today)
+    offers = [serialize_offer(usage, service=service, total=total, today=uow.today) for usage in usages]
+    return sorted(offers, key=lambda offer: (-offer.discount, offer.missing_amount is None, offer.missing_amount or 0))
+
+
+async def upsert_promo(uow: UnitOfWork, promo: PromoInput) -> Promo:
+    values = promo.model_dump(by_alias=False)
+    statement = insert(Promo).values(created_at=uow.now, **values)
+    statement = statement.on_conflict_do_update(index_elements=["code", "valid_date"], set_=values)
+    return (await uow.session.scalars(statement.returning(Promo).execution_options(populate_existing=True))).one()
+
+
+def serialize_promo(usage: PromoUsage) -> PromoResponse:
+    terms = PromoTerms.model_validate(usage.promo)
+    return PromoResponse(**dict(terms), remaining_uses=usage.remaining_uses, is_sold_out=usage.is_sold_out)
+
+
+def serialize_offer(usage: PromoUsage, *, service: OrderKind, total: int, today: date) -> PromoOffer:
+    evaluation = evaluate_usage(usage, code=usage.promo.code, service=service, total=total, today=today)
+    error = evaluation.error
+    return PromoOffer(
+        promo=serialize_promo(usage),
+        discount=evaluation.discount,
+        error_code=error.code if error else None,
+        missing_amount=error.details.get("missing_amount") if error else None,
+    )

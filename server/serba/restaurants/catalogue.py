@@ -1,0 +1,54 @@
+"""Writes to restaurants and dishes. Rows are found by their codes, so repeating a write changes nothing."""
+
+from collections.abc import Sequence
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+
+from serba.infrastructure.database import with_row_lock
+from serba.infrastructure.storage import save_image
+from serba.infrastructure.unit_of_work import UnitOfWork
+from serba.restaurants.models import MenuItem, PhotoMixin, Restaurant
+from serba.restaurants.schemas import MenuItemInput, RestaurantInput
+from serba.restaurants.search_text import build_search_text
+
+PHOTO_MAX_SIDE = 1200
+THUMBNAIL_MAX_SIDE = 400
+
+
+async def refresh_search_text(uow: UnitOfWork, restaurant: Restaurant) -> None:
+    """Call after the restaurant is renamed, or one of its dishes is added, renamed or deleted."""
+    await uow.session.execute(with_row_lock(select(Restaurant.id).where(Restaurant.id == restaurant.id)))
+    statement = select(MenuItem.name).where(MenuItem.restaurant_id == restaurant.id).order_by(MenuItem.sort_order)
+    dish_names = list(await uow.session.scalars(statement))
+    restaurant.dish_names = dish_names
+    restaurant.search_text = build_search_text(restaurant.name, dish_names)
+
+
+async def upsert_restaurant(uow: UnitOfWork, restaurant_input: RestaurantInput) -> Restaurant:
+    values = restaurant_input.model_dump(by_alias=False)
+    statement = insert(Restaurant).values(created_at=uow.now, **values)
+    statement = statement.on_conflict_do_update(index_elements=["code"], set_=values)
+    result = await uow.session.scalars(statement.returning(Restaurant).execution_options(populate_existing=True))
+    restaurant = result.one()
+    await refresh_search_text(uow, restaurant)
+    return restaurant
+
+
+async def upsert_menu_items(uow: UnitOfWork, restaurant: Restaurant, inputs: Sequence[MenuItemInput]) -> list[MenuItem]:
+    """Return the dishes in the order of `inputs`. Dishes that `inputs` omits are kept."""
+    statement = select(MenuItem).where(MenuItem.restaurant_id == restaurant.id)
+    dishes_by_code = {dish.code: dish for dish in await uow.session.scalars(statement)}
+    for dish_input in inputs:
+        dish = dishes_by_code.setdefault(dish_input.code, MenuItem(restaurant_id=restaurant.id, created_at=uow.now))
+        for field_name, value in dish_input:
+            setattr(dish, field_name, value)
+        uow.session.add(dish)
+    await refresh_search_text(uow, restaurant)
+    return [dishes_by_code[dish_input.code] for dish_input in inputs]
+
+
+async def set_photo(uow: UnitOfWork, owner: PhotoMixin, content: bytes) -> None:
+    """Store a restaurant's or dish's photo at the two sizes that the app shows."""
+    owner.photo_key = await save_image(uow.settings, content, max_side=PHOTO_MAX_SIDE, visibility="public")
+    owner.thumbnail_key = await save_image(uow.settings, content, max_side=THUMBNAIL_MAX_SIDE, visibility="public")

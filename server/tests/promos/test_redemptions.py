@@ -1,0 +1,103 @@
+import asyncio
+from uuid import uuid4
+
+import pytest
+
+from serba.pricing.schemas import OrderKind
+from serba.promos.errors import PromoError
+from serba.promos.redemptions import recalculate_discount, redeem_promo, release_promo
+from serba.users.models import User
+
+
+@pytest.fixture
+def redeem(open_uow):
+    """Return the discount on a 20,000 ride, or the refusal's code."""
+
+    async def redeem(customer, order_id=None):
+        try:
+            async with open_uow() as uow:
+                user = await uow.session.get(User, customer.id)
+                return await redeem_promo(
+                    uow, user=user, code="HEMAT20", service=OrderKind.RIDE, total=20_000, order_id=order_id or uuid4()
+                )
+        except PromoError as error:
+            return error.code
+
+    return redeem
+
+
+async def test_parallel_redemptions_respect_per_user_limit(create_user, create_promo, redeem):
+    customer = await create_user()
+    await create_promo(per_user_limit=2)
+
+    results = await asyncio.gather(*[redeem(customer) for _ in range(6)])
+
+    assert (results.count(4_000), results.count("promo_limit_reached")) == (2, 4)
+
+
+async def test_parallel_redemptions_respect_total_quota(create_user, create_promo, redeem):
+    customers = [await create_user() for _ in range(6)]
+    await create_promo(total_quota=2)
+
+    results = await asyncio.gather(*map(redeem, customers))
+
+    assert (results.count(4_000), results.count("promo_sold_out")) == (2, 4)
+
+
+async def test_repeated_release_returns_one_use(create_user, create_promo, redeem, open_uow):
+    customer, order_id = await create_user(), uuid4()
+    await create_promo(total_quota=1)
+    await redeem(customer, order_id)
+
+    async with open_uow() as uow:
+        await release_promo(uow, order_id)
+        await release_promo(uow, order_id)
+
+    assert [await redeem(customer), await redeem(await create_user())] == [4_000, "promo_sold_out"]
+
+
+async def test_limit_survives_erasure_and_registration(create_user, create_promo, redeem, open_uow):
+    customer = await create_user()
+    await create_promo()
+    await redeem(customer)
+    async with open_uow() as uow:
+        (await uow.session.get(User, customer.id)).phone = None
+
+    result = await redeem(await create_user(phone=customer.phone))
+
+    assert result == "promo_limit_reached"
+
+
+async def test_code_repeated_on_next_day_has_new_limit(create_user, create_promo, redeem, clock):
+    customer = await create_user()
+    await create_promo()
+    await redeem(customer)
+
+    clock.advance(days=1)
+    await create_promo()
+
+    assert await redeem(customer) == 4_000
+
+
+async def test_updating_promo_keeps_its_redemptions(create_user, create_promo, redeem):
+    await create_promo(total_quota=1)
+    await redeem(await create_user())
+
+    await create_promo(total_quota=1, title="Judul baru")
+
+    assert await redeem(await create_user()) == "promo_sold_out"
+
+
+@pytest.mark.parametrize(("total", "expected_discount"), [(30_000, 6_000), (19_500, 0)])
+async def test_discount_follows_new_total_after_midnight(
+    create_user, create_promo, redeem, open_uow, clock, total, expected_discount
+):
+    order_id = uuid4()
+    await create_promo(min_spend=20_000)
+    await redeem(await create_user(), order_id)
+    clock.advance(days=1)
+
+    async with open_uow() as uow:
+        discount = await recalculate_discount(uow, order_id=order_id, total=total)
+
+    assert discount == expected_discount

@@ -9,6 +9,7 @@ import { triggerHaptic } from "../../utils/haptics";
 import { useIsOffline } from "../useIsOffline";
 import { useMoneyMutation } from "../useMoneyMutation";
 import { WALLET_KEY } from "../wallet/useWallet";
+import { openTracking } from "./openTracking";
 import { useOrderRefusal } from "./useOrderRefusal";
 
 const usePaymentMethod = (initialPaymentMethod) => {
@@ -40,7 +41,7 @@ export const useCheckout = ({ scope, quoteQuery, option, initialPaymentMethod, o
       triggerHaptic("success");
       queryClient.invalidateQueries({ queryKey: WALLET_KEY });
       queryClient.invalidateQueries({ queryKey: ["orders"] });
-      navigation.reset({ index: 1, routes: [{ name: "Main" }, { name: "Tracking", params: { orderId: order.id } }] });
+      openTracking(navigation, order.id);
       onPlaced?.(order);
     },
     onError: (error) => {

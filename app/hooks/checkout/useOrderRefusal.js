@@ -2,9 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { showDialog } from "../../stores/dialogStore";
-import { formatRupiah } from "../../utils/money";
 import { triggerHaptic } from "../../utils/haptics";
+import { formatRupiah } from "../../utils/money";
 import { useErrorMessage } from "../useErrorMessage";
+import { openTracking } from "./openTracking";
 
 const UNAVAILABLE_WALLET_CODES = ["wallet_frozen", "wallet_suspended"];
 
@@ -29,6 +30,10 @@ export const useOrderRefusal = ({ onPayCash, onRemovePromo }) => {
     }
     if (code?.startsWith("promo_")) {
       return { title: t("checkout.promoRefused"), confirmTitle: t("checkout.removePromo"), applyFix: onRemovePromo };
+    }
+    if (code === "active_ride_exists") {
+      const applyFix = () => openTracking(navigation, details.orderId);
+      return { confirmTitle: t("checkout.viewActiveRide"), applyFix };
     }
     if (code === "quote_expired") return { tone: "info", title: t("checkout.priceUpdated") };
     if (code === "outcome_unknown") return { title: t("checkout.outcomeUnknown") };

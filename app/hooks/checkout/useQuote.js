@@ -2,6 +2,9 @@ import { keepPreviousData, skipToken, useQuery } from "@tanstack/react-query";
 
 const REFRESH_MARGIN_SECONDS = 30;
 
+// A ride quote has an option per vehicle; a courier or food quote is itself the only option.
+const toOptionList = (quote) => (quote.options ? quote : { options: [quote] });
+
 const getRefreshIntervalMs = ({ state }) =>
   state.data ? (state.data.options[0].expiresInSeconds - REFRESH_MARGIN_SECONDS) * 1000 : false;
 
@@ -14,7 +17,7 @@ const getRefreshIntervalMs = ({ state }) =>
 export const useQuote = ({ queryKey, fetchQuote, isEnabled = true }) => {
   const query = useQuery({
     queryKey: ["quote", ...queryKey],
-    queryFn: isEnabled ? ({ signal }) => fetchQuote(signal) : skipToken,
+    queryFn: isEnabled ? ({ signal }) => fetchQuote(signal).then(toOptionList) : skipToken,
     placeholderData: isEnabled ? keepPreviousData : undefined,
     refetchInterval: getRefreshIntervalMs,
     gcTime: 0,

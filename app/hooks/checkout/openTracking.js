@@ -1,0 +1,3 @@
+/** Leaves only Home beneath Tracking, so that Back never returns to a booking form. */
+export const openTracking = (navigation, orderId) =>
+  navigation.reset({ index: 1, routes: [{ name: "Main" }, { name: "Tracking", params: { orderId } }] });

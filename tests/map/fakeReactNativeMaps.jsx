@@ -1,0 +1,35 @@
+import { Component } from "react";
+import { View } from "react-native";
+
+// Stands in for the native views: it keeps the region and the marker coordinates that they were told to show.
+
+export default class MapView extends Component {
+  region = this.props.initialRegion;
+
+  animateToRegion(region) {
+    this.region = region;
+    this.props.onRegionChangeComplete(region, {});
+  }
+
+  render() {
+    return <View {...this.props} />;
+  }
+}
+
+export class Marker extends Component {
+  animateMarkerToCoordinate(coordinate) {
+    this.animatedCoordinate = coordinate;
+  }
+
+  getCoordinate() {
+    return this.animatedCoordinate ?? this.props.coordinate;
+  }
+
+  render() {
+    return <View>{this.props.children}</View>;
+  }
+}
+
+export const Polyline = ({ testID }) => <View testID={testID} />;
+
+export const UrlTile = () => null;

@@ -1,0 +1,38 @@
+import { useQuery } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+
+import { useServices } from "../useServices";
+
+const PERMISSION_KEY = ["pushPermission"];
+
+/** "granted", "denied" or "undetermined". It asks on first use, and is read again on each return to the foreground. */
+export const usePushPermission = () => {
+  const { t, i18n } = useTranslation();
+  const { push } = useServices();
+
+  const resolvePermission = async () => {
+    await push.createChannels((channelId) => t(`notifications.channels.${channelId}`));
+    const status = await push.getPermission();
+    return status === "undetermined" ? push.requestPermission() : status;
+  };
+
+  return useQuery({ queryKey: [...PERMISSION_KEY, i18n.language], queryFn: resolvePermission, meta: { persist: false } }).data;
+};
+
+/** As a query, the registration repeats after a failure and after each reconnect, which also reports a changed token. */
+export const usePushRegistration = () => {
+  const { push } = useServices();
+  const permission = usePushPermission();
+
+  const registerDevice = async () => {
+    await push.register(await push.getToken());
+    return true;
+  };
+
+  useQuery({
+    queryKey: ["pushRegistration"],
+    queryFn: registerDevice,
+    enabled: permission === "granted",
+    meta: { persist: false },
+  });
+};

@@ -1,2 +1,4 @@
+import PushListener from "./PushListener";
+
 /** Components that stay mounted above every screen while a user is signed in. A later one covers an earlier one. */
-export const overlays = [];
+export const overlays = [PushListener];

@@ -6,7 +6,12 @@ import { registerPushToken } from "../api/generated/operations";
 const { HIGH, MAX } = Notifications.AndroidImportance;
 const CHANNEL_IMPORTANCE = { orders: HIGH, offers: MAX, chat: HIGH, wallet: HIGH };
 // In the foreground, socket events already show each change inside the app.
-const FOREGROUND_BEHAVIOR = { shouldShowBanner: false, shouldShowList: false, shouldPlaySound: false, shouldSetBadge: false };
+const FOREGROUND_BEHAVIOR = {
+  shouldShowBanner: false,
+  shouldShowList: false,
+  shouldPlaySound: false,
+  shouldSetBadge: false,
+};
 
 const toMessage = (notification, isOpened) => {
   const { screen, params } = notification.request.content.data ?? {};

@@ -1,6 +1,8 @@
 import { selectMapRenderer } from "../../app/components/map/selectMapRenderer";
 import { deviceServices } from "../../app/services/deviceServices";
 import { apiUrl } from "../settings";
+import { createFakeBillingService } from "./fakeBillingService";
+import { createFakePushService } from "./fakePushService";
 import { createPhoneTileService } from "./phoneTileService";
 import { simulatedLocationService } from "./simulatedLocationService";
 
@@ -8,6 +10,7 @@ import { simulatedLocationService } from "./simulatedLocationService";
 export const services = {
   ...deviceServices,
   apiUrl,
+  billing: createFakeBillingService(),
   // The permission is the phone's own; the position is simulated, so that it lies inside the sample map.
   location: {
     ...deviceServices.location,
@@ -15,5 +18,6 @@ export const services = {
     watchPosition: simulatedLocationService.watchPosition,
   },
   mapRenderer: selectMapRenderer(),
+  push: createFakePushService(),
   tiles: createPhoneTileService(apiUrl),
 };

@@ -11,7 +11,9 @@ jest.mock("expo-notifications", () => ({
   clearLastNotificationResponse: jest.fn(),
 }));
 
-const LAUNCH_RESPONSE = { notification: { request: { content: { data: { screen: "Chat", params: { orderId: "1" } } } } } };
+const LAUNCH_RESPONSE = {
+  notification: { request: { content: { data: { screen: "Chat", params: { orderId: "1" } } } } },
+};
 
 test("the tap that started the app is reported as opened", () => {
   Notifications.getLastNotificationResponse.mockReturnValue(LAUNCH_RESPONSE);

@@ -1,4 +1,5 @@
 import { tileMapRenderer } from "../../app/components/map/tile/tileMapRenderer";
+import { createFakePushService } from "../../dev/services/fakePushService";
 import { createFakeLocationService, createFakeTileService } from "./fakeMapServices";
 
 const createFakeSecureStore = () => {
@@ -14,6 +15,7 @@ export const createFakeServices = () => ({
   apiUrl: "https://api.serba.test",
   location: createFakeLocationService(),
   mapRenderer: tileMapRenderer,
+  push: createFakePushService(),
   secureStore: createFakeSecureStore(),
   tiles: createFakeTileService(),
 });

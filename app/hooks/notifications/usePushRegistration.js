@@ -16,7 +16,11 @@ export const usePushPermission = () => {
     return status === "undetermined" ? push.requestPermission() : status;
   };
 
-  return useQuery({ queryKey: [...PERMISSION_KEY, i18n.language], queryFn: resolvePermission, meta: { persist: false } }).data;
+  return useQuery({
+    queryKey: [...PERMISSION_KEY, i18n.language],
+    queryFn: resolvePermission,
+    meta: { persist: false },
+  }).data;
 };
 
 /** As a query, the registration repeats after a failure and after each reconnect, which also reports a changed token. */

@@ -1,1 +1,3 @@
-export default [];
+import PromoListScreen from "../../screens/promos/PromoListScreen";
+
+export default [{ name: "Promos", component: PromoListScreen, isDrawerItem: true }];

@@ -4,7 +4,9 @@ from typing import Annotated
 from fastapi import APIRouter, Request
 from pydantic import Field
 
+from dev.daily_promos import ensure_daily_promos
 from dev.resources import DevResourcesDep
+from serba.infrastructure.dependencies import UnitOfWorkDep
 from serba.infrastructure.schemas import RequestModel, ResponseModel
 
 router = APIRouter()
@@ -38,6 +40,7 @@ async def set_simulation(body: SimulationState, request: Request) -> SimulationS
 
 
 @router.post("/clock")
-async def advance_clock(body: ClockRequest, resources: DevResourcesDep) -> ClockResponse:
+async def advance_clock(body: ClockRequest, resources: DevResourcesDep, uow: UnitOfWorkDep) -> ClockResponse:
     resources.clock.advance(body.advance_seconds)
+    await ensure_daily_promos(uow)
     return ClockResponse(now=resources.clock.now(), today=resources.get_today())

@@ -1,0 +1,20 @@
+import { resetPin, verifyPin } from "../../api/generated/operations";
+import { useCodeRequestStore } from "../../stores/codeRequestStore";
+import { useSingleMutation } from "../useSingleMutation";
+import { useBiometrics } from "./useBiometrics";
+
+/** Returns a function that rejects unless the server accepts `pin`. */
+export const useVerifyPin = () => useSingleMutation({ mutationFn: (pin) => verifyPin({ body: { pin } }) }).mutateAsync;
+
+/** `mutate({ code, pin })` replaces a forgotten PIN. */
+export const useResetPin = () => {
+  const biometrics = useBiometrics();
+  return useSingleMutation({
+    mutationFn: (body) => resetPin({ body }),
+    onSuccess: () => {
+      // The code is spent, so the next request must send a new one.
+      useCodeRequestStore.setState({ phone: null });
+      if (biometrics.isEnabled) biometrics.disable();
+    },
+  });
+};

@@ -7,6 +7,7 @@ import id from "./id";
 
 export const DEFAULT_LANGUAGE = "id";
 const SECONDS_PER_MINUTE = 60;
+const SECONDS_PER_HOUR = 3600;
 
 /** A file's name is its key prefix, and the `errors` objects of all files are merged under `errors`. */
 const mergeFiles = (files) => ({
@@ -27,5 +28,6 @@ i18n.use(initReactI18next).init({
 });
 i18n.services.formatter.add("rupiah", (amount) => formatRupiah(amount));
 i18n.services.formatter.add("minutes", (seconds) => Math.ceil(seconds / SECONDS_PER_MINUTE));
+i18n.services.formatter.add("hours", (seconds) => Math.ceil(seconds / SECONDS_PER_HOUR));
 
 export default i18n;

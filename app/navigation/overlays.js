@@ -1,4 +1,5 @@
+import AppLock from "../components/security/AppLock";
 import PushListener from "./PushListener";
 
 /** Components that stay mounted above every screen while a user is signed in. A later one covers an earlier one. */
-export const overlays = [PushListener];
+export const overlays = [PushListener, AppLock];

@@ -1,18 +1,24 @@
 import { tileMapRenderer } from "../../app/components/map/tile/tileMapRenderer";
 import { apiUrl } from "../settings";
+import { browserScreenPrivacyService } from "./browserScreenPrivacyService";
 import { browserSecureStore } from "./browserSecureStore";
 import { createFakeBillingService } from "./fakeBillingService";
 import { createFakePushService } from "./fakePushService";
 import { createServerTileService } from "./serverTileService";
+import { simulatedBiometricsService } from "./simulatedBiometricsService";
+import { simulatedCameraService } from "./simulatedCameraService";
 import { simulatedLocationService } from "./simulatedLocationService";
 
 /** The services of the browser preview: a stand-in for each adapter that needs a phone. */
 export const services = {
   apiUrl,
   billing: createFakeBillingService(),
+  biometrics: simulatedBiometricsService,
+  camera: simulatedCameraService,
   location: simulatedLocationService,
   mapRenderer: tileMapRenderer,
   push: createFakePushService(),
+  screenPrivacy: browserScreenPrivacyService,
   secureStore: browserSecureStore,
   tiles: createServerTileService(apiUrl),
 };

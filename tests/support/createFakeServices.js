@@ -1,6 +1,7 @@
 import { tileMapRenderer } from "../../app/components/map/tile/tileMapRenderer";
 import { createFakePushService } from "../../dev/services/fakePushService";
 import { createFakeLocationService, createFakeTileService } from "./fakeMapServices";
+import { createFakeBiometrics, createFakeCamera, createFakeScreenPrivacy } from "./fakeSecurityServices";
 
 const createFakeSecureStore = () => {
   const values = new Map();
@@ -13,9 +14,12 @@ const createFakeSecureStore = () => {
 
 export const createFakeServices = () => ({
   apiUrl: "https://api.serba.test",
+  biometrics: createFakeBiometrics(),
+  camera: createFakeCamera(),
   location: createFakeLocationService(),
   mapRenderer: tileMapRenderer,
   push: createFakePushService(),
+  screenPrivacy: createFakeScreenPrivacy(),
   secureStore: createFakeSecureStore(),
   tiles: createFakeTileService(),
 });

@@ -21,7 +21,7 @@ def snap_road_ends(roads: list[Feature]) -> list[Feature]:
         others = shapely.union_all(
             [other.geometry for other in snapped_roads if other is not road and other.tags["highway"] != "motorway"]
         )
-        points = list(shapely.MultiPoint(road.geometry.coords).geoms)
+        points = _get_vertices(road.geometry)
         for end in (0, -1):
             if points[end].distance(others) < MAX_SNAP_DISTANCE:
                 points[end] = nearest_points(others, points[end])[0]
@@ -47,8 +47,8 @@ def insert_junctions(roads: list[Feature]) -> list[Feature]:
 
 def _find_shared_points(first: BaseGeometry, second: BaseGeometry) -> list[shapely.Point]:
     """Return the crossings, and the ends of one line that touch the other, each junction once."""
-    ends = [shapely.get_point(line, end) for line in (first, second) for end in (0, -1)]
-    crossings = [shapely.Point(position) for position in shapely.get_coordinates(first.intersection(second))]
+    ends = [shapely.Point(line.coords[end]) for line in (first, second) for end in (0, -1)]
+    crossings = _get_vertices(first.intersection(second))
     points: list[shapely.Point] = []
     for point in ends + crossings:
         is_shared = max(point.distance(first), point.distance(second)) < TOUCH_DISTANCE
@@ -58,5 +58,9 @@ def _find_shared_points(first: BaseGeometry, second: BaseGeometry) -> list[shape
 
 
 def _insert_vertices(line: BaseGeometry, points: list[shapely.Point]) -> shapely.LineString:
-    *vertices, last_vertex = shapely.MultiPoint(line.coords).geoms
+    *vertices, last_vertex = _get_vertices(line)
     return shapely.LineString([*sorted([*vertices, *points], key=line.project), last_vertex])
+
+
+def _get_vertices(geometry: BaseGeometry) -> list[shapely.Point]:
+    return [shapely.Point(position) for position in shapely.get_coordinates(geometry)]

@@ -10,6 +10,7 @@ from serba.geo.importer.features import MapFeatures, PointOfInterest
 from serba.geo.places.areas import AreaIndex
 from serba.geo.places.records import Place
 from serba.geo.places.words import normalize_text
+from serba.geo.routing import MAX_ROAD_DISTANCE_METERS
 from serba.geo.schemas import PlaceCategory
 from serba.geo.tiles.style import Layer, Shape
 
@@ -21,10 +22,16 @@ STREET_IMPORTANCES = {
     Layer.STREET: 0.25,
     Layer.ALLEY: 0.15,
 }
-# OpenStreetMap names a stop after its surroundings ("Gambir"). The first word is prepended unless the name has one.
-NAME_PREFIXES = {PlaceCategory.STATION: ("Stasiun", "Station"), PlaceCategory.BUS_STOP: ("Halte", "Terminal")}
-CATEGORY_ALIASES = {PlaceCategory.MALL: ["mal"], PlaceCategory.HOTEL: ["hotel"], PlaceCategory.AIRPORT: ["bandara"]}
+STATION_WORD = "Stasiun"
+# Words that people add to a name to say what kind of place it is.
+CATEGORY_ALIASES = {
+    PlaceCategory.MALL: ["mal"],
+    PlaceCategory.HOTEL: ["hotel"],
+    PlaceCategory.AIRPORT: ["bandara"],
+    PlaceCategory.BUS_STOP: ["halte"],
+}
 
+REACHABLE_DEGREES = MAX_ROAD_DISTANCE_METERS / METERS_PER_DEGREE
 ADDRESS_STREET_DEGREES = 250 / METERS_PER_DEGREE
 MIN_LANDMARK_IMPORTANCE = 0.6
 DUPLICATE_METERS = 400
@@ -37,12 +44,16 @@ COORDINATE_DECIMALS = 6
 
 
 def create_places(features: MapFeatures) -> list[Place]:
+    """Return the streets, and the points of interest that a vehicle can reach."""
     areas = AreaIndex(features.areas)
     streets = [road for road in features.roads if road.name and road.layer in STREET_IMPORTANCES]
     street_tree = shapely.STRtree([street.geometry for street in streets])
+    road_tree = shapely.STRtree([road.geometry for road in features.roads])
 
     points_of_interest = []
     for point_of_interest in features.points_of_interest:
+        if len(road_tree.query_nearest(point_of_interest.point, max_distance=REACHABLE_DEGREES)) == 0:
+            continue
         street_name = _find_street_name(point_of_interest, streets, street_tree)
         points_of_interest.append(_create_point_place(point_of_interest, street_name, areas))
     return _merge_duplicates(points_of_interest) + _create_street_places(streets, features.street_aliases, areas)
@@ -52,7 +63,7 @@ def _find_street_name(point_of_interest: PointOfInterest, streets: list[Shape], 
     """Return the nearest street. A landmark's address is the nearest main road, when one is in range."""
     point = point_of_interest.point
     if point_of_interest.place_type.importance >= MIN_LANDMARK_IMPORTANCE:
-        nearby_streets = [streets[index] for index in street_tree.query(point, "dwithin", ADDRESS_STREET_DEGREES)]
+        nearby_streets = [streets[int(index)] for index in street_tree.query(point, "dwithin", ADDRESS_STREET_DEGREES)]
         if main_roads := [street for street in nearby_streets if street.layer >= Layer.SECONDARY_ROAD]:
             return min(main_roads, key=lambda road: road.geometry.distance(point)).name
     nearest_indexes = street_tree.query_nearest(point, max_distance=ADDRESS_STREET_DEGREES)
@@ -61,9 +72,9 @@ def _find_street_name(point_of_interest: PointOfInterest, streets: list[Shape], 
 
 def _create_point_place(point_of_interest: PointOfInterest, street_name: str, areas: AreaIndex) -> Place:
     name, point, category = point_of_interest.name, point_of_interest.point, point_of_interest.place_type.category
-    prefixes = NAME_PREFIXES.get(category)
-    if prefixes and not any(prefix.lower() in name.lower() for prefix in prefixes):
-        name = f"{prefixes[0]} {name}"
+    # OpenStreetMap names a station after its surroundings: "Gambir".
+    if category is PlaceCategory.STATION and STATION_WORD.lower() not in name.lower():
+        name = f"{STATION_WORD} {name}"
     street_address = "" if category is PlaceCategory.AREA else point_of_interest.street_address or street_name
     address_parts = [part for part in (street_address, *areas.find_area_names(point)) if part and part != name]
     return Place(

@@ -47,6 +47,7 @@ PLACE_TYPES: list[tuple[str, set[str], PlaceType]] = [
     ("aeroway", {"aerodrome", "terminal"}, PlaceType(PlaceCategory.AIRPORT, 0.9)),
     ("railway", {"station", "halt"}, PlaceType(PlaceCategory.STATION, 0.85)),
     ("building", {"train_station"}, PlaceType(PlaceCategory.STATION, 0.8)),
+    ("railway", {"stop"}, PlaceType(PlaceCategory.STATION, 0.7)),
     ("shop", {"mall"}, PlaceType(PlaceCategory.MALL, 0.75)),
     ("tourism", {"attraction", "museum", "zoo", "theme_park"}, PlaceType(PlaceCategory.LANDMARK, 0.75)),
     ("leisure", {"stadium"}, PlaceType(PlaceCategory.LANDMARK, 0.75)),

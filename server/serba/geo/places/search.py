@@ -4,6 +4,7 @@ from functools import lru_cache
 from pathlib import Path
 
 import numpy as np
+from numpy.typing import NDArray
 
 from serba.geo.builds import PLACES_FILE_NAME, get_build_directory
 from serba.geo.distance import METERS_PER_DEGREE, calculate_distance_meters
@@ -22,13 +23,17 @@ COVERAGE_WEIGHT = 0.12
 IMPORTANCE_WEIGHT = 0.25
 PROXIMITY_WEIGHT = 0.25
 HALF_PROXIMITY_METERS = 4000
-GENERIC_WORD_WEIGHT = 0.25
+OPTIONAL_WORD_WEIGHT = 0.2
 # With no place that matches every word, a result must match this share of them.
 MIN_MATCHED_WORD_SHARE = 0.5
+# A word that this many places match is taken as correctly spelled.
+COMMON_WORD_PLACE_COUNT = 100
 
 # The index holds a street once per village; the results show it once.
 SAME_STREET_METERS = 5000
-NEARBY_PLACE_METERS = 40
+# Reverse geocoding names a point after a place within this radius, which grows with importance.
+MIN_PLACE_RADIUS_METERS = 25
+MAX_PLACE_RADIUS_METERS = 100
 LINEAR_OR_AREAL_CATEGORIES = {PlaceCategory.STREET, PlaceCategory.AREA}
 
 
@@ -44,26 +49,27 @@ class PlaceIndex:
         self._importances = np.array([place.importance for place in places], dtype=np.float32)
         self._name_word_counts = np.array([_count_name_words(place) for place in places], dtype=np.float32)
         self._is_point = np.array([place.category not in LINEAR_OR_AREAL_CATEGORIES for place in places], dtype=bool)
+        self._radiuses = np.interp(self._importances**2, (0, 1), (MIN_PLACE_RADIUS_METERS, MAX_PLACE_RADIUS_METERS))
+        self._indexes_by_alias: dict[str, list[int]] = {}
+        for index, place in enumerate(places):
+            for alias in place.aliases:
+                self._indexes_by_alias.setdefault(normalize_text(alias), []).append(index)
 
     def search_places(self, query: str, origin: Coordinates | None) -> list[Place]:
-        words = split_query(query)
-        if not words or not self._places:
+        required_words, optional_words = split_query(query)
+        if not required_words:
             return []
-        required_words = [word for word in words if word not in GENERIC_WORDS] or words
-        word_scores = self._score_words(words, required_words)
-        required_scores = np.array([word_scores[word] for word in required_words])
-
+        required_scores = self._score_required_words(required_words)
         matched_counts = (required_scores > 0).sum(axis=0, dtype=np.int8)
-        if matched_counts.max() < len(required_words) * MIN_MATCHED_WORD_SHARE:
+        max_matched_count = matched_counts.max(initial=0)
+        if max_matched_count < len(required_words) * MIN_MATCHED_WORD_SHARE:
             return []
-        indexes = np.flatnonzero(matched_counts == matched_counts.max())
 
-        weights = [1 if word in required_words else GENERIC_WORD_WEIGHT for word in words]
-        ranks = self._importances[indexes] * IMPORTANCE_WEIGHT
-        for word, weight in zip(words, weights, strict=True):
-            ranks += word_scores[word][indexes] * (weight / sum(weights))
-        name_match_counts = (required_scores.take(indexes, axis=1) > ADDRESS_SCORE).sum(axis=0, dtype=np.int8)
-        ranks += np.minimum(name_match_counts / self._name_word_counts[indexes], 1) * COVERAGE_WEIGHT
+        indexes = np.flatnonzero(matched_counts == max_matched_count)
+        ranks = self._rank_text(required_words, required_scores.take(indexes, axis=1), indexes)
+        for word in optional_words:
+            ranks += self._words.score_word(word)[indexes] * (OPTIONAL_WORD_WEIGHT / len(optional_words))
+        ranks += self._importances[indexes] * IMPORTANCE_WEIGHT
         if origin is not None:
             ranks += PROXIMITY_WEIGHT / (1 + self._calculate_distances(origin)[indexes] / HALF_PROXIMITY_METERS)
 
@@ -71,21 +77,30 @@ class PlaceIndex:
         return _remove_repeated_streets([self._places[index] for index in indexes[best[np.argsort(-ranks[best])]]])
 
     def find_nearby_place(self, point: Coordinates) -> Place | None:
-        """Return the most important point of interest within NEARBY_PLACE_METERS, preferring the nearer."""
-        distances = self._calculate_distances(point)
-        indexes = np.flatnonzero(self._is_point & (distances <= NEARBY_PLACE_METERS))
+        """Return the most important point of interest whose radius covers `point`, preferring the nearer."""
+        relative_distances = self._calculate_distances(point) / self._radiuses
+        indexes = np.flatnonzero(self._is_point & (relative_distances <= 1))
         if len(indexes) == 0:
             return None
-        ranks = self._importances[indexes] - distances[indexes] / (2 * NEARBY_PLACE_METERS)
+        ranks = self._importances[indexes] - relative_distances[indexes] / 2
         return self._places[int(indexes[ranks.argmax()])]
 
-    def _score_words(self, words: list[str], required_words: list[str]) -> dict[str, Scores]:
-        """Score the words as typed, and with typos too when no place has all of them in its name."""
-        word_scores = {word: self._words.score_word(word) for word in words}
-        if np.minimum.reduce([word_scores[word] for word in required_words]).max() <= ADDRESS_SCORE:
-            for word in required_words:
-                word_scores[word] = np.maximum(word_scores[word], self._words.score_typos(word))
-        return word_scores
+    def _score_required_words(self, words: list[str]) -> Scores:
+        """Return a row of place scores per word. When no name has all the words, the rare ones may be typos."""
+        scores = np.array([self._words.score_word(word) for word in words])
+        if scores.min(axis=0).max(initial=0) <= ADDRESS_SCORE:
+            for word, row in zip(words, scores, strict=True):
+                if np.count_nonzero(row) < COMMON_WORD_PLACE_COUNT:
+                    np.maximum(row, self._words.score_typos(word), out=row)
+        return scores
+
+    def _rank_text(self, words: list[str], scores: Scores, indexes: NDArray[np.intp]) -> Scores:
+        """Return the mean word score, plus a bonus for the share of the name, or a whole alias, that `words` cover."""
+        name_match_counts = (scores > ADDRESS_SCORE).sum(axis=0, dtype=np.int8)
+        coverages = np.minimum(name_match_counts / self._name_word_counts[indexes], 1)
+        coverages[np.isin(indexes, self._indexes_by_alias.get(" ".join(words), []))] = 1
+        ranks: Scores = scores.mean(axis=0) + coverages * COVERAGE_WEIGHT
+        return ranks
 
     def _calculate_distances(self, origin: Coordinates) -> Scores:
         """Return the distance to every place in meters, on a plane, which is accurate at city scale."""

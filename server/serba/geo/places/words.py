@@ -57,8 +57,11 @@ GENERIC_WORDS = frozenset({"jalan", "jl", "jln", "raya", "jenderal", "jend", "dk
 MAX_QUERY_WORD_COUNT = 8
 
 WORD_PATTERN = re.compile(r"[a-z]+|[0-9]+")
-# House, block and neighbourhood numbers and postcodes, which the map does not hold.
-ADDRESS_NUMBER_PATTERN = re.compile(r"\b(?:(?:no|nomor|kav|kavling|rt|rw|lt|lantai)(?: \d+)+(?: [a-z]\b)?|\d{5}\b)")
+# Parts of a postal address that few places have: house and block numbers, the postcode and the municipality.
+UNINDEXED_ADDRESS_PATTERN = re.compile(
+    r"\b(?:(?:no|nomor|kav|kavling|rt|rw|lt|lantai)(?: \d+)+(?: [a-z])?|\d{5}"
+    r"|(?:kota )?jakarta (?:pusat|utara|selatan|barat|timur)|jak(?:pus|ut|sel|bar|tim))\b"
+)
 INITIALS_PATTERN = re.compile(r"\b[a-z](?: [a-z]\b)+")
 
 
@@ -69,10 +72,20 @@ def normalize_text(text: str) -> str:
     return INITIALS_PATTERN.sub(lambda match: match.group().replace(" ", ""), words)
 
 
-def split_query(query: str) -> list[str]:
-    text = normalize_text(query)
-    words = ADDRESS_NUMBER_PATTERN.sub("", text).split() or text.split()
-    return words[:MAX_QUERY_WORD_COUNT]
+def split_query(query: str) -> tuple[list[str], list[str]]:
+    """Return the words that a result must match, and those that only raise its rank.
+
+    In a pasted address, the name or street comes before the first comma.
+    """
+    subject, _, remainder = query.strip(", ").partition(",")
+    subject_words = _split_words(subject) or normalize_text(subject).split()
+    required_words = [word for word in subject_words if word not in GENERIC_WORDS] or subject_words
+    optional_words = [word for word in subject_words + _split_words(remainder) if word not in required_words]
+    return required_words[:MAX_QUERY_WORD_COUNT], optional_words[:MAX_QUERY_WORD_COUNT]
+
+
+def _split_words(text: str) -> list[str]:
+    return UNINDEXED_ADDRESS_PATTERN.sub("", normalize_text(text)).split()
 
 
 def get_synonyms(words: list[str]) -> list[str]:

@@ -1,0 +1,33 @@
+import { expect, failRequests, holdRequests, setOffline, test } from "../support";
+
+test("home and drawer", async ({ page, t, isExtreme, createUser, openApp, capture }) => {
+  await openApp(await createUser({ balance: isExtreme ? 20_000_000 : 248_500 }));
+  await expect(page.getByText(isExtreme ? "Rp20.000.000" : "Rp248.500")).toBeVisible();
+  await capture("home");
+
+  await setOffline(page);
+  await expect(page.getByText(t("common.offline"))).toBeVisible();
+  await capture("home-offline");
+
+  await page.getByRole("button", { name: t("common.openMenu") }).click();
+  await expect(page.getByRole("button", { name: t("common.drawer.Home") })).toBeInViewport({ ratio: 1 });
+  await capture("drawer");
+
+  await page.getByRole("button", { name: t("common.signOut") }).click();
+  await expect(page.getByText(t("common.signOutTitle"))).toBeVisible();
+  await capture("sign-out-dialog");
+});
+
+test("home loading", async ({ page, t, createUser, openApp, capture }) => {
+  await holdRequests(page, /^\/(wallet|promos)$/);
+  await openApp(await createUser());
+  await expect(page.getByText(t("home.services.food"))).toBeVisible();
+  await capture("home-loading");
+});
+
+test("home read failure", async ({ page, t, createUser, openApp, capture }) => {
+  await failRequests(page, /^\/(wallet|promos)$/);
+  await openApp(await createUser());
+  await expect(page.getByText(t("wallet.balanceFailed"))).toBeVisible();
+  await capture("home-failed");
+});

@@ -1,0 +1,71 @@
+import { dropResponses, expect, setOffline, test } from "./support";
+
+const pressButton = (page, name) => page.getByRole("button", { name }).click();
+
+const submitTopup = async (page, amountText) => {
+  await page.getByLabel("Amount").fill(amountText);
+  await pressButton(page, /^Continue/);
+  await expect(page.getByText("Waiting for payment")).toBeVisible();
+};
+
+const listTopups = async (user) => (await user.api.get("/wallet/transactions?type=topup")).items;
+
+test("acceptance 4: Top up", async ({ page, api, createUser, openApp }) => {
+  const user = await createUser({ balance: 0 });
+  await openApp(user);
+  await expect(page.getByRole("button", { name: "Balance Rp0" })).toBeVisible();
+
+  await pressButton(page, "Top up");
+  await submitTopup(page, "100000");
+  const [transaction] = await listTopups(user);
+  await api.post(`/dev/topups/${transaction.refId}/confirm`);
+
+  await expect(page.getByRole("heading", { name: "Top-up complete" })).toBeVisible();
+  await pressButton(page, "Done");
+  await pressButton(page, "Balance Rp100.000");
+  await pressButton(page, /^Top-up .* \+Rp100\.000$/);
+  await expect(page.getByText("Successful")).toBeVisible();
+});
+
+test("a top-up whose response is lost is created once", async ({ page, createUser, openApp }) => {
+  const user = await createUser();
+  await openApp(user, { route: "TopUp" });
+  await dropResponses(page, "/wallet/topups");
+
+  await submitTopup(page, "Rp. 50.000,-");
+
+  expect(await listTopups(user)).toMatchObject([{ amount: 50_000, status: "pending" }]);
+});
+
+test("an unpaid top-up reopens from the history", async ({ page, createUser, openApp }) => {
+  const user = await createUser();
+  const topup = await user.api.post("/wallet/topups", { amount: 75_000, method: "retail_outlet" });
+  await openApp(user, { route: "Wallet" });
+
+  await pressButton(page, /Not paid yet/);
+  await pressButton(page, "See how to pay");
+
+  await expect(page.getByText(new RegExp([...topup.instructions.paymentCode].join(" ?")))).toBeVisible();
+});
+
+test("an open Wallet shows a confirmed top-up without a refresh", async ({ page, api, createUser, openApp }) => {
+  const user = await createUser();
+  const topup = await user.api.post("/wallet/topups", { amount: 75_000, method: "virtual_account" });
+  await openApp(user, { route: "Wallet" });
+  await expect(page.getByText("Not paid yet")).toBeVisible();
+
+  await api.post(`/dev/topups/${topup.id}/confirm`);
+
+  await expect(page.getByText("Rp75.000", { exact: true }).last()).toBeVisible();
+  await expect(page.getByText("Not paid yet")).toBeHidden();
+});
+
+test("Home keeps the balance and dates it while offline", async ({ page, createUser, openApp }) => {
+  await openApp(await createUser({ balance: 248_500 }));
+  await expect(page.getByText("Rp248.500")).toBeVisible();
+
+  await setOffline(page);
+
+  await expect(page.getByText(/You're offline\. Updated at \d\d:\d\d\./)).toBeVisible();
+  await expect(page.getByText("Rp248.500")).toBeVisible();
+});

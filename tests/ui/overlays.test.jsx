@@ -1,0 +1,97 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Modal } from "react-native";
+
+import { ModalSheet } from "../../app/components/ui";
+import { confirmAction, showDialog } from "../../app/stores/dialogStore";
+import { showToast } from "../../app/stores/toastStore";
+import { advanceTime, pressButton, renderScreen } from "../support";
+
+const EmptyScreen = () => null;
+
+const pressAndroidBack = () => act(async () => fireEvent(screen.UNSAFE_getAllByType(Modal).at(-1), "requestClose"));
+
+const openDialog = async (open, options) => {
+  const onResult = jest.fn();
+  await act(async () => {
+    open(options).then(onResult);
+  });
+  return onResult;
+};
+
+describe("dialog", () => {
+  test.each([
+    ["OK", true],
+    ["Cancel", false],
+  ])("%s resolves confirmAction to %s", async (buttonName, expected) => {
+    await renderScreen(EmptyScreen);
+    const onResult = await openDialog(confirmAction, { title: "Delete?" });
+
+    await pressButton(buttonName);
+
+    expect(onResult).toHaveBeenCalledWith(expected);
+  });
+
+  test("Android Back resolves to false", async () => {
+    await renderScreen(EmptyScreen);
+    const onResult = await openDialog(confirmAction, { title: "Delete?" });
+
+    await pressAndroidBack();
+
+    expect(onResult).toHaveBeenCalledWith(false);
+  });
+
+  test("showDialog has no Cancel button by default", async () => {
+    await renderScreen(EmptyScreen);
+
+    await openDialog(showDialog, { title: "Saved" });
+
+    expect(screen.getByRole("button", { name: "OK" })).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Cancel" })).toBeNull();
+  });
+
+  test("renders once, inside an open sheet", async () => {
+    await renderScreen(() => <ModalSheet isVisible />);
+
+    await openDialog(showDialog, { title: "Saved" });
+
+    const [sheetModal, ...otherModals] = screen.UNSAFE_getAllByType(Modal);
+    expect(otherModals).toHaveLength(1);
+    expect(sheetModal).toContainElement(screen.getByText("Saved"));
+  });
+});
+
+describe("toast", () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test("the next one appears after 3 seconds", async () => {
+    await renderScreen(EmptyScreen);
+    await act(async () => ["First", "Second"].forEach((message) => showToast({ message })));
+    expect(screen.queryByText("Second")).toBeNull();
+
+    await advanceTime(3000);
+
+    expect(screen.getByText("Second")).toBeOnTheScreen();
+  });
+
+  test("a repeated message appears once", async () => {
+    await renderScreen(EmptyScreen);
+    await act(async () => ["Copied", "Copied"].forEach((message) => showToast({ message })));
+
+    await advanceTime(3000);
+
+    expect(screen.queryByText("Copied")).toBeNull();
+  });
+});
+
+test.each([
+  [true, 1],
+  [false, 0],
+])("with isDismissible=%s, Android Back calls a sheet's onClose %d times", async (isDismissible, callCount) => {
+  const onClose = jest.fn();
+  await renderScreen(() => <ModalSheet isVisible isDismissible={isDismissible} onClose={onClose} />);
+
+  await pressAndroidBack();
+
+  expect(onClose).toHaveBeenCalledTimes(callCount);
+});

@@ -17,7 +17,7 @@ export const formatWeekday = (timestamp) => formatWithPattern(timestamp, "ddd");
 /** Formats in the device's time zone, and names that zone if it is Indonesian. */
 export const formatDateTime = (timestamp) => {
   const zoneName = ZONE_NAMES_BY_OFFSET_MINUTES[dayjs(timestamp).utcOffset()] ?? "";
-  return `${formatDate(timestamp)}, ${formatTime(timestamp)} ${zoneName}`.trim();
+  return `${formatDate(timestamp)}, ${formatTime(timestamp)}\u00a0${zoneName}`.trim();
 };
 
 const isToday = (timestamp) => dayjs().isSame(timestamp, "day");

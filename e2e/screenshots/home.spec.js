@@ -8,6 +8,7 @@ test("home and drawer", async ({ page, t, isExtreme, createUser, openApp, captur
   await setOffline(page);
   await expect(page.getByText(t("common.offline"))).toBeVisible();
   await capture("home-offline");
+  await setOffline(page, false);
 
   await page.getByRole("button", { name: t("common.openMenu") }).click();
   await expect(page.getByRole("button", { name: t("common.drawer.Home") })).toBeInViewport({ ratio: 1 });

@@ -8,6 +8,7 @@ const Illustration = ({ name, size = 64, style }) => (
     accessibilityLabel=""
     source={ILLUSTRATIONS[name]}
     contentFit="contain"
+    loading="eager"
     style={[{ width: size, height: size }, style]}
   />
 );

@@ -18,6 +18,7 @@ const RemoteImage = ({ uri, label = "", illustration = "plate", illustrationSize
           accessible={Boolean(label)}
           accessibilityLabel={label}
           contentFit="cover"
+          loading="eager"
           transition={150}
           onError={() => setFailedUri(uri)}
           style={StyleSheet.absoluteFill}

@@ -78,4 +78,7 @@ class MenuItemResponse(ResponseModel):
 
 
 class MenuResponse(Page[MenuItemResponse]):
+    """The whole menu in one page."""
+
     restaurant: RestaurantResponse
+    min_delivery_fee: int

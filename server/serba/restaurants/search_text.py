@@ -2,7 +2,7 @@
 
 import re
 import unicodedata
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 
 SPELLING_VARIANTS = {"mie": "mi", "bakmie": "bakmi", "baso": "bakso", "satay": "sate", "kwetiaw": "kwetiau"}
 
@@ -15,3 +15,14 @@ def split_words(text: str) -> list[str]:
 
 def build_search_text(restaurant_name: str, dish_names: Iterable[str]) -> str:
     return "\n".join(f" {' '.join(split_words(name))}" for name in [restaurant_name, *dish_names])
+
+
+def find_matching_dishes(search_text: str, dish_names: Iterable[str], words: Sequence[str]) -> list[str]:
+    """Return the dishes that supply the words missing from the restaurant's name, or all words if none is missing."""
+    name_line, *dish_lines = search_text.split("\n")
+    required_words = [word for word in words if f" {word}" not in name_line] or words
+    return [
+        dish_name
+        for dish_name, line in zip(dish_names, dish_lines, strict=True)
+        if all(f" {word}" in line for word in required_words)
+    ]

@@ -1,10 +1,14 @@
+from datetime import time
 from uuid import UUID
 
 from sqlalchemy import select
 
 from serba.infrastructure.errors import NotFoundError
 from serba.infrastructure.unit_of_work import UnitOfWork
+from serba.pricing.fares import FOOD_DELIVERY_TARIFF
 from serba.restaurants.models import MenuItem, Restaurant
+from serba.restaurants.opening_hours import get_local_time, is_restaurant_open
+from serba.restaurants.schemas import MenuItemResponse, MenuResponse, RestaurantProfile, RestaurantResponse
 
 DELIVERY_RADIUS_KM = 10
 
@@ -26,3 +30,16 @@ async def get_menu_item(uow: UnitOfWork, *, restaurant_id: UUID, menu_item_id: U
     if menu_item is None or menu_item.restaurant_id != restaurant_id:
         raise NotFoundError(resource="menu_item")
     return menu_item
+
+
+def serialize_restaurant(restaurant: Restaurant, local_time: time) -> RestaurantResponse:
+    profile = RestaurantProfile.model_validate(restaurant)
+    return RestaurantResponse(**dict(profile), is_open=is_restaurant_open(restaurant, local_time))
+
+
+async def load_menu(uow: UnitOfWork, restaurant: Restaurant) -> MenuResponse:
+    return MenuResponse(
+        items=[MenuItemResponse.model_validate(dish) for dish in await list_menu_items(uow, restaurant.id)],
+        restaurant=serialize_restaurant(restaurant, get_local_time(uow)),
+        min_delivery_fee=FOOD_DELIVERY_TARIFF.min_fare,
+    )

@@ -1,0 +1,83 @@
+import math
+from datetime import time
+from uuid import UUID
+
+from pydantic import FiniteFloat, TypeAdapter
+from sqlalchemy import ColumnElement, Float, Select, Text, exists, func, literal_column, select, tuple_
+from sqlalchemy.orm import undefer
+
+from serba.geo.distance import EARTH_RADIUS_METERS, calculate_distance_meters
+from serba.geo.schemas import Coordinates
+from serba.infrastructure.pagination import Page, PageRequest, decode_cursor, encode_cursor
+from serba.infrastructure.unit_of_work import UnitOfWork
+from serba.pricing.fares import round_to_km
+from serba.restaurants.models import MERCATOR_POINT_SQL, Cuisine, Restaurant
+from serba.restaurants.opening_hours import get_local_time
+from serba.restaurants.schemas import NearbyRestaurant
+from serba.restaurants.search_text import find_matching_dishes, split_words
+from serba.restaurants.service import DELIVERY_RADIUS_KM, serialize_restaurant
+
+MAX_WORD_COUNT = 8
+MAX_MATCHED_DISH_COUNT = 2
+DISTANCE_CURSOR = TypeAdapter(tuple[FiniteFloat, UUID])
+
+
+def match_words(words: list[str]) -> list[ColumnElement[bool]]:
+    """Each word must start a word of the restaurant's name or of one and the same dish."""
+    patterns = [f"% {word}%" for word in words]
+    indexed_conditions: list[ColumnElement[bool]] = [Restaurant.search_text.like(pattern) for pattern in patterns]
+    if len(words) < 2:
+        return indexed_conditions
+    lines = func.string_to_table(Restaurant.search_text, "\n", type_=Text).column_valued("line")
+    name_and_dish = func.split_part(Restaurant.search_text, "\n", 1, type_=Text) + lines
+    return [*indexed_conditions, exists(select(lines).where(*[name_and_dish.like(pattern) for pattern in patterns]))]
+
+
+def select_nearest(origin: Coordinates, page: PageRequest) -> Select[Restaurant, float]:
+    latitude = math.radians(origin.lat)
+    center = func.point(math.radians(origin.lng), math.asinh(math.tan(latitude)))
+    radius = DELIVERY_RADIUS_KM * 1000 / (EARTH_RADIUS_METERS * math.cos(latitude))
+    position: ColumnElement[object] = literal_column(MERCATOR_POINT_SQL)
+    distance = position.op("<->", return_type=Float())(center)
+    statement = select(Restaurant, distance).where(
+        Restaurant.is_listed, position.bool_op("<@")(func.circle(center, radius))
+    )
+    if page.cursor:
+        statement = statement.where(tuple_(distance, Restaurant.id) > decode_cursor(DISTANCE_CURSOR, page.cursor))
+    # A second sort column would stop the GiST index from supplying the order, so the caller sorts the ties.
+    return statement.order_by(distance).fetch(page.limit + 1, with_ties=True)
+
+
+def serialize_result(
+    restaurant: Restaurant, *, origin: Coordinates, words: list[str], local_time: time
+) -> NearbyRestaurant:
+    dish_names = find_matching_dishes(restaurant.search_text, restaurant.dish_names, words) if words else []
+    return NearbyRestaurant(
+        **dict(serialize_restaurant(restaurant, local_time)),
+        distance_km=round_to_km(round(calculate_distance_meters(origin, restaurant.location))),
+        matched_dish_names=dish_names[:MAX_MATCHED_DISH_COUNT],
+    )
+
+
+async def search_restaurants(
+    uow: UnitOfWork, *, origin: Coordinates, query: str, cuisine: Cuisine | None, page: PageRequest
+) -> Page[NearbyRestaurant]:
+    words = split_words(query)[:MAX_WORD_COUNT]
+    if query.strip() and not words:
+        return Page(items=[])
+    statement = select_nearest(origin, page)
+    if cuisine:
+        statement = statement.where(Restaurant.cuisine == cuisine)
+    if words:
+        statement = statement.where(*match_words(words))
+        statement = statement.options(undefer(Restaurant.search_text), undefer(Restaurant.dish_names))
+
+    restaurants = {(distance, row.id): row for row, distance in await uow.session.execute(statement)}
+    sort_keys = sorted(restaurants)[: page.limit]
+    local_time = get_local_time(uow)
+    return Page(
+        items=[
+            serialize_result(restaurants[key], origin=origin, words=words, local_time=local_time) for key in sort_keys
+        ],
+        next_cursor=encode_cursor(DISTANCE_CURSOR, sort_keys[-1]) if len(restaurants) > page.limit else None,
+    )

@@ -6,6 +6,7 @@ from serba.geo.readiness import refuse_sample_map
 from serba.infrastructure.clock import SystemClock
 from serba.infrastructure.resources import Resources
 from serba.infrastructure.settings import EnvironmentSettings, Secret, Settings
+from serba.providers.biller import HttpBiller
 from serba.providers.bundle import Providers
 from serba.providers.mail import SmtpMailSender
 from serba.providers.payment_gateway import HttpPaymentGateway
@@ -19,6 +20,8 @@ class ProviderSettings(EnvironmentSettings):
     sms_secret: Secret
     payment_gateway_url: str
     payment_gateway_secret: Secret
+    biller_url: str
+    biller_secret: Secret
     push_url: str
     push_secret: Secret
     smtp_url: SecretStr
@@ -34,6 +37,7 @@ def create_providers(settings: ProviderSettings) -> Providers:
         payment_gateway=HttpPaymentGateway(
             create_client("payment_gateway", settings.payment_gateway_url, settings.payment_gateway_secret)
         ),
+        biller=HttpBiller(create_client("biller", settings.biller_url, settings.biller_secret)),
         push=HttpPushSender(create_client("push", settings.push_url, settings.push_secret)),
         mail=SmtpMailSender(settings.smtp_url.get_secret_value(), settings.mail_sender),
     )

@@ -1,6 +1,7 @@
 from dataclasses import dataclass
 from pathlib import Path
 
+from dev.providers.biller import FakeBiller
 from dev.providers.messaging import FakeMailSender, FakePushSender, FakeSmsSender
 from dev.providers.payment_gateway import FakePaymentGateway
 from serba.providers.bundle import Providers
@@ -10,6 +11,7 @@ from serba.providers.bundle import Providers
 class FakeProviders(Providers):
     sms: FakeSmsSender
     payment_gateway: FakePaymentGateway
+    biller: FakeBiller
     push: FakePushSender
     mail: FakeMailSender
 
@@ -18,6 +20,7 @@ def create_fake_providers(state_directory: Path) -> FakeProviders:
     return FakeProviders(
         sms=FakeSmsSender(state_directory),
         payment_gateway=FakePaymentGateway(state_directory),
+        biller=FakeBiller(state_directory),
         push=FakePushSender(state_directory),
         mail=FakeMailSender(state_directory),
     )

@@ -10,6 +10,15 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "bill_products",
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("provider_code", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("admin_fee", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint("code", name=op.f("pk_bill_products")),
+    )
+    op.create_table(
         "idempotency_keys",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("key", sa.Text(), nullable=False),
@@ -146,6 +155,39 @@ def upgrade() -> None:
     op.create_index(op.f("ix_sms_codes_created_at"), "sms_codes", ["created_at"], unique=False)
     op.create_index(op.f("ix_sms_codes_phone_hash_created_at"), "sms_codes", ["phone_hash", "created_at"], unique=False)
     op.create_table(
+        "titles",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("slug", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("synopsis", sa.Text(), nullable=False),
+        sa.Column(
+            "genre",
+            sa.Enum(
+                "action",
+                "comedy",
+                "drama",
+                "family",
+                "horror",
+                "mystery",
+                "romance",
+                "science_fiction",
+                "thriller",
+                name="genre",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("release_year", sa.BigInteger(), nullable=True),
+        sa.Column("poster_key", sa.Text(), nullable=True),
+        sa.Column("is_featured", sa.Boolean(), nullable=False),
+        sa.Column("is_published", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_titles")),
+        sa.UniqueConstraint("slug", name=op.f("uq_titles_slug")),
+    )
+    op.create_index(op.f("ix_titles_created_at_id"), "titles", ["created_at", "id"], unique=False)
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -174,6 +216,116 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_addresses")),
     )
     op.create_index(op.f("ix_addresses_user_id"), "addresses", ["user_id"], unique=False)
+    op.create_table(
+        "bill_inquiries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("inquiry_reference", sa.Text(), nullable=False),
+        sa.Column("details", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("provider_code", sa.Text(), nullable=False),
+        sa.Column("customer_number", sa.Text(), nullable=False),
+        sa.Column("secondary_id", sa.Text(), nullable=True),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("admin_fee", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_bill_inquiries_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bill_inquiries")),
+    )
+    op.create_index(op.f("ix_bill_inquiries_expires_at"), "bill_inquiries", ["expires_at"], unique=False)
+    op.create_index(op.f("ix_bill_inquiries_user_id"), "bill_inquiries", ["user_id"], unique=False)
+    op.create_table(
+        "bill_payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "mobile_credit",
+                "electricity",
+                "insurance",
+                "water",
+                "internet",
+                "gas",
+                "tv",
+                "emoney",
+                "game_voucher",
+                name="billcategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("product_code", sa.Text(), nullable=True),
+        sa.Column("product_name", sa.Text(), nullable=True),
+        sa.Column("inquiry_id", sa.Uuid(), nullable=True),
+        sa.Column("inquiry_reference", sa.Text(), nullable=True),
+        sa.Column("details", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "success", "refunded", name="billpaymentstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("token", sa.Text(), nullable=True),
+        sa.Column(
+            "failure_reason",
+            sa.Enum(
+                "unknown_number",
+                "already_paid",
+                "product_unavailable",
+                "rejected",
+                name="failurereason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("has_conflicting_result", sa.Boolean(), nullable=False),
+        sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("provider_code", sa.Text(), nullable=False),
+        sa.Column("customer_number", sa.Text(), nullable=False),
+        sa.Column("secondary_id", sa.Text(), nullable=True),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("admin_fee", sa.BigInteger(), nullable=False),
+        sa.CheckConstraint("amount > 0 AND admin_fee >= 0", name=op.f("ck_bill_payments_valid_price")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_bill_payments_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bill_payments")),
+        sa.UniqueConstraint("inquiry_id", name=op.f("uq_bill_payments_inquiry_id")),
+        sa.UniqueConstraint("reference", name=op.f("uq_bill_payments_reference")),
+    )
+    op.create_index(
+        op.f("ix_bill_payments_customer_number_category_created_at"),
+        "bill_payments",
+        ["customer_number", "category", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_bill_payments_next_check_at"),
+        "bill_payments",
+        ["next_check_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(
+        op.f("ix_bill_payments_user_id_created_at_id"), "bill_payments", ["user_id", "created_at", "id"], unique=False
+    )
+    op.create_table(
+        "episodes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("title_id", sa.Uuid(), nullable=False),
+        sa.Column("no", sa.BigInteger(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("duration_s", sa.BigInteger(), nullable=False),
+        sa.Column("video_key", sa.Text(), nullable=True),
+        sa.Column("hls_url", sa.Text(), nullable=True),
+        sa.CheckConstraint("(video_key IS NULL) <> (hls_url IS NULL)", name=op.f("ck_episodes_one_source")),
+        sa.ForeignKeyConstraint(["title_id"], ["titles.id"], name=op.f("fk_episodes_title_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_episodes")),
+        sa.UniqueConstraint("title_id", "no", name=op.f("uq_episodes_title_id_no")),
+    )
     op.create_table(
         "ledger_user_accounts",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -243,6 +395,24 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_promo_redemptions_promo_id_phone_hash"), "promo_redemptions", ["promo_id", "phone_hash"], unique=False
+    )
+    op.create_table(
+        "saved_bills",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("nickname", sa.Text(), nullable=False),
+        sa.Column("provider_code", sa.Text(), nullable=False),
+        sa.Column("customer_number", sa.Text(), nullable=False),
+        sa.Column("secondary_id", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_saved_bills_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_bills")),
+        sa.UniqueConstraint(
+            "user_id",
+            "provider_code",
+            "customer_number",
+            name=op.f("uq_saved_bills_user_id_provider_code_customer_number"),
+        ),
     )
     op.create_table(
         "topups",
@@ -406,3 +576,22 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("token", name=op.f("pk_push_tokens")),
     )
     op.create_index(op.f("ix_push_tokens_session_id"), "push_tokens", ["session_id"], unique=False)
+    op.create_table(
+        "watch_progress",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("title_id", sa.Uuid(), nullable=False),
+        sa.Column("episode_no", sa.BigInteger(), nullable=False),
+        sa.Column("position_s", sa.BigInteger(), nullable=False),
+        sa.Column("watched_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["title_id", "episode_no"],
+            ["episodes.title_id", "episodes.no"],
+            name=op.f("fk_watch_progress_title_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_watch_progress_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "title_id", "episode_no", name=op.f("pk_watch_progress")),
+    )
+    op.create_index(
+        op.f("ix_watch_progress_title_id_episode_no"), "watch_progress", ["title_id", "episode_no"], unique=False
+    )

@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 
+from serba.providers.biller import Biller
 from serba.providers.mail import MailSender
 from serba.providers.payment_gateway import PaymentGateway
 from serba.providers.push import PushSender
@@ -10,5 +11,6 @@ from serba.providers.sms import SmsSender
 class Providers:
     sms: SmsSender
     payment_gateway: PaymentGateway
+    biller: Biller
     push: PushSender
     mail: MailSender

@@ -1,0 +1,131 @@
+"""Creates a payment and debits the wallet. The biller is called only after that commits (see biller_requests)."""
+
+import secrets
+from datetime import timedelta
+from uuid import UUID, uuid4
+
+from sqlalchemy import func, or_, select
+
+from serba.bills.accounts import normalize_customer_number, parse_account
+from serba.bills.catalogue import get_provider
+from serba.bills.errors import (
+    BillInquiryUsedError,
+    BillPaymentInProgressError,
+    BillPriceChangedError,
+    DuplicateBillPaymentError,
+)
+from serba.bills.inquiries import INQUIRY_LIFETIME, get_valid_inquiry
+from serba.bills.models import BillPayment, BillPaymentStatus
+from serba.bills.products import get_product
+from serba.bills.schemas import BillPaymentRequest
+from serba.infrastructure.clock import get_remaining_seconds
+from serba.infrastructure.errors import InvalidRequestError, NotFoundError
+from serba.infrastructure.pagination import PageRequest, fetch_newest_first
+from serba.infrastructure.unit_of_work import UnitOfWork
+from serba.ledger.models import AccountType
+from serba.ledger.service import Line
+from serba.wallet.models import TransactionSource, TransactionType
+from serba.wallet.postings import TransactionDetails, debit_wallet
+
+DUPLICATE_WINDOW = timedelta(minutes=2)
+# Crockford's Base32, which has no characters that look alike.
+REFERENCE_ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
+REFERENCE_LENGTH = 12
+
+
+async def build_product_payment(uow: UnitOfWork, request: BillPaymentRequest, product_code: str) -> BillPayment:
+    product = await get_product(uow, category=request.category, product_code=product_code)
+    account = parse_account(get_provider(product.provider_code), request.customer_number or "", request.secondary_id)
+    return BillPayment(
+        provider_code=product.provider_code,
+        customer_number=account.customer_number,
+        secondary_id=account.secondary_id,
+        product_code=product.code,
+        product_name=product.name,
+        amount=product.amount,
+        admin_fee=product.admin_fee,
+        details={},
+    )
+
+
+async def build_inquiry_payment(
+    uow: UnitOfWork, request: BillPaymentRequest, user_id: UUID, inquiry_id: UUID
+) -> BillPayment:
+    inquiry = await get_valid_inquiry(uow, user_id=user_id, inquiry_id=inquiry_id)
+    number_format = inquiry.provider.number_format
+    customer_number = normalize_customer_number(number_format, request.customer_number or inquiry.customer_number)
+    if (request.category, customer_number) != (inquiry.provider.category, inquiry.customer_number):
+        raise InvalidRequestError(fields={"body.inquiryId": "The inquiry is for another category or customerNumber"})
+    return BillPayment(
+        provider_code=inquiry.provider_code,
+        customer_number=inquiry.customer_number,
+        secondary_id=inquiry.secondary_id,
+        inquiry_id=inquiry.id,
+        inquiry_reference=inquiry.inquiry_reference,
+        amount=inquiry.amount,
+        admin_fee=inquiry.admin_fee,
+        details=inquiry.details,
+    )
+
+
+async def refuse_repeated_payment(uow: UnitOfWork, payment: BillPayment) -> None:
+    """Compare with every user's payments of the number. The lock serializes them until the transaction ends."""
+    lock_name = f"bill:{payment.category}:{payment.customer_number}"
+    await uow.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(lock_name, 0))))
+    now = uow.now
+    statement = select(BillPayment).where(
+        BillPayment.customer_number == payment.customer_number,
+        BillPayment.category == payment.category,
+        or_(BillPayment.created_at > now - INQUIRY_LIFETIME, BillPayment.status == BillPaymentStatus.PENDING),
+    )
+    for earlier in await uow.session.scalars(statement.order_by(BillPayment.created_at.desc())):
+        if payment.inquiry_id and earlier.inquiry_id == payment.inquiry_id:
+            raise BillInquiryUsedError(inquiry_id=payment.inquiry_id)
+        remaining_seconds = get_remaining_seconds(earlier.created_at + DUPLICATE_WINDOW, now)
+        if remaining_seconds and earlier.status != BillPaymentStatus.REFUNDED:
+            raise DuplicateBillPaymentError(retry_after_seconds=remaining_seconds)
+        is_same_bill = payment.inquiry_id and earlier.provider_code == payment.provider_code
+        if is_same_bill and earlier.status == BillPaymentStatus.PENDING:
+            raise BillPaymentInProgressError(provider_code=payment.provider_code)
+
+
+def get_transaction_details(payment: BillPayment, transaction_type: TransactionType) -> TransactionDetails:
+    return TransactionDetails(transaction_type, TransactionSource.BILL, payment.id, payment.category, payment.title)
+
+
+async def create_payment(uow: UnitOfWork, *, user_id: UUID, request: BillPaymentRequest) -> BillPayment:
+    if request.inquiry_id:
+        payment = await build_inquiry_payment(uow, request, user_id, request.inquiry_id)
+    else:
+        payment = await build_product_payment(uow, request, request.product_code or "")
+    if request.expected_total not in (None, payment.total):
+        raise BillPriceChangedError(total=payment.total, expected_total=request.expected_total)
+    payment.category = request.category
+    await refuse_repeated_payment(uow, payment)
+
+    payment.id = uuid4()
+    payment.user_id = user_id
+    payment.reference = "".join(secrets.choice(REFERENCE_ALPHABET) for _ in range(REFERENCE_LENGTH))
+    payment.status = BillPaymentStatus.PENDING
+    payment.created_at = payment.next_check_at = uow.now
+    await debit_wallet(
+        uow,
+        user_id=user_id,
+        credit_lines=[Line(AccountType.BILLER, payment.amount), Line(AccountType.REVENUE, payment.admin_fee)],
+        reference=f"bill:{payment.id}",
+        details=get_transaction_details(payment, TransactionType.PAYMENT),
+    )
+    uow.session.add(payment)
+    return payment
+
+
+async def get_payment(uow: UnitOfWork, *, user_id: UUID, payment_id: UUID) -> BillPayment:
+    payment = await uow.session.get(BillPayment, payment_id)
+    if payment is None or payment.user_id != user_id:
+        raise NotFoundError(resource="bill_payment")
+    return payment
+
+
+async def list_payments(uow: UnitOfWork, *, user_id: UUID, page: PageRequest) -> tuple[list[BillPayment], str | None]:
+    statement = select(BillPayment).where(BillPayment.user_id == user_id)
+    return await fetch_newest_first(uow.session, statement, BillPayment, page)

@@ -1,4 +1,4 @@
-import { createPhoneNumber, expect, getSmsCode, setOffline, test, TEST_PIN } from "./support";
+import { createPhoneNumber, enterPin, expect, getSmsCode, setOffline, test, TEST_PIN } from "./support";
 
 const requestCode = async (page, t, phone) => {
   await page.getByLabel(t("auth.phone.label")).fill(phone.replace("+62", "0"));
@@ -30,8 +30,9 @@ test("acceptance 1: New user sign-in", async ({ page, t, openApp, createUser }) 
   await signIn(page, t, phone);
   await page.getByLabel(t("auth.profile.name")).fill("Sari Wulandari");
   await page.getByRole("button", { name: t("common.continue") }).click();
-  await page.getByLabel(t("auth.pin.label"), { exact: true }).fill(TEST_PIN);
-  await page.getByLabel(t("auth.pin.confirmLabel")).fill(TEST_PIN);
+  await enterPin(page, TEST_PIN);
+  await enterPin(page, TEST_PIN);
+  await page.getByRole("button", { name: t("security.offer.accept") }).click();
 
   await expect(page.getByText("Rp0", { exact: true })).toBeVisible();
   const user = await createUser({ phone });

@@ -1,4 +1,14 @@
-import { createPhoneNumber, expect, getSmsCode, holdRequests, LONG_NAME, setOffline, test, TEST_PIN } from "../support";
+import {
+  createPhoneNumber,
+  enterPin,
+  expect,
+  getSmsCode,
+  holdRequests,
+  LONG_NAME,
+  setOffline,
+  test,
+  TEST_PIN,
+} from "../support";
 
 const pressButton = (page, name) => page.getByRole("button", { name, exact: true }).click();
 
@@ -76,13 +86,16 @@ test("profile setup", async ({ page, t, openApp, capture, isExtreme }) => {
 
   await page.getByLabel(t("auth.profile.email")).fill("");
   await pressButton(page, t("common.continue"));
-  const pinField = page.getByLabel(t("auth.pin.label"), { exact: true });
-  await pinField.fill("147");
+  await enterPin(page, TEST_PIN.slice(0, 3));
   await capture("pin");
 
-  await pinField.fill(TEST_PIN);
+  await enterPin(page, TEST_PIN.slice(3));
   await captureAfterText(page, capture, t("auth.pin.confirmMessage"), "pin-confirm");
 
-  await page.getByLabel(t("auth.pin.confirmLabel")).fill("999999");
+  await enterPin(page, "999999");
   await captureAfterText(page, capture, t("auth.pin.mismatch"), "pin-mismatch");
+
+  await enterPin(page, TEST_PIN);
+  await enterPin(page, TEST_PIN);
+  await captureAfterText(page, capture, t("security.offer.title"), "biometrics-offer");
 });

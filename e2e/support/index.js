@@ -2,5 +2,6 @@ export { expect } from "@playwright/test";
 
 export { navigate } from "./appPage";
 export { test } from "./fixtures";
+export { enterPin } from "./keypad";
 export { dropResponses, failRequests, holdRequests, rewriteResponses, setOffline } from "./network";
 export { createPhoneNumber, getSmsCode, LONG_NAME, TEST_PIN } from "./users";

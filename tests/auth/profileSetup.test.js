@@ -2,6 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import {
   apiError,
+  enterPin,
   enterText,
   fakeApi,
   getCurrentRoute,
@@ -24,8 +25,8 @@ const submitName = async (name) => {
 const submitPins = async (firstPin, secondPin) => {
   await openProfileSetup();
   await submitName("Sari");
-  await enterText("New PIN", firstPin);
-  await enterText("Repeat new PIN", secondPin);
+  await enterPin(firstPin);
+  await enterPin(secondPin);
 };
 
 beforeEach(() => {

@@ -5,6 +5,10 @@ export const pressButton = async (name) => {
   await act(async () => fireEvent.press(button));
 };
 
+export const enterPin = async (pin) => {
+  for (const digit of pin) await pressButton(digit);
+};
+
 export const enterText = async (label, text) => {
   const input = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(input, text));

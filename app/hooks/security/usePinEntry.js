@@ -54,11 +54,12 @@ export const usePinEntry = ({ authorize, allowsBiometrics }) => {
     return authorize({ pin }).then(handlePinAccepted, handleError);
   };
 
-  const submitBiometrics = async () => {
-    const { status, credential } = await biometrics.readCredential();
+  const submitCredential = ({ status, credential }) => {
     if (status === "invalidated") handleError({ code: CREDENTIAL_INVALID });
-    if (status === "matched") await authorize({ biometricCredential: credential }).catch(handleError);
+    if (status === "matched") authorize({ biometricCredential: credential }).catch(handleError);
   };
+
+  const submitBiometrics = () => biometrics.readCredential().then(submitCredential);
 
   const promptBiometrics = useEffectEvent(() => {
     if (hasBiometrics && frozenSeconds === 0) submitBiometrics();

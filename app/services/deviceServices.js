@@ -5,6 +5,7 @@ import { locationService } from "./locationService";
 import { pushService } from "./pushService";
 import { screenPrivacyService } from "./screenPrivacyService";
 import { secureStore } from "./secureStore";
+import { sharingService } from "./sharingService";
 
 /** The API address and the device adapters that the app reads through useServices(). */
 export const deviceServices = {
@@ -16,4 +17,5 @@ export const deviceServices = {
   push: pushService,
   screenPrivacy: screenPrivacyService,
   secureStore,
+  sharing: sharingService,
 };

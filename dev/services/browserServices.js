@@ -2,6 +2,7 @@ import { tileMapRenderer } from "../../app/components/map/tile/tileMapRenderer";
 import { apiUrl } from "../settings";
 import { browserScreenPrivacyService } from "./browserScreenPrivacyService";
 import { browserSecureStore } from "./browserSecureStore";
+import { browserSharingService } from "./browserSharingService";
 import { createFakeBillingService } from "./fakeBillingService";
 import { createFakePushService } from "./fakePushService";
 import { createServerTileService } from "./serverTileService";
@@ -20,5 +21,6 @@ export const services = {
   push: createFakePushService(),
   screenPrivacy: browserScreenPrivacyService,
   secureStore: browserSecureStore,
+  sharing: browserSharingService,
   tiles: createServerTileService(apiUrl),
 };

@@ -21,5 +21,6 @@ export const createFakeServices = () => ({
   push: createFakePushService(),
   screenPrivacy: createFakeScreenPrivacy(),
   secureStore: createFakeSecureStore(),
+  sharing: { shareText: jest.fn(), shareFile: jest.fn(), shareView: jest.fn() },
   tiles: createFakeTileService(),
 });

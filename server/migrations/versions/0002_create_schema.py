@@ -312,6 +312,18 @@ def upgrade() -> None:
         op.f("ix_bill_payments_user_id_created_at_id"), "bill_payments", ["user_id", "created_at", "id"], unique=False
     )
     op.create_table(
+        "driver_profiles",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("online", sa.Boolean(), nullable=False),
+        sa.Column("vehicle", sa.Enum("motorcycle", "car", name="vehicle", native_enum=False, length=32), nullable=True),
+        sa.Column("services", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("suspension_reason", sa.Text(), nullable=True),
+        sa.Column("rating_sum", sa.BigInteger(), nullable=False),
+        sa.Column("rating_count", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_driver_profiles_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_driver_profiles")),
+    )
+    op.create_table(
         "episodes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -360,6 +372,150 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_menu_items")),
         sa.UniqueConstraint("restaurant_id", "code", name=op.f("uq_menu_items_restaurant_id_code")),
+    )
+    op.create_table(
+        "orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("quote_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind", sa.Enum("ride", "food", "courier", name="orderkind", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column(
+            "vehicle", sa.Enum("motorcycle", "car", name="vehicle", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "searching",
+                "accepted",
+                "arrived_pickup",
+                "picked_up",
+                "delivered",
+                "completed",
+                "cancelled",
+                "no_driver",
+                name="orderstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("timeline", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("pickup", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("dropoff", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("pickup_note", sa.Text(), nullable=True),
+        sa.Column("dropoff_note", sa.Text(), nullable=True),
+        sa.Column("polyline", sa.Text(), nullable=False),
+        sa.Column("distance_meters", sa.BigInteger(), nullable=False),
+        sa.Column("duration_seconds", sa.BigInteger(), nullable=False),
+        sa.Column("has_toll", sa.Boolean(), nullable=False),
+        sa.Column("is_dropoff_changed", sa.Boolean(), nullable=False),
+        sa.Column(
+            "payment_method",
+            sa.Enum("wallet", "cash", name="paymentmethod", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("hold_id", sa.Uuid(), nullable=True),
+        sa.Column("fare_estimate", sa.BigInteger(), nullable=False),
+        sa.Column("fare", sa.BigInteger(), nullable=False),
+        sa.Column("subtotal", sa.BigInteger(), nullable=False),
+        sa.Column("discount", sa.BigInteger(), nullable=False),
+        sa.Column("promo_code", sa.Text(), nullable=True),
+        sa.Column("commission_pct", sa.BigInteger(), nullable=False),
+        sa.Column("courier", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("restaurant_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "restaurant_status",
+            sa.Enum("pending", "confirmed", "ready", "rejected", name="restaurantstatus", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("items", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=True),
+        sa.Column("driver_plate", sa.Text(), nullable=True),
+        sa.Column("driver_vehicle_model", sa.Text(), nullable=True),
+        sa.Column("driver_rating", sa.Double(), nullable=True),
+        sa.Column("is_arrival_overridden", sa.Boolean(), nullable=False),
+        sa.Column("search_deadline", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("review_requested_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reimbursement", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "cancel_cause",
+            sa.Enum(
+                "customer",
+                "no_show",
+                "restaurant_rejected",
+                "restaurant_timeout",
+                "operator",
+                name="cancelcause",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("cancel_reason", sa.Text(), nullable=True),
+        sa.Column("rating", sa.BigInteger(), nullable=True),
+        sa.Column("tip", sa.BigInteger(), nullable=True),
+        sa.CheckConstraint(
+            "discount >= 0 AND discount <= subtotal + fare", name=op.f("ck_orders_discount_within_total")
+        ),
+        sa.ForeignKeyConstraint(["driver_id"], ["users.id"], name=op.f("fk_orders_driver_id")),
+        sa.ForeignKeyConstraint(["restaurant_id"], ["restaurants.id"], name=op.f("fk_orders_restaurant_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_orders_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
+        sa.UniqueConstraint("quote_id", name=op.f("uq_orders_quote_id")),
+    )
+    op.create_index(
+        "ix_orders_active",
+        "orders",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text(
+            "orders.status IN ('searching', 'accepted', 'arrived_pickup', 'picked_up', 'delivered')"
+        ),
+    )
+    op.create_index(op.f("ix_orders_created_at_id"), "orders", ["created_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_orders_driver_id_created_at_id"), "orders", ["driver_id", "created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_orders_next_check_at"),
+        "orders",
+        ["next_check_at"],
+        unique=False,
+        postgresql_where=sa.text("next_check_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_orders_restaurant_id_created_at_id"),
+        "orders",
+        ["restaurant_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("restaurant_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_orders_under_review",
+        "orders",
+        ["review_requested_at"],
+        unique=False,
+        postgresql_where=sa.text(
+            "orders.status IN ('accepted', 'arrived_pickup', 'picked_up', 'delivered') AND orders.review_requested_at IS NOT NULL"
+        ),
+    )
+    op.create_index(op.f("ix_orders_user_id_created_at_id"), "orders", ["user_id", "created_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_orders_user_id_kind_created_at_id"), "orders", ["user_id", "kind", "created_at", "id"], unique=False
+    )
+    op.create_index(
+        "uq_orders_active_job",
+        "orders",
+        ["driver_id"],
+        unique=True,
+        postgresql_where=sa.text(
+            "orders.status IN ('accepted', 'arrived_pickup', 'picked_up', 'delivered') AND orders.review_requested_at IS NULL"
+        ),
     )
     op.create_table(
         "pending_notifications",
@@ -563,6 +719,133 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_biometric_credentials_session_id"), "biometric_credentials", ["session_id"], unique=False)
     op.create_index(op.f("ix_biometric_credentials_user_id"), "biometric_credentials", ["user_id"], unique=False)
+    op.create_table(
+        "driver_last_positions",
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column("last_lat", sa.Double(), nullable=False),
+        sa.Column("last_lng", sa.Double(), nullable=False),
+        sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["driver_id"], ["driver_profiles.user_id"], name=op.f("fk_driver_last_positions_driver_id")
+        ),
+        sa.PrimaryKeyConstraint("driver_id", name=op.f("pk_driver_last_positions")),
+    )
+    op.create_table(
+        "driver_vehicles",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "vehicle", sa.Enum("motorcycle", "car", name="vehicle", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("model", sa.Text(), nullable=False),
+        sa.Column("plate", sa.Text(), nullable=False),
+        sa.Column("licence_photo_key", sa.Text(), nullable=False),
+        sa.Column(
+            "approval",
+            sa.Enum("pending", "approved", "rejected", name="approval", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("rejection_reason", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(["driver_id"], ["driver_profiles.user_id"], name=op.f("fk_driver_vehicles_driver_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_driver_vehicles")),
+        sa.UniqueConstraint("driver_id", "vehicle", name=op.f("uq_driver_vehicles_driver_id_vehicle")),
+    )
+    op.create_index(
+        op.f("ix_driver_vehicles_approval_created_at_id"),
+        "driver_vehicles",
+        ["approval", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "job_earnings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column("earning", sa.BigInteger(), nullable=False),
+        sa.Column("cash_kept", sa.BigInteger(), nullable=False),
+        sa.Column("tip", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["driver_id"], ["users.id"], name=op.f("fk_job_earnings_driver_id")),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_job_earnings_order_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_job_earnings")),
+        sa.UniqueConstraint("order_id", name=op.f("uq_job_earnings_order_id")),
+    )
+    op.create_index(
+        op.f("ix_job_earnings_driver_id_created_at_id"), "job_earnings", ["driver_id", "created_at", "id"], unique=False
+    )
+    op.create_table(
+        "offers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("is_discounted", sa.Boolean(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open", "accepted", "declined", "expired", "withdrawn", name="offerstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("pickup_distance_meters", sa.BigInteger(), nullable=False),
+        sa.Column("pickup_duration_seconds", sa.BigInteger(), nullable=False),
+        sa.Column("pickup_polyline", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["driver_id"], ["users.id"], name=op.f("fk_offers_driver_id")),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_offers_order_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_offers")),
+        sa.UniqueConstraint("order_id", "driver_id", name=op.f("uq_offers_order_id_driver_id")),
+    )
+    op.create_index(
+        op.f("ix_offers_driver_id_customer_id_created_at"),
+        "offers",
+        ["driver_id", "customer_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_offers_open_driver",
+        "offers",
+        ["driver_id"],
+        unique=True,
+        postgresql_where=sa.text("offers.status = 'open'"),
+    )
+    op.create_index(
+        "uq_offers_open_order", "offers", ["order_id"], unique=True, postgresql_where=sa.text("offers.status = 'open'")
+    )
+    op.create_table(
+        "order_incidents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "driver_cancellation",
+                "location_timeout",
+                "arrival_override",
+                "delivery_override",
+                "no_show",
+                "job_timeout",
+                "recipient_absent",
+                "customer_did_not_pay",
+                "breakdown",
+                "other",
+                name="incidenttype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(["driver_id"], ["users.id"], name=op.f("fk_order_incidents_driver_id")),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_order_incidents_order_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_order_incidents")),
+    )
+    op.create_index(op.f("ix_order_incidents_driver_id"), "order_incidents", ["driver_id"], unique=False)
+    op.create_index(op.f("ix_order_incidents_order_id"), "order_incidents", ["order_id"], unique=False)
     op.create_table(
         "push_tokens",
         sa.Column("token", sa.Text(), nullable=False),

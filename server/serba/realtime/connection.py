@@ -6,12 +6,13 @@ from pydantic import ValidationError
 
 from serba.auth.models import UserSession
 from serba.auth.sessions import authenticate_token
-from serba.infrastructure.errors import UnauthorizedError
+from serba.infrastructure.errors import ApiError, InvalidRequestError, UnauthorizedError
 from serba.infrastructure.events import get_user_channel
 from serba.infrastructure.resources import Resources
 from serba.infrastructure.unit_of_work import open_unit_of_work
 from serba.realtime.hub import EventHub
-from serba.realtime.schemas import AuthMessage, AuthOkEvent, InvalidMessageEvent, PingMessage, PongEvent
+from serba.realtime.location_handler import LocationHandler
+from serba.realtime.schemas import CLIENT_MESSAGE, AuthMessage, AuthOkEvent, InvalidMessageEvent, PongEvent
 
 AUTH_TIMEOUT_SECONDS = 5
 MAX_MESSAGE_BYTES = 8 * 1024
@@ -50,11 +51,12 @@ async def authenticate_socket(websocket: WebSocket, resources: Resources) -> Use
 class Connection:
     """One authenticated socket: forwards the user's events and handles the client's messages."""
 
-    def __init__(self, websocket: WebSocket, hub: EventHub, user_session: UserSession) -> None:
+    def __init__(self, websocket: WebSocket, hub: EventHub, resources: Resources, user_session: UserSession) -> None:
         self.websocket = websocket
         self.hub = hub
         self.user_id = user_session.user_id
         self.session_id = user_session.id
+        self.location_handler = LocationHandler(resources, self.user_id)
         # None marks that events were lost.
         self.outgoing_events: asyncio.Queue[str | None] = asyncio.Queue()
 
@@ -80,6 +82,7 @@ class Connection:
     async def forward_events(self) -> None:
         while (message := await self.outgoing_events.get()) is not None:
             event = json.loads(message)
+            self.location_handler.observe_event(event["type"])
             if event["type"] != "session:revoked":
                 await self.websocket.send_text(message)
             elif str(self.session_id) in event["data"]["sessionIds"]:
@@ -89,9 +92,19 @@ class Connection:
     async def handle_messages(self) -> None:
         while True:
             message = await receive_message(self.websocket)
-            try:
-                PingMessage.model_validate_json(message)
-            except ValidationError:
-                self.receive_event(InvalidMessageEvent(data={"code": "invalid_request"}).model_dump_json())
-            else:
+            if error_code := await self.handle_message(message):
+                self.receive_event(InvalidMessageEvent(data={"code": error_code}).model_dump_json())
+
+    async def handle_message(self, raw_message: bytes) -> str | None:
+        """Return the error code of a refused message."""
+        try:
+            message = CLIENT_MESSAGE.validate_json(raw_message)
+            if message.type == "ping":
                 self.receive_event(PongEvent().model_dump_json())
+            else:
+                await self.location_handler.handle_report(message.data)
+        except ValidationError:
+            return InvalidRequestError.code
+        except ApiError as error:
+            return error.code
+        return None

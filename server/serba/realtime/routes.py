@@ -16,7 +16,7 @@ async def serve_socket(websocket: WebSocket, resources: ResourcesDep) -> None:
     close_code = CLOSE_TRY_AGAIN
     try:
         user_session = await authenticate_socket(websocket, resources)
-        await Connection(websocket, websocket.app.state.event_hub, user_session).run()
+        await Connection(websocket, websocket.app.state.event_hub, resources, user_session).run()
     except* SocketClosedError as group:
         close_code = next(error.close_code for error in group.exceptions if isinstance(error, SocketClosedError))
     except* (WebSocketDisconnect, RedisError, TimeoutError):

@@ -1,7 +1,8 @@
 from typing import Annotated, Any, Literal
 
-from pydantic import Field
+from pydantic import Field, TypeAdapter
 
+from serba.drivers.schemas import LocationReport
 from serba.infrastructure.events import Event
 from serba.infrastructure.schemas import RequestModel
 
@@ -31,5 +32,15 @@ class PongEvent(EmptyEvent):
     type: Literal["pong"] = "pong"
 
 
+class LocationMessage(Event):
+    type: Literal["driver:location"]
+    data: LocationReport
+
+
 class InvalidMessageEvent(EmptyEvent):
     type: Literal["error"] = "error"
+
+
+CLIENT_MESSAGE: TypeAdapter[PingMessage | LocationMessage] = TypeAdapter(
+    Annotated[PingMessage | LocationMessage, Field(discriminator="type")]
+)

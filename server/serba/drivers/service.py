@@ -1,0 +1,123 @@
+"""Driver profiles, vehicle registration and an operator's review of it."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+
+from serba.drivers.errors import DriverNotApprovedError, VehicleAlreadyRegisteredError, VehicleInUseError
+from serba.drivers.models import Approval, DriverProfile, DriverVehicle
+from serba.drivers.plates import normalize_plate
+from serba.drivers.schemas import DriverUpdateEvent, VehicleRegistration
+from serba.geo.schemas import Vehicle
+from serba.infrastructure.database import with_row_lock
+from serba.infrastructure.errors import NotFoundError
+from serba.infrastructure.rate_limits import RateLimit, consume_rate_limit
+from serba.infrastructure.storage import delete_file, save_image
+from serba.infrastructure.unit_of_work import UnitOfWork
+from serba.notifications.models import NotificationChannel
+from serba.notifications.service import NotificationTemplate, queue_notification
+from serba.users.models import User
+
+LICENCE_PHOTO_MAX_SIDE = 1600
+REGISTRATION_LIMIT = RateLimit("vehicle_registration", max_count=20, window=timedelta(hours=1))
+
+APPROVAL_NOTIFICATION = NotificationTemplate(
+    NotificationChannel.ORDERS,
+    "DriverMode",
+    indonesian=("Pendaftaran disetujui", "{plate} sudah bisa dipakai. Yuk, mulai terima pesanan."),
+    english=("Registration approved", "{plate} is ready. Go online to get orders."),
+)
+REJECTION_NOTIFICATION = NotificationTemplate(
+    NotificationChannel.ORDERS,
+    "DriverMode",
+    indonesian=("Pendaftaran {plate} perlu diperbaiki", "{reason}"),
+    english=("Your registration of {plate} needs a fix", "{reason}"),
+)
+
+
+async def lock_driver(uow: UnitOfWork, driver_id: UUID) -> DriverProfile:
+    profile = await uow.session.scalar(with_row_lock(select(DriverProfile).where(DriverProfile.user_id == driver_id)))
+    if profile is None:
+        raise DriverNotApprovedError()
+    return profile
+
+
+async def list_vehicles(uow: UnitOfWork, driver_id: UUID) -> list[DriverVehicle]:
+    statement = select(DriverVehicle).where(DriverVehicle.driver_id == driver_id)
+    return list(await uow.session.scalars(statement.order_by(DriverVehicle.vehicle.desc())))
+
+
+async def find_vehicle(uow: UnitOfWork, driver_id: UUID, vehicle: Vehicle | None) -> DriverVehicle | None:
+    statement = select(DriverVehicle).where(DriverVehicle.driver_id == driver_id, DriverVehicle.vehicle == vehicle)
+    return await uow.session.scalar(statement.execution_options(populate_existing=True))
+
+
+async def register_vehicle(uow: UnitOfWork, user: User, request: VehicleRegistration) -> DriverVehicle:
+    """Submit a first registration of the vehicle type, or replace a rejected one."""
+    plate = normalize_plate(request.plate)
+    await consume_rate_limit(uow.resources, REGISTRATION_LIMIT, user.id)
+    await uow.session.execute(insert(DriverProfile).values(user_id=user.id).on_conflict_do_nothing())
+    await lock_driver(uow, user.id)
+    previous = await find_vehicle(uow, user.id, request.vehicle)
+    if previous and previous.approval != Approval.REJECTED:
+        raise VehicleAlreadyRegisteredError(vehicle=previous.vehicle, approval=previous.approval)
+
+    photo = await request.licence_photo.read()
+    photo_key = await save_image(uow.settings, photo, max_side=LICENCE_PHOTO_MAX_SIDE, visibility="private")
+    if previous:
+        await delete_vehicle(uow, previous)
+    registration = DriverVehicle(
+        driver_id=user.id,
+        vehicle=request.vehicle,
+        model=request.model,
+        plate=plate,
+        licence_photo_key=photo_key,
+        approval=Approval.PENDING,
+        created_at=uow.now,
+    )
+    uow.session.add(registration)
+    user.is_driver = True
+    return registration
+
+
+async def delete_vehicle(uow: UnitOfWork, registration: DriverVehicle) -> None:
+    async def delete_photo() -> None:
+        delete_file(uow.settings, registration.licence_photo_key)
+
+    await uow.session.delete(registration)
+    await uow.session.flush()
+    uow.run_after_commit(delete_photo)
+
+
+async def lock_vehicle(uow: UnitOfWork, vehicle_id: UUID) -> tuple[DriverProfile, DriverVehicle]:
+    statement = select(DriverVehicle).where(DriverVehicle.id == vehicle_id)
+    if registration := await uow.session.scalar(statement):
+        profile = await lock_driver(uow, registration.driver_id)
+        # A resubmission may have replaced the row while this transaction waited for the driver lock.
+        if registration := await uow.session.scalar(with_row_lock(statement)):
+            return profile, registration
+    raise NotFoundError(resource="vehicle")
+
+
+async def approve_vehicle(uow: UnitOfWork, vehicle_id: UUID) -> DriverVehicle:
+    _, registration = await lock_vehicle(uow, vehicle_id)
+    if registration.approval != Approval.APPROVED:
+        registration.approval = Approval.APPROVED
+        registration.rejection_reason = None
+        queue_notification(uow, registration.driver_id, APPROVAL_NOTIFICATION, plate=registration.plate)
+        uow.publish_event(registration.driver_id, DriverUpdateEvent())
+    return registration
+
+
+async def reject_vehicle(uow: UnitOfWork, vehicle_id: UUID, *, reason: str) -> DriverVehicle:
+    """Reject a registration or revoke its approval. A driver who is online with it must be suspended first."""
+    profile, registration = await lock_vehicle(uow, vehicle_id)
+    if profile.online and profile.vehicle == registration.vehicle:
+        raise VehicleInUseError(vehicle=registration.vehicle)
+    registration.approval = Approval.REJECTED
+    registration.rejection_reason = reason
+    queue_notification(uow, registration.driver_id, REJECTION_NOTIFICATION, plate=registration.plate, reason=reason)
+    uow.publish_event(registration.driver_id, DriverUpdateEvent())
+    return registration

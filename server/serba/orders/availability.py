@@ -1,0 +1,102 @@
+"""Going online and offline, suspension, and the state that Driver mode shows."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+
+from serba.drivers import errors
+from serba.drivers.debt import get_debt_level
+from serba.drivers.models import Approval, DriverProfile
+from serba.drivers.positions import Position, remove_positions, store_position
+from serba.drivers.schemas import AvailabilityRequest, DriverUpdateEvent, VehicleResponse
+from serba.drivers.service import find_vehicle, list_vehicles, lock_driver
+from serba.infrastructure.unit_of_work import UnitOfWork
+from serba.ledger.models import UserAccount
+from serba.orders.dispatch import dispatch_after_commit
+from serba.orders.driver_schemas import DriverResponse
+from serba.orders.errors import DriverHasActiveJobError
+from serba.orders.models import Offer
+from serba.orders.offers import close_offer, lock_open_offer
+from serba.orders.queries import find_active_job
+from serba.orders.serialization import build_order_response
+from serba.orders.values import OfferStatus, OrderRole
+from serba.pricing.schemas import OrderKind
+
+
+async def get_driver_state(uow: UnitOfWork, user_id: UUID) -> DriverResponse:
+    statement = (
+        select(DriverProfile, UserAccount.commission_debt)
+        .join(UserAccount, UserAccount.user_id == DriverProfile.user_id)
+        .where(DriverProfile.user_id == user_id)
+    )
+    row = (await uow.session.execute(statement)).first()
+    if row is None:
+        return DriverResponse(vehicles=[])
+    profile, commission_debt = row
+    job = await find_active_job(uow, user_id) if profile.online else None
+    return DriverResponse(
+        vehicles=[VehicleResponse.model_validate(vehicle) for vehicle in await list_vehicles(uow, user_id)],
+        online=profile.online,
+        vehicle=profile.vehicle,
+        services=[OrderKind(service) for service in profile.services],
+        is_suspended=profile.is_suspended,
+        suspension_reason=profile.suspension_reason,
+        rating=profile.rating,
+        rating_count=profile.rating_count,
+        commission_debt=commission_debt,
+        debt_level=get_debt_level(commission_debt),
+        active_job=await build_order_response(uow.resources, job, OrderRole.DRIVER) if job else None,
+    )
+
+
+async def stop_work(uow: UnitOfWork, profile: DriverProfile) -> None:
+    """Take a locked driver offline, and pass the open offer on to the next driver."""
+    if job := await find_active_job(uow, profile.user_id):
+        raise DriverHasActiveJobError(order_id=job.id)
+    if offer := await lock_open_offer(uow, Offer.driver_id == profile.user_id):
+        close_offer(uow, offer, OfferStatus.WITHDRAWN)
+        dispatch_after_commit(uow, offer.order_id)
+    profile.online = False
+    uow.run_after_commit(lambda: remove_positions(uow.resources, [profile.user_id]))
+
+
+async def start_work(uow: UnitOfWork, profile: DriverProfile, request: AvailabilityRequest) -> None:
+    registration = await find_vehicle(uow, profile.user_id, request.vehicle or profile.vehicle)
+    if registration is None or registration.approval != Approval.APPROVED:
+        raise errors.DriverNotApprovedError()
+    if profile.is_suspended:
+        raise errors.DriverSuspendedError()
+    if request.lat is None or request.lng is None:
+        raise errors.LocationRequiredError()
+    services = [service.value for service in registration.services if service in request.services]
+    if not services:
+        raise errors.NoServiceSelectedError(vehicle=registration.vehicle)
+
+    if profile.online and profile.vehicle != registration.vehicle:
+        await stop_work(uow, profile)
+    profile.online, profile.vehicle, profile.services = True, registration.vehicle, services
+    position = Position(lat=request.lat, lng=request.lng, received_at=uow.now)
+    uow.run_after_commit(lambda: store_position(uow.resources, profile.user_id, registration.vehicle, position))
+
+
+async def set_availability(uow: UnitOfWork, driver_id: UUID, request: AvailabilityRequest) -> None:
+    profile = await lock_driver(uow, driver_id)
+    if request.online:
+        await start_work(uow, profile, request)
+    else:
+        await stop_work(uow, profile)
+    uow.publish_event(driver_id, DriverUpdateEvent())
+
+
+async def suspend_driver(uow: UnitOfWork, driver_id: UUID, *, reason: str) -> None:
+    """Stop all offers. A driver with an active job stays online, so that the customer can track it to its end."""
+    profile = await lock_driver(uow, driver_id)
+    profile.suspension_reason = reason
+    if await find_active_job(uow, driver_id) is None:
+        await stop_work(uow, profile)
+    uow.publish_event(driver_id, DriverUpdateEvent())
+
+
+async def reinstate_driver(uow: UnitOfWork, driver_id: UUID) -> None:
+    (await lock_driver(uow, driver_id)).suspension_reason = None
+    uow.publish_event(driver_id, DriverUpdateEvent())

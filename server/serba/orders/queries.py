@@ -1,0 +1,96 @@
+from collections import Counter
+from typing import Literal
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, bindparam, or_, select
+from sqlalchemy.orm import joinedload
+
+from serba.geo.schemas import Location
+from serba.infrastructure.database import with_row_lock
+from serba.infrastructure.errors import NotFoundError
+from serba.infrastructure.pagination import PageRequest, fetch_newest_first
+from serba.infrastructure.unit_of_work import UnitOfWork
+from serba.orders.models import IS_ACTIVE_JOB, IS_ACTIVE_ORDER, Order
+from serba.orders.schemas import FrequentDestination
+from serba.orders.values import ACTIVE_STATUSES, OrderRole, OrderStatus
+from serba.pricing.schemas import OrderKind
+
+FREQUENT_DESTINATION_COUNT = 5
+RECENT_RIDE_COUNT = 50
+# Three decimals are about 110 m, which merges pins that were dropped at one entrance.
+DESTINATION_DECIMALS = 3
+
+type OrderState = Literal["active", "past"]
+
+ORDERS_WITH_PARTIES = select(Order).options(joinedload(Order.customer, innerjoin=True), joinedload(Order.driver))
+ORDER_BY_ID = ORDERS_WITH_PARTIES.where(Order.id == bindparam("id")).execution_options(populate_existing=True)
+PARTY_ORDER_BY_ID = ORDER_BY_ID.where(
+    or_(Order.user_id == bindparam("user_id"), Order.driver_id == bindparam("user_id"))
+)
+ACTIVE_JOB_BY_DRIVER = ORDERS_WITH_PARTIES.where(Order.driver_id == bindparam("driver_id"), IS_ACTIVE_JOB)
+
+
+def get_role(order: Order, user_id: UUID) -> OrderRole:
+    return OrderRole.CUSTOMER if order.user_id == user_id else OrderRole.DRIVER
+
+
+async def get_party_order(uow: UnitOfWork, *, order_id: UUID, user_id: UUID) -> Order:
+    """Return an order of which the user is the customer or the current driver."""
+    order = await uow.session.scalar(PARTY_ORDER_BY_ID, {"id": order_id, "user_id": user_id})
+    if order is None:
+        raise NotFoundError(resource="order")
+    return order
+
+
+async def try_lock_order(
+    uow: UnitOfWork, order_id: UUID, *conditions: ColumnElement[bool], skip_locked: bool = False
+) -> Order | None:
+    # Two statements, because a locking read that had to wait would return the joined rows of the earlier version.
+    lock_statement = with_row_lock(select(Order.id).where(Order.id == order_id, *conditions), skip_locked=skip_locked)
+    if await uow.session.scalar(lock_statement) is None:
+        return None
+    return await uow.session.scalar(ORDER_BY_ID, {"id": order_id})
+
+
+async def lock_order(uow: UnitOfWork, order_id: UUID, *conditions: ColumnElement[bool]) -> Order:
+    """`conditions` name the owner, such as `Order.user_id == customer_id`."""
+    order = await try_lock_order(uow, order_id, *conditions)
+    if order is None:
+        raise NotFoundError(resource="order")
+    return order
+
+
+async def find_active_job(uow: UnitOfWork, driver_id: UUID) -> Order | None:
+    return await uow.session.scalar(ACTIVE_JOB_BY_DRIVER, {"driver_id": driver_id})
+
+
+async def list_orders(
+    uow: UnitOfWork, *, customer_id: UUID, state: OrderState | None, kind: OrderKind | None, page: PageRequest
+) -> tuple[list[Order], str | None]:
+    statement = ORDERS_WITH_PARTIES.where(Order.user_id == customer_id)
+    if state:
+        statement = statement.where(IS_ACTIVE_ORDER if state == "active" else Order.status.not_in(ACTIVE_STATUSES))
+    if kind:
+        statement = statement.where(Order.kind == kind)
+    return await fetch_newest_first(uow.session, statement, Order, page)
+
+
+async def list_frequent_destinations(uow: UnitOfWork, customer_id: UUID) -> list[FrequentDestination]:
+    """Rank the drop-offs of recent completed rides by count, then by recency."""
+    dropoffs = await uow.session.scalars(
+        select(Order.dropoff_json)
+        .where(Order.user_id == customer_id, Order.kind == OrderKind.RIDE, Order.status == OrderStatus.COMPLETED)
+        .order_by(Order.created_at.desc())
+        .limit(RECENT_RIDE_COUNT)
+    )
+    order_counts: Counter[tuple[float, float]] = Counter()
+    latest_dropoffs = {}
+    for dropoff in map(Location.model_validate, dropoffs):
+        cell = round(dropoff.lat, DESTINATION_DECIMALS), round(dropoff.lng, DESTINATION_DECIMALS)
+        order_counts[cell] += 1
+        if cell not in latest_dropoffs:
+            latest_dropoffs[cell] = dropoff
+    return [
+        FrequentDestination(**dict(latest_dropoffs[cell]), order_count=order_count)
+        for cell, order_count in order_counts.most_common(FREQUENT_DESTINATION_COUNT)
+    ]

@@ -1,0 +1,82 @@
+"""An order as one party may see it."""
+
+from datetime import datetime
+
+from serba.infrastructure.clock import get_remaining_seconds
+from serba.infrastructure.resources import Resources
+from serba.orders import rules
+from serba.orders.models import Order
+from serba.orders.schemas import FoodDetail, Job, OrderDriver, OrderFields, OrderResponse
+from serba.orders.tracking import get_driver_locations
+from serba.orders.values import OrderRole, OrderStatus, RestaurantStatus
+
+
+def serialize_driver(order: Order) -> OrderDriver | None:
+    if order.driver is None:
+        return None
+    return OrderDriver(
+        name=order.driver.name,
+        plate=order.driver_plate or "",
+        vehicle=order.vehicle,
+        vehicle_model=order.driver_vehicle_model or "",
+        rating=order.driver_rating,
+    )
+
+
+def add_customer_permissions(response: OrderResponse, order: Order, now: datetime) -> None:
+    response.can_cancel = rules.can_customer_cancel(order)
+    response.can_change_dropoff = rules.can_change_dropoff(order)
+    response.can_rate = rules.can_rate(order, now)
+    response.can_tip = rules.can_tip(order, now)
+
+
+def convert_to_driver_view(response: OrderResponse, order: Order, now: datetime) -> None:
+    response.job = Job(
+        is_active=order.has_active_job,
+        next_status=rules.get_next_job_status(order),
+        earning=order.earning,
+        cash_to_collect=order.cash_to_collect,
+        cash_to_advance=order.cash_to_advance,
+        can_cancel=rules.can_driver_cancel(order),
+        can_report_problem=rules.can_report_problem(order),
+        no_show_in_seconds=rules.get_no_show_seconds(order, now),
+    )
+    # A driver sees only the average, so that a customer can rate honestly.
+    response.rating = None
+    if order.courier and not order.has_active_job:
+        response.courier = order.courier.model_copy(update={"sender_phone": None, "recipient_phone": None})
+
+
+def serialize_order(order: Order, role: OrderRole, now: datetime) -> OrderResponse:
+    """Return the order without `driver_location`, which needs Redis."""
+    is_searching = order.status == OrderStatus.SEARCHING
+    search_deadline = order.search_deadline if is_searching else None
+    awaits_restaurant = is_searching and order.restaurant_status == RestaurantStatus.PENDING
+    response = OrderResponse(
+        **{name: getattr(order, name) for name in OrderFields.model_fields},
+        role=role,
+        customer_name=order.customer.name,
+        food=FoodDetail(restaurant_id=order.restaurant_id, items=order.items) if order.restaurant_id else None,
+        driver=serialize_driver(order),
+        search_remaining_seconds=get_remaining_seconds(search_deadline, now) if search_deadline else None,
+        restaurant_remaining_seconds=(
+            get_remaining_seconds(rules.get_restaurant_deadline(order), now) if awaits_restaurant else None
+        ),
+    )
+    if role == OrderRole.CUSTOMER:
+        add_customer_permissions(response, order, now)
+    else:
+        convert_to_driver_view(response, order, now)
+    return response
+
+
+async def build_order_responses(resources: Resources, orders: list[Order], role: OrderRole) -> list[OrderResponse]:
+    locations = await get_driver_locations(resources, orders)
+    responses = [serialize_order(order, role, resources.clock.now()) for order in orders]
+    for response in responses:
+        response.driver_location = locations.get(response.id)
+    return responses
+
+
+async def build_order_response(resources: Resources, order: Order, role: OrderRole) -> OrderResponse:
+    return (await build_order_responses(resources, [order], role))[0]

@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, screen, waitFor } from "@testing-library/react-native";
 
-import { getWallet } from "../../app/api/generated/operations";
+import { getProfile, getWallet } from "../../app/api/generated/operations";
 import { createUserStore } from "../../app/stores/createUserStore";
 import { endSession, startSession } from "../../app/stores/sessionLifecycle";
 import { getSession } from "../../app/stores/sessionStore";
@@ -28,9 +28,10 @@ const renderWithCachedBalance = async () => {
 };
 
 test("a 401 signs the user out", async () => {
-  fakeApi.on("getWallet", apiError(401, "unauthorized"));
-
   await renderApp();
+  fakeApi.on("getProfile", apiError(401, "unauthorized"));
+
+  await act(() => Promise.allSettled([getProfile()]));
 
   expect(await screen.findByLabelText("Mobile number")).toBeOnTheScreen();
 });

@@ -9,5 +9,7 @@ jest.mock("expo-font", () => ({ useFonts: () => [true, null], isLoaded: () => tr
 jest.mock("expo-splash-screen", () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 // expo-video throws on import without its native module.
 jest.mock("expo-video", () => ({ VideoView: "VideoView", useVideoPlayer: jest.fn() }));
+// The drawer reads the deprecated InteractionManager, which would print a warning in every test file.
+jest.mock("react-native/Libraries/Utilities/warnOnce", () => ({ __esModule: true, default: () => {} }));
 
 require("react-native-reanimated").setUpTests();

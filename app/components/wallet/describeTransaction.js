@@ -1,3 +1,4 @@
+import { BILL_CATEGORIES } from "../../constants/billCategories";
 import { formatSignedRupiah } from "../../utils/money";
 import { formatPhoneNumber } from "../../utils/phone";
 
@@ -13,13 +14,18 @@ const ICONS_BY_KIND = {
   ride: { icon: "navigate", tone: "ride" },
   food: { icon: "restaurant", tone: "food" },
   courier: { icon: "cube", tone: "courier" },
-  bill: { icon: "flash", tone: "bills" },
   qr_payment: { icon: "qr-code", tone: "brand" },
 };
 const DEFAULT_ICON = { icon: "wallet", tone: "neutral" };
 
 // A payment is identified by what it paid for, and any other transaction by its type.
 const getKind = ({ type, source }) => (type === "payment" ? source : type);
+
+const getIcon = (transaction) => {
+  const kind = getKind(transaction);
+  if (kind === "bill") return { icon: BILL_CATEGORIES[transaction.variant]?.icon ?? "receipt", tone: "bills" };
+  return ICONS_BY_KIND[kind] ?? DEFAULT_ICON;
+};
 
 const getStatusKey = ({ type, status }) => {
   const isHold = type === "payment" || type === "withdrawal";
@@ -48,7 +54,7 @@ export const describeTransaction = (t, transaction) => {
   const settledColor = isCredit && status === "success" ? "success" : "text";
 
   return {
-    ...(ICONS_BY_KIND[getKind(transaction)] ?? DEFAULT_ICON),
+    ...getIcon(transaction),
     title,
     detail: note ?? [transaction.title, variantName].find((text) => text && !title.includes(text)),
     amountText: formatSignedRupiah(isCredit ? amount : -amount),

@@ -1,46 +1,8 @@
-import { useQuery, useQueryClient } from "@tanstack/react-query";
-import { useEffect, useRef, useState } from "react";
-
 import { getTopup } from "../../api/generated/operations";
-import { triggerHaptic } from "../../utils/haptics";
+import { usePolledPayment } from "./usePolledPayment";
 import { WALLET_KEY } from "./useWallet";
-
-const POLLING_INTERVAL_MS = 3000;
-const POLLING_DURATION_MS = 10 * 60 * 1000;
 
 export const getTopupKey = (topupId) => [...WALLET_KEY, "topups", topupId];
 
-/** Polls a pending top-up for 10 minutes. It then stays pending until a socket event or `restartPolling` finds otherwise. */
-export const useTopup = (topupId) => {
-  const queryClient = useQueryClient();
-  const [isPolling, setIsPolling] = useState(true);
-
-  const query = useQuery({
-    queryKey: getTopupKey(topupId),
-    queryFn: ({ signal }) => getTopup({ topupId, signal }),
-    refetchInterval: ({ state }) => (isPolling && state.data?.status === "pending" ? POLLING_INTERVAL_MS : false),
-  });
-
-  useEffect(() => {
-    if (!isPolling) return undefined;
-    const timeoutId = setTimeout(() => setIsPolling(false), POLLING_DURATION_MS);
-    return () => clearTimeout(timeoutId);
-  }, [isPolling]);
-
-  const status = query.data?.status;
-  const previousStatusRef = useRef(status);
-  useEffect(() => {
-    if (previousStatusRef.current && previousStatusRef.current !== status) {
-      triggerHaptic(status === "success" ? "success" : "error");
-      queryClient.invalidateQueries({ queryKey: WALLET_KEY });
-    }
-    previousStatusRef.current = status;
-  }, [queryClient, status]);
-
-  const restartPolling = () => {
-    setIsPolling(true);
-    query.refetch();
-  };
-
-  return { query, isPolling, restartPolling };
-};
+export const useTopup = (topupId) =>
+  usePolledPayment({ queryKey: getTopupKey(topupId), queryFn: ({ signal }) => getTopup({ topupId, signal }) });

@@ -1,0 +1,131 @@
+import { dropResponses, expect, failRequests, navigate, setOffline, test } from "./support";
+import { choosePlace, dragMap, GAMBIR_STATION, GRAND_INDONESIA, setDeviceLocation, waitForMap } from "./support/location";
+
+const TRIP = { route: "RideBooking", params: { pickup: GAMBIR_STATION, dropoff: GRAND_INDONESIA } };
+
+const getConfirmButton = (page, t) => page.getByRole("button", { name: t("ride.confirm.motorcycle") });
+
+const listOrders = async (user) => (await user.api.get("/orders")).items;
+
+const expectTracking = (page, t) => expect(page.getByText(t("tracking.searching"))).toBeVisible();
+
+test.beforeEach(({ page }) => setDeviceLocation(page, { lat: GAMBIR_STATION.lat, lng: GAMBIR_STATION.lng }));
+
+test("acceptance 2: Ride estimates", async ({ page, t, createUser, openApp }) => {
+  await openApp(await createUser());
+
+  await page.getByRole("button", { name: t("ride.whereTo") }).click();
+  await choosePlace(page, "Grand Indonesia");
+
+  await expect(page.getByRole("radio", { name: t("ride.vehicles.motorcycle") })).toContainText(/4[.,]0 km.*Rp20\.000/);
+  await expect(page.getByRole("radio", { name: t("ride.vehicles.car") })).toContainText(/4[.,]0 km.*Rp33\.000/);
+});
+
+test("acceptance 3: Ride without balance", async ({ page, t, createUser, openApp }) => {
+  const user = await createUser({ balance: 5_000 });
+  await openApp(user, TRIP);
+
+  await page.getByRole("button", { name: t("checkout.paymentMethod") }).click();
+  await page.getByRole("radio", { name: t("checkout.wallet") }).click();
+  await page.getByRole("button", { name: `${t("ride.confirm.motorcycle")}, Rp20.000` }).click();
+
+  await expect(page.getByText(t("checkout.insufficientBalance"))).toBeVisible();
+  expect(await listOrders(user)).toEqual([]);
+  expect(await user.api.get("/wallet")).toMatchObject({ balance: 5_000, heldAmount: 0 });
+});
+
+test("acceptance 12: Offline booking", async ({ page, t, createUser, openApp }) => {
+  const user = await createUser({ balance: 50_000 });
+  await openApp(user);
+  await expect(page.getByText("Rp50.000")).toBeVisible();
+
+  await setOffline(page);
+  await navigate(page, TRIP.route, TRIP.params);
+
+  await expect(getConfirmButton(page, t)).toBeDisabled();
+  await expect(page.getByText(t("common.offline")).filter({ visible: true })).toBeVisible();
+});
+
+test("a ride to a saved address takes two taps from Home", async ({ page, t, createUser, openApp }) => {
+  const user = await createUser({ balance: 50_000 });
+  await user.api.post("/me/addresses", { ...GRAND_INDONESIA, label: "Rumah", note: "Lobi barat" });
+  await openApp(user);
+
+  await page.getByRole("button", { name: t("ride.rideTo", { destination: "Rumah" }) }).click();
+  await getConfirmButton(page, t).click();
+
+  await expectTracking(page, t);
+  expect(await listOrders(user)).toMatchObject([{ dropoff: GRAND_INDONESIA, dropoffNote: "Lobi barat", total: 20_000 }]);
+});
+
+test("a double tap on Confirm creates one order and one hold", async ({ page, t, createUser, openApp }) => {
+  const user = await createUser({ balance: 50_000 });
+  await openApp(user, TRIP);
+
+  await getConfirmButton(page, t).dblclick();
+
+  await expectTracking(page, t);
+  expect(await listOrders(user)).toHaveLength(1);
+  expect(await user.api.get("/wallet")).toMatchObject({ balance: 30_000, heldAmount: 20_000 });
+});
+
+test("after a lost response and a restart, booking again opens the one order", async ({ page, t, createUser, openApp }) => {
+  const user = await createUser({ balance: 50_000 });
+  await openApp(user, TRIP);
+  const restoreOrders = await dropResponses(page, "/orders");
+  const restoreLookups = await failRequests(page, /^\/idempotency-keys\//);
+  await getConfirmButton(page, t).click();
+  await expect(page.getByText(t("checkout.outcomeUnknown"))).toBeVisible();
+  await restoreOrders();
+  await restoreLookups();
+
+  await page.reload();
+  await navigate(page, TRIP.route, TRIP.params);
+
+  await expectTracking(page, t);
+  expect(await listOrders(user)).toHaveLength(1);
+  expect(await user.api.get("/wallet")).toMatchObject({ balance: 30_000, heldAmount: 20_000 });
+});
+
+test("Back from Tracking shows Home, with the order still active", async ({ page, t, createUser, openApp }) => {
+  const user = await createUser({ balance: 50_000 });
+  await openApp(user, TRIP);
+  await getConfirmButton(page, t).click();
+  await expectTracking(page, t);
+
+  await page.getByRole("button", { name: t("common.back") }).click();
+
+  await expect(page.getByText("Rp30.000")).toBeVisible();
+  await expect(getConfirmButton(page, t)).toBeHidden();
+  expect(await listOrders(user)).toMatchObject([{ status: "searching" }]);
+});
+
+test("an expired quote holds nothing until the user confirms again", async ({ page, t, api, createUser, openApp }) => {
+  const user = await createUser({ balance: 50_000 });
+  await openApp(user, TRIP);
+  await expect(getConfirmButton(page, t)).toBeEnabled();
+  await page.waitForLoadState("networkidle");
+  await api.post("/dev/clock", { advanceSeconds: 301 });
+
+  await getConfirmButton(page, t).click();
+  await expect(page.getByText(t("checkout.priceUpdated"))).toBeVisible();
+  expect(await user.api.get("/wallet")).toMatchObject({ heldAmount: 0 });
+
+  await page.getByRole("button", { name: t("common.ok") }).click();
+  await getConfirmButton(page, t).click();
+  await expectTracking(page, t);
+});
+
+test("with location denied, the pickup is chosen with a pin on the map", async ({ page, t, createUser, openApp }) => {
+  await setDeviceLocation(page, { permission: "denied" });
+  await openApp(await createUser(), { route: "RideBooking", params: { dropoff: GAMBIR_STATION } });
+  await expect(getConfirmButton(page, t)).toBeDisabled();
+
+  await page.getByRole("button", { name: t("ride.choosePickup"), exact: true }).click();
+  await page.getByRole("button", { name: t("places.chooseOnMap") }).click();
+  await waitForMap(page);
+  await dragMap(page, 80);
+  await page.getByRole("button", { name: t("places.confirmPin") }).click();
+
+  await expect(getConfirmButton(page, t)).toBeEnabled();
+});

@@ -1,0 +1,30 @@
+import { expect, test } from "../support";
+import { GAMBIR_STATION, GRAND_INDONESIA, waitForMap } from "../support/location";
+
+test("empty form", async ({ page, t, createUser, openApp, capture }) => {
+  await openApp(await createUser(), { route: "CourierBooking" });
+  await expect(page.getByRole("img", { name: t("map.markers.parcel") })).toBeVisible();
+  await waitForMap(page);
+  await capture("start");
+});
+
+test("estimate, errors and total", async ({ page, t, createUser, openApp, capture, isExtreme }) => {
+  const user = await createUser({ balance: isExtreme ? 20_000_000 : 248_500 });
+  await openApp(user, { route: "CourierBooking", params: { pickup: GAMBIR_STATION, dropoff: GRAND_INDONESIA } });
+  const confirmButton = page.getByRole("button", { name: t("courier.confirm") });
+  await expect(confirmButton).toBeEnabled();
+  await waitForMap(page);
+  await capture("estimate");
+
+  await page.getByLabel(t("courier.weight")).scrollIntoViewIfNeeded();
+  await capture("parcel");
+
+  await confirmButton.click();
+  await expect(page.getByText(t("courier.nameRequired"))).toBeVisible();
+  await capture("errors");
+
+  await page.getByLabel(t("courier.recipientName")).fill("Dewi Lestari");
+  await page.getByLabel(t("courier.recipientPhone")).fill("0813-1122-3344");
+  await page.getByText(t("checkout.total"), { exact: true }).scrollIntoViewIfNeeded();
+  await capture("total");
+});

@@ -1,0 +1,74 @@
+import { screen } from "@testing-library/react-native";
+
+import { apiError, buildModel, enterText, fakeApi, pressButton, renderApp } from "../support";
+
+const MONAS = { name: "Monumen Nasional", address: "Gambir", lat: -6.1754, lng: 106.8272 };
+const OFFICE = buildModel("AddressResponse", { label: "Kantor", text: "Jalan Thamrin 1", lat: -6.19, lng: 106.82 });
+
+const renderAddresses = (items) => {
+  fakeApi.on("listAddresses", { items });
+  fakeApi.on("reverseGeocode", MONAS);
+  return renderApp({ route: { name: "SavedAddresses" } });
+};
+
+const startAdding = async () => {
+  await renderAddresses([]);
+  await pressButton("Add address");
+  await pressButton("Current location");
+};
+
+test("saves a new address with its label and note", async () => {
+  await startAdding();
+
+  await enterText("Name", " Kampus ");
+  await enterText("Note for the driver", "Gerbang utara");
+  await pressButton("Save");
+
+  expect(fakeApi.getRequests("createAddress").map(({ body }) => body)).toEqual([
+    { label: "Kampus", text: "Monumen Nasional", note: "Gerbang utara", lat: -6.1754, lng: 106.8272 },
+  ]);
+});
+
+test("requires a label", async () => {
+  await startAdding();
+
+  await pressButton("Save");
+
+  expect(screen.getByText("Enter a name for this address.")).toBeOnTheScreen();
+  expect(fakeApi.getRequests("createAddress")).toEqual([]);
+});
+
+test("keeps the form when the server refuses the address", async () => {
+  fakeApi.on("createAddress", apiError(409, "address_limit_reached", { maxCount: 20 }));
+  await startAdding();
+
+  await enterText("Name", "Kampus");
+  await pressButton("Save");
+
+  expect(await screen.findByText("You already have 20 saved addresses. Delete one first.")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("Kampus");
+});
+
+test("keeps the typed label while the location is changed", async () => {
+  await renderAddresses([OFFICE]);
+  await pressButton(/Jalan Thamrin 1/);
+  await enterText("Name", "Kantor baru");
+
+  await pressButton("Change location");
+  await pressButton("Current location");
+  await pressButton("Save");
+
+  expect(fakeApi.getRequests("updateAddress")).toMatchObject([{ body: { label: "Kantor baru", lat: -6.1754 } }]);
+});
+
+test("removes an address from the list after a confirmation", async () => {
+  fakeApi.on("deleteAddress");
+  await renderAddresses([OFFICE]);
+  await pressButton(/Jalan Thamrin 1/);
+  fakeApi.on("listAddresses", { items: [] });
+
+  await pressButton("Delete address");
+  await pressButton("Delete");
+
+  expect(await screen.findByText("No saved addresses yet")).toBeOnTheScreen();
+});

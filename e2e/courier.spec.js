@@ -1,7 +1,12 @@
 import { expect, test } from "./support";
 import { choosePlace, GAMBIR_STATION, setDeviceLocation } from "./support/location";
 
-test("books a parcel with the weight and phone number as people type them", async ({ page, t, createUser, openApp }) => {
+test("books a parcel with the weight and phone number as people type them", async ({
+  page,
+  t,
+  createUser,
+  openApp,
+}) => {
   const user = await createUser({ balance: 50_000 });
   await setDeviceLocation(page, { lat: GAMBIR_STATION.lat, lng: GAMBIR_STATION.lng });
   await openApp(user, { route: "CourierBooking" });

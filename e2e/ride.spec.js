@@ -1,5 +1,12 @@
 import { dropResponses, expect, failRequests, navigate, setOffline, test } from "./support";
-import { choosePlace, dragMap, GAMBIR_STATION, GRAND_INDONESIA, setDeviceLocation, waitForMap } from "./support/location";
+import {
+  choosePlace,
+  dragMap,
+  GAMBIR_STATION,
+  GRAND_INDONESIA,
+  setDeviceLocation,
+  waitForMap,
+} from "./support/location";
 
 const TRIP = { route: "RideBooking", params: { pickup: GAMBIR_STATION, dropoff: GRAND_INDONESIA } };
 
@@ -55,7 +62,9 @@ test("a ride to a saved address takes two taps from Home", async ({ page, t, cre
   await getConfirmButton(page, t).click();
 
   await expectTracking(page, t);
-  expect(await listOrders(user)).toMatchObject([{ dropoff: GRAND_INDONESIA, dropoffNote: "Lobi barat", total: 20_000 }]);
+  expect(await listOrders(user)).toMatchObject([
+    { dropoff: GRAND_INDONESIA, dropoffNote: "Lobi barat", total: 20_000 },
+  ]);
 });
 
 test("a double tap on Confirm creates one order and one hold", async ({ page, t, createUser, openApp }) => {
@@ -69,7 +78,12 @@ test("a double tap on Confirm creates one order and one hold", async ({ page, t,
   expect(await user.api.get("/wallet")).toMatchObject({ balance: 30_000, heldAmount: 20_000 });
 });
 
-test("after a lost response and a restart, booking again opens the one order", async ({ page, t, createUser, openApp }) => {
+test("after a lost response and a restart, booking again opens the one order", async ({
+  page,
+  t,
+  createUser,
+  openApp,
+}) => {
   const user = await createUser({ balance: 50_000 });
   await openApp(user, TRIP);
   const restoreOrders = await dropResponses(page, "/orders");

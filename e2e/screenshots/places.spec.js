@@ -1,7 +1,15 @@
 import { expect, failRequests, holdRequests, test } from "../support";
-import { choosePlace, dragMap, GAMBIR_STATION, GRAND_INDONESIA, setDeviceLocation, waitForMap } from "../support/location";
+import {
+  choosePlace,
+  dragMap,
+  GAMBIR_STATION,
+  GRAND_INDONESIA,
+  setDeviceLocation,
+  waitForMap,
+} from "../support/location";
 
-const LONG_ADDRESS = "Apartemen Thamrin Residences Tower Daisy Lantai 38, Jalan Kebon Kacang Raya, Tanah Abang, Jakarta";
+const LONG_ADDRESS =
+  "Apartemen Thamrin Residences Tower Daisy Lantai 38, Jalan Kebon Kacang Raya, Tanah Abang, Jakarta";
 
 const saveAddresses = async (user, isExtreme) => {
   await user.api.post("/me/addresses", { ...GAMBIR_STATION, label: "Kantor" });
@@ -49,7 +57,10 @@ test("address search without location", async ({ page, t, createUser, openApp, c
 });
 
 test("pin on the map", async ({ page, t, createUser, openApp, capture }) => {
-  await openApp(await createUser(), { route: "AddressPin", params: { purpose: "pickup", initialLocation: GAMBIR_STATION } });
+  await openApp(await createUser(), {
+    route: "AddressPin",
+    params: { purpose: "pickup", initialLocation: GAMBIR_STATION },
+  });
   await expect(page.getByRole("button", { name: t("places.confirmPin") })).toBeEnabled();
   await waitForMap(page);
   await capture("pin");

@@ -17,7 +17,10 @@ export const setDeviceLocation = async (page, changes) => {
 /** Chooses the first result for `query` on the open address search. */
 export const choosePlace = async (page, query) => {
   await page.getByRole("searchbox").fill(query);
-  await page.getByRole("button", { name: new RegExp(`^\\W*${query}.* km`, "i") }).first().click();
+  await page
+    .getByRole("button", { name: new RegExp(`^\\W*${query}.* km`, "i") })
+    .first()
+    .click();
 };
 
 /** Drags the visible map horizontally with the mouse. */

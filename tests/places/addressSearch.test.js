@@ -3,7 +3,17 @@ import { Linking } from "react-native";
 
 import { navigationRef } from "../../app/navigation/navigationRef";
 import { createAddressRequest } from "../../app/stores/addressRequestStore";
-import { advanceTime, apiError, buildModel, enterText, fakeApi, getCurrentRoute, networkError, pressButton, renderApp } from "../support";
+import {
+  advanceTime,
+  apiError,
+  buildModel,
+  enterText,
+  fakeApi,
+  getCurrentRoute,
+  networkError,
+  pressButton,
+  renderApp,
+} from "../support";
 import { createFakeLocationService } from "../support/fakeMapServices";
 
 const MONAS = { name: "Monumen Nasional", address: "Gambir", lat: -6.1754, lng: 106.8272 };
@@ -22,7 +32,7 @@ const renderSearch = async (options) => {
 };
 
 beforeEach(() => {
-  fakeApi.on("searchPlaces", { items: [buildModel("Place", MONAS)] });
+  fakeApi.on("searchPlaces", { items: [buildModel("PlaceResponse", MONAS)] });
   fakeApi.on("reverseGeocode", MONAS);
 });
 

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import MissingPickupNotice from "../checkout/MissingPickupNotice";
 import PaymentRow from "../checkout/PaymentRow";
 import QuoteErrorNotice from "../checkout/QuoteErrorNotice";
+import PromoRow from "../promos/PromoRow";
 import { Notice } from "../ui";
 import DriverNoteButton from "./DriverNoteButton";
 import VehicleOptions from "./VehicleOptions";
@@ -23,6 +24,7 @@ const RideOptions = ({ booking }) => {
       {option?.hasToll && <Notice tone="warning" icon="information-circle" message={t("ride.tollNotice")} />}
       <View>
         <PaymentRow checkout={checkout} />
+        <PromoRow service="ride" promoCode={booking.promoCode} option={option} onChange={booking.setPromoCode} />
         <DriverNoteButton note={booking.pickupNote} onChange={booking.setPickupNote} />
       </View>
     </>

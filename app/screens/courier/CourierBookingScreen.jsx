@@ -10,6 +10,7 @@ import RouteStopsCard from "../../components/checkout/RouteStopsCard";
 import ContactFields from "../../components/courier/ContactFields";
 import ParcelFields from "../../components/courier/ParcelFields";
 import Map from "../../components/map/Map";
+import PromoRow from "../../components/promos/PromoRow";
 import { Screen } from "../../components/ui";
 import { radii, spacing } from "../../constants/theme";
 import { useCourierBooking } from "../../hooks/courier/useCourierBooking";
@@ -43,6 +44,7 @@ const CourierBookingScreen = ({ route }) => {
       <ContactFields form={form} party="recipient" />
       <View>
         <PaymentRow checkout={checkout} />
+        <PromoRow service="courier" promoCode={booking.promoCode} option={option} onChange={booking.setPromoCode} />
       </View>
       {option && (
         <PriceBreakdown

@@ -29,10 +29,41 @@ class ChargeStatus(ProviderMessage):
     amount: StrictInt
 
 
+class BankAccountReference(ProviderMessage):
+    bank: str
+    account_number: str
+
+
+class AccountHolder(ProviderMessage):
+    """`name` is null if the bank has no such account."""
+
+    name: str | None
+
+
+class PayoutRequest(BankAccountReference):
+    reference: UUID
+    amount: int
+    holder_name: str
+
+
+class PayoutStatus(ProviderMessage):
+    """The statuses `success` and `failed` are final. `amount` is required with `success`."""
+
+    reference: UUID
+    status: Literal["not_received", "pending", "success", "failed"]
+    amount: StrictInt | None = None
+
+
 class PaymentGateway(Protocol):
     async def create_charge(self, request: ChargeRequest) -> Charge: ...
 
     async def get_charge_status(self, reference: UUID) -> ChargeStatus: ...
+
+    async def get_account_holder(self, account: BankAccountReference) -> AccountHolder: ...
+
+    async def create_payout(self, request: PayoutRequest) -> PayoutStatus: ...
+
+    async def get_payout_status(self, reference: UUID) -> PayoutStatus: ...
 
     def verify_webhook(self, body: bytes, signature: str) -> None: ...
 
@@ -46,6 +77,15 @@ class HttpPaymentGateway:
 
     async def get_charge_status(self, reference: UUID) -> ChargeStatus:
         return await self.client.post_message("/charges/status", StatusRequest(reference=reference), ChargeStatus)
+
+    async def get_account_holder(self, account: BankAccountReference) -> AccountHolder:
+        return await self.client.post_message("/bank-accounts/holder", account, AccountHolder)
+
+    async def create_payout(self, request: PayoutRequest) -> PayoutStatus:
+        return await self.client.post_message("/payouts", request, PayoutStatus)
+
+    async def get_payout_status(self, reference: UUID) -> PayoutStatus:
+        return await self.client.post_message("/payouts/status", StatusRequest(reference=reference), PayoutStatus)
 
     def verify_webhook(self, body: bytes, signature: str) -> None:
         verify_signature(self.client.secret, body, signature)

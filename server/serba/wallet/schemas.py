@@ -72,3 +72,10 @@ class PinOrBiometricRequest(RequestModel):
         if (self.pin is None) == (self.biometric_credential is None):
             raise ValueError("Exactly one of pin and biometricCredential is required")
         return self
+
+
+class TransferLimits(ResponseModel):
+    min_amount: int
+    max_amount: int
+    daily_limit: int
+    remaining_amount: int

@@ -1,0 +1,76 @@
+"""A transfer is one posting and two history rows that share a `ref_id`."""
+
+from dataclasses import replace
+from uuid import uuid4
+
+from serba.infrastructure.unit_of_work import UnitOfWork
+from serba.ledger.models import AccountType
+from serba.ledger.service import Line, lock_account, lock_accounts
+from serba.notifications.models import NotificationChannel
+from serba.notifications.service import NotificationTemplate, format_rupiah, queue_notification
+from serba.users.models import User
+from serba.wallet.balance_cap import calculate_receivable_amount
+from serba.wallet.limits import require_transfer_limits
+from serba.wallet.models import TransactionSource, TransactionType, WalletTransaction
+from serba.wallet.postings import TransactionDetails, add_transaction, post_lines, require_spendable_amount
+from serba.wallet.transfers.errors import RecipientCapExceededError
+from serba.wallet.transfers.recipients import require_recipient
+from serba.wallet.transfers.schemas import ReceivedTransfer, TransferReceivedEvent
+
+TRANSFER_RECEIVED = NotificationTemplate(
+    NotificationChannel.WALLET,
+    screen="PaymentReceipt",
+    indonesian=("Transfer masuk", "{sender_name} mengirim {amount} untukmu."),
+    english=("Transfer received", "{sender_name} sent you {amount}."),
+)
+
+
+async def lock_and_check_transfer(uow: UnitOfWork, sender: User, recipient: User | None, amount: int) -> User:
+    await lock_accounts(uow, [sender.id, recipient.id] if recipient else [sender.id])
+    # The sender's checks come first, so that a transfer is no free way around the rate limit of the lookup.
+    await require_transfer_limits(uow, sender.id, amount)
+    await require_spendable_amount(uow, sender.id, amount)
+
+    if recipient:
+        # A deletion request may have committed while this transaction waited for the lock.
+        await uow.session.refresh(recipient)
+    recipient = require_recipient(recipient, sender.id)
+    if amount > await calculate_receivable_amount(uow, await lock_account(uow, recipient.id)):
+        raise RecipientCapExceededError()
+    return recipient
+
+
+def notify_recipient(uow: UnitOfWork, credit: WalletTransaction, sender: User) -> None:
+    sender_name = sender.name or sender.phone or ""
+    transfer = ReceivedTransfer(transaction_id=credit.id, amount=credit.amount, sender_name=sender_name)
+    uow.publish_event(credit.user_id, TransferReceivedEvent(data=transfer))
+    queue_notification(
+        uow,
+        credit.user_id,
+        TRANSFER_RECEIVED,
+        screen_params={"transactionId": str(credit.id)},
+        sender_name=sender_name,
+        amount=format_rupiah(credit.amount),
+    )
+
+
+async def create_transfer(
+    uow: UnitOfWork, *, sender: User, recipient: User | None, amount: int, note: str | None
+) -> WalletTransaction:
+    """Return the sender's history row. The caller has authorized the payout; `recipient` is None if unknown."""
+    recipient = await lock_and_check_transfer(uow, sender, recipient, amount)
+
+    details = TransactionDetails(
+        TransactionType.TRANSFER_OUT,
+        TransactionSource.TRANSFER,
+        ref_id=uuid4(),
+        note=note or None,
+        counterparty_id=recipient.id,
+    )
+    debit = add_transaction(uow, sender.id, -amount, details)
+    credit_details = replace(details, type=TransactionType.TRANSFER_IN, counterparty_id=sender.id)
+    credit = add_transaction(uow, recipient.id, amount, credit_details)
+    lines = [Line(AccountType.BALANCE, -amount, sender.id), Line(AccountType.BALANCE, amount, recipient.id)]
+    await post_lines(uow, f"transfer:{details.ref_id}", lines)
+    notify_recipient(uow, credit, sender)
+    return debit

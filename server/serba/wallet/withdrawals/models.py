@@ -1,0 +1,37 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from serba.infrastructure.database import Entity
+from serba.wallet.models import TransactionStatus
+
+
+class Bank(StrEnum):
+    BCA = "bca"
+    MANDIRI = "mandiri"
+    BRI = "bri"
+    BNI = "bni"
+    BSI = "bsi"
+    CIMB = "cimb"
+    PERMATA = "permata"
+    BTN = "btn"
+
+
+class Withdrawal(Entity):
+    __tablename__ = "withdrawals"
+    __table_args__ = (
+        Index(None, "user_id", "created_at"),
+        Index(None, "next_check_at", postgresql_where=text("status = 'pending'")),
+    )
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    hold_id: Mapped[UUID] = mapped_column(ForeignKey("wallet_transactions.id"), unique=True)
+    amount: Mapped[int]
+    bank: Mapped[Bank]
+    account_number: Mapped[str]
+    holder_name: Mapped[str]
+    status: Mapped[TransactionStatus]
+    next_check_at: Mapped[datetime]

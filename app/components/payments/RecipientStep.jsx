@@ -1,0 +1,84 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useIsOffline } from "../../hooks/useIsOffline";
+import { formatPhoneNumber } from "../../utils/phone";
+import {
+  Avatar,
+  Button,
+  EmptyState,
+  IconButton,
+  ListRow,
+  ListSkeleton,
+  PhoneField,
+  QueryView,
+  Screen,
+  SectionHeader,
+} from "../ui";
+import PaymentNotice from "./PaymentNotice";
+
+const RecentRecipients = ({ recipients, onSelect }) => {
+  const { t } = useTranslation();
+  if (recipients.length === 0) {
+    return (
+      <EmptyState
+        illustration="moneyTransfer"
+        title={t("payments.transfer.emptyTitle")}
+        message={t("payments.transfer.emptyMessage")}
+      />
+    );
+  }
+
+  return (
+    <View>
+      <SectionHeader isOverline title={t("payments.transfer.recent")} />
+      {recipients.map((recipient) => (
+        <ListRow
+          key={recipient.phone}
+          hasDivider
+          leading={<Avatar name={recipient.maskedName} size={44} />}
+          title={recipient.maskedName || t("payments.transfer.unnamed")}
+          subtitle={formatPhoneNumber(recipient.phone)}
+          onPress={() => onSelect(recipient)}
+        />
+      ))}
+    </View>
+  );
+};
+
+/** `form` comes from useRecipientForm. */
+const RecipientStep = ({ form, payment, onSelect }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+
+  const footer = (
+    <>
+      <PaymentNotice payment={payment} />
+      <Button title={t("common.continue")} isLoading={form.isPending} isDisabled={isOffline} onPress={form.submit} />
+    </>
+  );
+  const scanButton = (
+    <IconButton icon="scan" color="brand" label={t("payments.qr.scan")} onPress={() => navigation.replace("QrPay")} />
+  );
+
+  return (
+    <Screen isScrollable title={t("wallet.transfer")} headerRight={scanButton} footer={footer}>
+      <PhoneField
+        label={t("payments.transfer.phone")}
+        value={form.phoneText}
+        error={form.errorMessage}
+        autoComplete="off"
+        enterKeyHint="next"
+        onChangeText={form.changePhoneText}
+        onSubmitEditing={form.submit}
+      />
+      <QueryView query={form.recentQuery} skeleton={<ListSkeleton rowCount={3} hasGroupTitle />}>
+        {({ items }) => <RecentRecipients recipients={items} onSelect={onSelect} />}
+      </QueryView>
+    </Screen>
+  );
+};
+
+export default RecipientStep;

@@ -1,0 +1,48 @@
+import { formatRupiah } from "../../utils/money";
+import { formatPhoneNumber } from "../../utils/phone";
+
+const VISIBLE_ACCOUNT_DIGITS = 4;
+const REFERENCE_LENGTH = 12;
+
+/** Itemizes a QR payment that has a tip or a fee. */
+export const getQrPriceRows = (t, { amount, tip, fee }) =>
+  Object.entries(tip || fee ? { amount, tip, fee } : {}).map(([name, value]) => ({
+    label: t(`payments.receipt.${name}`),
+    value: value > 0 && formatRupiah(value),
+  }));
+
+const formatReference = (refId) =>
+  refId
+    .replaceAll("-", "")
+    .slice(0, REFERENCE_LENGTH)
+    .toUpperCase()
+    .replace(/(.{4})(?=.)/g, "$1-");
+
+const getValuesByLabelKey = (t, { bankAccount, qrPayment, ...receipt }) => {
+  if (qrPayment) return { merchant: receipt.title, billNumber: qrPayment.billNumber };
+  if (bankAccount) {
+    return {
+      holder: bankAccount.holderName,
+      bank: t(`wallet.variants.${bankAccount.bank}`),
+      // A receipt is often shared.
+      accountNumber: `•••• ${bankAccount.accountNumber.slice(-VISIBLE_ACCOUNT_DIGITS)}`,
+    };
+  }
+  return {
+    [receipt.isCredit ? "sender" : "recipient"]: receipt.counterpartyName,
+    phone: receipt.counterpartyPhone && formatPhoneNumber(receipt.counterpartyPhone),
+    note: receipt.note,
+  };
+};
+
+/** Returns the `sections` of a ReceiptCard. */
+export const getReceiptSections = (t, receipt) => [
+  Object.entries(getValuesByLabelKey(t, receipt)).map(([key, value]) => ({
+    label: t(`payments.receipt.${key}`),
+    value,
+  })),
+  [
+    ...(receipt.qrPayment ? getQrPriceRows(t, receipt.qrPayment) : []),
+    { label: t("payments.receipt.reference"), value: formatReference(receipt.refId) },
+  ],
+];

@@ -1,0 +1,44 @@
+import { useQuery } from "@tanstack/react-query";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { getTransferLimits } from "../../api/generated/operations";
+import { parseAmount } from "../../utils/money";
+import { WALLET_KEY } from "../wallet/useWallet";
+
+export const useTransferLimits = () =>
+  useQuery({ queryKey: [...WALLET_KEY, "transferLimits"], queryFn: getTransferLimits }).data;
+
+// Without `limits` only the server checks them.
+const getErrorKey = (amount, { minAmount, maxAmount, remainingAmount } = {}) => {
+  if (!amount) return "payments.amount.invalid";
+  if (amount < minAmount) return "errors.amount_below_minimum";
+  if (amount > maxAmount) return "errors.amount_above_maximum";
+  return amount > remainingAmount ? "errors.daily_limit_exceeded" : null;
+};
+
+/** `fieldProps` go to an AmountField. `validate()` shows the error, and returns true if there is none. */
+export const useAmountInput = (limits) => {
+  const { t } = useTranslation();
+  const [text, setText] = useState("");
+  const [error, setError] = useState(null);
+  const amount = parseAmount(text);
+
+  const onChangeText = (nextText) => {
+    setText(nextText);
+    setError(null);
+  };
+
+  const validate = () => {
+    const errorKey = getErrorKey(amount, limits);
+    setError(errorKey && t(errorKey, limits));
+    return errorKey === null;
+  };
+
+  const hint = limits && t("payments.amount.limits", limits);
+  return {
+    amount,
+    validate,
+    fieldProps: { label: t("payments.amount.label"), value: text, error, hint, onChangeText },
+  };
+};

@@ -1,0 +1,70 @@
+import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { useRef, useState } from "react";
+
+import { createQrInquiry } from "../../api/generated/operations";
+import { triggerHaptic } from "../../utils/haptics";
+import { useIsOffline } from "../useIsOffline";
+import { useServices } from "../useServices";
+import { useSingleMutation } from "../useSingleMutation";
+
+const PERMISSION_KEY = ["cameraPermission"];
+
+/** Refetched on each return to the foreground, because the user may have changed it in the system settings. */
+export const useCameraPermission = () => {
+  const { camera } = useServices();
+  const queryClient = useQueryClient();
+  const { data: status } = useQuery({
+    queryKey: PERMISSION_KEY,
+    queryFn: camera.getPermission,
+    meta: { persist: false },
+  });
+
+  const requestPermission = async () => queryClient.setQueryData(PERMISSION_KEY, await camera.requestPermission());
+
+  return { status, requestPermission };
+};
+
+/** `onPayable({ payload, inquiry })` receives a code that Serba can pay. Any other code sets `error`. */
+export const useQrScanner = ({ onPayable }) => {
+  const { camera } = useServices();
+  const isOffline = useIsOffline();
+  const [error, setError] = useState(null);
+  const lastPayloadRef = useRef(null);
+
+  const reportError = (scanError) => {
+    triggerHaptic("error");
+    setError(scanError);
+  };
+
+  const inquiry = useSingleMutation({
+    mutationFn: (payload) => createQrInquiry({ body: { payload } }),
+    onMutate: (payload) => {
+      lastPayloadRef.current = payload;
+      setError(null);
+    },
+    onSuccess: (result, payload) => {
+      if (!result.isPayable) return reportError({ code: "qr_merchant_unknown", details: result });
+      triggerHaptic("selection");
+      return onPayable({ payload, inquiry: result });
+    },
+    onError: reportError,
+  });
+
+  // The camera reports a code in every frame.
+  const scanFrame = (payload) => {
+    if (!isOffline && payload !== lastPayloadRef.current) inquiry.mutate(payload);
+  };
+
+  const scanGalleryImage = async () => {
+    const image = await camera.scanGalleryImage().catch(() => ({ payload: null }));
+    if (image?.payload) inquiry.mutate(image.payload);
+    else if (image) reportError({ code: "qr_not_in_image" });
+  };
+
+  const scanAgain = () => {
+    lastPayloadRef.current = null;
+    setError(null);
+  };
+
+  return { error, isPending: inquiry.isPending, scanFrame, scanGalleryImage, scanAgain };
+};

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { ChipRow, EmptyState, ListSkeleton, QueryList, Screen, StaleDataNotice } from "../../components/ui";
+import { Button, ChipRow, EmptyState, ListSkeleton, QueryList, Screen, StaleDataNotice } from "../../components/ui";
 import TransactionRow from "../../components/wallet/TransactionRow";
 import TransactionSheet from "../../components/wallet/TransactionSheet";
 import WalletSummary from "../../components/wallet/WalletSummary";
@@ -37,8 +37,17 @@ const WalletScreen = ({ navigation }) => {
           onActionPress: () => setFilter("all"),
         };
 
+  const withdrawButton = (
+    <Button
+      variant="link"
+      title={t("payments.withdrawal.title")}
+      onPress={() => navigation.navigate("Withdrawal")}
+      style={styles.headerButton}
+    />
+  );
+
   return (
-    <Screen title={t("wallet.title")} updatedAt={walletQuery.dataUpdatedAt}>
+    <Screen title={t("wallet.title")} headerRight={withdrawButton} updatedAt={walletQuery.dataUpdatedAt}>
       <QueryList
         query={transactionsQuery}
         onRefresh={() => Promise.all([walletQuery.refetch(), transactionsQuery.refetch()])}
@@ -62,6 +71,7 @@ const WalletScreen = ({ navigation }) => {
 };
 
 const styles = StyleSheet.create({
+  headerButton: { marginRight: spacing.sm },
   header: { gap: spacing.lg },
 });
 

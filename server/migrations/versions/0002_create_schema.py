@@ -84,6 +84,17 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_promos_valid_date"), "promos", ["valid_date"], unique=False)
     op.create_table(
+        "qr_merchants",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("nmid", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_qr_merchants")),
+        sa.UniqueConstraint("nmid", name=op.f("uq_qr_merchants_nmid")),
+    )
+    op.create_table(
         "restaurants",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -553,6 +564,26 @@ def upgrade() -> None:
         op.f("ix_promo_redemptions_promo_id_phone_hash"), "promo_redemptions", ["promo_id", "phone_hash"], unique=False
     )
     op.create_table(
+        "qr_payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("merchant_id", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("tip", sa.BigInteger(), nullable=False),
+        sa.Column("fee", sa.BigInteger(), nullable=False),
+        sa.Column("bill_number", sa.Text(), nullable=True),
+        sa.Column("dynamic_code_hash", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(["merchant_id"], ["qr_merchants.id"], name=op.f("fk_qr_payments_merchant_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_qr_payments_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_qr_payments")),
+        sa.UniqueConstraint("dynamic_code_hash", name=op.f("uq_qr_payments_dynamic_code_hash")),
+    )
+    op.create_index(
+        op.f("ix_qr_payments_merchant_id_created_at"), "qr_payments", ["merchant_id", "created_at"], unique=False
+    )
+    op.create_index(op.f("ix_qr_payments_user_id"), "qr_payments", ["user_id"], unique=False)
+    op.create_table(
         "saved_bills",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -878,3 +909,48 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_watch_progress_title_id_episode_no"), "watch_progress", ["title_id", "episode_no"], unique=False
     )
+    op.create_table(
+        "withdrawals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("hold_id", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "bank",
+            sa.Enum(
+                "bca",
+                "mandiri",
+                "bri",
+                "bni",
+                "bsi",
+                "cimb",
+                "permata",
+                "btn",
+                name="bank",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("account_number", sa.Text(), nullable=False),
+        sa.Column("holder_name", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "success", "failed", name="transactionstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["hold_id"], ["wallet_transactions.id"], name=op.f("fk_withdrawals_hold_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_withdrawals_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_withdrawals")),
+        sa.UniqueConstraint("hold_id", name=op.f("uq_withdrawals_hold_id")),
+    )
+    op.create_index(
+        op.f("ix_withdrawals_next_check_at"),
+        "withdrawals",
+        ["next_check_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(op.f("ix_withdrawals_user_id_created_at"), "withdrawals", ["user_id", "created_at"], unique=False)

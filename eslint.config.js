@@ -1,6 +1,5 @@
 const { defineConfig, globalIgnores } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
-const globals = require("globals");
 
 // Top first. A directory imports only from its own layer and those below.
 const LAYERS = [
@@ -14,6 +13,10 @@ const LAYERS = [
 ];
 // The navigation ref imports nothing from the app.
 const LAYER_EXCEPTIONS = { navigation: ["./navigationRef.js"] };
+const NODE_GLOBALS = ["__dirname", "Buffer"];
+const JEST_GLOBALS = ["jest", "test", "describe", "expect", "beforeAll", "beforeEach", "afterAll", "afterEach"];
+
+const declareGlobals = (names) => Object.fromEntries(names.map((name) => [name, "readonly"]));
 
 const layerZones = LAYERS.flatMap((layer, index) =>
   LAYERS.slice(0, index)
@@ -69,13 +72,11 @@ module.exports = defineConfig([
   },
   { files: ["app/api/**"], rules: { "no-restricted-imports": "off", "max-lines": "off" } },
   { files: ["app/constants/**"], rules: { "no-restricted-syntax": ["error", ...environmentSwitches] } },
-  // This file assembles the services, and the map renderer among them is a component.
   {
-    files: ["app/services/deviceServices.js"],
-    rules: { "import/no-restricted-paths": ["error", { zones: [developmentZone] }] },
+    files: ["**/*.config.js", "**/scripts/**", "e2e/**", "tests/**"],
+    languageOptions: { globals: declareGlobals(NODE_GLOBALS) },
   },
-  { files: ["**/*.config.js", "**/scripts/**", "e2e/**", "tests/**"], languageOptions: { globals: globals.node } },
-  { files: ["tests/**"], languageOptions: { globals: globals.jest } },
+  { files: ["tests/**"], languageOptions: { globals: declareGlobals(JEST_GLOBALS) } },
   // Playwright's fixture callback is named use(), and a fixture without dependencies takes an empty pattern.
   { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off", "no-empty-pattern": "off" } },
 ]);

@@ -37,6 +37,7 @@ test("acceptance 1: New user sign-in", async ({ page, t, openApp, createUser }) 
   await expect(page.getByText("Rp0", { exact: true })).toBeVisible();
   const user = await createUser({ phone });
   expect(user).toMatchObject({ name: "Sari Wulandari", hasPin: true });
+  expect((await user.api.get("/orders")).items).toEqual([]);
 });
 
 test("a returning user goes from the code to Home", async ({ page, t, openApp, createUser }) => {

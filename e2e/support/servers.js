@@ -5,12 +5,10 @@ const repositoryRoot = path.join(__dirname, "../..");
 const envPath = path.join(repositoryRoot, ".env");
 if (fs.existsSync(envPath)) process.loadEnvFile(envPath);
 
-const {
-  DATABASE_URL = "postgresql://localhost/serba",
-  REDIS_PREFIX = "serba",
-  E2E_API_PORT = "8100",
-  E2E_APP_PORT = "8181",
-} = process.env;
+const DATABASE_URL = process.env.DATABASE_URL ?? "postgresql://localhost/serba";
+const REDIS_PREFIX = process.env.REDIS_PREFIX ?? "serba";
+const E2E_API_PORT = process.env.E2E_API_PORT ?? "8100";
+const E2E_APP_PORT = process.env.E2E_APP_PORT ?? "8181";
 
 const API_URL = `http://127.0.0.1:${E2E_API_PORT}`;
 const APP_URL = `http://localhost:${E2E_APP_PORT}`;

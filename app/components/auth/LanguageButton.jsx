@@ -4,7 +4,7 @@ import { useLanguage } from "../../hooks/useLanguage";
 import { Button } from "../ui";
 
 /** Shows the current language and switches to the other one. */
-const LanguageButton = () => {
+const LanguageButton = ({ style }) => {
   const { t } = useTranslation();
   const { language, setLanguage } = useLanguage();
 
@@ -14,6 +14,7 @@ const LanguageButton = () => {
       icon="globe-outline"
       title={language.toUpperCase()}
       label={t("auth.switchLanguage")}
+      style={style}
       onPress={() => setLanguage(language === "id" ? "en" : "id")}
     />
   );

@@ -39,7 +39,14 @@ const ResendCodeRow = ({ resendAt, resendDelaySeconds, isPending, onResendPress 
 };
 
 const styles = StyleSheet.create({
-  row: { minHeight: RING_SIZE, flexDirection: "row", alignItems: "center", justifyContent: "center", gap: spacing.md },
+  row: {
+    minHeight: RING_SIZE,
+    marginTop: spacing.sm,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.md,
+  },
   text: { flexShrink: 1 },
 });
 

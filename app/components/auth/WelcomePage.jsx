@@ -17,7 +17,7 @@ const WelcomePage = ({ page, isCurrent }) => {
   const artworkSize = Math.min(MAX_ARTWORK_SIZE, width * 0.8, height * 0.36);
 
   return (
-    <View aria-hidden={!isCurrent} style={{ width }}>
+    <View aria-hidden={!isCurrent} style={[styles.page, { width }]}>
       <ScrollView contentContainerStyle={styles.content}>
         <View style={[styles.artwork, { width: artworkSize, height: artworkSize }]}>
           {page.tiles.map((tile, index) => (
@@ -41,6 +41,7 @@ const WelcomePage = ({ page, isCurrent }) => {
 };
 
 const styles = StyleSheet.create({
+  page: { flexGrow: 1 },
   content: {
     flexGrow: 1,
     alignItems: "center",

@@ -1,9 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import LanguageButton from "../../components/auth/LanguageButton";
 import StepHeading from "../../components/auth/StepHeading";
 import { Button, PhoneField, Screen } from "../../components/ui";
+import { spacing } from "../../constants/theme";
 import { useRequestCode } from "../../hooks/auth/useRequestCode";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { useIsOffline } from "../../hooks/useIsOffline";
@@ -43,7 +45,7 @@ const PhoneEntryScreen = ({ navigation }) => {
   );
 
   return (
-    <Screen leading="none" headerRight={<LanguageButton />} isScrollable footer={footer}>
+    <Screen leading="none" headerRight={<LanguageButton style={styles.languageButton} />} isScrollable footer={footer}>
       <StepHeading illustration="wave" title={t("auth.phone.title")}>
         {t("auth.phone.message")}
       </StepHeading>
@@ -64,5 +66,9 @@ const PhoneEntryScreen = ({ navigation }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  languageButton: { marginRight: spacing.sm },
+});
 
 export default PhoneEntryScreen;

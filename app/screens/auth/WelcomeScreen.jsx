@@ -22,7 +22,7 @@ const PAGES = [
     name: "deliveries",
     tiles: [
       { illustration: "noodles", tone: "food" },
-      { illustration: "satay", tone: "ride" },
+      { illustration: "chicken", tone: "ride" },
       { illustration: "parcel", tone: "courier" },
     ],
   },

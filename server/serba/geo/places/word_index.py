@@ -23,7 +23,7 @@ TYPO_FACTOR = 0.75
 
 MIN_TYPO_WORD_LENGTH = 4
 MIN_TWO_TYPOS_WORD_LENGTH = 8
-MAX_TYPO_CANDIDATE_COUNT = 12
+MAX_CORRECTION_COUNT = 12
 
 
 class WordIndex:
@@ -40,11 +40,9 @@ class WordIndex:
         self._offsets = np.cumsum([0, *(len(postings[word]) for word in self._words)])
         self._place_indexes = np.array([index for word in self._words for index in postings[word]], dtype=np.intp)
         self._scores = np.array([score for word in self._words for score in postings[word].values()], dtype=np.float32)
-        self._typo_candidates = [
-            word
-            for word in self._words
-            if len(word) >= MIN_TYPO_WORD_LENGTH and max(postings[word].values()) > CONTRACTION_SCORE
-        ]
+        self._name_words = sorted(
+            (word for word in self._words if max(postings[word].values()) > CONTRACTION_SCORE), key=len
+        )
 
     def score_word(self, word: str) -> Scores:
         """Return each place's score for `word` as a whole word or a prefix; 0 where it does not match."""
@@ -58,12 +56,11 @@ class WordIndex:
         if len(word) < MIN_TYPO_WORD_LENGTH:
             return scores
         max_edit_count = 2 if len(word) >= MIN_TWO_TYPOS_WORD_LENGTH else 1
+        start = bisect_left(self._name_words, max(len(word) - max_edit_count, MIN_TYPO_WORD_LENGTH), key=len)
+        end = bisect_left(self._name_words, len(word) + max_edit_count + 1, key=len)
+        candidates = self._name_words[start:end]
         corrections = process.extract(
-            word,
-            self._typo_candidates,
-            scorer=OSA.distance,
-            score_cutoff=max_edit_count,
-            limit=MAX_TYPO_CANDIDATE_COUNT,
+            word, candidates, scorer=OSA.distance, score_cutoff=max_edit_count, limit=MAX_CORRECTION_COUNT
         )
         for correction, _, _ in corrections:
             self._add_matches(scores, correction, factor=TYPO_FACTOR)

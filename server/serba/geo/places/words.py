@@ -59,7 +59,7 @@ MAX_QUERY_WORD_COUNT = 8
 WORD_PATTERN = re.compile(r"[a-z]+|[0-9]+")
 # Parts of a postal address that few places have: house and block numbers, the postcode and the municipality.
 UNINDEXED_ADDRESS_PATTERN = re.compile(
-    r"\b(?:(?:no|nomor|kav|kavling|rt|rw|lt|lantai)(?: \d+)+(?: [a-z])?|\d{5}"
+    r"\b(?:(?:no|nomor|kav|kavling|rt|rw|lt|lantai)(?: \d+)+(?: [a-z])?|no$|\d{5}"
     r"|(?:kota )?jakarta (?:pusat|utara|selatan|barat|timur)|jak(?:pus|ut|sel|bar|tim))\b"
 )
 INITIALS_PATTERN = re.compile(r"\b[a-z](?: [a-z]\b)+")

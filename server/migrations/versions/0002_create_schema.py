@@ -751,6 +751,28 @@ def upgrade() -> None:
     op.create_index(op.f("ix_biometric_credentials_session_id"), "biometric_credentials", ["session_id"], unique=False)
     op.create_index(op.f("ix_biometric_credentials_user_id"), "biometric_credentials", ["user_id"], unique=False)
     op.create_table(
+        "chat_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_chat_messages_order_id")),
+        sa.ForeignKeyConstraint(["recipient_id"], ["users.id"], name=op.f("fk_chat_messages_recipient_id")),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_chat_messages_sender_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_messages")),
+        sa.UniqueConstraint(
+            "sender_id", "order_id", "client_id", name=op.f("uq_chat_messages_sender_id_order_id_client_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_chat_messages_order_id_created_at_id"), "chat_messages", ["order_id", "created_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_chat_messages_recipient_id"), "chat_messages", ["recipient_id"], unique=False)
+    op.create_table(
         "driver_last_positions",
         sa.Column("driver_id", sa.Uuid(), nullable=False),
         sa.Column("last_lat", sa.Double(), nullable=False),

@@ -1,0 +1,84 @@
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, func, or_, select, update
+from sqlalchemy.dialects.postgresql import insert
+
+from serba.chat.errors import ChatClosedError
+from serba.chat.models import ChatMessage
+from serba.chat.schemas import (
+    ChatMessageEvent,
+    ChatReadEvent,
+    MessagePage,
+    MessageRequest,
+    MessageResponse,
+    ReadReceipt,
+)
+from serba.infrastructure.pagination import PageRequest, fetch_newest_first
+from serba.infrastructure.rate_limits import RateLimit, consume_rate_limit
+from serba.infrastructure.unit_of_work import UnitOfWork
+from serba.notifications.models import NotificationChannel
+from serba.notifications.service import NotificationTemplate, queue_notification
+from serba.orders.queries import get_party_order
+from serba.users.models import User
+
+MESSAGE_RATE_LIMIT = RateLimit("chat_messages", max_count=30, window=timedelta(minutes=1))
+MESSAGE_RECEIVED = NotificationTemplate(
+    NotificationChannel.CHAT,
+    screen="Chat",
+    indonesian=("Pesan dari {sender_name}", "{text}"),
+    english=("Message from {sender_name}", "{text}"),
+    lifetime=timedelta(minutes=30),
+)
+
+
+def is_unread_by(user_id: UUID, order_id: UUID) -> ColumnElement[bool]:
+    return and_(ChatMessage.order_id == order_id, ChatMessage.recipient_id == user_id, ChatMessage.read_at.is_(None))
+
+
+async def list_messages(uow: UnitOfWork, *, order_id: UUID, user_id: UUID, page: PageRequest) -> MessagePage:
+    await get_party_order(uow, order_id=order_id, user_id=user_id)
+    statement = select(ChatMessage).where(
+        ChatMessage.order_id == order_id, or_(ChatMessage.sender_id == user_id, ChatMessage.recipient_id == user_id)
+    )
+    messages, next_cursor = await fetch_newest_first(uow.session, statement, ChatMessage, page)
+    return MessagePage(
+        items=[MessageResponse.model_validate(message) for message in messages],
+        next_cursor=next_cursor,
+        unread_count=await uow.session.scalar(select(func.count()).where(is_unread_by(user_id, order_id))) or 0,
+    )
+
+
+async def send_message(uow: UnitOfWork, *, order_id: UUID, sender: User, request: MessageRequest) -> MessageResponse:
+    order = await get_party_order(uow, order_id=order_id, user_id=sender.id)
+    if not order.has_active_job:
+        raise ChatClosedError(order_id=order.id, status=order.status)
+    await consume_rate_limit(uow.resources, MESSAGE_RATE_LIMIT, sender.id)
+
+    recipient_id = order.get_driver_id() if sender.id == order.user_id else order.user_id
+    identity = {"sender_id": sender.id, "order_id": order_id, "client_id": request.client_id}
+    statement = insert(ChatMessage).values(**identity, recipient_id=recipient_id, text=request.text, created_at=uow.now)
+    new_message = await uow.session.scalar(statement.on_conflict_do_nothing().returning(ChatMessage))
+    if new_message is None:
+        return MessageResponse.model_validate(await uow.session.scalar(select(ChatMessage).filter_by(**identity)))
+
+    response = MessageResponse.model_validate(new_message)
+    for user_id in (sender.id, recipient_id):
+        uow.publish_event(user_id, ChatMessageEvent(data=response))
+    queue_notification(
+        uow,
+        recipient_id,
+        MESSAGE_RECEIVED,
+        screen_params={"orderId": str(order_id)},
+        sender_name=sender.name,
+        text=request.text,
+    )
+    return response
+
+
+async def mark_messages_read(uow: UnitOfWork, *, order_id: UUID, user_id: UUID) -> None:
+    await get_party_order(uow, order_id=order_id, user_id=user_id)
+    receipt = ReadReceipt(order_id=order_id, read_at=uow.now)
+    statement = update(ChatMessage).where(is_unread_by(user_id, order_id)).values(read_at=receipt.read_at)
+    for sender_id in set(await uow.session.scalars(statement.returning(ChatMessage.sender_id))):
+        uow.publish_event(sender_id, ChatReadEvent(data=receipt))

@@ -1,0 +1,77 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useFoodCheckout } from "../../hooks/food/useFoodCheckout";
+import { useErrorMessage } from "../../hooks/useErrorMessage";
+import { setCartPromoCode } from "../../stores/cartStore";
+import OrderButton from "../checkout/OrderButton";
+import PaymentRow from "../checkout/PaymentRow";
+import QuoteErrorNotice from "../checkout/QuoteErrorNotice";
+import DriverNoteField from "../places/DriverNoteField";
+import PromoRow from "../promos/PromoRow";
+import { Divider, Screen, Text } from "../ui";
+import CartLines from "./CartLines";
+import DeliveryAddressRow from "./DeliveryAddressRow";
+import FoodPriceSummary from "./FoodPriceSummary";
+
+const CART_ERROR_CODES = ["restaurant_closed", "dish_unavailable"];
+
+const FoodCheckoutForm = () => {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const order = useFoodCheckout();
+  const { delivery, quoteQuery, option, lastOption, checkout } = order;
+  const hasCartError = CART_ERROR_CODES.includes(quoteQuery.error?.code);
+  const cashDisabledReason = order.isCashRefused
+    ? getErrorMessage({ code: "cash_limit_exceeded", details: lastOption })
+    : undefined;
+
+  const getBlockingReason = () => {
+    if (hasCartError) return getErrorMessage(quoteQuery.error);
+    if (!delivery.address && !delivery.isLocating) return t("food.checkout.needsAddress");
+    return checkout.paymentMethod === "cash" ? cashDisabledReason : undefined;
+  };
+  const blockingReason = getBlockingReason();
+
+  const footer = (
+    <>
+      {blockingReason && (
+        <Text role="alert" variant="label" color="error" align="center">
+          {blockingReason}
+        </Text>
+      )}
+      <OrderButton
+        checkout={checkout}
+        title={t("food.checkout.order")}
+        isDisabled={Boolean(blockingReason)}
+        onPress={order.placeOrder}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      isScrollable
+      title={t("food.checkout.title")}
+      onRefresh={delivery.address ? quoteQuery.refetch : undefined}
+      footer={footer}
+    >
+      <DeliveryAddressRow delivery={delivery} maxLines={3} />
+      {!hasCartError && <QuoteErrorNotice query={quoteQuery} onChangeAddress={delivery.chooseAddress} />}
+      <DriverNoteField value={order.dropoffNote} onChangeText={order.setDropoffNote} />
+      <Divider />
+      <View>
+        <CartLines
+          restaurant={order.restaurant}
+          entries={order.entries}
+          isRestaurantClosed={quoteQuery.error?.code === "restaurant_closed"}
+        />
+        <PaymentRow checkout={checkout} cashDisabledReason={cashDisabledReason} />
+        <PromoRow service="food" promoCode={order.promoCode} option={option} onChange={setCartPromoCode} />
+      </View>
+      <FoodPriceSummary option={lastOption} isLoading={!option && !quoteQuery.isError && !blockingReason} />
+    </Screen>
+  );
+};
+
+export default FoodCheckoutForm;

@@ -6,14 +6,13 @@ from uuid import UUID
 from pydantic import Field
 from sqlalchemy import select
 
-from serba.geo.distance import calculate_distance_meters
 from serba.geo.schemas import Coordinates
 from serba.infrastructure.schemas import Note, RequestModel, ResponseModel
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.restaurants import errors
 from serba.restaurants.models import MenuItem, Restaurant
 from serba.restaurants.opening_hours import get_local_time, is_restaurant_open
-from serba.restaurants.service import DELIVERY_RADIUS_KM, get_restaurant
+from serba.restaurants.service import DELIVERY_RADIUS_KM, get_restaurant, is_within_delivery_radius
 
 MAX_LINE_QUANTITY = 50
 MAX_LINE_COUNT = 50
@@ -69,7 +68,7 @@ async def price_cart(
     uow: UnitOfWork, *, restaurant_id: UUID, items: Sequence[CartItem], dropoff: Coordinates
 ) -> PricedCart:
     restaurant = await get_open_restaurant(uow, restaurant_id)
-    if calculate_distance_meters(restaurant.location, dropoff) > DELIVERY_RADIUS_KM * 1000:
+    if not is_within_delivery_radius(restaurant, dropoff):
         raise errors.RestaurantTooFarError(max_distance_km=DELIVERY_RADIUS_KM)
     dishes = await get_available_dishes(uow, restaurant_id, [item.menu_item_id for item in items])
     lines = []

@@ -3,10 +3,10 @@ from datetime import time
 from uuid import UUID
 
 from pydantic import FiniteFloat, TypeAdapter
-from sqlalchemy import ColumnElement, Float, Select, Text, exists, func, literal_column, select, tuple_
+from sqlalchemy import ColumnElement, Float, Select, Text, exists, func, literal, literal_column, select, tuple_
 from sqlalchemy.orm import undefer
 
-from serba.geo.distance import EARTH_RADIUS_METERS, calculate_distance_meters
+from serba.geo.distance import calculate_distance_meters
 from serba.geo.schemas import Coordinates
 from serba.infrastructure.pagination import Page, PageRequest, decode_cursor, encode_cursor
 from serba.infrastructure.unit_of_work import UnitOfWork
@@ -15,7 +15,7 @@ from serba.restaurants.models import MERCATOR_POINT_SQL, Cuisine, Restaurant
 from serba.restaurants.opening_hours import get_local_time
 from serba.restaurants.schemas import NearbyRestaurant
 from serba.restaurants.search_text import find_matching_dishes, split_words
-from serba.restaurants.service import DELIVERY_RADIUS_KM, serialize_restaurant
+from serba.restaurants.service import is_within_delivery_radius, serialize_restaurant
 
 MAX_WORD_COUNT = 8
 MAX_MATCHED_DISH_COUNT = 2
@@ -24,7 +24,8 @@ DISTANCE_CURSOR = TypeAdapter(tuple[FiniteFloat, UUID])
 
 def match_words(words: list[str]) -> list[ColumnElement[bool]]:
     """Each word must start a word of the restaurant's name or of one and the same dish."""
-    patterns = [f"% {word}%" for word in words]
+    # Inline patterns let the planner choose the trigram index for a rare word and the distance index for a common one.
+    patterns = [literal(f"% {word}%", literal_execute=True) for word in words]
     indexed_conditions: list[ColumnElement[bool]] = [Restaurant.search_text.like(pattern) for pattern in patterns]
     if len(words) < 2:
         return indexed_conditions
@@ -34,14 +35,10 @@ def match_words(words: list[str]) -> list[ColumnElement[bool]]:
 
 
 def select_nearest(origin: Coordinates, page: PageRequest) -> Select[Restaurant, float]:
-    latitude = math.radians(origin.lat)
-    center = func.point(math.radians(origin.lng), math.asinh(math.tan(latitude)))
-    radius = DELIVERY_RADIUS_KM * 1000 / (EARTH_RADIUS_METERS * math.cos(latitude))
-    position: ColumnElement[object] = literal_column(MERCATOR_POINT_SQL)
-    distance = position.op("<->", return_type=Float())(center)
-    statement = select(Restaurant, distance).where(
-        Restaurant.is_listed, position.bool_op("<@")(func.circle(center, radius))
-    )
+    """Select without a radius: PostgreSQL underestimates that condition, and would sort every row inside it."""
+    center = func.point(math.radians(origin.lng), math.asinh(math.tan(math.radians(origin.lat))))
+    distance = literal_column(MERCATOR_POINT_SQL, Text).op("<->", return_type=Float())(center)
+    statement = select(Restaurant, distance).where(Restaurant.is_listed)
     if page.cursor:
         statement = statement.where(tuple_(distance, Restaurant.id) > decode_cursor(DISTANCE_CURSOR, page.cursor))
     # A second sort column would stop the GiST index from supplying the order, so the caller sorts the ties.
@@ -72,7 +69,11 @@ async def search_restaurants(
         statement = statement.where(*match_words(words))
         statement = statement.options(undefer(Restaurant.search_text), undefer(Restaurant.dish_names))
 
-    restaurants = {(distance, row.id): row for row, distance in await uow.session.execute(statement)}
+    restaurants = {
+        (distance, restaurant.id): restaurant
+        for restaurant, distance in await uow.session.execute(statement)
+        if is_within_delivery_radius(restaurant, origin)
+    }
     sort_keys = sorted(restaurants)[: page.limit]
     local_time = get_local_time(uow)
     return Page(

@@ -3,6 +3,8 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from serba.geo.distance import calculate_distance_meters
+from serba.geo.schemas import Coordinates
 from serba.infrastructure.errors import NotFoundError
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.pricing.fares import FOOD_DELIVERY_TARIFF
@@ -11,6 +13,10 @@ from serba.restaurants.opening_hours import get_local_time, is_restaurant_open
 from serba.restaurants.schemas import MenuItemResponse, MenuResponse, RestaurantProfile, RestaurantResponse
 
 DELIVERY_RADIUS_KM = 10
+
+
+def is_within_delivery_radius(restaurant: Restaurant, point: Coordinates) -> bool:
+    return calculate_distance_meters(restaurant.location, point) <= DELIVERY_RADIUS_KM * 1000
 
 
 async def get_restaurant(uow: UnitOfWork, restaurant_id: UUID) -> Restaurant:

@@ -529,6 +529,21 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "partner_keys",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("restaurant_id", sa.Uuid(), nullable=False),
+        sa.Column("key_hash", sa.Text(), nullable=False),
+        sa.Column("key_hint", sa.Text(), nullable=False),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["restaurant_id"], ["restaurants.id"], name=op.f("fk_partner_keys_restaurant_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_partner_keys")),
+        sa.UniqueConstraint("key_hash", name=op.f("uq_partner_keys_key_hash")),
+    )
+    op.create_index(op.f("ix_partner_keys_restaurant_id"), "partner_keys", ["restaurant_id"], unique=False)
+    op.create_table(
         "pending_notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),

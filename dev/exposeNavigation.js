@@ -6,7 +6,11 @@ const open = (name, params) =>
     ? navigateToDrawer(name, params)
     : navigationRef.navigate(name, params);
 
-/** Lets the Playwright fixtures open a route directly. */
+/** Lets the Playwright fixtures open a route directly and read the current one. */
 export const exposeNavigation = (testSettings) => {
-  testSettings.navigation = { isReady: () => navigationRef.isReady(), open };
+  testSettings.navigation = {
+    isReady: () => navigationRef.isReady(),
+    getRouteName: () => navigationRef.getCurrentRoute().name,
+    open,
+  };
 };

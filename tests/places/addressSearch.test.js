@@ -12,6 +12,7 @@ import {
   getCurrentRoute,
   networkError,
   pressButton,
+  pressButtonWithoutWaiting,
   renderApp,
 } from "../support";
 import { createFakeLocationService } from "../support/fakeMapServices";
@@ -99,7 +100,7 @@ test("explains the location permission before the system prompt", async () => {
   const location = createFakeLocationService({ permission: "undetermined" });
   const { request } = await renderSearch({ services: { location } });
 
-  await pressButton("Current location");
+  await pressButtonWithoutWaiting("Current location");
   expect(await screen.findByText("Allow location access")).toBeOnTheScreen();
   expect(location.requestPermission).not.toHaveBeenCalled();
 

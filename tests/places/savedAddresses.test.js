@@ -1,6 +1,14 @@
 import { screen } from "@testing-library/react-native";
 
-import { apiError, buildModel, enterText, fakeApi, pressButton, renderApp } from "../support";
+import {
+  apiError,
+  buildModel,
+  enterText,
+  fakeApi,
+  pressButton,
+  pressButtonWithoutWaiting,
+  renderApp,
+} from "../support";
 
 const MONAS = { name: "Monumen Nasional", address: "Gambir", lat: -6.1754, lng: 106.8272 };
 const OFFICE = buildModel("AddressResponse", { label: "Kantor", text: "Jalan Thamrin 1", lat: -6.19, lng: 106.82 });
@@ -13,7 +21,7 @@ const renderAddresses = (items) => {
 
 const startAdding = async () => {
   await renderAddresses([]);
-  await pressButton("Add address");
+  await pressButtonWithoutWaiting("Add address");
   await pressButton("Current location");
 };
 
@@ -54,7 +62,7 @@ test("keeps the typed label while the location is changed", async () => {
   await pressButton(/Jalan Thamrin 1/);
   await enterText("Name", "Kantor baru");
 
-  await pressButton("Change location");
+  await pressButtonWithoutWaiting("Change location");
   await pressButton("Current location");
   await pressButton("Save");
 
@@ -67,7 +75,7 @@ test("removes an address from the list after a confirmation", async () => {
   await pressButton(/Jalan Thamrin 1/);
   fakeApi.on("listAddresses", { items: [] });
 
-  await pressButton("Delete address");
+  await pressButtonWithoutWaiting("Delete address");
   await pressButton("Delete");
 
   expect(await screen.findByText("No saved addresses yet")).toBeOnTheScreen();

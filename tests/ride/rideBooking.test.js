@@ -11,6 +11,7 @@ import {
   getCurrentRoute,
   networkError,
   pressButton,
+  pressButtonWithoutWaiting,
   renderScreen,
   setOffline,
   timeoutError,
@@ -191,7 +192,7 @@ test("says that it is checking after a timeout", async () => {
   fakeApi.on("createOrder", timeoutError());
   await renderBooking();
 
-  await pressButton(CONFIRM_LABEL);
+  await pressButtonWithoutWaiting(CONFIRM_LABEL);
 
   expect(await screen.findByText("Checking whether your order went through…")).toBeOnTheScreen();
 });
@@ -209,7 +210,7 @@ test("a pickup far from any road offers to change the pickup", async () => {
   fakeApi.on("createRideQuote", apiError(409, "point_too_far_from_road", { pointIndex: 0 }));
   await renderBooking();
 
-  await pressButton("Change address");
+  await pressButtonWithoutWaiting("Change address");
 
   expect(getCurrentRoute()).toMatchObject({ name: "AddressSearch", params: { purpose: "pickup" } });
 });

@@ -5,6 +5,14 @@ export const pressButton = async (name) => {
   await act(async () => fireEvent.press(button));
 };
 
+/** Like pressButton, for a handler whose promise settles only after a later interaction, such as a dialog's answer. */
+export const pressButtonWithoutWaiting = async (name) => {
+  const button = await screen.findByRole("button", { name });
+  await act(async () => {
+    fireEvent.press(button);
+  });
+};
+
 export const enterPin = async (pin) => {
   for (const digit of pin) await pressButton(digit);
 };

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "../../constants/theme";
 import { PhoneField, SectionHeader, TextField } from "../ui";
 
-const MAX_NAME_LENGTH = 60;
+const MAX_NAME_LENGTH = 80;
 
 /** The name and phone number of `party`, which is "sender" or "recipient". */
 const ContactFields = ({ form, party }) => {

@@ -43,7 +43,8 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     paddingHorizontal: spacing.xs,
     borderRadius: radii.sm,
-    backgroundColor: colors.translucent,
+    backgroundColor: colors.page,
+    opacity: 0.85,
   },
   recenterButton: { marginBottom: spacing.sm },
 });

@@ -12,6 +12,8 @@ export const formatTime = (timestamp) => formatWithPattern(timestamp, i18n.t("co
 
 export const formatDate = (timestamp) => formatWithPattern(timestamp, "D MMMM YYYY");
 
+export const formatMonth = (timestamp) => formatWithPattern(timestamp, "MMM YYYY");
+
 export const formatWeekday = (timestamp) => formatWithPattern(timestamp, "ddd");
 
 /** Formats in the device's time zone, and names that zone if it is Indonesian. */

@@ -1,1 +1,5 @@
-export default {};
+import { applyPaymentUpdate } from "./useBillPayments";
+
+export default {
+  "bill:update": (payment, { queryClient }) => applyPaymentUpdate(queryClient, payment),
+};

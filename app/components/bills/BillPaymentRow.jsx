@@ -1,0 +1,40 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { BILL_CATEGORIES } from "../../constants/billCategories";
+import { formatCustomerNumber } from "../../utils/customerNumbers";
+import { formatDayLabel } from "../../utils/dates";
+import { formatRupiah } from "../../utils/money";
+import { ListRow, Text } from "../ui";
+import { getBillTitle } from "./describeBill";
+
+const STATUS_COLORS = { pending: "pending", success: "success", refunded: "textSecondary" };
+
+const BillPaymentRow = ({ payment }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <ListRow
+      hasDivider
+      icon={BILL_CATEGORIES[payment.category].icon}
+      tone="bills"
+      title={getBillTitle(t, payment)}
+      subtitle={`${formatDayLabel(payment.createdAt)} · ${formatCustomerNumber(payment)}`}
+      onPress={() => navigation.navigate("BillReceipt", { paymentId: payment.id })}
+      trailing={
+        <View>
+          <Text variant="bodyStrong" align="right">
+            {formatRupiah(payment.total)}
+          </Text>
+          <Text variant="caption" color={STATUS_COLORS[payment.status]} align="right">
+            {t(`bills.statuses.${payment.status}`)}
+          </Text>
+        </View>
+      }
+    />
+  );
+};
+
+export default BillPaymentRow;

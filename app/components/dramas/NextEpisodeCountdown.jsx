@@ -1,0 +1,31 @@
+import { useEffect, useEffectEvent, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useRemainingSeconds } from "../../hooks/useRemainingSeconds";
+import { getEpisodeName } from "./describeTitle";
+import PlayerMessage from "./PlayerMessage";
+
+const COUNTDOWN_MS = 8000;
+
+const NextEpisodeCountdown = ({ episode, onPlay }) => {
+  const { t } = useTranslation();
+  const [deadlineMs] = useState(() => Date.now() + COUNTDOWN_MS);
+  const seconds = useRemainingSeconds(deadlineMs);
+
+  const handleElapsed = useEffectEvent(onPlay);
+  useEffect(() => {
+    if (seconds === 0) handleElapsed();
+  }, [seconds]);
+
+  return (
+    <PlayerMessage
+      title={getEpisodeName(t, episode)}
+      message={t("dramas.player.nextIn", { seconds })}
+      actionIcon="play"
+      actionTitle={t("dramas.player.playNow")}
+      onActionPress={onPlay}
+    />
+  );
+};
+
+export default NextEpisodeCountdown;

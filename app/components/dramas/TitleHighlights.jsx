@@ -1,0 +1,57 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { radii, spacing } from "../../constants/theme";
+import { Badge, SectionHeader, Skeleton, Text, Touchable } from "../ui";
+import ContinueWatchingCard from "./ContinueWatchingCard";
+import TitleBanner, { getBannerHeight } from "./TitleBanner";
+
+/** The featured title and Continue watching. If `query` fails they are left out, since the grid still offers every title. */
+const TitleHighlights = ({ query }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { width } = useWindowDimensions();
+  const { featured, unfinishedTitles = [] } = query.data ?? {};
+
+  return (
+    <View style={styles.sections}>
+      {query.isPending && <Skeleton height={getBannerHeight(width)} radius={radii.xl} />}
+      {featured && (
+        <Touchable
+          label={`${t("dramas.featured")}: ${featured.name}`}
+          onPress={() => navigation.navigate("DramaDetail", { titleId: featured.id })}
+        >
+          <TitleBanner title={featured} overline={<Badge tone="brand" icon="sparkles" label={t("dramas.featured")} />}>
+            <Text variant="caption" color="textInverse" numberOfLines={3}>
+              {featured.synopsis}
+            </Text>
+          </TitleBanner>
+        </Touchable>
+      )}
+      {unfinishedTitles.length > 0 && (
+        <View style={styles.section}>
+          <SectionHeader title={t("dramas.continueWatching")} />
+          <FlatList
+            horizontal
+            data={unfinishedTitles}
+            renderItem={({ item }) => <ContinueWatchingCard title={item} />}
+            showsHorizontalScrollIndicator={false}
+            style={styles.rail}
+            contentContainerStyle={styles.railContent}
+          />
+        </View>
+      )}
+      <SectionHeader title={t("dramas.allTitles")} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  sections: { gap: spacing.xl },
+  section: { gap: spacing.md },
+  rail: { marginHorizontal: -spacing.lg },
+  railContent: { gap: spacing.md, paddingHorizontal: spacing.lg },
+});
+
+export default TitleHighlights;

@@ -1,0 +1,24 @@
+import { useTranslation } from "react-i18next";
+
+import BillForm from "../../components/bills/BillForm";
+import { getCategoryName } from "../../components/bills/describeBill";
+import { QueryView, Screen } from "../../components/ui";
+import TopupSkeleton from "../../components/wallet/TopupSkeleton";
+import { useBillProviders } from "../../hooks/bills/useBillCatalogue";
+
+const BillFormScreen = ({ route }) => {
+  const { t } = useTranslation();
+  const { category, account } = route.params;
+  const providersQuery = useBillProviders(category);
+
+  if (providersQuery.data) {
+    return <BillForm key={category} category={category} providers={providersQuery.data} initialAccount={account} />;
+  }
+  return (
+    <Screen isScrollable title={getCategoryName(t, category)}>
+      <QueryView query={providersQuery} skeleton={<TopupSkeleton blockHeights={[44, 96]} />} />
+    </Screen>
+  );
+};
+
+export default BillFormScreen;

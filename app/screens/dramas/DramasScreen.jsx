@@ -1,0 +1,63 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { POSTER_ASPECT_RATIO } from "../../components/dramas/Poster";
+import TitleCard from "../../components/dramas/TitleCard";
+import TitleHighlights from "../../components/dramas/TitleHighlights";
+import { EmptyState, QueryList, Screen, Skeleton } from "../../components/ui";
+import { radii, spacing } from "../../constants/theme";
+import { useTitleHighlights, useTitles } from "../../hooks/dramas/useTitles";
+
+const COLUMN_COUNT = 3;
+const COLUMN_GAP = 10;
+const SKELETON_POSTER_COUNT = 6;
+
+const DramasScreen = () => {
+  const { t } = useTranslation();
+  const { width } = useWindowDimensions();
+  const titlesQuery = useTitles();
+  const highlightsQuery = useTitleHighlights();
+  const cardWidth = Math.floor((width - 2 * spacing.lg - (COLUMN_COUNT - 1) * COLUMN_GAP) / COLUMN_COUNT);
+  const hasHeader = titlesQuery.isPending || titlesQuery.data?.length > 0;
+  const refresh = () => Promise.all([titlesQuery.refetch(), highlightsQuery.refetch()]);
+
+  const skeleton = (
+    <View accessible role="progressbar" aria-label={t("common.loading")} style={styles.skeleton}>
+      {Array.from({ length: SKELETON_POSTER_COUNT }, (_, index) => (
+        <Skeleton key={index} width={cardWidth} height={cardWidth / POSTER_ASPECT_RATIO} radius={radii.md} />
+      ))}
+    </View>
+  );
+
+  return (
+    <Screen title={t("dramas.title")}>
+      <QueryList
+        query={titlesQuery}
+        numColumns={COLUMN_COUNT}
+        columnWrapperStyle={styles.row}
+        gap={spacing.md}
+        header={hasHeader && <TitleHighlights query={highlightsQuery} />}
+        renderItem={({ item }) => <TitleCard title={item} width={cardWidth} />}
+        skeleton={skeleton}
+        onRefresh={refresh}
+        emptyState={
+          <EmptyState
+            illustration="popcorn"
+            tone="dramas"
+            title={t("dramas.empty.title")}
+            message={t("dramas.empty.message")}
+            actionTitle={t("common.retry")}
+            onActionPress={refresh}
+          />
+        }
+      />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { gap: COLUMN_GAP },
+  skeleton: { flexDirection: "row", flexWrap: "wrap", columnGap: COLUMN_GAP, rowGap: 56 },
+});
+
+export default DramasScreen;

@@ -1,0 +1,11 @@
+import { expect } from "@playwright/test";
+
+export const getFeaturedTitle = async (user) => (await user.api.get("/titles/highlights")).featured;
+
+export const savePosition = (user, title, episodeNo, positionS) =>
+  user.api.put(`/titles/${title.id}/progress`, { episodeNo, positionS, watchedAt: new Date().toISOString() });
+
+export const getVideoPosition = (page) => page.locator("video").evaluate((video) => video.currentTime);
+
+export const waitForPlaybackPast = (page, positionS) =>
+  expect.poll(() => getVideoPosition(page), { intervals: [100] }).toBeGreaterThan(positionS);

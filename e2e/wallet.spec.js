@@ -23,7 +23,7 @@ test("acceptance 4: Top up", async ({ page, api, createUser, openApp }) => {
   await expect(page.getByRole("heading", { name: "Top-up complete" })).toBeVisible();
   await pressButton(page, "Done");
   await pressButton(page, "Balance Rp100.000");
-  await pressButton(page, /^Top-up .* \+Rp100\.000$/);
+  await pressButton(page, /^Top-up, .* \+Rp100\.000$/);
   await expect(page.getByText("Successful")).toBeVisible();
 });
 

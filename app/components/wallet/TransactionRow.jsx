@@ -13,6 +13,8 @@ const TransactionRow = ({ transaction, onSelect }) => {
     t,
     transaction,
   );
+  const subtitle = [formatTime(transaction.createdAt), detail].filter(Boolean).join(" · ");
+  const isSuccessful = transaction.status === "success";
 
   return (
     <ListRow
@@ -20,14 +22,15 @@ const TransactionRow = ({ transaction, onSelect }) => {
       icon={icon}
       tone={tone}
       title={title}
-      subtitle={[formatTime(transaction.createdAt), detail].filter(Boolean).join(" · ")}
+      subtitle={subtitle}
+      label={[title, subtitle, amountText, !isSuccessful && statusText].filter(Boolean).join(", ")}
       onPress={() => onSelect(transaction.id)}
       trailing={
         <View style={styles.amount}>
           <Text variant="bodyStrong" color={amountColor} style={transaction.status === "failed" && styles.voidAmount}>
             {amountText}
           </Text>
-          {transaction.status !== "success" && (
+          {!isSuccessful && (
             <Text variant="caption" color={tones[statusTone].foreground}>
               {statusText}
             </Text>

@@ -1,9 +1,8 @@
-import { create } from "zustand";
-
 import i18n from "../locales";
+import { createUserStore } from "./createUserStore";
 
 /** `dialogs` is a queue; the first entry is on screen. */
-export const useDialogStore = create(() => ({ dialogs: [] }));
+export const useDialogStore = createUserStore(() => ({ dialogs: [] }));
 
 /**
  * Resolves to true if the user confirms and to false otherwise.

@@ -1,7 +1,7 @@
-import { create } from "zustand";
+import { createUserStore } from "./createUserStore";
 
 /** `toasts` is a queue; the first entry is on screen. */
-export const useToastStore = create(() => ({ toasts: [] }));
+export const useToastStore = createUserStore(() => ({ toasts: [] }));
 
 /** Queues a toast, unless one with the same `message` is already queued. */
 export const showToast = ({ message, tone = "info", onPress }) =>

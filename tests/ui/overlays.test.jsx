@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { Modal } from "react-native";
 
 import { ModalSheet } from "../../app/components/ui";
@@ -56,13 +56,12 @@ describe("dialog", () => {
 
     const [sheetModal, ...otherModals] = screen.UNSAFE_getAllByType(Modal);
     expect(otherModals).toHaveLength(1);
-    expect(sheetModal).toContainElement(screen.getByText("Saved"));
+    expect(within(sheetModal).getByText("Saved")).toBeOnTheScreen();
   });
 });
 
 describe("toast", () => {
   beforeEach(() => jest.useFakeTimers());
-  afterEach(() => jest.useRealTimers());
 
   test("the next one appears after 3 seconds", async () => {
     await renderScreen(EmptyScreen);

@@ -29,7 +29,6 @@ beforeEach(() => {
   fakeApi.on("getWallet", { balance: 248_500 });
 });
 
-afterEach(() => jest.useRealTimers());
 
 describe("balance", () => {
   test("shows the held amount", async () => {

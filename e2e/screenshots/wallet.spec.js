@@ -121,6 +121,6 @@ test("top-up outcome unknown", async ({ page, t, createUser, openApp, capture })
   await holdRequests(page, /^\/idempotency-keys/);
   await openApp(await createUser(), { route: "TopUp", params: { amount: 15_000 } });
   await page.getByRole("button", { name: `${t("common.continue")}, Rp15.000` }).click();
-  await waitForText(page, t("wallet.topUp.checking"));
+  await waitForText(page, t("payments.checking"));
   await capture("topup-checking");
 });

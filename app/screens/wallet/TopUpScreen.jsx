@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
-import { AmountField, Button, Notice, QueryView, Screen } from "../../components/ui";
+import PaymentNotice from "../../components/payments/PaymentNotice";
+import { AmountField, Button, QueryView, Screen } from "../../components/ui";
 import TopupMethodPicker from "../../components/wallet/TopupMethodPicker";
 import TopupSkeleton from "../../components/wallet/TopupSkeleton";
-import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useTopupForm } from "../../hooks/wallet/useTopupForm";
 
@@ -12,21 +12,18 @@ const PRESET_AMOUNTS = [20_000, 50_000, 100_000, 200_000, 500_000, 1_000_000];
 const TopUpScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const getErrorMessage = useErrorMessage();
   const form = useTopupForm({
     suggestedAmount: route.params?.amount,
     onCreated: (topup) => navigation.replace("TopUpStatus", { topupId: topup.id }),
   });
-  const { error, isChecking, isPending } = form.mutation;
 
   const footer = (
     <>
-      {error && <Notice tone="error" message={getErrorMessage(error)} />}
-      {isChecking && <Notice message={t("wallet.topUp.checking")} />}
+      <PaymentNotice payment={form.mutation} />
       <Button
         title={t("common.continue")}
         price={form.amount || undefined}
-        isLoading={isPending}
+        isLoading={form.mutation.isPending}
         isDisabled={isOffline || !form.optionsQuery.data}
         onPress={form.submit}
       />

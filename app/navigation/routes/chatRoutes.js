@@ -1,1 +1,3 @@
-export default [];
+import ChatScreen from "../../screens/chat/ChatScreen";
+
+export default [{ name: "Chat", component: ChatScreen }];

@@ -2,6 +2,7 @@ import { useQueryClient } from "@tanstack/react-query";
 
 import ServiceTiles from "../../components/home/ServiceTiles";
 import PromoCarousel from "../../components/promos/PromoCarousel";
+import DestinationSearch from "../../components/ride/DestinationSearch";
 import { Screen, StaleDataNotice } from "../../components/ui";
 import BalanceCard from "../../components/wallet/BalanceCard";
 import { useWallet } from "../../hooks/wallet/useWallet";
@@ -18,6 +19,7 @@ const HomeScreen = ({ navigation }) => {
     >
       <BalanceCard walletQuery={walletQuery} onPress={() => navigation.navigate("Wallet")} />
       <StaleDataNotice query={walletQuery} />
+      <DestinationSearch />
       <ServiceTiles />
       <PromoCarousel />
     </Screen>

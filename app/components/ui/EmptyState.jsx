@@ -1,28 +1,43 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { spacing } from "../../constants/theme";
 import Button from "./Button";
 import IconBox from "./IconBox";
 import Text from "./Text";
 
-const EmptyState = ({ illustration = "search", tone, title, message, actionTitle, onActionPress, style, children }) => (
-  <View style={[styles.state, style]}>
-    <IconBox illustration={illustration} tone={tone} size={136} isRound style={styles.illustration} />
-    <Text role="heading" variant="title" align="center">
-      {title}
-    </Text>
-    {message ? (
-      <Text color="textSecondary" align="center">
-        {message}
+const SHORT_SCREEN_HEIGHT = 700;
+
+const EmptyState = ({ illustration = "search", tone, title, message, actionTitle, onActionPress, style, children }) => {
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+
+  return (
+    <View style={[styles.state, isShortScreen && styles.compactState, style]}>
+      <IconBox
+        illustration={illustration}
+        tone={tone}
+        size={isShortScreen ? 96 : 136}
+        isRound
+        style={styles.illustration}
+      />
+      <Text role="heading" variant="title" align="center">
+        {title}
       </Text>
-    ) : null}
-    {actionTitle ? <Button variant="small" title={actionTitle} onPress={onActionPress} style={styles.action} /> : null}
-    {children}
-  </View>
-);
+      {message ? (
+        <Text color="textSecondary" align="center">
+          {message}
+        </Text>
+      ) : null}
+      {actionTitle ? (
+        <Button variant="small" title={actionTitle} onPress={onActionPress} style={styles.action} />
+      ) : null}
+      {children}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   state: { alignItems: "center", gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.xxxl },
+  compactState: { paddingVertical: spacing.lg },
   illustration: { marginBottom: spacing.lg },
   action: { marginTop: spacing.md, paddingHorizontal: spacing.xxl },
 });

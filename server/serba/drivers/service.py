@@ -44,11 +44,6 @@ async def lock_driver(uow: UnitOfWork, driver_id: UUID) -> DriverProfile:
     return profile
 
 
-async def list_vehicles(uow: UnitOfWork, driver_id: UUID) -> list[DriverVehicle]:
-    statement = select(DriverVehicle).where(DriverVehicle.driver_id == driver_id)
-    return list(await uow.session.scalars(statement.order_by(DriverVehicle.vehicle.desc())))
-
-
 async def find_vehicle(uow: UnitOfWork, driver_id: UUID, vehicle: Vehicle | None) -> DriverVehicle | None:
     statement = select(DriverVehicle).where(DriverVehicle.driver_id == driver_id, DriverVehicle.vehicle == vehicle)
     return await uow.session.scalar(statement.execution_options(populate_existing=True))

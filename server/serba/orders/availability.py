@@ -2,40 +2,49 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, exists, select
 
 from serba.drivers import errors
 from serba.drivers.debt import get_debt_level
-from serba.drivers.models import Approval, DriverProfile
+from serba.drivers.models import Approval, DriverProfile, DriverVehicle
 from serba.drivers.positions import Position, remove_positions, store_position
 from serba.drivers.schemas import AvailabilityRequest, DriverUpdateEvent, VehicleResponse
-from serba.drivers.service import find_vehicle, list_vehicles, lock_driver
+from serba.drivers.service import find_vehicle, lock_driver
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.ledger.models import UserAccount
 from serba.orders.dispatch import dispatch_after_commit
 from serba.orders.driver_schemas import DriverResponse
 from serba.orders.errors import DriverHasActiveJobError
-from serba.orders.models import Offer
+from serba.orders.models import IS_ACTIVE_JOB, Offer, Order
 from serba.orders.offers import close_offer, lock_open_offer
 from serba.orders.queries import find_active_job
 from serba.orders.serialization import build_order_response
 from serba.orders.values import OfferStatus, OrderRole
 from serba.pricing.schemas import OrderKind
 
+# One row per registered vehicle.
+DRIVER_STATE_BY_ID = (
+    select(
+        DriverProfile,
+        UserAccount.commission_debt,
+        exists().where(Order.driver_id == DriverProfile.user_id, IS_ACTIVE_JOB),
+        DriverVehicle,
+    )
+    .join(UserAccount, UserAccount.user_id == DriverProfile.user_id)
+    .join(DriverVehicle, DriverVehicle.driver_id == DriverProfile.user_id)
+    .where(DriverProfile.user_id == bindparam("id"))
+    .order_by(DriverVehicle.vehicle.desc())
+)
+
 
 async def get_driver_state(uow: UnitOfWork, user_id: UUID) -> DriverResponse:
-    statement = (
-        select(DriverProfile, UserAccount.commission_debt)
-        .join(UserAccount, UserAccount.user_id == DriverProfile.user_id)
-        .where(DriverProfile.user_id == user_id)
-    )
-    row = (await uow.session.execute(statement)).first()
-    if row is None:
+    rows = (await uow.session.execute(DRIVER_STATE_BY_ID, {"id": user_id})).all()
+    if not rows:
         return DriverResponse(vehicles=[])
-    profile, commission_debt = row
-    job = await find_active_job(uow, user_id) if profile.online else None
+    profile, commission_debt, has_active_job, _ = rows[0]
+    job = await find_active_job(uow, user_id) if has_active_job else None
     return DriverResponse(
-        vehicles=[VehicleResponse.model_validate(vehicle) for vehicle in await list_vehicles(uow, user_id)],
+        vehicles=[VehicleResponse.model_validate(row.DriverVehicle) for row in rows],
         online=profile.online,
         vehicle=profile.vehicle,
         services=[OrderKind(service) for service in profile.services],

@@ -1,9 +1,10 @@
 """Chooses the driver for an offer. Redis ranks by distance, and PostgreSQL decides who is eligible."""
 
 from collections.abc import AsyncIterator
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, select
+from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, exists, func, select
 
 from serba.drivers.debt import DEBT_LIMIT
 from serba.drivers.models import DriverProfile
@@ -20,30 +21,34 @@ FIRST_SEARCH_LIMIT = 16
 SEARCH_LIMIT_FACTOR = 4
 
 
-def build_eligibility_conditions(uow: UnitOfWork, order: Order) -> list[ColumnElement[bool]]:
+@cache
+def build_candidate_statement(*, is_cash: bool, is_discounted: bool) -> Select[UUID]:
+    """Lock the first eligible driver of `driver_ids`. A driver whom another transaction has locked is skipped."""
     driver_id = DriverProfile.user_id
-    conditions = [
-        DriverProfile.online.is_(True),
+    driver_ids = bindparam("driver_ids", type_=ARRAY(Uuid))
+    statement = select(driver_id).where(
+        driver_id == any_(driver_ids),
+        DriverProfile.online,
         DriverProfile.suspension_reason.is_(None),
-        DriverProfile.vehicle == order.vehicle,
-        DriverProfile.services.contains([order.kind.value]),
-        driver_id != order.user_id,
+        DriverProfile.vehicle == bindparam("vehicle"),
+        DriverProfile.services.contains(bindparam("services")),
+        driver_id != bindparam("customer_id"),
         ~exists().where(Order.driver_id == driver_id, IS_ACTIVE_JOB),
         ~exists().where(Offer.driver_id == driver_id, IS_OPEN_OFFER),
-        ~exists().where(Offer.driver_id == driver_id, Offer.order_id == order.id),
-    ]
-    if order.payment_method == PaymentMethod.CASH:
+        ~exists().where(Offer.driver_id == driver_id, Offer.order_id == bindparam("order_id")),
+    )
+    if is_cash:
         debt = select(UserAccount.commission_debt).where(UserAccount.user_id == driver_id)
-        conditions.append(debt.scalar_subquery() < DEBT_LIMIT)
-    if order.discount:
+        statement = statement.where(debt.scalar_subquery() < DEBT_LIMIT)
+    if is_discounted:
         discounted_offer_count = select(func.count()).where(
             Offer.driver_id == driver_id,
-            Offer.customer_id == order.user_id,
+            Offer.customer_id == bindparam("customer_id"),
             Offer.is_discounted,
-            Offer.created_at >= get_day_start(uow.today, uow.settings.timezone),
+            Offer.created_at >= bindparam("day_start"),
         )
-        conditions.append(discounted_offer_count.scalar_subquery() < MAX_DAILY_DISCOUNTED_OFFERS_PER_PAIR)
-    return conditions
+        statement = statement.where(discounted_offer_count.scalar_subquery() < MAX_DAILY_DISCOUNTED_OFFERS_PER_PAIR)
+    return with_row_lock(statement.order_by(func.array_position(driver_ids, driver_id)).limit(1), skip_locked=True)
 
 
 async def iterate_position_batches(uow: UnitOfWork, order: Order) -> AsyncIterator[dict[UUID, Position]]:
@@ -65,13 +70,17 @@ async def iterate_position_batches(uow: UnitOfWork, order: Order) -> AsyncIterat
 
 
 async def iterate_locked_candidates(uow: UnitOfWork, order: Order) -> AsyncIterator[tuple[UUID, Position]]:
-    """Lock and yield each eligible driver, nearest first. A driver whom another transaction has locked is skipped."""
-    eligible_drivers = select(DriverProfile.user_id).where(*build_eligibility_conditions(uow, order))
+    """Lock and yield each eligible driver, nearest first."""
+    statement = build_candidate_statement(
+        is_cash=order.payment_method == PaymentMethod.CASH, is_discounted=order.discount > 0
+    )
+    parameters = {
+        "order_id": order.id,
+        "customer_id": order.user_id,
+        "vehicle": order.vehicle,
+        "services": [order.kind.value],
+        "day_start": get_day_start(uow.today, uow.settings.timezone),
+    }
     async for positions in iterate_position_batches(uow, order):
-        eligible_ids = set(await uow.session.scalars(eligible_drivers.where(DriverProfile.user_id.in_(positions))))
-        for driver_id, position in positions.items():
-            if driver_id not in eligible_ids:
-                continue
-            statement = with_row_lock(eligible_drivers.where(DriverProfile.user_id == driver_id), skip_locked=True)
-            if await uow.session.scalar(statement):
-                yield driver_id, position
+        while driver_id := await uow.session.scalar(statement, {**parameters, "driver_ids": list(positions)}):
+            yield driver_id, positions.pop(driver_id)

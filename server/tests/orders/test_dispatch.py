@@ -95,6 +95,15 @@ async def test_search_passes_many_ineligible_nearer_drivers(customer, create_dri
     assert await farther_driver.get_offer()
 
 
+async def test_nearest_driver_without_road_to_pickup_is_skipped(customer, create_driver, create_ride):
+    await create_driver(location=create_location(6600))
+    reachable_driver = await create_driver(location=create_location(4000))
+
+    await create_ride(customer, pickup=create_location(6000))
+
+    assert await reachable_driver.get_offer()
+
+
 async def test_decline_sends_next_offer_at_once(customer, driver, farther_driver, create_ride):
     await create_ride(customer)
 

@@ -1,9 +1,10 @@
 import math
 from datetime import time
+from itertools import pairwise
 from uuid import UUID
 
 from pydantic import FiniteFloat, TypeAdapter
-from sqlalchemy import ColumnElement, Float, Select, Text, exists, func, literal, literal_column, select, tuple_
+from sqlalchemy import ColumnElement, Float, Select, Text, func, literal, literal_column, select, tuple_
 from sqlalchemy.orm import undefer
 
 from serba.geo.distance import calculate_distance_meters
@@ -23,15 +24,12 @@ DISTANCE_CURSOR = TypeAdapter(tuple[FiniteFloat, UUID])
 
 
 def match_words(words: list[str]) -> list[ColumnElement[bool]]:
-    """Each word must start a word of the restaurant's name or of one and the same dish."""
+    """Each word must start a word of one name, in any order. `words` hold only letters and digits."""
     # Inline patterns let the planner choose the trigram index for a rare word and the distance index for a common one.
-    patterns = [literal(f"% {word}%", literal_execute=True) for word in words]
-    indexed_conditions: list[ColumnElement[bool]] = [Restaurant.search_text.like(pattern) for pattern in patterns]
-    if len(words) < 2:
-        return indexed_conditions
-    lines = func.string_to_table(Restaurant.search_text, "\n", type_=Text).column_valued("line")
-    name_and_dish = func.split_part(Restaurant.search_text, "\n", 1, type_=Text) + lines
-    return [*indexed_conditions, exists(select(lines).where(*[name_and_dish.like(pattern) for pattern in patterns]))]
+    if len(words) == 1:
+        return [Restaurant.search_text.like(literal(f"% {words[0]}%", literal_execute=True))]
+    patterns = [f"(?n) {first}.* {second}| {second}.* {first}" for first, second in pairwise(words)]
+    return [Restaurant.search_text.regexp_match(literal(pattern, literal_execute=True)) for pattern in patterns]
 
 
 def select_nearest(origin: Coordinates, page: PageRequest) -> Select[Restaurant, float]:

@@ -18,11 +18,10 @@ def build_search_text(restaurant_name: str, dish_names: Iterable[str]) -> str:
 
 
 def find_matching_dishes(search_text: str, dish_names: Iterable[str], words: Sequence[str]) -> list[str]:
-    """Return the dishes that supply the words missing from the restaurant's name, or all words if none is missing."""
-    name_line, *dish_lines = search_text.split("\n")
-    required_words = [word for word in words if f" {word}" not in name_line] or words
+    _, *dish_lines = search_text.split("\n")
+    word_starts = [f" {word}" for word in words]
     return [
         dish_name
         for dish_name, line in zip(dish_names, dish_lines, strict=True)
-        if all(f" {word}" in line for word in required_words)
+        if word_starts[0] in line and all(word_start in line for word_start in word_starts)
     ]

@@ -74,14 +74,14 @@ async def test_cuisine_filters_restaurants(create_restaurant, search):
         ("goreng nasi", [["Nasi Goreng"]]),
         ("mie ayam", [["Mi Ayam"]]),
         ("cafe latte", [["Café Latte"]]),
-        ("sari ayam", [["Mi Ayam"]]),
+        ("dapur sari", [[]]),
         ("ayam goreng", []),
         ("asi", []),
         ("%", []),
         ("'; --\x00", []),
     ],
 )
-async def test_query_matches_restaurant_name_and_one_dish(create_restaurant, search, query, expected_matches):
+async def test_query_matches_words_of_one_name(create_restaurant, search, query, expected_matches):
     await create_restaurant(dishes=[{"name": "Nasi Goreng"}, {"name": "Mi Ayam"}, {"name": "Café Latte"}])
 
     page = await search(query=query)

@@ -1,0 +1,140 @@
+import { expect, navigate, setOffline, test } from "./support";
+import { addDish, getOrderButton, getSampleMenu, openCart, openPricedCart, withChangedDish } from "./support/food";
+
+const DISH_NAME = "Nasi Goreng Spesial";
+
+const pressButton = (page, name) => page.getByRole("button", { name }).click();
+
+const getLatestOrder = async (user) => (await user.api.get("/orders")).items[0];
+
+const placeOrder = async (page, t, user) => {
+  await getOrderButton(page, t).click();
+  await expect.poll(() => getLatestOrder(user)).toBeDefined();
+  return getLatestOrder(user);
+};
+
+const openMenu = async (user, openApp) => {
+  const menu = await getSampleMenu(user);
+  await openApp(user, { route: "Menu", params: { restaurantId: menu.restaurant.id } });
+  return menu;
+};
+
+const deliverOrder = async (driver, order) => {
+  await expect.poll(async () => (await driver.api.get("/driver/offer")).offer?.orderId).toBe(order.id);
+  const { offer } = await driver.api.get("/driver/offer");
+  let job = await driver.api.post(`/driver/offers/${offer.id}/accept`);
+  while (job.status !== "completed") {
+    const { lat, lng } = job.status === "accepted" ? job.pickup : job.dropoff;
+    await driver.api.post("/driver/location", { lat, lng, recordedAt: new Date().toISOString() });
+    job = await driver.api.post(`/driver/orders/${order.id}/status`, { status: job.job.nextStatus });
+  }
+  await driver.api.put("/driver/availability", { online: false });
+};
+
+test("acceptance 7: Food order", async ({ page, t, api, createUser, openApp }) => {
+  const user = await createUser({ balance: 100_000 });
+  await openApp(user);
+  await pressButton(page, /^Food$/);
+  await pressButton(page, /Dapur Bu Sari/);
+  await addDish(page, t, DISH_NAME);
+  await openPricedCart(page, t);
+  const order = await placeOrder(page, t, user);
+  expect(await user.api.get("/wallet")).toMatchObject({ balance: 67_000, heldAmount: 33_000 });
+
+  await api.post(`/dev/orders/${order.id}/restaurant-status`, { status: "rejected", reason: "Nasi sudah habis" });
+
+  await expect(page.getByText("Nasi sudah habis")).toBeVisible();
+  expect(await getLatestOrder(user)).toMatchObject({ status: "cancelled", restaurantStatus: "rejected" });
+  expect(await user.api.get("/wallet")).toMatchObject({ balance: 100_000, heldAmount: 0 });
+  await navigate(page, "Home");
+  await expect(page.getByRole("button", { name: "Balance Rp100.000" })).toBeVisible();
+});
+
+for (const { method, customerBalance, driverBalance } of [
+  { method: "Balance", customerBalance: 59_400, driverBalance: 6_400 },
+  { method: "Cash", customerBalance: 100_000, driverBalance: 15_800 },
+]) {
+  test(`food with a promo is delivered and paid by ${method}`, async ({ page, t, api, createUser, openApp }) => {
+    const [user, driver] = [await createUser({ balance: 100_000 }), await createUser()];
+    await api.post("/dev/drivers", { phone: driver.phone, vehicle: "motorcycle", approval: "approved" });
+    const { restaurant } = await openMenu(user, openApp);
+    await addDish(page, t, DISH_NAME);
+    await pressButton(page, t("common.increase", { label: DISH_NAME }));
+    await openPricedCart(page, t);
+    await pressButton(page, /^Payment method/);
+    await page.getByRole("radio", { name: method }).click();
+    await pressButton(page, /Use a promo/);
+    await page.getByRole("radio", { name: "KENYANG30" }).click();
+    await expect(getOrderButton(page, t)).toHaveAccessibleName("Order, Rp40.600");
+    const order = await placeOrder(page, t, user);
+
+    const position = { lat: restaurant.lat, lng: restaurant.lng };
+    await driver.api.put("/driver/availability", {
+      online: true,
+      vehicle: "motorcycle",
+      services: ["food"],
+      ...position,
+    });
+    await api.post(`/dev/orders/${order.id}/restaurant-status`, { status: "confirmed" });
+    await api.post(`/dev/orders/${order.id}/restaurant-status`, { status: "ready" });
+    await deliverOrder(driver, order);
+
+    expect(await getLatestOrder(user)).toMatchObject({ status: "completed", discount: 17_400, total: 40_600 });
+    expect((await user.api.get("/wallet")).balance).toBe(customerBalance);
+    expect((await driver.api.get("/wallet")).balance).toBe(driverBalance);
+  });
+}
+
+test("a price rise at checkout holds nothing until it is confirmed", async ({ page, t, api, createUser, openApp }) => {
+  const user = await createUser({ balance: 100_000 });
+  const menu = await openMenu(user, openApp);
+  await addDish(page, t, DISH_NAME);
+  await openPricedCart(page, t);
+
+  await withChangedDish(api, menu.items[0], { price: 30_000 }, async () => {
+    await getOrderButton(page, t).click();
+    await pressButton(page, t("common.ok"));
+
+    await expect(page.getByText("Price changed from Rp25.000 to Rp30.000")).toBeVisible();
+    await expect(getOrderButton(page, t)).toHaveAccessibleName("Order, Rp38.000");
+    expect((await user.api.get("/wallet")).heldAmount).toBe(0);
+    const order = await placeOrder(page, t, user);
+    expect(order.total).toBe(38_000);
+    await user.api.post(`/orders/${order.id}/cancel`, {});
+  });
+});
+
+test("the cart survives a restart", async ({ page, t, createUser, openApp }) => {
+  await openMenu(await createUser(), openApp);
+  await addDish(page, t, DISH_NAME);
+
+  await page.reload();
+  await navigate(page, "RestaurantList");
+  await openCart(page, t);
+
+  await expect(page.getByText(DISH_NAME)).toBeVisible();
+});
+
+test("a simulated restaurant confirms an order", async ({ page, t, api, createUser, openApp }) => {
+  const user = await createUser({ balance: 100_000 });
+  await openMenu(user, openApp);
+  await addDish(page, t, DISH_NAME);
+  await openPricedCart(page, t);
+  const order = await placeOrder(page, t, user);
+
+  await api.put("/dev/simulation", { isEnabled: true });
+
+  await expect.poll(async () => (await getLatestOrder(user)).restaurantStatus).toBe("confirmed");
+  await user.api.post(`/orders/${order.id}/cancel`, {});
+});
+
+test("promos exist after the clock advances, and stay visible offline", async ({ page, api, createUser, openApp }) => {
+  await api.post("/dev/clock", { advanceSeconds: 2 * 24 * 60 * 60 });
+  await openApp(await createUser());
+  await expect(page.getByText("HEMAT20")).toBeVisible();
+
+  await setOffline(page);
+  await pressButton(page, "See all");
+
+  await expect(page.getByText("20% off rides")).toBeVisible();
+});

@@ -114,7 +114,7 @@ test("menu states", async ({ page, t, createUser, openApp, capture }) => {
   await capture("menu-failed");
 
   await stopFailing();
-  const hours = { isOpen: false, opensAt: "17:00:00", closesAt: "02:00:00" };
+  const hours = { isOpen: false, opensAt: "17:00", closesAt: "02:00" };
   await rewriteResponses(page, MENU_PATH, (body) => ({ ...body, restaurant: { ...body.restaurant, ...hours } }));
   await pressButton(page, t("common.retry"));
   await waitForText(page, t("food.closedNotice"));

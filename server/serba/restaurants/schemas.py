@@ -2,7 +2,7 @@ from datetime import time
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field
+from pydantic import AfterValidator, Field, PlainSerializer
 
 from serba.geo.schemas import MAX_LOCATION_TEXT_LENGTH, Coordinates
 from serba.infrastructure.pagination import Page
@@ -21,6 +21,8 @@ def refuse_time_zone(value: time) -> time:
 CatalogueCode = Annotated[Text, Field(min_length=1, max_length=64)]
 DishPrice = Annotated[int, Field(strict=True, ge=1, le=MAX_DISH_PRICE)]
 LocalTime = Annotated[time, AfterValidator(refuse_time_zone)]
+# OpenAPI's time format requires an offset, so a local time is a plain HH:MM string.
+LocalTimeText = Annotated[time, PlainSerializer(lambda value: f"{value:%H:%M}", return_type=str, when_used="json")]
 
 
 class RestaurantInput(Coordinates):
@@ -52,8 +54,8 @@ class RestaurantProfile(ResponseModel):
     lng: float
     photo_url: str | None
     thumbnail_url: str | None
-    opens_at: time
-    closes_at: time
+    opens_at: LocalTimeText
+    closes_at: LocalTimeText
     is_accepting_orders: bool
 
 

@@ -1,5 +1,7 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
+import { colors, radii, spacing } from "../../constants/theme";
 import { MAX_LINE_QUANTITY } from "../../stores/cartStore";
 import { Button, Stepper, Text } from "../ui";
 import DishRow from "./DishRow";
@@ -39,12 +41,23 @@ const CartLineRow = ({ dish, line, isSoldOut, onQuantityChange, onPress }) => {
         </Text>
       )}
       {!isSoldOut && dish.price !== line.price && (
-        <Text role="alert" variant="label" color="pending">
+        <Text role="alert" variant="caption" weight="semibold" color="pending" style={styles.priceChange}>
           {t("food.checkout.priceChanged", { previousPrice: line.price, price: dish.price })}
         </Text>
       )}
     </DishRow>
   );
 };
+
+const styles = StyleSheet.create({
+  priceChange: {
+    alignSelf: "flex-start",
+    marginVertical: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.sm,
+    backgroundColor: colors.pendingFill,
+  },
+});
 
 export default CartLineRow;

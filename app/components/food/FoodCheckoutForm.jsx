@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useFoodCheckout } from "../../hooks/food/useFoodCheckout";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
@@ -60,7 +60,7 @@ const FoodCheckoutForm = () => {
       {!hasCartError && <QuoteErrorNotice query={quoteQuery} onChangeAddress={delivery.chooseAddress} />}
       <DriverNoteField value={order.dropoffNote} onChangeText={order.setDropoffNote} />
       <Divider />
-      <View>
+      <View style={checkout.isPending && styles.locked}>
         <CartLines
           restaurant={order.restaurant}
           entries={order.entries}
@@ -73,5 +73,9 @@ const FoodCheckoutForm = () => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  locked: { pointerEvents: "none" },
+});
 
 export default FoodCheckoutForm;

@@ -4,7 +4,7 @@ import { MAX_LINE_QUANTITY } from "../../stores/cartStore";
 import { Badge, Button, Stepper, Text } from "../ui";
 import DishRow from "./DishRow";
 
-const PHOTO_SIZE = 88;
+export const MENU_PHOTO_SIZE = 88;
 
 const MenuDishRow = ({ dish, line, isRestaurantOpen, onQuantityChange, onPress }) => {
   const { t } = useTranslation();
@@ -30,7 +30,7 @@ const MenuDishRow = ({ dish, line, isRestaurantOpen, onQuantityChange, onPress }
     <DishRow
       dish={dish}
       amount={dish.price}
-      photoSize={PHOTO_SIZE}
+      photoSize={MENU_PHOTO_SIZE}
       isSoldOut={!dish.available}
       control={renderControl()}
       onPress={onPress}

@@ -45,13 +45,7 @@ const MenuHeader = ({ menu, topInset }) => {
     <>
       <View style={styles.cover}>
         {menu ? (
-          <FoodPhoto
-            path={menu.restaurant.photoUrl}
-            illustration="store"
-            illustrationSize={80}
-            isDimmed={isClosed}
-            style={{ height }}
-          />
+          <FoodPhoto path={menu.restaurant.photoUrl} illustrationSize={80} isDimmed={isClosed} style={{ height }} />
         ) : (
           <Skeleton height={height} radius={0} />
         )}

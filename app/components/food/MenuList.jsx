@@ -6,6 +6,7 @@ import { ChipRow, EmptyState, QueryList } from "../ui";
 import DishSheet from "./DishSheet";
 import MenuDishRow from "./MenuDishRow";
 import MenuHeader from "./MenuHeader";
+import MenuSkeleton from "./MenuSkeleton";
 
 const MenuList = ({ menuQuery, cart, topInset, onScroll, onFindRestaurants }) => {
   const { t } = useTranslation();
@@ -50,6 +51,7 @@ const MenuList = ({ menuQuery, cart, topInset, onScroll, onFindRestaurants }) =>
             {sections.length > 1 && <ChipRow options={sectionOptions} value={section} onChange={setChosenSection} />}
           </>
         }
+        skeleton={<MenuSkeleton />}
         emptyState={
           <EmptyState
             illustration="plate"

@@ -14,13 +14,7 @@ const RestaurantCard = ({ restaurant, onPress }) => {
 
   return (
     <Card onPress={onPress} style={styles.card}>
-      <FoodPhoto
-        path={restaurant.photoUrl}
-        illustration="store"
-        illustrationSize={72}
-        isDimmed={!restaurant.isOpen}
-        style={styles.photo}
-      />
+      <FoodPhoto path={restaurant.photoUrl} illustrationSize={72} isDimmed={!restaurant.isOpen} style={styles.photo} />
       <View style={styles.body}>
         <Text variant="subtitle" numberOfLines={2}>
           {restaurant.name}

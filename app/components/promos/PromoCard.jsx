@@ -17,7 +17,7 @@ const PromoCard = ({ promo, onUse }) => (
 );
 
 const styles = StyleSheet.create({
-  card: { padding: 0, overflow: "hidden" },
+  card: { padding: 0, marginBottom: spacing.lg, overflow: "hidden" },
   banner: { borderRadius: 0 },
   body: { gap: spacing.lg, padding: spacing.lg },
 });

@@ -61,7 +61,7 @@ const RestaurantListScreen = ({ navigation, route }) => {
       />
     ) : (
       <EmptyState
-        illustration="store"
+        illustration="map"
         title={t("food.noRestaurants.title")}
         message={t("food.noRestaurants.message")}
         actionTitle={t("checkout.changeAddress")}

@@ -2,7 +2,7 @@ from collections import Counter
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, or_, select
+from sqlalchemy import ColumnElement, TextClause, bindparam, or_, select
 from sqlalchemy.orm import joinedload
 
 from serba.geo.schemas import Location
@@ -64,12 +64,16 @@ async def find_active_job(uow: UnitOfWork, driver_id: UUID) -> Order | None:
     return await uow.session.scalar(ACTIVE_JOB_BY_DRIVER, {"driver_id": driver_id})
 
 
+def match_state(state: OrderState) -> ColumnElement[bool] | TextClause:
+    return IS_ACTIVE_ORDER if state == "active" else Order.status.not_in(ACTIVE_STATUSES)
+
+
 async def list_orders(
     uow: UnitOfWork, *, customer_id: UUID, state: OrderState | None, kind: OrderKind | None, page: PageRequest
 ) -> tuple[list[Order], str | None]:
     statement = ORDERS_WITH_PARTIES.where(Order.user_id == customer_id)
     if state:
-        statement = statement.where(IS_ACTIVE_ORDER if state == "active" else Order.status.not_in(ACTIVE_STATUSES))
+        statement = statement.where(match_state(state))
     if kind:
         statement = statement.where(Order.kind == kind)
     return await fetch_newest_first(uow.session, statement, Order, page)

@@ -5,9 +5,8 @@ from sqlalchemy import select
 from serba.infrastructure.errors import NotFoundError
 from serba.infrastructure.pagination import Page, PageRequest, fetch_newest_first
 from serba.infrastructure.unit_of_work import UnitOfWork
-from serba.orders.models import IS_ACTIVE_ORDER, Order
-from serba.orders.queries import OrderState
-from serba.orders.values import ACTIVE_STATUSES
+from serba.orders.models import Order
+from serba.orders.queries import OrderState, match_state
 from serba.partner.schemas import MenuItemUpdate, PartnerOrder
 from serba.restaurants.models import MenuItem
 
@@ -17,7 +16,7 @@ async def list_restaurant_orders(
 ) -> Page[PartnerOrder]:
     statement = select(Order).where(Order.restaurant_id == restaurant_id)
     if state:
-        statement = statement.where(IS_ACTIVE_ORDER if state == "active" else Order.status.not_in(ACTIVE_STATUSES))
+        statement = statement.where(match_state(state))
     orders, next_cursor = await fetch_newest_first(uow.session, statement, Order, page)
     return Page(items=[PartnerOrder.model_validate(order) for order in orders], next_cursor=next_cursor)
 

@@ -5,6 +5,13 @@ export const getFirstName = (name) => name.trim().split(/\s+/)[0];
 /** True while a driver works on `order`. Only then are the chat and the driver's position available. */
 export const hasActiveJob = (order) => order.isActive && Boolean(order.driver) && !order.isUnderReview;
 
+export const isDriverTravelling = (order) => hasActiveJob(order) && ["accepted", "picked_up"].includes(order.status);
+
+export const isUnfulfilled = ({ status }) => status === "cancelled" || status === "no_driver";
+
+export const isFoodAtRestaurant = ({ kind, status }) =>
+  kind === "food" && ["searching", "accepted", "arrived_pickup"].includes(status);
+
 /** Returns the order's status, or one of the states that refine it: under_review, awaiting_restaurant, reassigning. */
 export const getOrderStage = (order) => {
   if (order.isActive && order.isUnderReview) return "under_review";
@@ -29,3 +36,20 @@ export const getOrderMarkers = (order) => [
   { type: PICKUP_MARKER_TYPES[order.kind], location: order.pickup },
   { type: "dropoff", location: order.dropoff },
 ];
+
+export const formatServiceName = ({ kind, vehicle }) => i18n.t(`orders.services.${kind === "ride" ? vehicle : kind}`);
+
+/** Returns the line beneath the status of an active order: the driver's next stop, or what is happening. */
+export const formatOrderHint = (order) => {
+  const stage = getOrderStage(order);
+  const pickup = [order.pickup.text, order.pickupNote].filter(Boolean).join(", ");
+  if (stage === "picked_up" || stage === "delivered") return order.dropoff.text;
+  if (stage === "accepted" || (stage === "arrived_pickup" && order.kind === "food")) return pickup;
+  return i18n.t(`tracking.hints.${stage}`, { pickup });
+};
+
+/** Returns why an order was cancelled or found no driver, with the reason that was given. */
+export const formatCancellationCause = ({ status, cancelCause, cancelReason }) => {
+  const cause = i18n.t(`tracking.causes.${cancelCause ?? status}`);
+  return cancelReason ? `${cause} ${i18n.t("tracking.reason", { reason: cancelReason })}` : cause;
+};

@@ -1,4 +1,5 @@
 import { setDriverPosition } from "../../stores/driverPositionStore";
+import { followOrder } from "../../stores/followedOrdersStore";
 
 export const ORDERS_KEY = ["orders"];
 export const ACTIVE_ORDERS_KEY = [...ORDERS_KEY, "active"];
@@ -14,6 +15,7 @@ export const cacheOrder = (queryClient, order) => {
   const cachedOrder = queryClient.getQueryData(getOrderKey(order.id));
   if (cachedOrder?.version > order.version) return cachedOrder;
   if (order.driverLocation) storeDriverLocation(order.driverLocation);
+  if (order.isActive && order.role === "customer") followOrder(order.id);
   return queryClient.setQueryData(getOrderKey(order.id), order);
 };
 

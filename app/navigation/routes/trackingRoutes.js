@@ -1,1 +1,3 @@
-export default [];
+import TrackingScreen from "../../screens/tracking/TrackingScreen";
+
+export default [{ name: "Tracking", component: TrackingScreen }];

@@ -1,0 +1,24 @@
+import { useTranslation } from "react-i18next";
+
+import { formatRupiah } from "../../utils/money";
+import { formatDistance } from "../../utils/units";
+import PriceBreakdown from "../checkout/PriceBreakdown";
+import { DetailRow } from "../ui";
+import OrderSection from "./OrderSection";
+
+const OrderPayment = ({ order }) => {
+  const { t } = useTranslation();
+  const fareLabel = t("orders.detail.fare", { context: order.kind, distance: formatDistance(order.distanceKm) });
+  const subtotalRows = order.food ? [{ label: t("orders.detail.subtotal"), amount: order.subtotal }] : [];
+
+  return (
+    <OrderSection title={t("orders.detail.payment")}>
+      <PriceBreakdown rows={[...subtotalRows, { label: fareLabel, amount: order.fare }]} option={order} />
+      <DetailRow label={t("checkout.paymentMethod")} value={t(`checkout.${order.paymentMethod}`)} />
+      {order.promoCode && <DetailRow label={t("orders.detail.promo")} value={order.promoCode} />}
+      {order.tip > 0 && <DetailRow label={t("orders.detail.tip")} value={formatRupiah(order.tip)} />}
+    </OrderSection>
+  );
+};
+
+export default OrderPayment;

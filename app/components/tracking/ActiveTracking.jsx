@@ -1,0 +1,38 @@
+import { hasActiveJob } from "../../utils/orders";
+import ChatEntryRow from "../chat/ChatEntryRow";
+import MapScreen from "../map/MapScreen";
+import DriverCard from "../orders/DriverCard";
+import OrderStops from "../orders/OrderStops";
+import OrderTimeline from "../orders/OrderTimeline";
+import { StaleDataNotice } from "../ui";
+import CancelOrderButton from "./CancelOrderButton";
+import ChangeDropoffButton from "./ChangeDropoffButton";
+import OrderDetailsLink from "./OrderDetailsLink";
+import OrderProgress from "./OrderProgress";
+import PaymentLine from "./PaymentLine";
+import StatusHeading from "./StatusHeading";
+import TrackingMap from "./TrackingMap";
+import TrackingNotices from "./TrackingNotices";
+
+const ActiveTracking = ({ query }) => {
+  const { data: order, dataUpdatedAt } = query;
+
+  return (
+    <MapScreen map={<TrackingMap order={order} />} updatedAt={dataUpdatedAt}>
+      <StatusHeading order={order} updatedAt={dataUpdatedAt} />
+      <OrderProgress order={order} />
+      <StaleDataNotice query={query} />
+      <TrackingNotices order={order} />
+      {order.driver && <DriverCard driver={order.driver} />}
+      {hasActiveJob(order) && <ChatEntryRow orderId={order.id} name={order.driver.name} />}
+      <PaymentLine order={order} />
+      {order.canCancel && <CancelOrderButton order={order} />}
+      <OrderStops order={order} variant="filled" />
+      {order.canChangeDropoff && <ChangeDropoffButton order={order} />}
+      <OrderTimeline order={order} variant="filled" />
+      <OrderDetailsLink orderId={order.id} />
+    </MapScreen>
+  );
+};
+
+export default ActiveTracking;

@@ -1,0 +1,25 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+const getBookingRoute = (order) => {
+  const { pickup, dropoff, paymentMethod } = order;
+  if (order.kind === "food") {
+    return ["Menu", { restaurantId: order.food.restaurantId, repeatItems: order.food.items }];
+  }
+  // An order that found no driver has returned its promo use.
+  const promoCode = order.status === "no_driver" ? order.promoCode : null;
+  const trip = { pickup, dropoff, paymentMethod, promoCode };
+  return order.kind === "courier"
+    ? ["CourierBooking", { ...trip, courier: order.courier }]
+    : ["RideBooking", { ...trip, vehicle: order.vehicle, pickupNote: order.pickupNote }];
+};
+
+/** `orderAgain` opens the booking form filled from `order`. The form quotes today's prices. `title` names the action. */
+export const useOrderAgain = (order) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return {
+    title: t(order.status === "no_driver" ? "common.retry" : "orders.orderAgain"),
+    orderAgain: () => navigation.navigate(...getBookingRoute(order)),
+  };
+};

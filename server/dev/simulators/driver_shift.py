@@ -5,6 +5,7 @@ import json
 import math
 from contextlib import suppress
 from typing import Any
+from uuid import uuid4
 
 import httpx
 import polyline
@@ -23,6 +24,13 @@ MAX_FOOD_WAIT_STEPS = 30
 # Faster than real traffic, so that a whole order takes about 80 seconds.
 MAX_LEG_STEPS = {"pickup": 20, "dropoff": 40}
 MIN_STEP_METERS = 30
+REPLY_DELAY_SECONDS = 2
+REPLIES_BY_STATUS = {
+    "accepted": "Siap, Kak. Saya sedang menuju lokasi.",
+    "arrived_pickup": "Baik, Kak. Saya sudah di lokasi, ya.",
+    "picked_up": "Baik, Kak. Sebentar lagi sampai.",
+    "delivered": "Terima kasih, Kak.",
+}
 
 type Document = dict[str, Any]
 
@@ -48,7 +56,7 @@ class DriverShift:
             async with connect(socket_url, proxy=None) as self.socket, asyncio.TaskGroup() as task_group:
                 await self.socket.send(json.dumps({"type": "auth", "data": {"token": self.token}}))
                 await self.socket.recv()
-                reader = task_group.create_task(self.read_events(self.socket))
+                reader = task_group.create_task(self.read_events(self.socket, task_group))
                 await self.go_online(vehicle)
                 await self.accept_first_offer()
                 while self.order and self.order["job"]["isActive"]:
@@ -58,7 +66,7 @@ class DriverShift:
             with suppress(httpx.TransportError):
                 await self.call_api("PUT", "/driver/availability", {"online": False})
 
-    async def read_events(self, socket: ClientConnection) -> None:
+    async def read_events(self, socket: ClientConnection, task_group: asyncio.TaskGroup) -> None:
         async for message in socket:
             event = json.loads(message)
             if event["type"] == "order:offer":
@@ -67,6 +75,18 @@ class DriverShift:
                 self.order = event["data"]
             elif event["type"] == "order:unassigned":
                 self.order = None
+            elif event["type"] == "chat:message":
+                task_group.create_task(self.answer_message(event["data"]))
+
+    async def answer_message(self, message: Document) -> None:
+        # The socket also delivers the driver's own messages.
+        if self.order is None or message["senderId"] != self.order["userId"]:
+            return
+        path = f"/orders/{message['orderId']}/messages"
+        await self.call_api("POST", f"{path}/read")
+        await asyncio.sleep(REPLY_DELAY_SECONDS)
+        if self.order and (text := REPLIES_BY_STATUS.get(self.order["status"])):
+            await self.call_api("POST", path, {"clientId": str(uuid4()), "text": text})
 
     async def go_online(self, vehicle: Vehicle) -> None:
         body = {"online": True, "vehicle": vehicle, "services": SERVICES_BY_VEHICLE[vehicle], **dict(self.position)}

@@ -126,7 +126,7 @@ test("an expired quote holds nothing until the user confirms again", async ({ pa
   await expect(page.getByText(t("checkout.priceUpdated"))).toBeVisible();
   expect(await user.api.get("/wallet")).toMatchObject({ heldAmount: 0 });
 
-  await page.getByRole("button", { name: t("common.ok") }).click();
+  await page.getByRole("button", { name: t("common.ok"), exact: true }).click();
   await getConfirmButton(page, t).click();
   await expectTracking(page);
 });

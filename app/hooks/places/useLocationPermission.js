@@ -32,13 +32,14 @@ export const useLocationPermission = () => {
 
   const resolveStatus = async () => {
     const currentStatus = await location.getPermission();
-    if (currentStatus === "undetermined" && (await explainPermission(t("common.continue")))) {
-      return location.requestPermission();
+    if (currentStatus === "granted") return currentStatus;
+    if (currentStatus === "undetermined") {
+      return (await explainPermission(t("common.continue"))) ? location.requestPermission() : currentStatus;
     }
-    if (currentStatus === "denied" && (await explainPermission(t("common.openSettings")))) {
-      Linking.openSettings();
-    }
-    return currentStatus;
+    // Android prompts again after one refusal or an expired one-time grant; otherwise this returns "denied" at once.
+    const nextStatus = await location.requestPermission();
+    if (nextStatus === "denied" && (await explainPermission(t("common.openSettings")))) Linking.openSettings();
+    return nextStatus;
   };
 
   const requestPermission = async () => {

@@ -40,6 +40,8 @@ const AddressPinScreen = ({ navigation, route }) => {
     setIsMoving(false);
   };
   const { locateUser } = useLocateUser((place) => {
+    // The map moves only when its focus point changes.
+    if (place.lat === focusPoint.lat && place.lng === focusPoint.lng) return;
     setLocatedPoint(place);
     settlePin(undefined);
   });

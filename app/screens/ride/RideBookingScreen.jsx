@@ -9,15 +9,18 @@ import PlaceSuggestions from "../../components/places/PlaceSuggestions";
 import DestinationPill from "../../components/ride/DestinationPill";
 import RideOptions from "../../components/ride/RideOptions";
 import { useRideBooking } from "../../hooks/ride/useRideBooking";
+import { useWallet } from "../../hooks/wallet/useWallet";
 
 const RideBookingScreen = ({ route }) => {
   const { t } = useTranslation();
   const booking = useRideBooking(route.params);
   const { stops, checkout } = booking;
+  const walletQuery = useWallet();
 
   return (
     <MapScreen
       map={<Map polyline={booking.polyline} markers={stops.getMarkers("pickup")} />}
+      updatedAt={walletQuery.dataUpdatedAt}
       header={<RouteStopsCard stops={stops} service="ride" />}
       footer={
         <OrderButton checkout={checkout} title={t(`ride.confirm.${booking.vehicle}`)} onPress={booking.confirmRide} />

@@ -16,7 +16,7 @@ const waitForText = (page, text) => expect(page.getByText(text).last()).toBeVisi
 const pressButton = (page, name) => page.getByRole("button", { name }).last().click();
 const waitForSkeleton = (page) => expect(page.getByRole("progressbar").last()).toBeVisible();
 
-const useExtremeMenu = (page) =>
+const lengthenMenu = (page) =>
   rewriteResponses(page, MENU_PATH, ({ restaurant, items: [first, second, ...rest], ...menu }) => ({
     ...menu,
     restaurant: { ...restaurant, name: LONG_RESTAURANT_NAME },
@@ -26,7 +26,7 @@ const useExtremeMenu = (page) =>
 const openMenu = async ({ page, isExtreme, createUser, openApp }) => {
   const user = await createUser({ balance: 248_500 });
   const menu = await getSampleMenu(user);
-  if (isExtreme) await useExtremeMenu(page);
+  if (isExtreme) await lengthenMenu(page);
   await openApp(user, { route: "Menu", params: { restaurantId: menu.restaurant.id } });
   return { user, menu };
 };

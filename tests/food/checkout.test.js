@@ -24,6 +24,10 @@ const renderCheckout = async (quote, lines = [LINE]) => {
 
 const getOrderButton = () => screen.getByRole("button", { name: /^Order/ });
 
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
 test("shows the server's subtotal, delivery fee and total", async () => {
   await renderCheckout(QUOTE);
 

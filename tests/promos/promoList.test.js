@@ -2,7 +2,16 @@ import { screen } from "@testing-library/react-native";
 
 import PromoCarousel from "../../app/components/promos/PromoCarousel";
 import PromoListScreen from "../../app/screens/promos/PromoListScreen";
-import { advanceTime, buildModel, fakeApi, getCurrentRoute, pressButton, renderScreen, setOffline } from "../support";
+import {
+  advanceTime,
+  buildModel,
+  fakeApi,
+  getCurrentRoute,
+  networkError,
+  pressButton,
+  renderScreen,
+  setOffline,
+} from "../support";
 
 const PROMO = buildModel("PromoResponse", {
   code: "HEMAT20",
@@ -39,6 +48,7 @@ test("cached promos are hidden offline once their day has ended", async () => {
   stubPromos(PROMO);
   await renderScreen(PromoListScreen);
   await screen.findByText("HEMAT20");
+  fakeApi.on("listPromos", networkError());
   await setOffline(true);
 
   await advanceTime(61_000);

@@ -41,7 +41,9 @@ const MenuList = ({ menuQuery, cart, topInset, onScroll, onFindRestaurants }) =>
             dish={dish}
             line={cart.findLine(dish)}
             isRestaurantOpen={menu.restaurant.isOpen}
-            onQuantityChange={(qty) => cart.changeDish(dish, { qty })}
+            onQuantityChange={(qty) => {
+              cart.changeDish(dish, { qty });
+            }}
             onPress={() => setOpenDishId(dish.id)}
           />
         )}

@@ -153,6 +153,17 @@ test("checkout", async ({ page, t, isExtreme, createUser, openApp, capture }) =>
   await capture("checkout-submitting");
 });
 
+test("checkout with an unknown outcome", async ({ page, t, createUser, openApp, capture }) => {
+  await openMenu({ page, createUser, openApp });
+  await addDish(page, t, DISH_NAME);
+  await openPricedCart(page, t);
+  await failRequests(page, "/orders");
+  await holdRequests(page, /^\/idempotency-keys/);
+  await getOrderButton(page, t).click();
+  await waitForText(page, t("checkout.checking"));
+  await capture("checkout-checking");
+});
+
 test("checkout problems", async ({ page, t, api, createUser, openApp, capture }) => {
   const { menu } = await openMenu({ page, createUser, openApp });
   await addDish(page, t, DISH_NAME);

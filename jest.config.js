@@ -1,15 +1,9 @@
-// Metro transforms @gorhom/bottom-sheet, whose scroll handlers become worklets only through Babel.
-const transformIgnorePatterns = require("jest-expo/jest-preset").transformIgnorePatterns.map((pattern) =>
-  pattern.replace("(?!(", "(?!(@gorhom|"),
-);
-
 const createProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ["<rootDir>/app", "<rootDir>/tests"],
   testMatch: ["<rootDir>/tests/**/*.test.{js,jsx}"],
   transform: { "\\.[jt]sx?$": ["babel-jest", { caller: { name: "metro", bundler: "metro", platform } }] },
-  transformIgnorePatterns,
   // Animated keeps an immediate's handle between tests, and clearing a fake handle for real blocks Node's queue.
   fakeTimers: { doNotFake: ["setImmediate", "clearImmediate"] },
   setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/tests/support/mockNativeModules.js"],

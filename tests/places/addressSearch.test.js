@@ -100,7 +100,7 @@ test("explains the location permission before the system prompt", async () => {
   const location = createFakeLocationService({ permission: "undetermined" });
   const { request } = await renderSearch({ services: { location } });
 
-  await pressButtonWithoutWaiting("Current location");
+  await pressButtonWithoutWaiting("My location");
   expect(await screen.findByText("Allow location access")).toBeOnTheScreen();
   expect(location.requestPermission).not.toHaveBeenCalled();
 
@@ -121,7 +121,7 @@ test("says so when the device finds no position", async () => {
   const location = { ...createFakeLocationService(), getPosition: () => Promise.reject(new Error("GPS is off")) };
   await renderSearch({ services: { location } });
 
-  await pressButton("Current location");
+  await pressButton("My location");
 
   expect(await screen.findByText(/We couldn't find you/)).toBeOnTheScreen();
 });
@@ -129,7 +129,7 @@ test("says so when the device finds no position", async () => {
 test("a pin on the map resolves to its address and closes both screens", async () => {
   const { request } = await renderSearch();
 
-  await pressButton("Choose on map");
+  await pressButton("Use map");
   await screen.findByText("Monumen Nasional");
   await pressButton("Use this point");
 
@@ -141,7 +141,7 @@ test("a pin far from any road cannot be confirmed", async () => {
   fakeApi.on("reverseGeocode", apiError(409, "point_too_far_from_road"));
   await renderSearch();
 
-  await pressButton("Choose on map");
+  await pressButton("Use map");
 
   expect(await screen.findByText(/too far from the roads/)).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Use this point" })).toBeDisabled();

@@ -22,7 +22,7 @@ const renderAddresses = (items) => {
 const startAdding = async () => {
   await renderAddresses([]);
   await pressButtonWithoutWaiting("Add address");
-  await pressButton("Current location");
+  await pressButton("My location");
 };
 
 test("saves a new address with its label and note", async () => {
@@ -63,7 +63,7 @@ test("keeps the typed label while the location is changed", async () => {
   await enterText("Name", "Kantor baru");
 
   await pressButtonWithoutWaiting("Change location");
-  await pressButton("Current location");
+  await pressButton("My location");
   await pressButton("Save");
 
   expect(fakeApi.getRequests("updateAddress")).toMatchObject([{ body: { label: "Kantor baru", lat: -6.1754 } }]);

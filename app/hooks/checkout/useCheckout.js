@@ -6,6 +6,7 @@ import { isRefusal } from "../../api/ApiError";
 import { createOrder } from "../../api/generated/operations";
 import { usePaymentMethodStore } from "../../stores/paymentMethodStore";
 import { triggerHaptic } from "../../utils/haptics";
+import { applyOrderUpdate, ORDERS_KEY } from "../orders/orderCache";
 import { useIsOffline } from "../useIsOffline";
 import { useMoneyMutation } from "../useMoneyMutation";
 import { WALLET_KEY } from "../wallet/useWallet";
@@ -40,7 +41,9 @@ export const useCheckout = ({ scope, quoteQuery, option, initialPaymentMethod, o
     onSuccess: (order) => {
       triggerHaptic("success");
       queryClient.invalidateQueries({ queryKey: WALLET_KEY });
-      queryClient.invalidateQueries({ queryKey: ["orders"] });
+      applyOrderUpdate(queryClient, order);
+      // A response that was recovered after a restart shows the order as it was at creation.
+      queryClient.invalidateQueries({ queryKey: ORDERS_KEY });
       openTracking(navigation, order.id);
       onPlaced?.(order);
     },

@@ -1,0 +1,89 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import BiometricSwitchRow from "../../app/components/security/BiometricSwitchRow";
+import ChangePinScreen from "../../app/screens/security/ChangePinScreen";
+import ResetPinScreen from "../../app/screens/security/ResetPinScreen";
+import { apiError, enterPin, enterText, fakeApi, pressButton, renderScreen } from "../support";
+import { createFakeBiometrics } from "../support/fakeSecurityServices";
+
+const SwitchScreen = () => <BiometricSwitchRow />;
+
+const renderSwitch = async (state) => {
+  const biometrics = Object.assign(createFakeBiometrics(), { availability: "available", ...state });
+  fakeApi.on("createBiometricCredential", { credential: "issued-credential" });
+  await renderScreen(SwitchScreen, { services: { biometrics } });
+  return biometrics;
+};
+
+const setSwitch = (isOn) => act(async () => fireEvent(screen.getByRole("switch"), "valueChange", isOn));
+
+const enableBiometrics = async () => {
+  await setSwitch(true);
+  await enterPin("147258");
+};
+
+test.each([
+  ["noSensor", /no biometric sensor/],
+  ["notEnrolled", /First add a fingerprint/],
+])("the switch explains %s", async (availability, explanation) => {
+  await renderSwitch({ availability });
+
+  expect(await screen.findByText(explanation)).toBeOnTheScreen();
+});
+
+test("enabling biometrics exchanges the PIN for a stored credential", async () => {
+  const biometrics = await renderSwitch();
+
+  await enableBiometrics();
+
+  await screen.findByText("Biometrics are on.");
+  expect(biometrics.credential).toBe("issued-credential");
+});
+
+test("cancelling the system's prompt leaves biometrics off", async () => {
+  await renderSwitch({ status: "failed" });
+
+  await enableBiometrics();
+
+  expect(await screen.findByText(/still off/)).toBeOnTheScreen();
+});
+
+test("disabling biometrics removes the credential from the device and the server", async () => {
+  const biometrics = await renderSwitch();
+  await enableBiometrics();
+  await screen.findByText("Biometrics are on.");
+
+  await setSwitch(false);
+
+  expect(biometrics.credential).toBeNull();
+  expect(fakeApi.getRequests("deleteBiometricCredential")).toHaveLength(1);
+});
+
+test("changing the PIN sends the current and the new one", async () => {
+  fakeApi.on("verifyPin");
+  fakeApi.on("setPin");
+  await renderScreen(ChangePinScreen);
+
+  await enterPin("147258");
+  await screen.findByText("Create a new PIN");
+  await enterPin("583920583920");
+
+  await screen.findByText("Your new PIN is active.");
+  expect(fakeApi.getRequests("setPin")[0].body).toEqual({ pin: "583920", currentPin: "147258" });
+});
+
+test.each([
+  [apiError(409, "wrong_code", { attemptsLeft: 4 }), /code is wrong/],
+  [apiError(409, "weak_pin"), /easy to guess/],
+])("a refused reset shows its reason (%#)", async (refusal, reason) => {
+  fakeApi.on("requestCode", { resendInSeconds: 60 });
+  fakeApi.on("resetPin", refusal);
+  await renderScreen(ResetPinScreen);
+  await screen.findByRole("button", { name: "Continue", disabled: false });
+  await pressButton("Continue");
+  await enterPin("583920583920");
+
+  await enterText("Verification code", "482913");
+
+  expect(await screen.findByText(reason)).toBeOnTheScreen();
+});

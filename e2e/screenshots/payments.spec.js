@@ -107,7 +107,7 @@ scenario("withdrawal", async ({ page, t, api, user, amount, openApp, capture }) 
   await openApp(user, { route: "Wallet" });
   await expectText(page, "Rp25.000");
   await capture("withdrawal-0-wallet");
-  await pressButton(page, t("payments.withdrawal.title"));
+  await page.getByRole("button", { name: t("payments.withdrawal.title"), exact: true }).click();
   await page.getByLabel(t("payments.withdrawal.accountNumber")).fill("1234560000");
   await pressButton(page, t("payments.withdrawal.checkAccount"));
   await expectText(page, t("errors.bank_account_not_found"));

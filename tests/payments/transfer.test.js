@@ -125,6 +125,7 @@ test("a user without a PIN creates one and the transfer continues", async () => 
   fakeApi.on("getProfile", { ...TEST_USER, hasPin: false });
   fakeApi.on("setPin");
   await openPinSheet();
+  await screen.findByText("Create a PIN");
 
   await enterPin(PIN + PIN);
 

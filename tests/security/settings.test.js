@@ -15,7 +15,7 @@ const renderSwitch = async (state) => {
   return biometrics;
 };
 
-const setSwitch = (isOn) => act(async () => fireEvent(screen.getByRole("switch"), "valueChange", isOn));
+const setSwitch = (isOn) => act(async () => fireEvent(screen.getByLabelText("Fingerprint or face"), "valueChange", isOn));
 
 const enableBiometrics = async () => {
   await setSwitch(true);

@@ -16,13 +16,16 @@ const PinPad = ({ error, hint, isPending = false, isDisabled = false, onComplete
   const isBusy = isPending || digits.length === PIN_LENGTH;
   const visibleError = digits === "" && !isBusy ? error : null;
 
-  const handleDigitPress = async (digit) => {
+  const submitPin = async (pin) => {
+    await onComplete(pin);
+    setDigits("");
+  };
+
+  const handleDigitPress = (digit) => {
     const pin = digits + digit;
     triggerHaptic("selection");
     setDigits(pin);
-    if (pin.length < PIN_LENGTH) return;
-    await onComplete(pin);
-    setDigits("");
+    if (pin.length === PIN_LENGTH) submitPin(pin);
   };
 
   return (

@@ -89,7 +89,7 @@ const PinReset = ({ isCompact, onDone, onCancel }) => {
 };
 
 const styles = StyleSheet.create({
-  consequences: { flexGrow: 1, gap: spacing.md },
+  consequences: { flexGrow: 1, gap: spacing.md, paddingVertical: spacing.sm },
   consequence: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   consequenceText: { flex: 1 },
   result: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: spacing.lg, paddingBottom: spacing.md },

@@ -44,7 +44,7 @@ const PinResetCodeEntry = ({ phone, pin, isCompact, onReset, onPinRefused }) => 
       <PinHeading
         illustration="envelope"
         title={t("auth.code.title")}
-        message={`${t("auth.code.message")} ${formatPhoneNumber(phone)}`}
+        message={`${t("auth.code.message")}\n${formatPhoneNumber(phone)}`}
         isCompact={isCompact}
       />
       <CodeBoxes

@@ -24,7 +24,11 @@ module.exports = {
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: BRAND_COLOR },
     // The query cache holds balances and addresses, which must not reach a cloud backup.
     allowBackup: false,
-    blockedPermissions: ["android.permission.RECORD_AUDIO", "android.permission.SYSTEM_ALERT_WINDOW"],
+    blockedPermissions: [
+      "android.permission.READ_MEDIA_IMAGES",
+      "android.permission.RECORD_AUDIO",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+    ],
   },
   extra: { hasAndroidMapKey: Boolean(androidGoogleMapsApiKey) },
   plugins: [

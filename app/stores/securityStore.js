@@ -18,6 +18,8 @@ const mergeStoredState = (storedState, currentState) => {
 
 export const useSecurityStore = createUserStore(() => INITIAL_STATE, { name: "security", merge: mergeStoredState });
 
+export const useIsAppLocked = () => useSecurityStore((state) => state.isLockDue && !state.isLockDeferred);
+
 export const setBiometricEnabled = (isBiometricEnabled) =>
   useSecurityStore.setState({ isBiometricEnabled, lastUsedAt: Date.now() });
 

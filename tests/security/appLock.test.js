@@ -1,6 +1,8 @@
 import { act, screen } from "@testing-library/react-native";
-import { Modal, Platform, Text } from "react-native";
+import { Modal, Platform } from "react-native";
+import { create } from "zustand";
 
+import { ModalSheet } from "../../app/components/ui";
 import { setBiometricEnabled, setLockDeferred, useSecurityStore } from "../../app/stores/securityStore";
 import { showToast } from "../../app/stores/toastStore";
 import { apiError, enterPin, fakeApi, pressButton, renderScreen, setAppState, setOffline } from "../support";
@@ -8,7 +10,9 @@ import { apiError, enterPin, fakeApi, pressButton, renderScreen, setAppState, se
 const MINUTE_MS = 60_000;
 const LOCK_TITLE = "Serba is locked";
 
-const ContentScreen = () => <Text>Rp248.500</Text>;
+const useSheetState = create(() => ({ isVisible: false }));
+
+const ContentScreen = () => <ModalSheet isVisible={useSheetState().isVisible} title="Rate your driver" />;
 
 const launchWithBiometrics = async (status = "failed") => {
   const app = await renderScreen(ContentScreen);
@@ -23,7 +27,10 @@ const leaveAndReturn = async (minutes) => {
   await setAppState("active");
 };
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+  jest.useFakeTimers();
+  useSheetState.setState({ isVisible: false });
+});
 
 test.each([
   [4, false],
@@ -61,6 +68,18 @@ test("a toast is not shown above the lock", async () => {
   await act(async () => showToast({ message: "Dewi sent you Rp50.000" }));
 
   expect(screen.queryByText("Dewi sent you Rp50.000")).toBeNull();
+});
+
+test("a sheet that opens during the lock waits for the unlock", async () => {
+  const { services } = await launchWithBiometrics();
+  await leaveAndReturn(6);
+  await act(async () => useSheetState.setState({ isVisible: true }));
+  expect(screen.queryByText("Rate your driver", { includeHiddenElements: true })).toBeNull();
+  services.biometrics.status = "matched";
+
+  await pressButton("Use biometrics");
+
+  expect(screen.getByText("Rate your driver")).toBeOnTheScreen();
 });
 
 test("enabling biometrics hides the app switcher's preview", async () => {

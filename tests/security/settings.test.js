@@ -11,11 +11,13 @@ const SwitchScreen = () => <BiometricSwitchRow />;
 const renderSwitch = async (state) => {
   const biometrics = Object.assign(createFakeBiometrics(), { availability: "available", ...state });
   fakeApi.on("createBiometricCredential", { credential: "issued-credential" });
+  fakeApi.on("deleteBiometricCredential");
   await renderScreen(SwitchScreen, { services: { biometrics } });
   return biometrics;
 };
 
-const setSwitch = (isOn) => act(async () => fireEvent(screen.getByLabelText("Fingerprint or face"), "valueChange", isOn));
+const setSwitch = (isOn) =>
+  act(async () => fireEvent(screen.getByLabelText("Fingerprint or face"), "valueChange", isOn));
 
 const enableBiometrics = async () => {
   await setSwitch(true);

@@ -1,6 +1,7 @@
-import { useEffect, useId } from "react";
+import { useEffect, useId, useState } from "react";
 import { Modal } from "react-native";
 
+import { useIsAppLocked } from "../../stores/securityStore";
 import { registerSheet } from "../../stores/sheetStore";
 import DialogHost from "./DialogHost";
 import ToastHost from "./ToastHost";
@@ -8,7 +9,13 @@ import ToastHost from "./ToastHost";
 /** A transparent full-screen modal that keeps dialogs and toasts above its content. Android Back calls `onClose`. */
 const ModalLayer = ({ onClose, children }) => {
   const sheetId = useId();
-  useEffect(() => registerSheet(sheetId), [sheetId]);
+  // A modal that opens later than the lock would appear above it.
+  const isAppLocked = useIsAppLocked();
+  const [wasOpenedWhileLocked] = useState(isAppLocked);
+  const isWaiting = isAppLocked && wasOpenedWhileLocked;
+
+  useEffect(() => (isWaiting ? undefined : registerSheet(sheetId)), [isWaiting, sheetId]);
+  if (isWaiting) return null;
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>

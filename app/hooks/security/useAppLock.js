@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 import { AppState } from "react-native";
 
-import { lockIfIdle, recordUse, useSecurityStore } from "../../stores/securityStore";
+import { lockIfIdle, recordUse, useIsAppLocked, useSecurityStore } from "../../stores/securityStore";
 import { useServices } from "../useServices";
 
 // A process that is killed in the foreground reports no background event.
@@ -11,7 +11,7 @@ const USE_RECORDING_INTERVAL_MS = 60_000;
 export const useAppLock = () => {
   const { screenPrivacy } = useServices();
   const isBiometricEnabled = useSecurityStore((state) => state.isBiometricEnabled);
-  const isLocked = useSecurityStore((state) => state.isLockDue && !state.isLockDeferred);
+  const isLocked = useIsAppLocked();
   const [isInBackground, setIsInBackground] = useState(AppState.currentState === "background");
 
   useEffect(() => {

@@ -8,6 +8,9 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from serba.infrastructure.database import Base, Entity
 from serba.users.models import User
 
+# The variant of a transfer by QR code, whose parties do not learn each other's phone number.
+QR_TRANSFER_VARIANT = "qr_code"
+
 
 class TransactionType(StrEnum):
     TOPUP = "topup"

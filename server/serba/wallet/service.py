@@ -8,7 +8,7 @@ from serba.infrastructure.pagination import Page, PageRequest, fetch_newest_firs
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.ledger.models import UserAccount
 from serba.wallet.freeze import get_frozen_seconds
-from serba.wallet.models import TransactionType, WalletSecurity, WalletTransaction
+from serba.wallet.models import QR_TRANSFER_VARIANT, TransactionType, WalletSecurity, WalletTransaction
 from serba.wallet.schemas import TransactionResponse, WalletResponse, WalletTotals
 
 
@@ -37,7 +37,8 @@ def serialize_transaction(transaction: WalletTransaction) -> TransactionResponse
     response = TransactionResponse.model_validate(transaction)
     if transaction.counterparty:
         response.counterparty_name = transaction.counterparty.name or None
-        response.counterparty_phone = transaction.counterparty.phone
+        if transaction.variant != QR_TRANSFER_VARIANT:
+            response.counterparty_phone = transaction.counterparty.phone
     return response
 
 

@@ -149,6 +149,14 @@ async def test_users_code_is_paid_as_transfer(payer, payee):
     assert [(row["type"], row["amount"]) for row in await payee.list_transactions()] == [("transfer_in", 20_000)]
 
 
+async def test_transfer_by_code_discloses_no_phone_number(payer, payee):
+    receipt = (await pay(payer, await get_own_payload(payee), amount=20_000)).json()
+
+    assert receipt["counterpartyPhone"] is None
+    assert (await payee.list_transactions())[0]["counterpartyPhone"] is None
+    assert (await payer.get("/wallet/recent-recipients")).json()["items"] == []
+
+
 async def test_transfer_limits_apply_to_users_code(payer, payee):
     assert (await pay(payer, await get_own_payload(payee), amount=9_999)).json()["code"] == "amount_below_minimum"
 

@@ -74,6 +74,12 @@ async def test_repeated_key_transfers_once(payer, payee, send_transfer):
     assert await payee.get_balance() == 50_000
 
 
+async def test_reopened_receipt_equals_first_response(payer, payee, send_transfer):
+    receipt = (await send_transfer(payer, payee, note="Kopi")).json()
+
+    assert (await payer.get(f"/wallet/transactions/{receipt['id']}/receipt")).json() == receipt
+
+
 async def test_other_users_receipt_returns_404(payer, payee, send_transfer):
     transaction_id = (await send_transfer(payer, payee)).json()["id"]
 

@@ -39,7 +39,7 @@ async def finish_topup(uow, topup_id, amount, status):
 
 async def transfer(uow, sender_id, recipient_id, amount):
     sender, recipient = [await uow.session.get_one(User, user_id) for user_id in (sender_id, recipient_id)]
-    await create_transfer(uow, sender=sender, recipient=recipient, amount=amount, note=None)
+    await create_transfer(uow, sender=sender, recipient=recipient, amount=amount)
 
 
 async def create_hold(uow, user_id, amount):

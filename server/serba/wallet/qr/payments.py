@@ -6,7 +6,7 @@ from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.ledger.models import AccountType
 from serba.ledger.service import Line
 from serba.users.models import User
-from serba.wallet.models import TransactionSource, TransactionType, WalletTransaction
+from serba.wallet.models import QR_TRANSFER_VARIANT, TransactionSource, TransactionType, WalletTransaction
 from serba.wallet.postings import TransactionDetails, debit_wallet
 from serba.wallet.qr.errors import QrAlreadyPaidError, QrAmountInvalidError, QrMerchantUnknownError
 from serba.wallet.qr.inquiries import Inquiry, create_inquiry
@@ -50,5 +50,7 @@ async def pay_code(uow: UnitOfWork, *, payer: User, request: QrInquiryRequest) -
     if inquiry.amount is None:
         raise QrAmountInvalidError(reason="the code has no amount, so amount is required")
     if isinstance(inquiry.payee, User):
-        return await create_transfer(uow, sender=payer, recipient=inquiry.payee, amount=inquiry.amount, note=None)
+        return await create_transfer(
+            uow, sender=payer, recipient=inquiry.payee, amount=inquiry.amount, variant=QR_TRANSFER_VARIANT
+        )
     return await pay_merchant(uow, payer, inquiry.payee, inquiry)

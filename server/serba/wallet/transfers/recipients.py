@@ -7,7 +7,7 @@ from serba.infrastructure.rate_limits import RateLimit, consume_rate_limit
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.users.models import User
 from serba.users.service import find_user_by_phone
-from serba.wallet.models import TransactionType, WalletTransaction
+from serba.wallet.models import QR_TRANSFER_VARIANT, TransactionType, WalletTransaction
 from serba.wallet.transfers.errors import RecipientNotFoundError, SelfTransferError
 from serba.wallet.transfers.schemas import RecipientResponse
 
@@ -40,7 +40,11 @@ async def look_up_recipient(uow: UnitOfWork, *, sender_id: UUID, phone: str) -> 
 async def list_recent_recipients(uow: UnitOfWork, sender_id: UUID) -> list[RecipientResponse]:
     transfers = (
         select(WalletTransaction.counterparty_id, WalletTransaction.created_at)
-        .where(WalletTransaction.user_id == sender_id, WalletTransaction.type == TransactionType.TRANSFER_OUT)
+        .where(
+            WalletTransaction.user_id == sender_id,
+            WalletTransaction.type == TransactionType.TRANSFER_OUT,
+            WalletTransaction.variant.is_distinct_from(QR_TRANSFER_VARIANT),
+        )
         .order_by(WalletTransaction.created_at.desc())
         .limit(RECENT_TRANSFER_COUNT)
         .subquery()

@@ -8,7 +8,7 @@ from serba.users.service import find_user_by_phone
 from serba.wallet import limits
 from serba.wallet.authorization import authorize_payout
 from serba.wallet.receipts.schemas import PaymentReceipt
-from serba.wallet.receipts.service import get_receipt
+from serba.wallet.receipts.service import serialize_receipt
 from serba.wallet.schemas import TransferLimits
 from serba.wallet.transfers import recipients, service
 from serba.wallet.transfers.schemas import RecipientRequest, RecipientResponse, TransferRequest
@@ -41,4 +41,4 @@ async def create_transfer(
     await authorize_payout(uow, user, pin=body.pin, biometric_credential=body.biometric_credential)
     recipient = await find_user_by_phone(uow, phone)
     debit = await service.create_transfer(uow, sender=user, recipient=recipient, amount=body.amount, note=body.note)
-    return idempotency.store_response(await get_receipt(uow, user_id=user.id, transaction_id=debit.id))
+    return idempotency.store_response(serialize_receipt(debit))

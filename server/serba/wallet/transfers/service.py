@@ -41,21 +41,26 @@ async def lock_and_check_transfer(uow: UnitOfWork, sender: User, recipient: User
 
 
 def notify_recipient(uow: UnitOfWork, credit: WalletTransaction, sender: User) -> None:
-    sender_name = sender.name or sender.phone or ""
-    transfer = ReceivedTransfer(transaction_id=credit.id, amount=credit.amount, sender_name=sender_name)
+    transfer = ReceivedTransfer(transaction_id=credit.id, amount=credit.amount, sender_name=sender.name)
     uow.publish_event(credit.user_id, TransferReceivedEvent(data=transfer))
     queue_notification(
         uow,
         credit.user_id,
         TRANSFER_RECEIVED,
         screen_params={"transactionId": str(credit.id)},
-        sender_name=sender_name,
+        sender_name=sender.name,
         amount=format_rupiah(credit.amount),
     )
 
 
 async def create_transfer(
-    uow: UnitOfWork, *, sender: User, recipient: User | None, amount: int, note: str | None
+    uow: UnitOfWork,
+    *,
+    sender: User,
+    recipient: User | None,
+    amount: int,
+    note: str | None = None,
+    variant: str | None = None,
 ) -> WalletTransaction:
     """Return the sender's history row. The caller has authorized the payout; `recipient` is None if unknown."""
     recipient = await lock_and_check_transfer(uow, sender, recipient, amount)
@@ -64,10 +69,12 @@ async def create_transfer(
         TransactionType.TRANSFER_OUT,
         TransactionSource.TRANSFER,
         ref_id=uuid4(),
+        variant=variant,
         note=note or None,
         counterparty_id=recipient.id,
     )
     debit = add_transaction(uow, sender.id, -amount, details)
+    debit.counterparty = recipient
     credit_details = replace(details, type=TransactionType.TRANSFER_IN, counterparty_id=sender.id)
     credit = add_transaction(uow, recipient.id, amount, credit_details)
     lines = [Line(AccountType.BALANCE, -amount, sender.id), Line(AccountType.BALANCE, amount, recipient.id)]

@@ -18,9 +18,19 @@ const useLayoutHeight = (initialHeight) => {
 
 /**
  * A full-screen `map` under a draggable sheet of `children`. `header` floats beside the `leading` button ("back" or
- * "menu"), and `footer` stays at the foot of the screen at every sheet position.
+ * "menu"), and `footer` stays at the foot of the screen at every sheet position. `maxInitialHeight` opens a long
+ * sheet lower than the default.
  */
-const MapScreen = ({ map, leading = "back", onBack, header, footer, updatedAt, children }) => {
+const MapScreen = ({
+  map,
+  leading = "back",
+  onBack,
+  header,
+  footer,
+  updatedAt,
+  maxInitialHeight = Infinity,
+  children,
+}) => {
   const safeArea = useSafeAreaInsets();
   const [screenHeight, handleScreenLayout] = useLayoutHeight(useWindowDimensions().height);
   const [headerHeight, handleHeaderLayout] = useLayoutHeight(0);
@@ -29,8 +39,8 @@ const MapScreen = ({ map, leading = "back", onBack, header, footer, updatedAt, c
   const [snapIndex, setSnapIndex] = useState(INITIAL_SNAP_INDEX);
 
   const snapPoints = useMemo(
-    () => getSnapPoints({ screenHeight, headerHeight, contentHeight, footerHeight }),
-    [screenHeight, headerHeight, contentHeight, footerHeight],
+    () => getSnapPoints({ screenHeight, headerHeight, contentHeight, footerHeight, maxInitialHeight }),
+    [screenHeight, headerHeight, contentHeight, footerHeight, maxInitialHeight],
   );
   const mapInsets = useMemo(
     () => ({

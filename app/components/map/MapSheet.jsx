@@ -12,10 +12,14 @@ const MIN_VISIBLE_MAP_HEIGHT = 64;
 export const INITIAL_SNAP_INDEX = 1;
 
 /** Returns the sheet's collapsed, initial and fully open heights. The library needs them strictly increasing. */
-export const getSnapPoints = ({ screenHeight, headerHeight, contentHeight, footerHeight }) => {
+export const getSnapPoints = ({ screenHeight, headerHeight, contentHeight, footerHeight, maxInitialHeight }) => {
   const maxHeight = screenHeight - headerHeight - footerHeight - MIN_VISIBLE_MAP_HEIGHT;
   const fullHeight = Math.max(Math.min(contentHeight + HANDLE_HEIGHT, maxHeight), HANDLE_HEIGHT + 2);
-  const initialHeight = Math.min(fullHeight - 1, Math.round(screenHeight * MAX_INITIAL_COVERAGE) - footerHeight);
+  const initialHeight = Math.min(
+    fullHeight - 1,
+    Math.round(screenHeight * MAX_INITIAL_COVERAGE) - footerHeight,
+    maxInitialHeight,
+  );
   return [Math.min(COLLAPSED_HEIGHT, initialHeight - 1), initialHeight, fullHeight];
 };
 

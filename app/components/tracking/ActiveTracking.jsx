@@ -14,13 +14,16 @@ import StatusHeading from "./StatusHeading";
 import TrackingMap from "./TrackingMap";
 import TrackingNotices from "./TrackingNotices";
 
+// Enough for the rows from the status to the cancel button.
+const INITIAL_SHEET_HEIGHT = 400;
+
 const ActiveTracking = ({ query }) => {
   const { data: order, dataUpdatedAt } = query;
 
   return (
-    <MapScreen map={<TrackingMap order={order} />} updatedAt={dataUpdatedAt}>
+    <MapScreen map={<TrackingMap order={order} />} updatedAt={dataUpdatedAt} maxInitialHeight={INITIAL_SHEET_HEIGHT}>
       <StatusHeading order={order} updatedAt={dataUpdatedAt} />
-      <OrderProgress order={order} />
+      {!order.isUnderReview && <OrderProgress order={order} />}
       <StaleDataNotice query={query} />
       <TrackingNotices order={order} />
       {order.driver && <DriverCard driver={order.driver} />}

@@ -5,7 +5,7 @@ import { colors, radii, spacing } from "../../constants/theme";
 import { isFoodAtRestaurant } from "../../utils/orders";
 import { Text } from "../ui";
 
-const STEPS = ["accepted", "pickup", "transit", "arrived"];
+const LATER_STEPS = ["pickup", "transit", "arrived"];
 // The number of finished steps; a half is a step in progress.
 const PROGRESS_BY_STATUS = { searching: 0.5, accepted: 1.5, arrived_pickup: 2, picked_up: 2.5, delivered: 4 };
 const PROGRESS_BY_RESTAURANT_STATUS = { pending: 0.5, confirmed: 1.5, ready: 2 };
@@ -17,7 +17,9 @@ const getProgress = (order) =>
 const OrderProgress = ({ order }) => {
   const { t } = useTranslation();
   const progress = getProgress(order);
-  const labels = STEPS.map((step) => t(`tracking.steps.${step}`, { context: order.kind }));
+  const labels = [progress < 1 ? "waiting" : "accepted", ...LATER_STEPS].map((step) =>
+    t(`tracking.steps.${step}`, { context: order.kind }),
+  );
 
   return (
     <View

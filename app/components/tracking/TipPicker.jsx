@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "../../constants/theme";
 import { CUSTOM_TIP } from "../../hooks/tracking/useTipInput";
 import { formatRupiah } from "../../utils/money";
-import { AmountField, ChipRow, Text } from "../ui";
+import { AmountField, Chip, Text } from "../ui";
 
 /** `tip` is the result of useTipInput. */
 const TipPicker = ({ tip, presets, driverName }) => {
@@ -24,7 +24,17 @@ const TipPicker = ({ tip, presets, driverName }) => {
           {t("tracking.feedback.tipHint", { driver: driverName })}
         </Text>
       </View>
-      <ChipRow isWrapped options={options} value={tip.choice} onChange={tip.toggleChoice} />
+      <View style={styles.options}>
+        {options.map(({ value, label }) => (
+          <Chip
+            key={value}
+            label={label}
+            isSelected={value === tip.choice}
+            onPress={() => tip.toggleChoice(value)}
+            style={styles.option}
+          />
+        ))}
+      </View>
       {tip.choice === CUSTOM_TIP && (
         <AmountField autoFocus label={t("tracking.feedback.tipAmount")} {...tip.fieldProps} />
       )}
@@ -34,6 +44,8 @@ const TipPicker = ({ tip, presets, driverName }) => {
 
 const styles = StyleSheet.create({
   picker: { gap: spacing.md },
+  options: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  option: { flexGrow: 1, flexBasis: "40%", paddingHorizontal: spacing.sm },
 });
 
 export default TipPicker;

@@ -13,7 +13,7 @@ const TrackingMap = ({ order }) => {
   const [pickupMarker, dropoffMarker] = markers;
   const contentByStatus = {
     accepted: { polyline: route?.polyline, markers: [pickupMarker] },
-    arrived_pickup: { polyline: order.polyline, markers },
+    arrived_pickup: { polyline: order.polyline, markers, focusPoints: order.food ? undefined : [order.pickup] },
     picked_up: { polyline: route?.polyline ?? order.polyline, markers: [dropoffMarker] },
     delivered: { markers: [dropoffMarker] },
   };

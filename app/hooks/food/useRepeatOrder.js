@@ -1,13 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 
-/** Once the menu has loaded, puts a past order's `repeatItems` in `cart` and opens Checkout. */
-export const useRepeatOrder = ({ repeatItems, isMenuLoaded, cart }) => {
+import { chooseDeliveryAddress } from "../../stores/cartStore";
+
+/** Once the menu has loaded, puts a past order's `repeatItems` in `cart` and opens Checkout for `repeatAddress`. */
+export const useRepeatOrder = ({ repeatItems, repeatAddress, isMenuLoaded, cart }) => {
   const navigation = useNavigation();
 
   const repeatOrder = useEffectEvent(async () => {
     navigation.setParams({ repeatItems: undefined });
-    if (await cart.restoreOrderItems(repeatItems)) navigation.navigate("Checkout");
+    if (!(await cart.restoreOrderItems(repeatItems))) return;
+    if (repeatAddress) chooseDeliveryAddress(repeatAddress);
+    navigation.navigate("Checkout");
   });
 
   useEffect(() => {

@@ -1,5 +1,5 @@
 import { setDriverPosition } from "../../stores/driverPositionStore";
-import { followOrder } from "../../stores/followedOrdersStore";
+import { followOrder, unfollowOrder } from "../../stores/followedOrdersStore";
 
 export const ORDERS_KEY = ["orders"];
 export const ACTIVE_ORDERS_KEY = [...ORDERS_KEY, "active"];
@@ -10,12 +10,18 @@ export const getOrderKey = (orderId) => [...ORDERS_KEY, "detail", orderId];
 export const storeDriverLocation = (location) =>
   setDriverPosition(location.orderId, { ...location, receivedAt: Date.now() - location.ageSeconds * 1000 });
 
+// An outcome needs no attention when the customer caused it, or when it is too late to rate.
+const updateFollowedOrders = ({ id, isActive, status, cancelCause, canRate }) => {
+  if (isActive) followOrder(id);
+  else if (cancelCause === "customer" || (status === "completed" && !canRate)) unfollowOrder(id);
+};
+
 /** Caches `order` unless a later version is cached, and returns the version that the cache then holds. */
 export const cacheOrder = (queryClient, order) => {
   const cachedOrder = queryClient.getQueryData(getOrderKey(order.id));
   if (cachedOrder?.version > order.version) return cachedOrder;
   if (order.driverLocation) storeDriverLocation(order.driverLocation);
-  if (order.isActive && order.role === "customer") followOrder(order.id);
+  if (order.role === "customer") updateFollowedOrders(order);
   return queryClient.setQueryData(getOrderKey(order.id), order);
 };
 

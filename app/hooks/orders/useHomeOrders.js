@@ -4,9 +4,6 @@ import { useFollowedOrdersStore } from "../../stores/followedOrdersStore";
 import { getOrderQueryOptions } from "./useOrder";
 import { useActiveOrders } from "./useOrderLists";
 
-const needsAttention = (order) =>
-  order.status === "completed" ? order.canRate : !order.isActive && order.cancelCause !== "customer";
-
 /** Returns the active orders, then those that ended while the user was elsewhere or the app was closed. */
 export const useHomeOrders = () => {
   const queryClient = useQueryClient();
@@ -14,6 +11,6 @@ export const useHomeOrders = () => {
   const followedIds = useFollowedOrdersStore((state) => state.orderIds);
   const endedIds = followedIds.filter((orderId) => !activeOrders.some(({ id }) => id === orderId));
   const endedQueries = useQueries({ queries: endedIds.map((orderId) => getOrderQueryOptions(queryClient, orderId)) });
-  const endedOrders = endedQueries.flatMap(({ data }) => (data && needsAttention(data) ? [data] : []));
+  const endedOrders = endedQueries.flatMap(({ data }) => (data && !data.isActive ? [data] : []));
   return [...activeOrders, ...endedOrders];
 };

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 const getBookingRoute = (order) => {
   const { pickup, dropoff, paymentMethod } = order;
   if (order.kind === "food") {
-    return ["Menu", { restaurantId: order.food.restaurantId, repeatItems: order.food.items }];
+    return ["Menu", { restaurantId: order.food.restaurantId, repeatItems: order.food.items, repeatAddress: dropoff }];
   }
   // An order that found no driver has returned its promo use.
   const promoCode = order.status === "no_driver" ? order.promoCode : null;

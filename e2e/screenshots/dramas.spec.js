@@ -1,5 +1,5 @@
 import { expect, failRequests, holdRequests, LONG_NAME, rewriteResponses, setOffline, test } from "../support";
-import { getFeaturedTitle, savePosition, waitForPlaybackPast } from "../support/dramas";
+import { getFeaturedTitle, pausePlayback, savePosition, waitForPlaybackPast } from "../support/dramas";
 
 const pressButton = (page, name) => page.getByRole("button", { name }).click();
 const waitForText = (page, text) => expect(page.getByText(text).last()).toBeVisible();
@@ -72,8 +72,7 @@ test("player", async ({ page, t, createUser, openApp, capture }) => {
   await waitForPlaybackPast(page, 370);
   await expect(page.getByRole("button", { name: t("dramas.player.showControls") })).toBeVisible();
   await capture("player-playing");
-  await pressButton(page, t("dramas.player.showControls"));
-  await pressButton(page, t("dramas.player.pause"));
+  await pausePlayback(page, t);
   await capture("player-paused");
 
   await pressButton(page, t("dramas.player.forward", { seconds: 10 }));

@@ -9,3 +9,9 @@ export const getVideoPosition = (page) => page.locator("video").evaluate((video)
 
 export const waitForPlaybackPast = (page, positionS) =>
   expect.poll(() => getVideoPosition(page), { intervals: [100] }).toBeGreaterThan(positionS);
+
+/** Waits until the controls hide during playback, reopens them and pauses, which keeps them visible. */
+export const pausePlayback = async (page, t) => {
+  await page.getByRole("button", { name: t("dramas.player.showControls") }).click();
+  await page.getByRole("button", { name: t("dramas.player.pause") }).click();
+};

@@ -27,15 +27,21 @@ const BillForm = ({ category, providers, initialAccount }) => {
   const isPostpaid = form.provider?.isPrepaid === false;
   const isNumberRefused = NUMBER_ERROR_CODES.includes(review.error?.code);
 
+  // Focusing scrolls the field and its error into view, above a long product list.
+  const focusNumberInput = () => numberInputRef.current?.focus();
+
   const reviewBill = (product) => {
     const account = form.validate();
     if (!account) {
-      if (!form.provider?.hasSecondaryId) numberInputRef.current.focus();
+      focusNumberInput();
       return;
     }
     Keyboard.dismiss();
     payment.reset();
-    review.mutate({ account, product, monthCount: form.fields.monthCount });
+    review.mutate(
+      { account, product, monthCount: form.fields.monthCount },
+      { onError: (error) => NUMBER_ERROR_CODES.includes(error.code) && focusNumberInput() },
+    );
   };
 
   const checkPostpaidBill = () => {

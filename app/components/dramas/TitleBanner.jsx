@@ -25,7 +25,8 @@ const TitleBanner = ({ title, overline, children }) => {
         accessible={false}
         accessibilityLabel=""
         loading="eager"
-        blurRadius={24}
+        blurRadius={40}
+        contentPosition="top"
         style={styles.backdrop}
       />
       <Poster title={title} width={width * POSTER_WIDTH_FRACTION} style={shadows.dialog} />

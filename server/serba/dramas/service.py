@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import func, select
-from sqlalchemy.orm import selectinload
+from sqlalchemy.orm import joinedload, selectinload
 
 from serba.dramas.models import Title, WatchProgress
 from serba.dramas.schemas import ProgressResponse, TitleHighlights, TitleResponse
@@ -11,7 +11,8 @@ from serba.infrastructure.pagination import Page, PageRequest, fetch_newest_firs
 from serba.infrastructure.unit_of_work import UnitOfWork
 
 MAX_RECENT_TITLE_COUNT = 20
-VISIBLE_TITLES = select(Title).where(Title.is_published, Title.episodes.any()).options(selectinload(Title.episodes))
+VISIBLE_TITLES = select(Title).where(Title.is_published, Title.episodes.any())
+TITLES_WITH_EPISODES = VISIBLE_TITLES.options(selectinload(Title.episodes))
 
 
 async def serialize_titles(uow: UnitOfWork, user_id: UUID, titles: Sequence[Title]) -> list[TitleResponse]:
@@ -32,12 +33,13 @@ async def serialize_titles(uow: UnitOfWork, user_id: UUID, titles: Sequence[Titl
 
 
 async def list_titles(uow: UnitOfWork, *, user_id: UUID, page: PageRequest) -> Page[TitleResponse]:
-    titles, next_cursor = await fetch_newest_first(uow.session, VISIBLE_TITLES, Title, page)
+    titles, next_cursor = await fetch_newest_first(uow.session, TITLES_WITH_EPISODES, Title, page)
     return Page(items=await serialize_titles(uow, user_id, titles), next_cursor=next_cursor)
 
 
 async def get_title(uow: UnitOfWork, *, user_id: UUID, title_id: UUID) -> TitleResponse:
-    title = await uow.session.scalar(VISIBLE_TITLES.where(Title.id == title_id))
+    statement = VISIBLE_TITLES.where(Title.id == title_id).options(joinedload(Title.episodes))
+    title = (await uow.session.scalars(statement)).unique().one_or_none()
     if title is None:
         raise NotFoundError(resource="title")
     return (await serialize_titles(uow, user_id, [title]))[0]
@@ -46,12 +48,12 @@ async def get_title(uow: UnitOfWork, *, user_id: UUID, title_id: UUID) -> TitleR
 async def get_highlights(uow: UnitOfWork, user_id: UUID) -> TitleHighlights:
     """Return the newest featured title (the newest title, if none is featured) and those that the user watched last."""
     featured = await uow.session.scalar(
-        VISIBLE_TITLES.order_by(Title.is_featured.desc(), Title.created_at.desc()).limit(1)
+        TITLES_WITH_EPISODES.order_by(Title.is_featured.desc(), Title.created_at.desc()).limit(1)
     )
     if featured is None:
         return TitleHighlights(featured=None, recently_watched=[])
     recent_titles = await uow.session.scalars(
-        VISIBLE_TITLES.join(WatchProgress, WatchProgress.title_id == Title.id)
+        TITLES_WITH_EPISODES.join(WatchProgress, WatchProgress.title_id == Title.id)
         .where(WatchProgress.user_id == user_id)
         .group_by(Title.id)
         .order_by(func.max(WatchProgress.watched_at).desc())

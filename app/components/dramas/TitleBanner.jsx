@@ -9,6 +9,7 @@ import { describeTitleFacts } from "./describeTitle";
 import Poster, { POSTER_ASPECT_RATIO } from "./Poster";
 
 const POSTER_WIDTH_FRACTION = 0.34;
+const MIN_LARGE_TITLE_WIDTH = 360;
 
 export const getBannerHeight = (windowWidth) =>
   (windowWidth * POSTER_WIDTH_FRACTION) / POSTER_ASPECT_RATIO + 2 * spacing.lg;
@@ -32,7 +33,7 @@ const TitleBanner = ({ title, overline, children }) => {
       <Poster title={title} width={width * POSTER_WIDTH_FRACTION} style={shadows.dialog} />
       <View style={styles.texts}>
         {overline}
-        <Text variant="title" color="textInverse" numberOfLines={4}>
+        <Text variant={width < MIN_LARGE_TITLE_WIDTH ? "bodyStrong" : "title"} color="textInverse">
           {title.name}
         </Text>
         <Text variant="caption" weight="medium" color="textInverse">
@@ -52,10 +53,10 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     borderRadius: radii.xl,
     overflow: "hidden",
-    backgroundColor: colors.black,
+    backgroundColor: colors.dramasText,
   },
   // The opacity keeps white text readable on a white poster.
-  backdrop: { position: "absolute", inset: -spacing.xxxl, opacity: 0.45 },
+  backdrop: { position: "absolute", inset: -spacing.xxxl, opacity: 0.28 },
   texts: { flex: 1, gap: spacing.xs },
 });
 

@@ -3,8 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../constants/theme";
 import { useIsOffline } from "../../hooks/useIsOffline";
-import { Button, ChipRow, ListRow, QueryView, Screen, SectionHeader, Text, TextField } from "../ui";
-import TopupSkeleton from "../wallet/TopupSkeleton";
+import { BlockSkeleton, Button, ChipRow, ListRow, QueryView, Screen, SectionHeader, Text, TextField } from "../ui";
 import PaymentNotice from "./PaymentNotice";
 
 const MAX_ACCOUNT_NUMBER_LENGTH = 32;
@@ -74,7 +73,7 @@ const BankAccountStep = ({ form, payment }) => {
 
   return (
     <Screen isScrollable title={t("payments.withdrawal.title")} footer={footer}>
-      <QueryView query={form.optionsQuery} skeleton={<TopupSkeleton blockHeights={[124, 104]} />}>
+      <QueryView query={form.optionsQuery} skeleton={<BlockSkeleton blockHeights={[124, 104]} />}>
         {(options) => <BankAccountFields form={form} {...options} />}
       </QueryView>
     </Screen>

@@ -4,6 +4,7 @@ export { default as Avatar } from "./Avatar";
 export { default as BackButton } from "./BackButton";
 export { default as Badge } from "./Badge";
 export { default as BarChart } from "./BarChart";
+export { default as BlockSkeleton } from "./BlockSkeleton";
 export { default as Button } from "./Button";
 export { default as Card } from "./Card";
 export { default as Chip } from "./Chip";

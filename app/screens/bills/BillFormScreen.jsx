@@ -2,8 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import BillForm from "../../components/bills/BillForm";
 import { getCategoryName } from "../../components/bills/describeBill";
-import { QueryView, Screen } from "../../components/ui";
-import TopupSkeleton from "../../components/wallet/TopupSkeleton";
+import { BlockSkeleton, QueryView, Screen } from "../../components/ui";
 import { useBillProviders } from "../../hooks/bills/useBillCatalogue";
 
 const BillFormScreen = ({ route }) => {
@@ -16,7 +15,7 @@ const BillFormScreen = ({ route }) => {
   }
   return (
     <Screen isScrollable title={getCategoryName(t, category)}>
-      <QueryView query={providersQuery} skeleton={<TopupSkeleton blockHeights={[44, 96]} />} />
+      <QueryView query={providersQuery} skeleton={<BlockSkeleton blockHeights={[44, 96]} />} />
     </Screen>
   );
 };

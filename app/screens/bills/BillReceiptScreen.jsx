@@ -5,8 +5,7 @@ import BillReceipt from "../../components/bills/BillReceipt";
 import SaveBillPrompt from "../../components/bills/SaveBillPrompt";
 import ReceiptActions from "../../components/receipts/ReceiptActions";
 import ShareableView from "../../components/receipts/ShareableView";
-import { Button, Notice, QueryView, Screen } from "../../components/ui";
-import TopupSkeleton from "../../components/wallet/TopupSkeleton";
+import { BlockSkeleton, Button, Notice, QueryView, Screen } from "../../components/ui";
 import { useBillPayment } from "../../hooks/bills/useBillPayments";
 
 const BillReceiptScreen = ({ navigation, route }) => {
@@ -33,7 +32,7 @@ const BillReceiptScreen = ({ navigation, route }) => {
       onRefresh={query.refetch}
       footer={query.data && <ReceiptActions receiptRef={receiptRef} onDone={() => navigation.goBack()} />}
     >
-      <QueryView query={query} skeleton={<TopupSkeleton blockHeights={[520]} />}>
+      <QueryView query={query} skeleton={<BlockSkeleton blockHeights={[520]} />}>
         {(payment) => (
           <>
             {payment.status === "pending" && pendingNotice}

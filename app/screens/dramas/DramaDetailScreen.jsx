@@ -4,8 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { getWatchAction, isFilm } from "../../components/dramas/describeTitle";
 import EpisodeRow from "../../components/dramas/EpisodeRow";
 import TitleBanner, { getBannerHeight } from "../../components/dramas/TitleBanner";
-import { Button, QueryList, Screen, SectionHeader, Text } from "../../components/ui";
-import TopupSkeleton from "../../components/wallet/TopupSkeleton";
+import { BlockSkeleton, Button, QueryList, Screen, SectionHeader, Text } from "../../components/ui";
 import { spacing } from "../../constants/theme";
 import { useTitle } from "../../hooks/dramas/useTitles";
 import { useIsOffline } from "../../hooks/useIsOffline";
@@ -43,7 +42,7 @@ const DramaDetailScreen = ({ navigation, route }) => {
         data={title && !isFilm(title) ? title.episodes : []}
         keyExtractor={(episode) => String(episode.no)}
         header={header}
-        skeleton={<TopupSkeleton blockHeights={[getBannerHeight(width), 84, 200]} />}
+        skeleton={<BlockSkeleton blockHeights={[getBannerHeight(width), 84, 200]} />}
         renderItem={({ item }) => (
           <EpisodeRow episode={item} isDisabled={isOffline} onPress={() => playEpisode(item.no)} />
         )}

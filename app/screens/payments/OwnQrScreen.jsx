@@ -5,8 +5,7 @@ import QRCode from "react-native-qrcode-svg";
 
 import ReceiptActions from "../../components/receipts/ReceiptActions";
 import ShareableView from "../../components/receipts/ShareableView";
-import { Avatar, Card, QueryView, Screen, Text } from "../../components/ui";
-import TopupSkeleton from "../../components/wallet/TopupSkeleton";
+import { Avatar, BlockSkeleton, Card, QueryView, Screen, Text } from "../../components/ui";
 import { colors, spacing } from "../../constants/theme";
 import { useCurrentUser } from "../../hooks/auth/useCurrentUser";
 import { useOwnQrCode } from "../../hooks/payments/useOwnQrCode";
@@ -25,7 +24,7 @@ const OwnQrScreen = ({ navigation }) => {
 
   return (
     <Screen isScrollable isGrouped title={t("payments.qr.own.title")} footer={footer}>
-      <QueryView query={codeQuery} skeleton={<TopupSkeleton blockHeights={[codeSize + 200]} />}>
+      <QueryView query={codeQuery} skeleton={<BlockSkeleton blockHeights={[codeSize + 200]} />}>
         {({ payload }) => (
           <ShareableView ref={cardRef}>
             <Card variant="plain" style={styles.card}>

@@ -4,8 +4,7 @@ import { useTranslation } from "react-i18next";
 import { getReceiptSections } from "../../components/payments/receiptRows";
 import ReceiptActions from "../../components/receipts/ReceiptActions";
 import ShareableView from "../../components/receipts/ShareableView";
-import { QueryView, ReceiptCard, Screen } from "../../components/ui";
-import TopupSkeleton from "../../components/wallet/TopupSkeleton";
+import { BlockSkeleton, QueryView, ReceiptCard, Screen } from "../../components/ui";
 import { usePaymentReceipt } from "../../hooks/payments/usePaymentReceipt";
 
 const PaymentReceiptScreen = ({ navigation, route }) => {
@@ -17,7 +16,7 @@ const PaymentReceiptScreen = ({ navigation, route }) => {
 
   return (
     <Screen isScrollable isGrouped title={t("payments.receipt.title")} footer={footer} onRefresh={receiptQuery.refetch}>
-      <QueryView query={receiptQuery} skeleton={<TopupSkeleton blockHeights={[400]} />}>
+      <QueryView query={receiptQuery} skeleton={<BlockSkeleton blockHeights={[400]} />}>
         {(receipt) => (
           <ShareableView ref={receiptRef}>
             <ReceiptCard

@@ -1,9 +1,8 @@
 import { useTranslation } from "react-i18next";
 
 import PaymentNotice from "../../components/payments/PaymentNotice";
-import { AmountField, Button, QueryView, Screen } from "../../components/ui";
+import { AmountField, BlockSkeleton, Button, QueryView, Screen } from "../../components/ui";
 import TopupMethodPicker from "../../components/wallet/TopupMethodPicker";
-import TopupSkeleton from "../../components/wallet/TopupSkeleton";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useTopupForm } from "../../hooks/wallet/useTopupForm";
 
@@ -32,7 +31,7 @@ const TopUpScreen = ({ navigation, route }) => {
 
   return (
     <Screen isScrollable title={t("common.topUp")} footer={footer}>
-      <QueryView query={form.optionsQuery} skeleton={<TopupSkeleton blockHeights={[112, 88, 72, 72]} />}>
+      <QueryView query={form.optionsQuery} skeleton={<BlockSkeleton blockHeights={[112, 88, 72, 72]} />}>
         {(options) => (
           <>
             <AmountField

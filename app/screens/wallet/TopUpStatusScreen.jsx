@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import { Button, Notice, QueryView, Screen } from "../../components/ui";
+import { BlockSkeleton, Button, Notice, QueryView, Screen } from "../../components/ui";
 import TopupReceipt from "../../components/wallet/TopupReceipt";
-import TopupSkeleton from "../../components/wallet/TopupSkeleton";
 import TopupSteps from "../../components/wallet/TopupSteps";
 import { useTopup } from "../../hooks/wallet/useTopup";
 
@@ -38,7 +37,7 @@ const TopUpStatusScreen = ({ navigation, route }) => {
 
   return (
     <Screen isScrollable isGrouped title={t("common.topUp")} onRefresh={query.refetch} footer={footersByState[state]}>
-      <QueryView query={query} skeleton={<TopupSkeleton blockHeights={[420, 180]} />}>
+      <QueryView query={query} skeleton={<BlockSkeleton blockHeights={[420, 180]} />}>
         {(topup) => (
           <>
             <TopupReceipt topup={topup} state={state}>

@@ -1,45 +1,61 @@
+from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import func, select
-from sqlalchemy.orm import joinedload, selectinload
+from sqlalchemy import and_, func, select
 
-from serba.dramas.models import Title, WatchProgress
-from serba.dramas.schemas import ProgressResponse, TitleHighlights, TitleResponse
+from serba.dramas.models import Episode, Title, WatchProgress
+from serba.dramas.schemas import EpisodeResponse, ProgressResponse, TitleHighlights, TitleResponse
 from serba.infrastructure.errors import NotFoundError
 from serba.infrastructure.pagination import Page, PageRequest, fetch_newest_first
 from serba.infrastructure.unit_of_work import UnitOfWork
 
 MAX_RECENT_TITLE_COUNT = 20
 VISIBLE_TITLES = select(Title).where(Title.is_published, Title.episodes.any())
-TITLES_WITH_EPISODES = VISIBLE_TITLES.options(selectinload(Title.episodes))
+
+
+async def load_episodes(uow: UnitOfWork, user_id: UUID, title_ids: list[UUID]) -> dict[UUID, list[EpisodeResponse]]:
+    is_own_progress = and_(
+        WatchProgress.user_id == user_id,
+        WatchProgress.title_id == Episode.title_id,
+        WatchProgress.episode_no == Episode.no,
+    )
+    statement = select(Episode, WatchProgress).outerjoin(WatchProgress, is_own_progress)
+    rows = await uow.session.execute(statement.where(Episode.title_id.in_(title_ids)).order_by(Episode.no))
+    episodes_by_title: dict[UUID, list[EpisodeResponse]] = defaultdict(list)
+    for episode, progress in rows:
+        response = EpisodeResponse.model_validate(episode)
+        response.progress = ProgressResponse.model_validate(progress) if progress else None
+        episodes_by_title[episode.title_id].append(response)
+    return episodes_by_title
+
+
+def serialize_title(title: Title, episodes: list[EpisodeResponse]) -> TitleResponse:
+    positions = [episode.progress for episode in episodes if episode.progress]
+    return TitleResponse(
+        id=title.id,
+        name=title.name,
+        synopsis=title.synopsis,
+        genre=title.genre,
+        release_year=title.release_year,
+        poster_url=title.poster_url,
+        episodes=episodes,
+        progress=max(positions, key=lambda progress: progress.watched_at, default=None),
+    )
 
 
 async def serialize_titles(uow: UnitOfWork, user_id: UUID, titles: Sequence[Title]) -> list[TitleResponse]:
-    responses = [TitleResponse.model_validate(title) for title in titles]
-    statement = select(WatchProgress).where(
-        WatchProgress.user_id == user_id, WatchProgress.title_id.in_([title.id for title in titles])
-    )
-    progress_by_episode = {
-        (row.title_id, row.episode_no): ProgressResponse.model_validate(row)
-        for row in await uow.session.scalars(statement)
-    }
-    for response in responses:
-        for episode in response.episodes:
-            episode.progress = progress_by_episode.get((response.id, episode.no))
-        positions = [episode.progress for episode in response.episodes if episode.progress]
-        response.progress = max(positions, key=lambda progress: progress.watched_at, default=None)
-    return responses
+    episodes_by_title = await load_episodes(uow, user_id, [title.id for title in titles])
+    return [serialize_title(title, episodes_by_title[title.id]) for title in titles]
 
 
 async def list_titles(uow: UnitOfWork, *, user_id: UUID, page: PageRequest) -> Page[TitleResponse]:
-    titles, next_cursor = await fetch_newest_first(uow.session, TITLES_WITH_EPISODES, Title, page)
+    titles, next_cursor = await fetch_newest_first(uow.session, VISIBLE_TITLES, Title, page)
     return Page(items=await serialize_titles(uow, user_id, titles), next_cursor=next_cursor)
 
 
 async def get_title(uow: UnitOfWork, *, user_id: UUID, title_id: UUID) -> TitleResponse:
-    statement = VISIBLE_TITLES.where(Title.id == title_id).options(joinedload(Title.episodes))
-    title = (await uow.session.scalars(statement)).unique().one_or_none()
+    title = await uow.session.scalar(VISIBLE_TITLES.where(Title.id == title_id))
     if title is None:
         raise NotFoundError(resource="title")
     return (await serialize_titles(uow, user_id, [title]))[0]
@@ -48,12 +64,12 @@ async def get_title(uow: UnitOfWork, *, user_id: UUID, title_id: UUID) -> TitleR
 async def get_highlights(uow: UnitOfWork, user_id: UUID) -> TitleHighlights:
     """Return the newest featured title (the newest title, if none is featured) and those that the user watched last."""
     featured = await uow.session.scalar(
-        TITLES_WITH_EPISODES.order_by(Title.is_featured.desc(), Title.created_at.desc()).limit(1)
+        VISIBLE_TITLES.order_by(Title.is_featured.desc(), Title.created_at.desc()).limit(1)
     )
     if featured is None:
         return TitleHighlights(featured=None, recently_watched=[])
     recent_titles = await uow.session.scalars(
-        TITLES_WITH_EPISODES.join(WatchProgress, WatchProgress.title_id == Title.id)
+        VISIBLE_TITLES.join(WatchProgress, WatchProgress.title_id == Title.id)
         .where(WatchProgress.user_id == user_id)
         .group_by(Title.id)
         .order_by(func.max(WatchProgress.watched_at).desc())

@@ -2,9 +2,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { radii, spacing } from "../../constants/theme";
-import { Skeleton } from "../ui";
+import Skeleton from "./Skeleton";
 
-const TopupSkeleton = ({ blockHeights }) => {
+const BlockSkeleton = ({ blockHeights }) => {
   const { t } = useTranslation();
 
   return (
@@ -20,4 +20,4 @@ const styles = StyleSheet.create({
   blocks: { gap: spacing.lg },
 });
 
-export default TopupSkeleton;
+export default BlockSkeleton;

@@ -208,6 +208,7 @@ def upgrade() -> None:
         sa.Column("language", sa.Enum("id", "en", name="language", native_enum=False, length=32), nullable=False),
         sa.Column("pin_hash", sa.Text(), nullable=True),
         sa.Column("biometric_enabled", sa.Boolean(), nullable=False),
+        sa.Column("is_ride_code_enabled", sa.Boolean(), nullable=False),
         sa.Column("is_driver", sa.Boolean(), nullable=False),
         sa.Column("deletion_requested_at", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
@@ -335,6 +336,14 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_driver_profiles")),
     )
     op.create_table(
+        "emergency_contacts",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_emergency_contacts_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_emergency_contacts")),
+    )
+    op.create_table(
         "episodes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -449,6 +458,9 @@ def upgrade() -> None:
         sa.Column("driver_vehicle_model", sa.Text(), nullable=True),
         sa.Column("driver_rating", sa.Double(), nullable=True),
         sa.Column("is_arrival_overridden", sa.Boolean(), nullable=False),
+        sa.Column("handover_code", sa.Text(), nullable=True),
+        sa.Column("handover_attempts_left", sa.BigInteger(), nullable=False),
+        sa.Column("share_token", sa.Text(), nullable=True),
         sa.Column("search_deadline", sa.DateTime(timezone=True), nullable=True),
         sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("review_requested_at", sa.DateTime(timezone=True), nullable=True),
@@ -493,6 +505,15 @@ def upgrade() -> None:
         op.f("ix_orders_driver_id_created_at_id"), "orders", ["driver_id", "created_at", "id"], unique=False
     )
     op.create_index(
+        "ix_orders_locked_handover",
+        "orders",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text(
+            "orders.status IN ('accepted', 'arrived_pickup', 'picked_up', 'delivered') AND orders.review_requested_at IS NULL AND orders.handover_code IS NOT NULL AND orders.handover_attempts_left = 0"
+        ),
+    )
+    op.create_index(
         op.f("ix_orders_next_check_at"),
         "orders",
         ["next_check_at"],
@@ -527,6 +548,13 @@ def upgrade() -> None:
         postgresql_where=sa.text(
             "orders.status IN ('accepted', 'arrived_pickup', 'picked_up', 'delivered') AND orders.review_requested_at IS NULL"
         ),
+    )
+    op.create_index(
+        "uq_orders_share_token",
+        "orders",
+        ["share_token"],
+        unique=True,
+        postgresql_where=sa.text("share_token IS NOT NULL"),
     )
     op.create_table(
         "partner_keys",
@@ -564,6 +592,19 @@ def upgrade() -> None:
         op.f("ix_pending_notifications_next_attempt_at"), "pending_notifications", ["next_attempt_at"], unique=False
     )
     op.create_index(op.f("ix_pending_notifications_user_id"), "pending_notifications", ["user_id"], unique=False)
+    op.create_table(
+        "pending_sms",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_pending_sms_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_sms")),
+    )
+    op.create_index(op.f("ix_pending_sms_next_attempt_at"), "pending_sms", ["next_attempt_at"], unique=False)
+    op.create_index(op.f("ix_pending_sms_user_id"), "pending_sms", ["user_id"], unique=False)
     op.create_table(
         "promo_redemptions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -615,6 +656,75 @@ def upgrade() -> None:
             "customer_number",
             name=op.f("uq_saved_bills_user_id_provider_code_customer_number"),
         ),
+    )
+    op.create_table(
+        "support_tickets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "ride",
+                "food",
+                "courier",
+                "bill",
+                "qr_payment",
+                "transfer",
+                "topup",
+                "withdrawal",
+                "commission_debt",
+                "balance_forfeit",
+                name="transactionsource",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("ref_id", sa.Uuid(), nullable=False),
+        sa.Column("variant", sa.Text(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=True),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "wrong_charge",
+                "driver_conduct",
+                "customer_conduct",
+                "lost_item",
+                "wrong_items",
+                "damaged",
+                "not_received",
+                "money_not_received",
+                "unrecognized",
+                "other",
+                name="ticketreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("open", "answered", "closed", name="ticketstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("has_unread_reply", sa.Boolean(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_support_tickets_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_support_tickets")),
+        sa.UniqueConstraint("user_id", "subject_id", name=op.f("uq_support_tickets_user_id_subject_id")),
+    )
+    op.create_index(
+        op.f("ix_support_tickets_status_updated_at"), "support_tickets", ["status", "updated_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_support_tickets_user_id_created_at_id"),
+        "support_tickets",
+        ["user_id", "created_at", "id"],
+        unique=False,
     )
     op.create_table(
         "topups",
@@ -895,6 +1005,8 @@ def upgrade() -> None:
                 "location_timeout",
                 "arrival_override",
                 "delivery_override",
+                "handover_code_locked",
+                "handover_code_waived",
                 "no_show",
                 "job_timeout",
                 "recipient_absent",
@@ -927,6 +1039,54 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("token", name=op.f("pk_push_tokens")),
     )
     op.create_index(op.f("ix_push_tokens_session_id"), "push_tokens", ["session_id"], unique=False)
+    op.create_table(
+        "safety_alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=True),
+        sa.Column("driver_plate", sa.Text(), nullable=True),
+        sa.Column("contact_name", sa.Text(), nullable=True),
+        sa.Column("contact_phone", sa.Text(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resolution_note", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(["driver_id"], ["users.id"], name=op.f("fk_safety_alerts_driver_id")),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_safety_alerts_order_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_safety_alerts_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_safety_alerts")),
+    )
+    op.create_index(
+        "ix_safety_alerts_open",
+        "safety_alerts",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("resolved_at IS NULL"),
+    )
+    op.create_index(op.f("ix_safety_alerts_order_id"), "safety_alerts", ["order_id"], unique=False)
+    op.create_index(op.f("ix_safety_alerts_user_id"), "safety_alerts", ["user_id"], unique=False)
+    op.create_table(
+        "support_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ticket_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("is_from_operator", sa.Boolean(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("refund_amount", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["ticket_id"], ["support_tickets.id"], name=op.f("fk_support_messages_ticket_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_support_messages")),
+    )
+    op.create_index(
+        op.f("ix_support_messages_ticket_id_sequence_number"),
+        "support_messages",
+        ["ticket_id", "sequence_number"],
+        unique=False,
+    )
     op.create_table(
         "watch_progress",
         sa.Column("user_id", sa.Uuid(), nullable=False),

@@ -42,9 +42,10 @@ class UnitOfWork:
 
 
 @asynccontextmanager
-async def open_unit_of_work(resources: Resources) -> AsyncIterator[UnitOfWork]:
-    """Commit when the block ends, or roll back when it raises."""
-    async with resources.create_session.begin() as session:
+async def open_unit_of_work(resources: Resources, *, is_attempt: bool = False) -> AsyncIterator[UnitOfWork]:
+    """Commit when the block ends, or roll back when it raises. `is_attempt` selects the pool for attempt counters."""
+    create_session = resources.create_attempt_session if is_attempt else resources.create_session
+    async with create_session.begin() as session:
         uow = UnitOfWork(resources, session)
         yield uow
     for callback in uow.commit_callbacks:

@@ -9,6 +9,7 @@ from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.ledger.service import lock_account
 from serba.orders import errors, rules
 from serba.orders.dispatch import start_search
+from serba.orders.handover_codes import assign_handover_code
 from serba.orders.models import IS_ACTIVE_ORDER, Order
 from serba.orders.quote_store import Quote, get_valid_quote
 from serba.orders.schemas import CourierContacts, OrderRequest
@@ -48,6 +49,12 @@ def apply_quoted_trip(order: Order, quote: Quote) -> None:
     order.discount = quote.discount
 
 
+def is_handover_code_requested(order: Order, request: OrderRequest) -> bool:
+    if order.kind == OrderKind.COURIER:
+        return request.courier is not None and request.courier.has_handover_code
+    return order.kind == OrderKind.RIDE and order.customer.is_ride_code_enabled
+
+
 def build_order(uow: UnitOfWork, customer: User, quote: Quote, request: OrderRequest) -> Order:
     now = uow.now
     order = Order(
@@ -76,6 +83,8 @@ def build_order(uow: UnitOfWork, customer: User, quote: Quote, request: OrderReq
         items=quote.items,
     )
     apply_quoted_trip(order, quote)
+    if is_handover_code_requested(order, request):
+        assign_handover_code(order)
     return order
 
 

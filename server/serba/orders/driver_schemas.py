@@ -79,6 +79,7 @@ class OfferClosedEvent(Event):
 class JobStatusRequest(RequestModel):
     status: OrderStatus
     override_reason: Note | None = None
+    handover_code: Annotated[str, Field(pattern=r"^[0-9]{4}$", max_length=4)] | None = None
 
 
 class JobCancellationRequest(RequestModel):

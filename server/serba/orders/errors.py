@@ -104,3 +104,28 @@ class ProblemReportNotAllowedError(ConflictError):
 class OrderNotUnderReviewError(ConflictError):
     code = "order_not_under_review"
     message_template = "order_id={order_id} is not queued for an operator"
+
+
+class HandoverCodeRequiredError(ConflictError):
+    code = "handover_code_required"
+    message_template = "The next status of order_id={order_id} requires handoverCode"
+
+
+class WrongHandoverCodeError(ConflictError):
+    code = "wrong_handover_code"
+    message_template = "handoverCode does not match; attempts_left={attempts_left}"
+
+
+class HandoverCodeLockedError(ConflictError):
+    code = "handover_code_locked"
+    message_template = "order_id={order_id} has no handover attempts left; an operator must waive the code"
+
+
+class NoHandoverCodeError(ConflictError):
+    code = "no_handover_code"
+    message_template = "order_id={order_id} has no outstanding handover code"
+
+
+class OrderNotShareableError(ConflictError):
+    code = "order_not_shareable"
+    message_template = "Only a ride or parcel can be shared, before delivery; kind={kind}, status={status}"

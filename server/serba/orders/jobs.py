@@ -13,11 +13,13 @@ from serba.orders import errors, rules
 from serba.orders.cancellation import cancel_locked_order
 from serba.orders.dispatch import dispatch_after_commit, start_search
 from serba.orders.driver_schemas import JobProblemRequest, JobStatusRequest
+from serba.orders.handover_codes import check_handover_code, consume_handover_code
 from serba.orders.models import Offer, Order
 from serba.orders.offers import close_offer, lock_open_offer
 from serba.orders.queries import lock_order
 from serba.orders.schemas import OrderReference, OrderUnassignedEvent
 from serba.orders.settlement import complete_order
+from serba.orders.sharing import notify_parcel_recipient
 from serba.orders.tracking import get_next_stop_location, publish_location_after_commit
 from serba.orders.transitions import queue_for_review, record_incident, set_order_status
 from serba.orders.values import CancelCause, IncidentType, OfferStatus, OrderStatus, PaymentMethod
@@ -90,6 +92,8 @@ def is_repeated_status(order: Order, status: OrderStatus) -> bool:
 
 async def set_job_status(uow: UnitOfWork, *, order_id: UUID, driver_id: UUID, request: JobStatusRequest) -> Order:
     """Advance the job by one status. A repeat of the latest step returns the order."""
+    if request.handover_code:
+        await check_handover_code(uow.resources, order_id=order_id, driver_id=driver_id, code=request.handover_code)
     order = await lock_order(uow, order_id, Order.driver_id == driver_id)
     if is_repeated_status(order, request.status):
         return order
@@ -97,10 +101,13 @@ async def set_job_status(uow: UnitOfWork, *, order_id: UUID, driver_id: UUID, re
         raise errors.InvalidStatusTransitionError(status=order.status, requested_status=request.status)
     if request.status in OVERRIDE_INCIDENTS:
         await check_stop_distance(uow, order, request)
+    consume_handover_code(order, request.handover_code)
 
     if request.status == OrderStatus.COMPLETED:
         await complete_order(uow, order)
         return order
+    if request.status == OrderStatus.PICKED_UP:
+        notify_parcel_recipient(uow, order)
     set_order_status(uow, order, request.status)
     if request.status == OrderStatus.DELIVERED and order.payment_method == PaymentMethod.WALLET:
         await complete_order(uow, order)
@@ -115,6 +122,7 @@ def unassign_driver(uow: UnitOfWork, order: Order, incident_type: IncidentType, 
     order.driver_id = order.driver = None
     order.driver_plate = order.driver_vehicle_model = order.driver_rating = None
     order.is_arrival_overridden = False
+    order.handover_attempts_left = rules.MAX_HANDOVER_ATTEMPTS
     start_search(uow, order)
     set_order_status(uow, order, OrderStatus.SEARCHING)
 

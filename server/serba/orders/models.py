@@ -35,6 +35,9 @@ def format_sql_list(statuses: tuple[OrderStatus, ...]) -> str:
 IS_ACTIVE_ORDER = text(f"orders.status IN ({format_sql_list(ACTIVE_STATUSES)})")
 IS_ACTIVE_JOB = text(f"orders.status IN ({format_sql_list(JOB_STATUSES)}) AND orders.review_requested_at IS NULL")
 IS_UNDER_REVIEW = text(f"orders.status IN ({format_sql_list(JOB_STATUSES)}) AND orders.review_requested_at IS NOT NULL")
+HAS_LOCKED_HANDOVER_CODE = text(
+    f"{IS_ACTIVE_JOB} AND orders.handover_code IS NOT NULL AND orders.handover_attempts_left = 0"
+)
 IS_OPEN_OFFER = text(f"offers.status = '{OfferStatus.OPEN}'")
 
 
@@ -50,6 +53,8 @@ class Order(Entity):
         Index("ix_orders_active", "user_id", postgresql_where=IS_ACTIVE_ORDER),
         Index("ix_orders_under_review", "review_requested_at", postgresql_where=IS_UNDER_REVIEW),
         Index("uq_orders_active_job", "driver_id", unique=True, postgresql_where=IS_ACTIVE_JOB),
+        Index("ix_orders_locked_handover", "created_at", postgresql_where=HAS_LOCKED_HANDOVER_CODE),
+        Index("uq_orders_share_token", "share_token", unique=True, postgresql_where=text("share_token IS NOT NULL")),
         CheckConstraint("discount >= 0 AND discount <= subtotal + fare", "discount_within_total"),
     )
 
@@ -93,6 +98,12 @@ class Order(Entity):
     driver_vehicle_model: Mapped[str | None]
     driver_rating: Mapped[float | None]
     is_arrival_overridden: Mapped[bool] = mapped_column(default=False)
+
+    # Null when the customer asked for none, and once the driver entered it or an operator waived it.
+    handover_code: Mapped[str | None]
+    handover_attempts_left: Mapped[int] = mapped_column(default=0)
+    # The secret of the public tracking page. Null until the order is shared, and after a revocation.
+    share_token: Mapped[str | None]
 
     # Null until the restaurant confirms.
     search_deadline: Mapped[datetime | None]
@@ -154,6 +165,10 @@ class Order(Entity):
     @property
     def has_active_job(self) -> bool:
         return self.status in JOB_STATUSES and self.review_requested_at is None
+
+    @property
+    def is_handover_code_locked(self) -> bool:
+        return self.handover_code is not None and self.handover_attempts_left == 0
 
     def get_driver_id(self) -> UUID:
         if self.driver_id is None:

@@ -102,6 +102,10 @@ FOOD_READY = create_driver_template(
     ("Makanan siap diambil", "{pickup} sudah selesai menyiapkan pesanan."),
     ("The food is ready", "{pickup} has finished preparing the order."),
 )
+HANDOVER_CODE_WAIVED = create_driver_template(
+    ("Kode tidak diperlukan lagi", "Tim Serba sudah memeriksa pesanan ini. Silakan lanjutkan."),
+    ("The code is no longer needed", "The Serba team has checked this order. You can continue."),
+)
 TIP_RECEIVED = replace(
     create_driver_template(
         ("Kamu dapat tip {tip}", "Dari pesanan ke {dropoff}."), ("You got a {tip} tip", "From the order to {dropoff}.")

@@ -25,6 +25,7 @@ NO_SHOW_DELAY = timedelta(minutes=10)
 CASH_CONFIRMATION_TIMEOUT = timedelta(minutes=10)
 JOB_TIMEOUT = timedelta(hours=4)
 MAX_STOP_DISTANCE_METERS = 500
+MAX_HANDOVER_ATTEMPTS = 5
 
 FEEDBACK_PERIOD = timedelta(hours=24)
 MIN_TIP = 1_000
@@ -45,11 +46,14 @@ NEXT_JOB_STATUSES = {
     OrderStatus.PICKED_UP: OrderStatus.DELIVERED,
     OrderStatus.DELIVERED: OrderStatus.COMPLETED,
 }
+# The status that a driver can set only with the order's handover code.
+HANDOVER_STATUSES = {OrderKind.RIDE: OrderStatus.PICKED_UP, OrderKind.COURIER: OrderStatus.DELIVERED}
+SHAREABLE_STATUSES = (OrderStatus.SEARCHING, *PRE_PICKUP_JOB_STATUSES, OrderStatus.PICKED_UP)
 
 
 def can_customer_cancel(order: Order) -> bool:
     if order.status == OrderStatus.ARRIVED_PICKUP:
-        return order.is_arrival_overridden
+        return order.is_arrival_overridden or order.is_handover_code_locked
     return order.status in (OrderStatus.SEARCHING, OrderStatus.ACCEPTED)
 
 
@@ -80,6 +84,14 @@ def can_report_problem(order: Order) -> bool:
 
 def get_next_job_status(order: Order) -> OrderStatus | None:
     return NEXT_JOB_STATUSES[order.status] if order.has_active_job else None
+
+
+def is_handover_code_due(order: Order) -> bool:
+    return order.handover_code is not None and get_next_job_status(order) == HANDOVER_STATUSES[order.kind]
+
+
+def can_share(order: Order) -> bool:
+    return order.kind != OrderKind.FOOD and order.status in SHAREABLE_STATUSES
 
 
 def get_next_stop(order: Order) -> Stop:

@@ -29,6 +29,7 @@ class CourierContacts(RequestModel):
     recipient_name: Name
     recipient_phone: TypedPhoneNumber
     note: Note | None = None
+    has_handover_code: bool = Field(default=False, description="The driver needs a code from the recipient to deliver.")
 
 
 class OrderRequest(RequestModel):
@@ -82,6 +83,12 @@ class DriverLocation(ResponseModel):
 class FoodDetail(ResponseModel):
     restaurant_id: UUID
     items: list[CartLine]
+
+
+class Handover(ResponseModel):
+    code: str | None = Field(description="Null for the driver.")
+    is_due: bool = Field(description="The driver's next status needs the code.")
+    attempts_left: int = Field(description="At 0 only an operator can let the job continue.")
 
 
 class Job(ResponseModel):
@@ -146,6 +153,9 @@ class OrderResponse(OrderFields):
     )
     search_remaining_seconds: int | None
     restaurant_remaining_seconds: int | None
+    handover: Handover | None = Field(default=None, description="Null unless a handover code is outstanding.")
+    can_share: bool = False
+    is_shared: bool = False
     can_cancel: bool = False
     can_change_dropoff: bool = False
     can_rate: bool = False

@@ -6,7 +6,7 @@ from serba.infrastructure.clock import get_remaining_seconds
 from serba.infrastructure.resources import Resources
 from serba.orders import rules
 from serba.orders.models import Order
-from serba.orders.schemas import FoodDetail, Job, OrderDriver, OrderFields, OrderResponse
+from serba.orders.schemas import FoodDetail, Handover, Job, OrderDriver, OrderFields, OrderResponse
 from serba.orders.tracking import get_driver_locations
 from serba.orders.values import OrderRole, OrderStatus, RestaurantStatus
 
@@ -23,9 +23,21 @@ def serialize_driver(order: Order) -> OrderDriver | None:
     )
 
 
+def serialize_handover(order: Order, role: OrderRole) -> Handover | None:
+    if order.handover_code is None or not order.is_active or order.is_under_review:
+        return None
+    return Handover(
+        code=order.handover_code if role == OrderRole.CUSTOMER else None,
+        is_due=rules.is_handover_code_due(order),
+        attempts_left=order.handover_attempts_left,
+    )
+
+
 def add_customer_permissions(response: OrderResponse, order: Order, now: datetime) -> None:
     response.can_cancel = rules.can_customer_cancel(order)
     response.can_change_dropoff = rules.can_change_dropoff(order)
+    response.can_share = rules.can_share(order)
+    response.is_shared = response.can_share and order.share_token is not None
     response.can_rate = rules.can_rate(order, now)
     response.can_tip = rules.can_tip(order, now)
 
@@ -58,6 +70,7 @@ def serialize_order(order: Order, role: OrderRole, now: datetime) -> OrderRespon
         customer_name=order.customer.name,
         food=FoodDetail(restaurant_id=order.restaurant_id, items=order.items) if order.restaurant_id else None,
         driver=serialize_driver(order),
+        handover=serialize_handover(order, role),
         search_remaining_seconds=get_remaining_seconds(search_deadline, now) if search_deadline else None,
         restaurant_remaining_seconds=(
             get_remaining_seconds(rules.get_restaurant_deadline(order), now) if awaits_restaurant else None

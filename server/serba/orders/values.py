@@ -67,6 +67,8 @@ class IncidentType(StrEnum):
     LOCATION_TIMEOUT = "location_timeout"
     ARRIVAL_OVERRIDE = "arrival_override"
     DELIVERY_OVERRIDE = "delivery_override"
+    HANDOVER_CODE_LOCKED = "handover_code_locked"
+    HANDOVER_CODE_WAIVED = "handover_code_waived"
     NO_SHOW = "no_show"
     JOB_TIMEOUT = "job_timeout"
     RECIPIENT_ABSENT = "recipient_absent"

@@ -24,6 +24,7 @@ class User(Entity):
     language: Mapped[Language] = mapped_column(default=Language.INDONESIAN)
     pin_hash: Mapped[str | None]
     biometric_enabled: Mapped[bool] = mapped_column(default=False)
+    is_ride_code_enabled: Mapped[bool] = mapped_column(default=False)
     is_driver: Mapped[bool] = mapped_column(default=False)
     deletion_requested_at: Mapped[datetime | None]
 

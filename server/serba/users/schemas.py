@@ -16,6 +16,7 @@ class ProfileResponse(ResponseModel):
     language: Language
     has_pin: bool
     biometric_enabled: bool
+    is_ride_code_enabled: bool
     is_driver: bool
     created_at: datetime
     deletion_requested_at: datetime | None
@@ -27,6 +28,7 @@ class ProfileUpdate(RequestModel):
     name: Name | None = None
     email: Annotated[EmailStr, Field(max_length=254)] | None = None
     language: Language | None = None
+    is_ride_code_enabled: bool | None = None
 
 
 class AddressRequest(RequestModel):

@@ -23,6 +23,8 @@ async def lock_user(uow: UnitOfWork, user_id: UUID) -> User:
 def update_profile(user: User, update: ProfileUpdate) -> None:
     user.name = update.name or user.name
     user.language = update.language or user.language
+    if update.is_ride_code_enabled is not None:
+        user.is_ride_code_enabled = update.is_ride_code_enabled
     if "email" in update.model_fields_set:
         user.email = update.email
 

@@ -1,7 +1,7 @@
 from datetime import time
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from serba.geo.distance import calculate_distance_meters
 from serba.geo.schemas import Coordinates
@@ -14,21 +14,27 @@ from serba.restaurants.schemas import MenuItemResponse, MenuResponse, Restaurant
 
 DELIVERY_RADIUS_KM = 10
 
+RESTAURANT_BY_ID = select(Restaurant).where(Restaurant.id == bindparam("id"))
+MENU_ITEMS_BY_RESTAURANT = (
+    select(MenuItem)
+    .where(MenuItem.restaurant_id == bindparam("restaurant_id"))
+    .order_by(MenuItem.sort_order, MenuItem.name)
+)
+
 
 def is_within_delivery_radius(restaurant: Restaurant, point: Coordinates) -> bool:
     return calculate_distance_meters(restaurant.location, point) <= DELIVERY_RADIUS_KM * 1000
 
 
 async def get_restaurant(uow: UnitOfWork, restaurant_id: UUID) -> Restaurant:
-    restaurant = await uow.session.get(Restaurant, restaurant_id)
+    restaurant = await uow.session.scalar(RESTAURANT_BY_ID, {"id": restaurant_id})
     if restaurant is None:
         raise NotFoundError(resource="restaurant")
     return restaurant
 
 
 async def list_menu_items(uow: UnitOfWork, restaurant_id: UUID) -> list[MenuItem]:
-    statement = select(MenuItem).where(MenuItem.restaurant_id == restaurant_id)
-    return list(await uow.session.scalars(statement.order_by(MenuItem.sort_order, MenuItem.name)))
+    return list(await uow.session.scalars(MENU_ITEMS_BY_RESTAURANT, {"restaurant_id": restaurant_id}))
 
 
 async def get_menu_item(uow: UnitOfWork, *, restaurant_id: UUID, menu_item_id: UUID) -> MenuItem:

@@ -131,6 +131,24 @@ test("an expired quote holds nothing until the user confirms again", async ({ pa
   await expectTracking(page);
 });
 
+test("dragging the sheet up reveals the note on a small phone", async ({ page, t, createUser, openApp }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(await createUser(), TRIP);
+  await expect(getConfirmButton(page, t)).toBeEnabled();
+  await waitForMap(page);
+  const handle = page.getByLabel(t("map.sheetHandle"));
+  const { y: initialY } = await handle.boundingBox();
+
+  await handle.hover();
+  await page.mouse.down();
+  await page.mouse.move(160, initialY - 150, { steps: 10 });
+  await page.mouse.up();
+  await page.getByRole("button", { name: t("ride.addNote") }).click();
+
+  await expect(page.getByLabel(t("places.note.label"))).toBeVisible();
+  expect((await handle.boundingBox()).y).toBeLessThan(initialY - 40);
+});
+
 test("with location denied, the pickup is chosen with a pin on the map", async ({ page, t, createUser, openApp }) => {
   await setDeviceLocation(page, { permission: "denied" });
   await openApp(await createUser(), { route: "RideBooking", params: { dropoff: GAMBIR_STATION } });

@@ -17,17 +17,20 @@ const ROUTE_STROKES = [
 ];
 // Room for the pins, which extend above their location, and for the attribution.
 const FIT_MARGINS = { top: PIN_SIZE.height + 8, right: 48, bottom: 36, left: 48 };
+// The driver marker also extends below its location, where the attribution and the recenter button are.
+const DRIVER_FIT_MARGINS = { ...FIT_MARGINS, bottom: 68 };
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 
 const useRoute = (polyline) =>
   useMemo(() => (polyline ? { locations: decodePolyline(polyline), strokes: ROUTE_STROKES } : null), [polyline]);
 
-const useFitPadding = (hasCenterPin) => {
+const useFitPadding = ({ centerPin, driver }) => {
   const { top, bottom } = use(MapInsetsContext);
+  const hasCenterPin = Boolean(centerPin);
+  const margins = driver ? DRIVER_FIT_MARGINS : FIT_MARGINS;
   return useMemo(
-    () =>
-      hasCenterPin ? NO_PADDING : { ...FIT_MARGINS, top: FIT_MARGINS.top + top, bottom: FIT_MARGINS.bottom + bottom },
-    [hasCenterPin, top, bottom],
+    () => (hasCenterPin ? NO_PADDING : { ...margins, top: margins.top + top, bottom: margins.bottom + bottom }),
+    [hasCenterPin, margins, top, bottom],
   );
 };
 
@@ -41,7 +44,7 @@ const MapContent = (props) => {
     positionKey: driver?.positionKey,
     defaultLocation: tileSource.center,
     viewport,
-    padding: useFitPadding(Boolean(centerPin)),
+    padding: useFitPadding({ centerPin, driver }),
   });
 
   const handleGestureStart = () => {

@@ -56,6 +56,13 @@ test("empty, loading and failed history", async ({ page, t, createUser, openApp,
   await page.getByRole("button", { name: t("orders.filters.ride"), exact: true }).click();
   await expectText(page, t("common.loadFailed"));
   await capture("list-failed");
+
+  const orderId = crypto.randomUUID();
+  await holdRequests(page, `/orders/${orderId}`);
+  for (const route of ["OrderDetail", "Chat"]) {
+    await navigate(page, route, { orderId });
+    await capture(`loading-${route}`);
+  }
 });
 
 test("chat", async ({ page, t, createUser, openApp, capture, isExtreme }) => {

@@ -19,6 +19,14 @@ const scenario = test.extend({
 const getTitle = (t, stage, order, driver) =>
   t(`tracking.titles.${stage}`, { context: order.kind, driver: driver?.name.split(" ")[0] });
 
+const expandSheet = async (page, t) => {
+  const handle = page.getByLabel(t("map.sheetHandle"));
+  await handle.hover();
+  await page.mouse.down();
+  await page.mouse.move(page.viewportSize().width / 2, 0, { steps: 10 });
+  await page.mouse.up();
+};
+
 scenario("ride", async ({ page, t, user, driver, openTracking, captureText }) => {
   const order = await placeRide(user, { promoCode: "HEMAT20", pickupNote: "pintu selatan" });
   await openTracking(order);
@@ -69,6 +77,7 @@ scenario("parcel", async ({ page, t, user, driver, openTracking, captureText }) 
   await captureText("parcel-1-dropoff", t("tracking.dropoff.newTotal"));
 
   await page.getByRole("button", { name: t("common.close") }).click();
+  await expandSheet(page, t);
   await captureText("parcel-2-timeline", t("orders.detail.timeline"));
 
   await advanceOrder(order, driver, "delivered");
@@ -105,8 +114,14 @@ scenario("reconnecting and cancellation", async ({ page, t, user, driver, openTr
   await driver.api.put("/driver/availability", { online: false });
 });
 
-scenario("no driver", async ({ t, api, user, openTracking, captureText }) => {
-  await openTracking(await placeRide(user));
+scenario("another driver, then none", async ({ t, api, user, driver, openTracking, captureText }) => {
+  const order = await placeRide(user);
+  await advanceOrder(order, driver, "accepted");
+  await driver.api.post(`/driver/orders/${order.id}/cancel`, { reason: "Ban bocor" });
+  await driver.api.put("/driver/availability", { online: false });
+  await openTracking(order);
+  await captureText("reassigning", t("tracking.titles.reassigning"));
+
   await api.post("/dev/clock", { advanceSeconds: 240 });
   await captureText("no-driver", t("tracking.causes.no_driver"));
 });

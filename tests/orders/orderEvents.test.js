@@ -24,12 +24,15 @@ test("an event that is older than the response leaves one card at the newer vers
 });
 
 test("a response that is older than the event leaves one card at the newer version", async () => {
-  const response = Promise.withResolvers();
-  fakeApi.on("listOrders", () => response.promise);
+  let resolveResponse;
+  const response = new Promise((resolve) => {
+    resolveResponse = resolve;
+  });
+  fakeApi.on("listOrders", () => response);
   await renderScreen(HomeScreen);
   await fakeSocketServer.emit("order:status", buildOrder("picked_up"));
 
-  await act(async () => response.resolve({ items: [buildOrder("searching")] }));
+  await act(async () => resolveResponse({ items: [buildOrder("searching")] }));
 
   expect(await findCards(/Heading to your destination/)).toHaveLength(1);
   expect(screen.queryByText("Finding you a driver")).toBeNull();

@@ -13,6 +13,7 @@ from honcho.manager import Manager
 
 from dev.databases import drop_database, ensure_database
 from dev.logins import LOGINS, TEST_PIN
+from dev.operators import OPERATOR_EMAIL, OPERATOR_PASSWORD
 from dev.resources import create_dev_resources
 from dev.sample_map.setup import ensure_map
 from dev.settings import DevSettings, load_dev_settings
@@ -77,6 +78,7 @@ def start_server(
     typer.echo(f"API: {settings.local_url}\nTest logins (PIN {TEST_PIN}; the app shows the SMS code):")
     for login in LOGINS:
         typer.echo(f"  {login.phone}  {login.name}, {login.role}")
+    typer.echo(f"Back office: {settings.local_url}/admin ({OPERATOR_EMAIL}, password {OPERATOR_PASSWORD})")
     raise typer.Exit(run_processes(settings, host))
 
 

@@ -6,6 +6,7 @@ from pydantic.alias_generators import to_camel
 from starlette.middleware import Middleware
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
+from serba.backoffice.application import mount_back_office
 from serba.infrastructure.connectivity import check_connections
 from serba.infrastructure.discovery import import_modules
 from serba.infrastructure.error_handlers import PayloadTooLargeMiddleware, add_error_handlers
@@ -48,4 +49,5 @@ def create_app(resources: Resources) -> FastAPI:
     media_directory = get_file_path(resources.settings, "public")
     media_directory.mkdir(parents=True, exist_ok=True)
     app.mount(MEDIA_PATH, MediaFiles(directory=media_directory))
+    mount_back_office(app, resources)
     return app

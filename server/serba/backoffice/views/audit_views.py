@@ -1,0 +1,60 @@
+from sqlalchemy import func, select
+
+from serba.backoffice.columns import Column, format_label, format_short_id
+from serba.backoffice.models import AuditEntry, Operator
+from serba.backoffice.record_view import MenuSection, RecordView, RelatedList
+from serba.backoffice.urls import get_details_url
+
+OPERATOR_NAME = select(Operator.name).where(Operator.id == AuditEntry.operator_id).scalar_subquery()
+
+
+def describe_target(entry: AuditEntry) -> str:
+    return f"{format_label(entry.view_slug)} {format_short_id(entry.target_id) if entry.target_id else ''}"
+
+
+def get_target_url(entry: AuditEntry) -> str | None:
+    return get_details_url(entry.view_slug, entry.target_id) if entry.target_id else None
+
+
+def describe_details(entry: AuditEntry) -> str:
+    return " · ".join(
+        f"{format_label(name)}: {', '.join(value) if isinstance(value, list) else value}"
+        for name, value in entry.details.items()
+    )
+
+
+class AuditView(RecordView, model=AuditEntry):
+    slug = "audit-log"
+    name = "Audit entry"
+    name_plural = "Audit log"
+    icon = "history"
+    menu_section = MenuSection.ADMINISTRATION
+    can_view_details = False
+    search_hint = "Action or page"
+    column_searchable_list = (AuditEntry.action_name, AuditEntry.view_slug)
+    empty_message = "No operator has changed anything here."
+    list_columns = (
+        Column("Time", AuditEntry.created_at),
+        Column("Operator", func.coalesce(OPERATOR_NAME, "Command line")),
+        Column("Action", lambda entry: format_label(entry.action_name)),
+        Column("Record", describe_target, get_url=get_target_url),
+        Column("Details", describe_details),
+    )
+
+
+class OperatorView(RecordView, model=Operator):
+    slug = "operators"
+    name = "Operator"
+    icon = "user-shield"
+    menu_section = MenuSection.ADMINISTRATION
+    list_columns = (
+        Column("Name", Operator.name),
+        Column("Email", Operator.email),
+        Column("Active", Operator.is_active),
+        Column("Created", Operator.created_at),
+    )
+    related_lists = (RelatedList("Actions taken", AuditView, AuditEntry.operator_id),)
+
+
+AUDIT_LIST = RelatedList("Audit log", AuditView, AuditEntry.target_id)
+VIEWS = [AuditView, OperatorView]

@@ -1,0 +1,47 @@
+import { useAvailability } from "../../hooks/driver/useAvailability";
+import { useOffer } from "../../hooks/driver/useOffer";
+import { useErrorMessage } from "../../hooks/useErrorMessage";
+import MapScreen from "../map/MapScreen";
+import { Notice, StaleDataNotice } from "../ui";
+import DebtNotice from "./DebtNotice";
+import DeviceNotices from "./DeviceNotices";
+import JobOutcomeCard from "./JobOutcomeCard";
+import OnlineSwitch from "./OnlineSwitch";
+import ServiceChips from "./ServiceChips";
+import StandbyHeading from "./StandbyHeading";
+import StandbyMap from "./StandbyMap";
+import TodayEarningsCard from "./TodayEarningsCard";
+import VehicleList from "./VehicleList";
+
+/** Driver mode without a job. During an offer the sheet is empty, because the offer card covers it. */
+const DriverStandby = ({ query }) => {
+  const { data: driver, dataUpdatedAt } = query;
+  const getErrorMessage = useErrorMessage();
+  const availability = useAvailability(driver);
+  const offer = useOffer(driver);
+
+  return (
+    <MapScreen
+      leading="menu"
+      map={<StandbyMap offer={offer} vehicle={availability.vehicle ?? driver.vehicles[0].vehicle} />}
+      header={<OnlineSwitch isOnline={driver.online} availability={availability} />}
+      updatedAt={dataUpdatedAt}
+    >
+      {!offer && (
+        <>
+          <JobOutcomeCard />
+          <StandbyHeading driver={driver} />
+          {availability.error && <Notice tone="error" message={getErrorMessage(availability.error)} />}
+          <StaleDataNotice query={query} />
+          {driver.online && <DeviceNotices />}
+          <DebtNotice debt={driver} />
+          {availability.vehicle && <TodayEarningsCard />}
+          {availability.vehicle && <ServiceChips availability={availability} />}
+          <VehicleList driver={driver} availability={availability} />
+        </>
+      )}
+    </MapScreen>
+  );
+};
+
+export default DriverStandby;

@@ -1,0 +1,41 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { formatDateTime } from "../../../utils/dates";
+import { formatRupiah, formatSignedRupiah } from "../../../utils/money";
+import { formatDistance } from "../../../utils/units";
+import OrderStops from "../../orders/OrderStops";
+import { DetailRow, Divider, ModalSheet, Text } from "../../ui";
+import WalletChangeRows from "./WalletChangeRows";
+
+const JobEarningSheet = ({ job, onClose }) => {
+  const { t } = useTranslation();
+  const title = `${t(`driver.services.${job.kind}`)} · ${t(`driver.paymentMethods.${job.paymentMethod}`)}`;
+  const fareLabel = t("orders.detail.fare", { context: job.kind, distance: formatDistance(job.distanceKm) });
+
+  return (
+    <ModalSheet isVisible title={title} onClose={onClose}>
+      <Text color="textSecondary">{formatDateTime(job.createdAt)}</Text>
+      <OrderStops variant="filled" order={{ pickup: { text: job.pickupText }, dropoff: { text: job.dropoffText } }} />
+      <View>
+        <DetailRow label={fareLabel} value={formatRupiah(job.fare)} />
+        <DetailRow label={t("driver.earnings.commission")} value={formatSignedRupiah(-job.commission)} />
+        <DetailRow label={t("orders.detail.tip")} value={formatRupiah(job.tip)} />
+        <Divider />
+        <DetailRow isStrong label={t("driver.earnings.earning")} value={formatRupiah(job.total)} />
+        <DetailRow label={t("driver.earnings.cashCollected")} value={formatRupiah(job.cashCollected)} />
+        {job.cashAdvanced > 0 && (
+          <DetailRow label={t("driver.earnings.cashAdvanced")} value={formatRupiah(job.cashAdvanced)} />
+        )}
+        <WalletChangeRows cashKept={job.cashKept} walletChange={job.walletChange} />
+      </View>
+      {job.discount > 0 && (
+        <Text variant="caption" color="textSecondary">
+          {t("driver.earnings.discountNote", { discount: job.discount })}
+        </Text>
+      )}
+    </ModalSheet>
+  );
+};
+
+export default JobEarningSheet;

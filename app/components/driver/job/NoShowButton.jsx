@@ -1,0 +1,39 @@
+import { useTranslation } from "react-i18next";
+
+import { useNoShowReport } from "../../../hooks/driver/useJobActions";
+import { useErrorMessage } from "../../../hooks/useErrorMessage";
+import { useRemainingSeconds } from "../../../hooks/useRemainingSeconds";
+import { confirmAction } from "../../../stores/dialogStore";
+import { formatCountdown } from "../../../utils/units";
+import { Button, Notice, Text } from "../../ui";
+
+const NoShowButton = ({ order, allowedAtMs }) => {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const report = useNoShowReport(order.id);
+  const remainingSeconds = useRemainingSeconds(allowedAtMs);
+  const title = t("driver.noShow.action");
+
+  const handlePress = async () => {
+    const message = t("driver.noShow.message");
+    if (await confirmAction({ title, message, confirmTitle: t("driver.noShow.confirm"), isDestructive: true })) {
+      report.mutate();
+    }
+  };
+
+  if (remainingSeconds > 0) {
+    return (
+      <Text variant="caption" color="textSecondary" align="center">
+        {t("driver.noShow.countdown", { time: formatCountdown(remainingSeconds) })}
+      </Text>
+    );
+  }
+  return (
+    <>
+      {report.error && <Notice tone="error" message={getErrorMessage(report.error)} />}
+      <Button variant="secondary" title={title} isLoading={report.isPending} onPress={handlePress} />
+    </>
+  );
+};
+
+export default NoShowButton;

@@ -1,0 +1,77 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { colors, radii, shadows, spacing } from "../../../constants/theme";
+import { useOrderRoute } from "../../../hooks/orders/useOrderRoute";
+import { formatDuration } from "../../../utils/units";
+import { Icon, ListRow, ModalSheet, Text, Touchable } from "../../ui";
+import { describeRouteStep, formatMeters } from "./describeRouteStep";
+
+const RouteStepsSheet = ({ route, onClose }) => {
+  const { t } = useTranslation();
+
+  return (
+    <ModalSheet isVisible title={t("driver.route.title")} onClose={onClose}>
+      <Text color="textSecondary">{`${formatMeters(route.distanceMeters)} · ${formatDuration(route.durationSeconds)}`}</Text>
+      <View>
+        {route.steps.map((step, index) => {
+          const { icon, instruction } = describeRouteStep(step);
+          const distance = step.distanceMeters > 0 ? formatMeters(step.distanceMeters) : undefined;
+          return <ListRow key={index} hasDivider icon={icon} title={instruction} value={distance} />;
+        })}
+      </View>
+    </ModalSheet>
+  );
+};
+
+/** The next turn on the way to the stop. It opens the list of all steps. */
+const TurnBanner = ({ order }) => {
+  const { t } = useTranslation();
+  const { data: route } = useOrderRoute(order);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // The first step is the departure, and its distance leads to the second step's maneuver.
+  const [departure, nextStep] = route?.steps ?? [];
+  if (!nextStep) return null;
+
+  const { icon, instruction } = describeRouteStep(nextStep);
+  const distance = formatMeters(departure.distanceMeters);
+  return (
+    <>
+      <Touchable
+        label={`${t("driver.route.title")}: ${distance}, ${instruction}`}
+        onPress={() => setIsSheetOpen(true)}
+        style={styles.banner}
+      >
+        <Icon name={icon} size={28} color="textInverse" />
+        <View style={styles.texts}>
+          <Text variant="subtitle" weight="bold" color="textInverse">
+            {distance}
+          </Text>
+          <Text variant="label" color="textInverse" numberOfLines={2}>
+            {instruction}
+          </Text>
+        </View>
+        <Icon name="list" color="textInverse" />
+      </Touchable>
+      {isSheetOpen && <RouteStepsSheet route={route} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  banner: {
+    alignSelf: "stretch",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.lg,
+    backgroundColor: colors.success,
+    ...shadows.floating,
+  },
+  texts: { flex: 1 },
+});
+
+export default TurnBanner;

@@ -1,0 +1,61 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useErrorMessage } from "../../hooks/useErrorMessage";
+import { Button, ModalSheet, Notice, OptionRow, Text, TextField } from "../ui";
+
+const MAX_REASON_LENGTH = 200;
+
+/**
+ * Asks for one of `reasons`, of which "other" takes free text. The texts are `title`, `confirm` and `reasons.<reason>`
+ * under `keyPrefix`. `onConfirm` receives `{reason, text}`, both null when no reason was chosen.
+ */
+const ReasonSheet = ({ keyPrefix, message, reasons, isReasonRequired, isPending, error, onConfirm, onClose }) => {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const [selectedReason, setSelectedReason] = useState(null);
+  const [otherText, setOtherText] = useState("");
+
+  const handleConfirmPress = () => {
+    const typedText = selectedReason === "other" && otherText.trim();
+    onConfirm({ reason: selectedReason, text: typedText || (selectedReason && t(`${keyPrefix}.reasons.${selectedReason}`)) });
+  };
+
+  const footer = (
+    <>
+      {error ? <Notice tone="error" message={getErrorMessage(error)} /> : null}
+      <Button
+        title={t(`${keyPrefix}.confirm`)}
+        isLoading={isPending}
+        isDisabled={isReasonRequired && !selectedReason}
+        onPress={handleConfirmPress}
+      />
+    </>
+  );
+
+  return (
+    <ModalSheet isVisible title={t(`${keyPrefix}.title`)} onClose={onClose} footer={footer}>
+      <Text color="textSecondary">{message}</Text>
+      {reasons.map((reason) => (
+        <OptionRow
+          key={reason}
+          title={t(`${keyPrefix}.reasons.${reason}`)}
+          isSelected={reason === selectedReason}
+          onPress={() => setSelectedReason(reason)}
+        />
+      ))}
+      {selectedReason === "other" && (
+        <TextField
+          autoFocus
+          label={t("tracking.cancel.otherLabel")}
+          value={otherText}
+          onChangeText={setOtherText}
+          maxLength={MAX_REASON_LENGTH}
+          enterKeyHint="done"
+        />
+      )}
+    </ModalSheet>
+  );
+};
+
+export default ReasonSheet;

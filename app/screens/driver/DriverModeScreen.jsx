@@ -1,0 +1,25 @@
+import { useTranslation } from "react-i18next";
+
+import DriverIntro from "../../components/driver/DriverIntro";
+import DriverStandby from "../../components/driver/DriverStandby";
+import ActiveJob from "../../components/driver/job/ActiveJob";
+import { QueryView, Screen } from "../../components/ui";
+import { useDriver } from "../../hooks/driver/useDriver";
+
+const DriverModeScreen = () => {
+  const { t } = useTranslation();
+  const query = useDriver();
+  const driver = query.data;
+
+  if (!driver) {
+    return (
+      <Screen isScrollable title={t("common.drawer.DriverMode")}>
+        <QueryView query={query} />
+      </Screen>
+    );
+  }
+  if (driver.activeJob) return <ActiveJob key={driver.activeJob.id} query={query} />;
+  return driver.vehicles.length > 0 ? <DriverStandby query={query} /> : <DriverIntro />;
+};
+
+export default DriverModeScreen;

@@ -1,3 +1,6 @@
+// The system can start the app only to run this task, so it is defined before anything renders.
+import "./app/tasks/driverLocationTask";
+
 import { registerRootComponent } from "expo";
 import { createElement } from "react";
 

@@ -1,5 +1,6 @@
+import DriverOverlay from "../components/driver/DriverOverlay";
 import AppLock from "../components/security/AppLock";
 import PushListener from "./PushListener";
 
 /** Components that stay mounted above every screen while a user is signed in. A later one covers an earlier one. */
-export const overlays = [PushListener, AppLock];
+export const overlays = [PushListener, DriverOverlay, AppLock];

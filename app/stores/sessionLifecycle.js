@@ -11,7 +11,7 @@ const saveSession = async (secureStore, session) => {
   useSessionStore.setState({ session });
 };
 
-const loadSession = async (secureStore) => {
+export const loadSession = async (secureStore) => {
   try {
     return JSON.parse(await secureStore.getItem(SESSION_KEY));
   } catch {

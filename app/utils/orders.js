@@ -9,8 +9,9 @@ export const isDriverTravelling = (order) => hasActiveJob(order) && ["accepted",
 
 export const isUnfulfilled = ({ status }) => status === "cancelled" || status === "no_driver";
 
-export const isFoodAtRestaurant = ({ kind, status }) =>
-  kind === "food" && ["searching", "accepted", "arrived_pickup"].includes(status);
+export const isBeforePickup = ({ status }) => ["searching", "accepted", "arrived_pickup"].includes(status);
+
+export const isFoodAtRestaurant = (order) => order.kind === "food" && isBeforePickup(order);
 
 /** Returns the order's status, or one of the states that refine it: under_review, awaiting_restaurant, reassigning. */
 export const getOrderStage = (order) => {
@@ -36,6 +37,19 @@ export const getOrderMarkers = (order) => [
   { type: PICKUP_MARKER_TYPES[order.kind], location: order.pickup },
   { type: "dropoff", location: order.dropoff },
 ];
+
+/** Returns the Map props for an order with a driver. `route` leads from the driver to the next stop, once loaded. */
+export const getJobMapContent = (order, route) => {
+  const markers = getOrderMarkers(order);
+  const [pickupMarker, dropoffMarker] = markers;
+  const contentByStatus = {
+    accepted: { polyline: route?.polyline, markers: [pickupMarker] },
+    arrived_pickup: { polyline: order.polyline, markers, focusPoints: order.food ? undefined : [order.pickup] },
+    picked_up: { polyline: route?.polyline ?? order.polyline, markers: [dropoffMarker] },
+    delivered: { markers: [dropoffMarker] },
+  };
+  return contentByStatus[order.status];
+};
 
 export const formatServiceName = ({ kind, vehicle }) => i18n.t(`orders.services.${kind === "ride" ? vehicle : kind}`);
 

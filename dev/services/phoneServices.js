@@ -2,6 +2,7 @@ import { selectMapRenderer } from "../../app/components/map/selectMapRenderer";
 import { deviceServices } from "../../app/services/deviceServices";
 import { apiUrl } from "../settings";
 import { createFakeBillingService } from "./fakeBillingService";
+import { createFakeBackgroundLocation } from "./fakeDriverServices";
 import { createFakePushService } from "./fakePushService";
 import { createPhoneTileService } from "./phoneTileService";
 import { simulatedLocationService } from "./simulatedLocationService";
@@ -10,6 +11,8 @@ import { simulatedLocationService } from "./simulatedLocationService";
 export const services = {
   ...deviceServices,
   apiUrl,
+  // The real task would report the phone's own position in place of the simulated one.
+  backgroundLocation: createFakeBackgroundLocation(),
   billing: createFakeBillingService(),
   // The permission is the phone's own; the position is simulated, so that it lies inside the sample map.
   location: {

@@ -1,4 +1,5 @@
 import { tileMapRenderer } from "../../app/components/map/tile/tileMapRenderer";
+import { createFakeBackgroundLocation, createFakeKeepAwake } from "../../dev/services/fakeDriverServices";
 import { createFakePushService } from "../../dev/services/fakePushService";
 import { createFakeLocationService, createFakeTileService } from "./fakeMapServices";
 import { createFakeBiometrics, createFakeCamera, createFakeScreenPrivacy } from "./fakeSecurityServices";
@@ -14,8 +15,12 @@ const createFakeSecureStore = () => {
 
 export const createFakeServices = () => ({
   apiUrl: "https://api.serba.test",
+  backgroundLocation: createFakeBackgroundLocation(),
   biometrics: createFakeBiometrics(),
   camera: createFakeCamera(),
+  externalApps: { openDirections: jest.fn(async () => {}), dialPhone: jest.fn(async () => {}) },
+  imagePicker: { pickImage: async () => ({ status: "cancelled" }) },
+  keepAwake: createFakeKeepAwake(),
   location: createFakeLocationService(),
   mapRenderer: tileMapRenderer,
   push: createFakePushService(),

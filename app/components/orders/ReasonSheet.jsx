@@ -18,7 +18,10 @@ const ReasonSheet = ({ keyPrefix, message, reasons, isReasonRequired, isPending,
 
   const handleConfirmPress = () => {
     const typedText = selectedReason === "other" && otherText.trim();
-    onConfirm({ reason: selectedReason, text: typedText || (selectedReason && t(`${keyPrefix}.reasons.${selectedReason}`)) });
+    onConfirm({
+      reason: selectedReason,
+      text: typedText || (selectedReason && t(`${keyPrefix}.reasons.${selectedReason}`)),
+    });
   };
 
   const footer = (

@@ -14,14 +14,14 @@ import PromoRow from "../../components/promos/PromoRow";
 import { Screen } from "../../components/ui";
 import { radii, spacing } from "../../constants/theme";
 import { useCourierBooking } from "../../hooks/courier/useCourierBooking";
-import { useDiscardConfirmation } from "../../hooks/courier/useDiscardConfirmation";
+import { useDiscardConfirmation } from "../../hooks/useDiscardConfirmation";
 import { formatDistance } from "../../utils/units";
 
 const CourierBookingScreen = ({ route }) => {
   const { t } = useTranslation();
   const booking = useCourierBooking(route.params);
   const { stops, form, quoteQuery, option, checkout } = booking;
-  useDiscardConfirmation(form.hasTypedText);
+  useDiscardConfirmation(form.hasTypedText, "courier.discard");
 
   return (
     <Screen

@@ -11,7 +11,9 @@ const JobNotices = ({ order }) => {
 
   return (
     <>
-      {order.isDropoffChanged && <Notice message={t("driver.events.dropoffChanged", { dropoff: order.dropoff.text })} />}
+      {order.isDropoffChanged && (
+        <Notice message={t("driver.events.dropoffChanged", { dropoff: order.dropoff.text })} />
+      )}
       {isFoodAtRestaurant(order) && (
         <Notice
           tone={isFoodReady ? "success" : "info"}

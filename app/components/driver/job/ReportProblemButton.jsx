@@ -2,9 +2,12 @@ import { useProblemReport } from "../../../hooks/driver/useJobActions";
 import ReasonButton from "./ReasonButton";
 
 const listProblems = ({ kind, paymentMethod }) =>
-  [kind !== "ride" && "recipient_absent", paymentMethod === "cash" && "customer_did_not_pay", "breakdown", "other"].filter(
-    Boolean,
-  );
+  [
+    kind !== "ride" && "recipient_absent",
+    paymentMethod === "cash" && "customer_did_not_pay",
+    "breakdown",
+    "other",
+  ].filter(Boolean);
 
 const ReportProblemButton = ({ order }) => {
   const report = useProblemReport(order.id);

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { VEHICLES } from "../../../constants/vehicles";
-import { useDiscardConfirmation } from "../../../hooks/courier/useDiscardConfirmation";
+import { useDiscardConfirmation } from "../../../hooks/useDiscardConfirmation";
 import { useRegistrationForm } from "../../../hooks/driver/useRegistrationForm";
 import { useIsOffline } from "../../../hooks/useIsOffline";
 import { Button, EmptyState, Notice, Screen } from "../../ui";
@@ -44,7 +44,7 @@ const RegistrationForm = ({ registrations, vehicle }) => {
   // After a lost response, the refetched registration shows that the upload arrived.
   const isSubmitted = registration?.approval === "pending";
   const isFormShown = openVehicles.includes(form.values.vehicle);
-  useDiscardConfirmation(form.isEdited && isFormShown);
+  useDiscardConfirmation(form.isEdited && isFormShown, "driver.registration.discard");
 
   if (!isFormShown) return <RegistrationResult state={isSubmitted ? "submitted" : "complete"} />;
 
@@ -62,7 +62,9 @@ const RegistrationForm = ({ registrations, vehicle }) => {
 
   return (
     <Screen isScrollable title={t("driver.registration.title")} footer={footer}>
-      {registration && <Notice tone="warning" message={t("tracking.reason", { reason: registration.rejectionReason })} />}
+      {registration && (
+        <Notice tone="warning" message={t("tracking.reason", { reason: registration.rejectionReason })} />
+      )}
       <VehicleFields form={form} vehicles={openVehicles} />
       <LicencePhotoField
         label={t(`driver.registration.licence.${form.values.vehicle}`)}

@@ -1,10 +1,10 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { confirmAction } from "../../stores/dialogStore";
+import { confirmAction } from "../stores/dialogStore";
 
-/** Asks before the user leaves a parcel form that holds typed text. */
-export const useDiscardConfirmation = (hasTypedText) => {
+/** Asks before the user leaves a form that holds typed text. The dialog's texts are under `keyPrefix`. */
+export const useDiscardConfirmation = (hasTypedText, keyPrefix) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -13,9 +13,9 @@ export const useDiscardConfirmation = (hasTypedText) => {
     const canLeave =
       isOrderPlaced ||
       (await confirmAction({
-        title: t("courier.discard.title"),
-        message: t("courier.discard.message"),
-        confirmTitle: t("courier.discard.confirm"),
+        title: t(`${keyPrefix}.title`),
+        message: t(`${keyPrefix}.message`),
+        confirmTitle: t(`${keyPrefix}.confirm`),
         isDestructive: true,
       }));
     if (canLeave) navigation.dispatch(action);

@@ -1,11 +1,6 @@
+import { LANGUAGE_OPTIONS } from "../../constants/languages";
 import { useLanguage } from "../../hooks/useLanguage";
 import { ChipRow } from "../ui";
-
-// Each language is named in itself, so that a user who cannot read the current one finds theirs.
-const LANGUAGE_OPTIONS = [
-  { value: "id", label: "Indonesia" },
-  { value: "en", label: "English" },
-];
 
 const LanguageSwitch = ({ style }) => {
   const { language, setLanguage } = useLanguage();

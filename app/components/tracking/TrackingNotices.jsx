@@ -30,7 +30,7 @@ const TrackingNotices = ({ order }) => {
         />
       )}
       {status === "delivered" && paymentMethod === "cash" && (
-        <Notice icon="cash" title={t("tracking.payCash", { total })} />
+        <Notice icon="cash" title={t("tracking.payCash", { total, context: order.kind })} />
       )}
     </>
   );

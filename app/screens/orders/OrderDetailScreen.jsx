@@ -8,8 +8,7 @@ import OrderStops from "../../components/orders/OrderStops";
 import OrderSummary from "../../components/orders/OrderSummary";
 import OrderTimeline from "../../components/orders/OrderTimeline";
 import ParcelDetails from "../../components/orders/ParcelDetails";
-import { QueryView, Screen, Skeleton } from "../../components/ui";
-import { radii } from "../../constants/theme";
+import { BlockSkeleton, QueryView, Screen } from "../../components/ui";
 import { useAcknowledgeOutcome } from "../../hooks/orders/useAcknowledgeOutcome";
 import { useOrder } from "../../hooks/orders/useOrder";
 
@@ -19,7 +18,6 @@ const OrderDetailScreen = ({ route }) => {
   const { t } = useTranslation();
   const query = useOrder(route.params.orderId);
   useAcknowledgeOutcome(query.data);
-  const skeleton = SKELETON_HEIGHTS.map((height) => <Skeleton key={height} height={height} radius={radii.xl} />);
 
   return (
     <Screen
@@ -29,7 +27,7 @@ const OrderDetailScreen = ({ route }) => {
       onRefresh={query.refetch}
       footer={query.data && <OrderDetailAction order={query.data} />}
     >
-      <QueryView query={query} skeleton={skeleton}>
+      <QueryView query={query} skeleton={<BlockSkeleton blockHeights={SKELETON_HEIGHTS} />}>
         {(order) => (
           <>
             <OrderSummary order={order} />

@@ -1,5 +1,6 @@
 """The link to an order's public tracking page. An order has at most one link at a time."""
 
+import re
 import secrets
 from uuid import UUID
 
@@ -7,13 +8,14 @@ from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.notifications.sms import queue_sms, shorten_name
 from serba.orders.errors import OrderNotShareableError
 from serba.orders.models import Order
-from serba.orders.queries import lock_order
+from serba.orders.queries import ORDERS_WITH_PARTIES, lock_order
 from serba.orders.rules import can_share
 from serba.orders.transitions import publish_order
 from serba.users.models import Language
 
 SHARE_PATH = "/share"
 TOKEN_BYTES = 16
+TOKEN_PATTERN = re.compile(r"[A-Za-z0-9_-]{22}")
 PICKUP_TEXTS = {
     Language.INDONESIAN: "Serba: paket dari {sender} sedang diantar ({plate}).{code_text} Lacak: {url}",
     Language.ENGLISH: "Serba: a parcel from {sender} is on its way ({plate}).{code_text} Track it: {url}",
@@ -22,6 +24,12 @@ CODE_TEXTS = {
     Language.INDONESIAN: " Sebutkan kode {code} saat paket diterima.",
     Language.ENGLISH: " Give code {code} when you receive it.",
 }
+
+
+async def find_shared_order(uow: UnitOfWork, token: str) -> Order | None:
+    if not TOKEN_PATTERN.fullmatch(token):
+        return None
+    return await uow.session.scalar(ORDERS_WITH_PARTIES.where(Order.share_token == token))
 
 
 def ensure_share_url(uow: UnitOfWork, order: Order) -> str:

@@ -4,6 +4,7 @@ import { createUserStore } from "./createUserStore";
 export const useDriverModeStore = createUserStore(() => ({
   jobOutcome: null,
   offerCardHeight: 0,
+  lastReportedAt: 0,
   isPositionLost: false,
   isBackgroundUnavailable: false,
 }));

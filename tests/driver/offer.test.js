@@ -1,0 +1,116 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import {
+  advanceTime,
+  apiError,
+  fakeApi,
+  fakeSocketServer,
+  getCurrentRoute,
+  networkError,
+  pressButton,
+  renderScreen,
+  setAppState,
+} from "../support";
+import { buildJob, buildOffer, ONLINE_FIELDS, stubDriver } from "./driverModels";
+
+const OtherScreen = () => null;
+
+const renderOnlineDriver = async () => {
+  stubDriver(ONLINE_FIELDS);
+  fakeApi.on("getOffer", { offer: null });
+  const app = await renderScreen(OtherScreen);
+  await waitFor(() => expect(app.services.backgroundLocation.isRunning).toBe(true));
+  return app;
+};
+
+const emitOffer = async (fields) => {
+  await fakeSocketServer.emit("order:offer", buildOffer(fields));
+  return screen.findByTestId("offer-card");
+};
+
+const waitForCardToClose = () => waitFor(() => expect(screen.queryByTestId("offer-card")).toBeNull());
+
+test("shows the fare, the earning and the pickup distance over another screen", async () => {
+  await renderOnlineDriver();
+
+  expect(await emitOffer()).toHaveTextContent(/Rp20\.000.*You earn Rp16\.000.*1\.2 km from you/);
+});
+
+test("a cash food offer shows the amount to advance", async () => {
+  await renderOnlineDriver();
+
+  await emitOffer({ kind: "food", paymentMethod: "cash", cashToAdvance: 50_000, cashToCollect: 58_000 });
+
+  expect(screen.getByText("Pay the restaurant Rp50.000 first")).toBeOnTheScreen();
+});
+
+test("accepting opens Driver mode", async () => {
+  await renderOnlineDriver();
+  await emitOffer();
+  fakeApi.on("acceptOffer", buildJob("accepted"));
+
+  await pressButton("Accept");
+
+  await waitFor(() => expect(getCurrentRoute()).toMatchObject({ params: { screen: "DriverMode" } }));
+});
+
+test("declining closes the card and tells the server", async () => {
+  await renderOnlineDriver();
+  await emitOffer();
+
+  await pressButton("Decline");
+
+  await waitForCardToClose();
+  expect(fakeApi.getRequests("declineOffer")).toHaveLength(1);
+});
+
+test("accepting a stale offer closes the card with the reason", async () => {
+  await renderOnlineDriver();
+  await emitOffer();
+  fakeApi.on("acceptOffer", apiError(409, "offer_closed"));
+
+  await pressButton("Accept");
+
+  await waitForCardToClose();
+  expect(await screen.findByText("That order is no longer available.")).toBeOnTheScreen();
+});
+
+test("a lost response to Accept still opens the job", async () => {
+  await renderOnlineDriver();
+  await emitOffer();
+  fakeApi.on("acceptOffer", networkError());
+  stubDriver({ ...ONLINE_FIELDS, activeJob: buildJob("accepted") });
+
+  await pressButton("Accept");
+
+  await waitFor(() => expect(getCurrentRoute()).toMatchObject({ params: { screen: "DriverMode" } }));
+});
+
+test("the card closes at the deadline without an event", async () => {
+  jest.useFakeTimers();
+  await renderOnlineDriver();
+  await emitOffer({ expiresInSeconds: 4 });
+
+  await advanceTime(4_250);
+
+  await waitForCardToClose();
+});
+
+test("an offer that was missed appears after a reconnect", async () => {
+  await renderOnlineDriver();
+  await setAppState("background");
+  fakeApi.on("getOffer", { offer: buildOffer() });
+
+  await setAppState("active");
+
+  expect(await screen.findByTestId("offer-card")).toBeOnTheScreen();
+});
+
+test("an offer in the background shows one notification", async () => {
+  const { services } = await renderOnlineDriver();
+  await setAppState("background");
+
+  await emitOffer();
+
+  expect(services.push.localNotifications).toMatchObject([{ title: "New order, Rp20.000", channel: "offers" }]);
+});

@@ -11,9 +11,12 @@ DATA_DIRECTORY = SERVER_DIRECTORY / "dev" / "data"
 class DevSettings(Settings):
     database_url: str = "postgresql://localhost/serba"
     database_pool_size: int = 5
+    database_pool_timeout_seconds: float = 30
     redis_url: str = "redis://localhost:6379/0"
     secret_key: SecretStr = SecretStr(f"{DEVELOPMENT_SECRET_PREFIX}-secret-key-of-serba")
     public_url: str = ""
+    codes_per_address_per_hour: int = 1_000_000
+    codes_per_hour: int = 1_000_000
     api_port: int = 8000
     map_extract: Path | None = None
     is_simulation_enabled: bool = True

@@ -11,6 +11,7 @@ from serba.infrastructure.connectivity import check_connections
 from serba.infrastructure.discovery import import_modules
 from serba.infrastructure.error_handlers import PayloadTooLargeMiddleware, add_error_handlers
 from serba.infrastructure.openapi import ERROR_RESPONSES
+from serba.infrastructure.request_logging import RequestLoggingMiddleware
 from serba.infrastructure.resources import Resources
 from serba.infrastructure.storage import MEDIA_PATH, MediaFiles, get_file_path
 from serba.realtime.hub import EventHub
@@ -34,7 +35,11 @@ def create_api() -> FastAPI:
         lifespan=run_lifespan,
         responses=ERROR_RESPONSES,
         generate_unique_id_function=lambda route: to_camel(route.name),
-        middleware=[Middleware(PayloadTooLargeMiddleware), Middleware(RequestBodyLimitMiddleware, MAX_BODY_BYTES)],
+        middleware=[
+            Middleware(RequestLoggingMiddleware),
+            Middleware(PayloadTooLargeMiddleware),
+            Middleware(RequestBodyLimitMiddleware, MAX_BODY_BYTES),
+        ],
         openapi_url=None,
     )
     add_error_handlers(app)

@@ -4,7 +4,7 @@ import secrets
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import Select, func, select, update
+from sqlalchemy import Select, delete, func, select, update
 
 from serba.auth.errors import CodeAttemptsExceededError, CodeExpiredError, WrongCodeError
 from serba.auth.models import SmsCode
@@ -13,7 +13,10 @@ from serba.infrastructure.clock import get_remaining_seconds
 from serba.infrastructure.database import with_row_lock
 from serba.infrastructure.errors import RateLimitedError
 from serba.infrastructure.hashing import compute_keyed_hash, hash_secret, verify_secret
-from serba.infrastructure.unit_of_work import UnitOfWork
+from serba.infrastructure.rate_limits import RateLimit, consume_rate_limit, get_network
+from serba.infrastructure.resources import Resources
+from serba.infrastructure.unit_of_work import UnitOfWork, open_unit_of_work
+from serba.providers.errors import ProviderError
 from serba.providers.sms import SmsMessage
 from serba.users.models import Language
 
@@ -42,12 +45,39 @@ async def check_code_limit(uow: UnitOfWork, phone_hash: str) -> None:
         raise RateLimitedError(limit_name="codes_per_phone", retry_after_seconds=retry_after_seconds)
 
 
-async def send_code(uow: UnitOfWork, *, phone: str, language: Language) -> CodeResponse:
-    phone_hash = compute_keyed_hash(uow.settings, phone)
-    await check_code_limit(uow, phone_hash)
+async def consume_sender_limits(resources: Resources, client_address: str) -> None:
+    """Bound what one client, and all clients together, can spend on SMS by naming many numbers."""
+    settings = resources.settings
+    address_limit = RateLimit("codes_per_address", settings.codes_per_address_per_hour, CODE_LIMIT_WINDOW)
+    await consume_rate_limit(resources, address_limit, compute_keyed_hash(settings, get_network(client_address)))
+    await consume_rate_limit(resources, RateLimit("codes_in_total", settings.codes_per_hour, CODE_LIMIT_WINDOW), "all")
+
+
+async def store_code(resources: Resources, *, phone: str, code: str, client_address: str) -> UUID:
+    phone_hash = compute_keyed_hash(resources.settings, phone)
+    async with open_unit_of_work(resources) as uow:
+        await check_code_limit(uow, phone_hash)
+        await consume_sender_limits(resources, client_address)
+        sms_code = SmsCode(phone_hash=phone_hash, code_hash=await hash_secret(uow.settings, code), created_at=uow.now)
+        uow.session.add(sms_code)
+    return sms_code.id
+
+
+async def discard_code(resources: Resources, code_id: UUID) -> None:
+    """Give an unsent code back to the hourly limit. One that was guessed at stays, so that guesses remain limited."""
+    async with resources.create_session.begin() as session:
+        await session.execute(delete(SmsCode).filter_by(id=code_id, failed_attempt_count=0, used_at=None))
+
+
+async def send_code(resources: Resources, *, phone: str, language: Language, client_address: str) -> CodeResponse:
+    """The code is committed first, so that no connection waits for the SMS provider."""
     code = f"{secrets.randbelow(1_000_000):06}"
-    uow.session.add(SmsCode(phone_hash=phone_hash, code_hash=await hash_secret(uow.settings, code), created_at=uow.now))
-    await uow.providers.sms.send_sms(SmsMessage(phone=phone, text=SMS_TEMPLATES[language].format(code=code)))
+    code_id = await store_code(resources, phone=phone, code=code, client_address=client_address)
+    try:
+        await resources.providers.sms.send_sms(SmsMessage(phone=phone, text=SMS_TEMPLATES[language].format(code=code)))
+    except ProviderError:
+        await discard_code(resources, code_id)
+        raise
     return CodeResponse(
         phone=phone, resend_in_seconds=RESEND_DELAY_SECONDS, expires_in_seconds=int(CODE_LIFETIME.total_seconds())
     )

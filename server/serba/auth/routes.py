@@ -1,13 +1,13 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Path
+from fastapi import APIRouter, Path, Request
 
 from serba.auth import codes, service
 from serba.auth.dependencies import IDEMPOTENCY_KEY_PATTERN, CurrentSession, CurrentUser
 from serba.auth.models import UserSession
 from serba.auth.schemas import CodeRequest, CodeResponse, SignInResponse, StoredResponse, VerifyRequest
 from serba.auth.sessions import revoke_sessions
-from serba.infrastructure.dependencies import UnitOfWorkDep
+from serba.infrastructure.dependencies import ResourcesDep, UnitOfWorkDep
 from serba.infrastructure.errors import NotFoundError
 from serba.infrastructure.idempotency_models import IdempotencyKey
 from serba.users.phone_numbers import normalize_phone_number
@@ -16,8 +16,13 @@ router = APIRouter(tags=["auth"])
 
 
 @router.post("/auth/code")
-async def request_code(body: CodeRequest, uow: UnitOfWorkDep) -> CodeResponse:
-    return await codes.send_code(uow, phone=normalize_phone_number(body.phone), language=body.language)
+async def request_code(body: CodeRequest, request: Request, resources: ResourcesDep) -> CodeResponse:
+    return await codes.send_code(
+        resources,
+        phone=normalize_phone_number(body.phone),
+        language=body.language,
+        client_address=request.client.host if request.client else "",
+    )
 
 
 @router.post("/auth/verify")

@@ -25,6 +25,7 @@ INQUIRY_RATE_LIMIT = RateLimit("bill_inquiry", max_count=30, window=timedelta(mi
 async def inquire_account(
     uow: UnitOfWork, user_id: UUID, account: CustomerAccount, month_count: int | None = None
 ) -> InquiryResult:
+    await uow.release_connection()
     await consume_rate_limit(uow.resources, INQUIRY_RATE_LIMIT, user_id)
     request = InquiryRequest(
         provider_code=account.provider.code,

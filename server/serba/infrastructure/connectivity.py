@@ -1,9 +1,13 @@
-from redis.exceptions import RedisError
+import redis.exceptions
+import sqlalchemy.exc
 from sqlalchemy import select
-from sqlalchemy.exc import DBAPIError
 
 from serba.infrastructure.errors import ServiceUnavailableError
 from serba.infrastructure.resources import Resources
+
+# Failures after which the same request can succeed, because the pools reconnect on their next use.
+DATABASE_OUTAGE_ERRORS = (sqlalchemy.exc.OperationalError, sqlalchemy.exc.InterfaceError, sqlalchemy.exc.TimeoutError)
+REDIS_OUTAGE_ERRORS = (redis.exceptions.ConnectionError, redis.exceptions.TimeoutError, redis.exceptions.ReadOnlyError)
 
 
 async def check_connections(resources: Resources) -> None:
@@ -11,9 +15,9 @@ async def check_connections(resources: Resources) -> None:
     try:
         async with resources.engine.connect() as connection:
             await connection.execute(select(1))
-    except DBAPIError as error:
+    except DATABASE_OUTAGE_ERRORS as error:
         raise ServiceUnavailableError(dependency="DATABASE_URL") from error
     try:
         await resources.redis.ping()
-    except RedisError as error:
+    except REDIS_OUTAGE_ERRORS as error:
         raise ServiceUnavailableError(dependency="REDIS_URL") from error

@@ -9,6 +9,8 @@ from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
 CONNECT_TIMEOUT_SECONDS = 5
+# Without it, a query to a host that has disappeared waits for the kernel's 15 minutes of retransmissions.
+TCP_USER_TIMEOUT_MILLISECONDS = 10_000
 
 
 def get_enum_values(enum_class: type[StrEnum]) -> list[str]:
@@ -43,13 +45,14 @@ class Entity(Base):
     created_at: Mapped[datetime] = mapped_column(sort_order=-1)
 
 
-def create_engine(database_url: str, *, pool_size: int) -> AsyncEngine:
+def create_engine(database_url: str, *, pool_size: int, pool_timeout_seconds: float = 30) -> AsyncEngine:
     return create_async_engine(
         database_url,
         pool_size=pool_size,
         max_overflow=0,
+        pool_timeout=pool_timeout_seconds,
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "tcp_user_timeout": TCP_USER_TIMEOUT_MILLISECONDS},
     )
 
 

@@ -1,5 +1,7 @@
 """Convert every failure to the `{code, message, details}` response."""
 
+import logging
+
 from fastapi import FastAPI, Request
 from fastapi.encoders import jsonable_encoder
 from fastapi.exceptions import RequestValidationError
@@ -9,8 +11,12 @@ from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from serba.infrastructure import errors
+from serba.infrastructure.connectivity import DATABASE_OUTAGE_ERRORS, REDIS_OUTAGE_ERRORS
 from serba.infrastructure.idempotency import RepeatedRequestError
+from serba.infrastructure.request_logging import REQUEST_ID_HEADER
 from serba.providers.errors import InvalidSignatureError, ProviderError
+
+logger = logging.getLogger(__name__)
 
 MAX_REPORTED_FIELDS = 20
 
@@ -57,7 +63,17 @@ class PayloadTooLargeMiddleware:
         await self.app(scope, receive, send_or_replace)
 
 
+async def handle_outage(request: Request, error: Exception) -> JSONResponse:
+    """A connection can fail during the commit, so the client must treat the outcome as unknown."""
+    dependency = "DATABASE_URL" if isinstance(error, DATABASE_OUTAGE_ERRORS) else "REDIS_URL"
+    logger.warning("dependency=%s is unavailable", dependency, exc_info=error)
+    return create_error_response(errors.ServiceUnavailableError(dependency=dependency))
+
+
 def add_error_handlers(app: FastAPI) -> None:
+    for error_type in (*DATABASE_OUTAGE_ERRORS, *REDIS_OUTAGE_ERRORS):
+        app.add_exception_handler(error_type, handle_outage)
+
     @app.exception_handler(errors.ApiError)
     async def handle_api_error(request: Request, error: errors.ApiError) -> JSONResponse:
         return create_error_response(error)
@@ -86,8 +102,12 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(ProviderError)
     async def handle_provider_error(request: Request, error: ProviderError) -> JSONResponse:
+        logger.warning("%s", error)
         return create_error_response(errors.ServiceUnavailableError(dependency=error.provider_name))
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
-        return create_error_response(errors.InternalError())
+        # This handler runs outside every middleware, so it adds the header itself.
+        response = create_error_response(errors.InternalError())
+        response.headers[REQUEST_ID_HEADER] = request.scope["request_id"]
+        return response

@@ -36,9 +36,20 @@ class Idempotency:
     path: str
     status_code: int
 
-    async def claim_key(self, body: BaseModel) -> None:
+    def compute_fingerprint(self, body: BaseModel) -> str:
         payload = json.dumps([self.path, body.model_dump(mode="json", exclude=SECRET_FIELDS)], sort_keys=True)
-        fingerprint = sha256(payload.encode()).hexdigest()
+        return sha256(payload.encode()).hexdigest()
+
+    async def replay_if_repeated(self, body: BaseModel) -> None:
+        """End a repeated request without claiming the key. A route that calls a provider claims it after the call."""
+        first_record = await self.uow.session.get(IdempotencyKey, (self.user_id, self.key))
+        if first_record is None:
+            return
+        if first_record.request_fingerprint != self.compute_fingerprint(body):
+            raise IdempotencyKeyReusedError(key=self.key)
+        raise RepeatedRequestError(first_record)
+
+    async def claim_key(self, body: BaseModel) -> None:
         # The insert waits for a concurrent transaction with the same key to commit or roll back.
         record = await self.uow.session.scalar(
             insert(IdempotencyKey)
@@ -46,19 +57,17 @@ class Idempotency:
                 user_id=self.user_id,
                 key=self.key,
                 created_at=self.uow.now,
-                request_fingerprint=fingerprint,
+                request_fingerprint=self.compute_fingerprint(body),
                 status_code=self.status_code,
             )
             .on_conflict_do_nothing()
             .returning(IdempotencyKey)
         )
-        if record is not None:
-            self.record = record
-            return
-        first_record = await self.uow.session.get_one(IdempotencyKey, (self.user_id, self.key))
-        if first_record.request_fingerprint != fingerprint:
+        if record is None:
+            await self.replay_if_repeated(body)
+            # The first record expired between the two statements.
             raise IdempotencyKeyReusedError(key=self.key)
-        raise RepeatedRequestError(first_record)
+        self.record = record
 
     def store_response[T: BaseModel](self, response: T) -> T:
         self.record.response_body = response.model_dump(mode="json")

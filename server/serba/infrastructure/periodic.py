@@ -1,6 +1,7 @@
 import logging
 from collections.abc import Awaitable, Callable, Coroutine
 from dataclasses import dataclass
+from datetime import timedelta
 from enum import StrEnum
 from typing import Any
 from uuid import UUID
@@ -13,6 +14,8 @@ from serba.infrastructure.unit_of_work import UnitOfWork, open_unit_of_work
 logger = logging.getLogger(__name__)
 
 BATCH_SIZE = 200
+# The next run takes the remaining rows, so one slow provider cannot occupy a worker for BATCH_SIZE timeouts.
+MAX_BATCH_DURATION = timedelta(seconds=5)
 
 
 class Queue(StrEnum):
@@ -44,7 +47,10 @@ async def process_due_rows(
     """
     async with resources.create_session() as session:
         row_ids = list(await session.scalars(due_ids.limit(BATCH_SIZE)))
+    deadline = resources.clock.now() + MAX_BATCH_DURATION
     for row_id in row_ids:
+        if resources.clock.now() >= deadline:
+            return
         try:
             async with open_unit_of_work(resources) as uow:
                 await process_row(uow, row_id)

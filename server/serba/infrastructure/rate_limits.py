@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 from datetime import timedelta
+from ipaddress import IPv6Address, IPv6Network
 from math import ceil
 from uuid import uuid4
 
@@ -12,6 +13,15 @@ class RateLimit:
     name: str
     max_count: int
     window: timedelta
+
+
+def get_network(client_address: str) -> str:
+    """Return the subject of a per-address limit. One IPv6 subscriber owns a whole /64."""
+    try:
+        address = IPv6Address(client_address)
+    except ValueError:
+        return client_address
+    return str(address.ipv4_mapped or IPv6Network((int(address), 64), strict=False))
 
 
 async def consume_rate_limit(resources: Resources, limit: RateLimit, subject: object) -> None:

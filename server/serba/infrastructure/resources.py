@@ -1,4 +1,5 @@
 from datetime import date
+from functools import partial
 
 from redis.asyncio import BlockingConnectionPool, Redis
 from sqlalchemy.ext.asyncio import async_sessionmaker
@@ -18,10 +19,13 @@ class Resources:
         self.settings = settings
         self.providers = providers
         self.clock = clock
-        self.engine = create_engine(settings.database_url, pool_size=settings.database_pool_size)
+        create_pool = partial(
+            create_engine, settings.database_url, pool_timeout_seconds=settings.database_pool_timeout_seconds
+        )
+        self.engine = create_pool(pool_size=settings.database_pool_size)
         self.create_session = async_sessionmaker(self.engine, expire_on_commit=False)
         # Attempt counters commit while the request holds a connection; sharing its pool could deadlock.
-        self.attempt_engine = create_engine(settings.database_url, pool_size=ATTEMPT_POOL_SIZE)
+        self.attempt_engine = create_pool(pool_size=ATTEMPT_POOL_SIZE)
         self.create_attempt_session = async_sessionmaker(self.attempt_engine, expire_on_commit=False)
         self.redis = Redis.from_pool(BlockingConnectionPool.from_url(settings.redis_url, decode_responses=True))
 

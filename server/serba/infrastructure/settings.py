@@ -1,5 +1,5 @@
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, Literal
 from zoneinfo import ZoneInfo
 
 from pydantic import AfterValidator, Field, SecretStr
@@ -37,6 +37,7 @@ class Settings(MapSettings):
 
     database_url: str
     database_pool_size: int = 10
+    database_pool_timeout_seconds: float = 8
     redis_url: str
     redis_prefix: str = "serba"
     secret_key: Secret
@@ -45,3 +46,8 @@ class Settings(MapSettings):
     upload_directory: Path = SERVER_DIRECTORY / "data" / "uploads"
     traffic_duration_factor: float = 2.3
     commission_pct: int = Field(default=20, ge=0, le=100)
+    # Mobile operators put many subscribers behind one address.
+    codes_per_address_per_hour: int = Field(default=100, ge=1)
+    codes_per_hour: int = Field(default=10_000, ge=1)
+    metrics_token: Secret | None = None
+    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"

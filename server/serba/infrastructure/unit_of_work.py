@@ -32,6 +32,13 @@ class UnitOfWork:
     def today(self) -> date:
         return self.resources.get_today()
 
+    async def release_connection(self) -> None:
+        """Return the connection before a provider call, so that a slow provider cannot exhaust the pool.
+
+        Call this before any write or lock: it ends the transaction, and the next statement begins another.
+        """
+        await self.session.commit()
+
     def run_after_commit(self, callback: CommitCallback) -> None:
         """A callback runs at most once and may fail, so a periodic task or a refetch must make up for a lost one."""
         self.commit_callbacks.append(callback)
@@ -45,9 +52,10 @@ class UnitOfWork:
 async def open_unit_of_work(resources: Resources, *, is_attempt: bool = False) -> AsyncIterator[UnitOfWork]:
     """Commit when the block ends, or roll back when it raises. `is_attempt` selects the pool for attempt counters."""
     create_session = resources.create_attempt_session if is_attempt else resources.create_session
-    async with create_session.begin() as session:
+    async with create_session() as session:
         uow = UnitOfWork(resources, session)
         yield uow
+        await session.commit()
     for callback in uow.commit_callbacks:
         try:
             await callback()

@@ -4,8 +4,7 @@ from urllib.parse import unquote, urlsplit
 
 import aiosmtplib
 
-from serba.providers.errors import ProviderError
-from serba.providers.signed_http import TIMEOUT_SECONDS
+from serba.providers.calls import TIMEOUT_SECONDS, guard_call
 
 
 class MailSender(Protocol):
@@ -26,7 +25,7 @@ class SmtpMailSender:
         message["To"] = recipient
         message["Subject"] = subject
         message.set_content(text)
-        try:
+        async with guard_call("mail", "SMTP", self.timeout_seconds, (aiosmtplib.SMTPException, OSError)):
             await aiosmtplib.send(
                 message,
                 hostname=self.url.hostname,
@@ -34,7 +33,4 @@ class SmtpMailSender:
                 username=self.url.username and unquote(self.url.username),
                 password=self.url.password and unquote(self.url.password),
                 use_tls=self.url.scheme == "smtps",
-                timeout=self.timeout_seconds,
             )
-        except aiosmtplib.SMTPException as error:
-            raise ProviderError("mail", type(error).__name__) from None

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import StrictInt
 
+from serba.providers.errors import ProviderError
 from serba.providers.signed_http import ProviderMessage, SignedHttpClient, verify_signature
 
 
@@ -68,6 +69,12 @@ class PaymentGateway(Protocol):
     def verify_webhook(self, body: bytes, signature: str) -> None: ...
 
 
+def require_reference[T: (ChargeStatus, PayoutStatus)](reply: T, reference: UUID) -> T:
+    if reply.reference != reference:
+        raise ProviderError("payment_gateway", f"reference={reference} got a reply for reference={reply.reference}")
+    return reply
+
+
 class HttpPaymentGateway:
     def __init__(self, client: SignedHttpClient) -> None:
         self.client = client
@@ -76,16 +83,18 @@ class HttpPaymentGateway:
         return await self.client.post_message("/charges", request, Charge)
 
     async def get_charge_status(self, reference: UUID) -> ChargeStatus:
-        return await self.client.post_message("/charges/status", StatusRequest(reference=reference), ChargeStatus)
+        reply = await self.client.post_message("/charges/status", StatusRequest(reference=reference), ChargeStatus)
+        return require_reference(reply, reference)
 
     async def get_account_holder(self, account: BankAccountReference) -> AccountHolder:
         return await self.client.post_message("/bank-accounts/holder", account, AccountHolder)
 
     async def create_payout(self, request: PayoutRequest) -> PayoutStatus:
-        return await self.client.post_message("/payouts", request, PayoutStatus)
+        return require_reference(await self.client.post_message("/payouts", request, PayoutStatus), request.reference)
 
     async def get_payout_status(self, reference: UUID) -> PayoutStatus:
-        return await self.client.post_message("/payouts/status", StatusRequest(reference=reference), PayoutStatus)
+        reply = await self.client.post_message("/payouts/status", StatusRequest(reference=reference), PayoutStatus)
+        return require_reference(reply, reference)
 
     def verify_webhook(self, body: bytes, signature: str) -> None:
         verify_signature(self.client.secret, body, signature)

@@ -6,11 +6,10 @@ import httpx
 from pydantic import BaseModel, ConfigDict, ValidationError
 from pydantic.alias_generators import to_camel
 
-from serba.providers.errors import InvalidSignatureError, ProviderError
+from serba.providers.calls import TIMEOUT_SECONDS, guard_call
+from serba.providers.errors import InvalidSignatureError
 
 SIGNATURE_HEADER = "X-Signature"
-# Below the app's 10 s timeout, so that the app receives our error.
-TIMEOUT_SECONDS = 8.0
 
 
 class ProviderMessage(BaseModel):
@@ -30,16 +29,15 @@ class SignedHttpClient:
     def __init__(self, provider_name: str, url: str, secret: str, timeout_seconds: float = TIMEOUT_SECONDS) -> None:
         self.provider_name = provider_name
         self.secret = secret
-        self.client = httpx.AsyncClient(base_url=url, timeout=timeout_seconds)
+        self.timeout_seconds = timeout_seconds
+        self.client = httpx.AsyncClient(base_url=url, timeout=None)
 
     async def post_message[T: ProviderMessage](self, path: str, message: ProviderMessage, reply_model: type[T]) -> T:
         body = message.model_dump_json().encode()
         headers = {"Content-Type": "application/json", SIGNATURE_HEADER: sign_body(self.secret, body)}
-        try:
+        failure_types = (httpx.HTTPError, InvalidSignatureError, ValidationError)
+        async with guard_call(self.provider_name, f"POST {path}", self.timeout_seconds, failure_types):
             response = await self.client.post(path, content=body, headers=headers)
             response.raise_for_status()
             verify_signature(self.secret, response.content, response.headers.get(SIGNATURE_HEADER, ""))
             return reply_model.model_validate_json(response.content)
-        except (httpx.HTTPError, InvalidSignatureError, ValidationError) as error:
-            # The cause is omitted because a validation error quotes the reply, which can hold personal data.
-            raise ProviderError(self.provider_name, f"POST {path} raised {type(error).__name__}") from None

@@ -8,6 +8,7 @@ from serba.auth.models import UserSession
 from serba.auth.sessions import authenticate_token
 from serba.infrastructure.errors import ApiError, InvalidRequestError, UnauthorizedError
 from serba.infrastructure.events import get_user_channel
+from serba.infrastructure.metrics import OPEN_SOCKETS
 from serba.infrastructure.resources import Resources
 from serba.infrastructure.unit_of_work import open_unit_of_work
 from serba.realtime.hub import EventHub
@@ -70,6 +71,7 @@ class Connection:
 
     async def run(self) -> None:
         channel = get_user_channel(self.user_id)
+        OPEN_SOCKETS.inc()
         try:
             await self.hub.subscribe(channel, self)
             await self.websocket.send_text(AuthOkEvent().model_dump_json())
@@ -77,6 +79,7 @@ class Connection:
                 task_group.create_task(self.forward_events())
                 task_group.create_task(self.handle_messages())
         finally:
+            OPEN_SOCKETS.dec()
             await self.hub.unsubscribe(channel, self)
 
     async def forward_events(self) -> None:

@@ -4,6 +4,7 @@ from collections.abc import Callable
 from contextlib import suppress
 from typing import Protocol, Self
 
+from redis.asyncio.client import PubSub
 from redis.exceptions import RedisError
 
 from serba.infrastructure.resources import Resources
@@ -24,25 +25,30 @@ class EventHub:
     """Delivers Redis pub/sub messages to this process's sockets over one connection."""
 
     def __init__(self, resources: Resources) -> None:
+        self.redis = resources.redis
         self.get_redis_key: Callable[[str], str] = resources.get_redis_key
-        self.pubsub = resources.redis.pubsub()
+        # A permanent subscription keeps the connection readable while no socket is open.
+        self.permanent_channel = resources.get_redis_key("hub")
+        # None while Redis is unreachable.
+        self.pubsub: PubSub | None = None
+        self.is_ready = asyncio.Event()
         self.subscribers: dict[str, set[Subscriber]] = {}
         self.confirmations: dict[str, asyncio.Event] = {}
 
     async def __aenter__(self) -> Self:
-        # A permanent subscription keeps the connection readable while no socket is open.
-        await self.pubsub.subscribe(self.get_redis_key("hub"))
-        self.reader_task = asyncio.create_task(self.read_messages())
+        self.reader_task = asyncio.create_task(self.keep_reading())
+        await self.is_ready.wait()
         return self
 
     async def __aexit__(self, *exception_info: object) -> None:
         self.reader_task.cancel()
         with suppress(asyncio.CancelledError):
             await self.reader_task
-        await self.pubsub.aclose()
 
     async def subscribe(self, channel_name: str, subscriber: Subscriber) -> None:
         """Return once Redis has confirmed the subscription, so that no later event is missed."""
+        if self.pubsub is None:
+            raise RedisError("The hub has no subscription connection")
         channel = self.get_redis_key(channel_name)
         self.subscribers.setdefault(channel, set()).add(subscriber)
         confirmation = self.confirmations.setdefault(channel, asyncio.Event())
@@ -56,21 +62,41 @@ class EventHub:
         if not subscribers:
             self.subscribers.pop(channel, None)
             self.confirmations.pop(channel, None)
-            with suppress(RedisError):
-                await self.pubsub.unsubscribe(channel)
+            if self.pubsub:
+                with suppress(RedisError):
+                    await self.pubsub.unsubscribe(channel)
 
-    async def read_messages(self) -> None:
+    async def keep_reading(self) -> None:
         while True:
             try:
-                message = await self.pubsub.get_message(timeout=None)
-            except RedisError:
-                logger.warning("The Redis subscription failed; closing sockets so that clients refetch")
-                for subscriber in set().union(*self.subscribers.values()):
-                    subscriber.handle_event_loss()
-                await asyncio.sleep(RECONNECT_DELAY_SECONDS)
-                continue
-            if message is not None:
-                self.dispatch_message(message["type"], message["channel"], message["data"])
+                async with self.redis.pubsub() as pubsub:
+                    await self.read_messages(pubsub)
+            except Exception:
+                logger.warning("The Redis subscription failed; closing sockets so that clients refetch", exc_info=True)
+            await asyncio.sleep(RECONNECT_DELAY_SECONDS)
+
+    async def read_messages(self, pubsub: PubSub) -> None:
+        await pubsub.subscribe(self.permanent_channel)
+        try:
+            while True:
+                message = await pubsub.get_message(timeout=None)
+                if message is None:
+                    continue
+                if message["channel"] == self.permanent_channel:
+                    # Confirmed once per connection, so also when the client library has reconnected by itself.
+                    self.report_event_loss()
+                    self.pubsub = pubsub
+                    self.is_ready.set()
+                else:
+                    self.dispatch_message(message["type"], message["channel"], message["data"])
+        finally:
+            self.pubsub = None
+            self.report_event_loss()
+
+    def report_event_loss(self) -> None:
+        for subscriber in set().union(*self.subscribers.values()):
+            subscriber.handle_event_loss()
+        self.confirmations.clear()
 
     def dispatch_message(self, message_type: str, channel: str, data: str) -> None:
         if message_type == "message":

@@ -4,6 +4,7 @@ from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from redis.exceptions import RedisError
 from starlette.websockets import WebSocketState
 
+from serba.infrastructure.connectivity import DATABASE_OUTAGE_ERRORS
 from serba.infrastructure.dependencies import ResourcesDep
 from serba.realtime.connection import CLOSE_TRY_AGAIN, Connection, SocketClosedError, authenticate_socket
 
@@ -19,7 +20,7 @@ async def serve_socket(websocket: WebSocket, resources: ResourcesDep) -> None:
         await Connection(websocket, websocket.app.state.event_hub, resources, user_session).run()
     except* SocketClosedError as group:
         close_code = next(error.close_code for error in group.exceptions if isinstance(error, SocketClosedError))
-    except* (WebSocketDisconnect, RedisError, TimeoutError):
+    except* (WebSocketDisconnect, RedisError, TimeoutError, *DATABASE_OUTAGE_ERRORS):
         pass
     if websocket.client_state == websocket.application_state == WebSocketState.CONNECTED:
         with suppress(WebSocketDisconnect):

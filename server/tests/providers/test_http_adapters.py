@@ -67,3 +67,19 @@ async def test_slow_reply_raises_provider_error(provider_server):
 
     with pytest.raises(ProviderError, match="Timeout"):
         await HttpSmsSender(provider_server.create_client(timeout_seconds=0.05)).send_sms(SMS)
+
+
+async def test_reply_that_keeps_arriving_hits_the_overall_timeout(provider_server):
+    provider_server.is_reply_endless = True
+
+    with pytest.raises(ProviderError, match="TimeoutError"):
+        await HttpSmsSender(provider_server.create_client(timeout_seconds=0.3)).send_sms(SMS)
+
+
+@pytest.mark.parametrize("method_name", ["get_charge_status", "get_payout_status"])
+async def test_reply_for_another_reference_raises_provider_error(provider_server, method_name):
+    provider_server.reply_body = {"reference": str(uuid4()), "status": "success", "amount": 50_000}
+    gateway = HttpPaymentGateway(provider_server.create_client())
+
+    with pytest.raises(ProviderError, match="got a reply for"):
+        await getattr(gateway, method_name)(CHARGE.reference)

@@ -17,6 +17,7 @@ from serba.wallet.topups import service as topups
 from serba.wallet.topups.schemas import TopupRequest
 from serba.wallet.transfers.service import create_transfer
 from serba.wallet.withdrawals import service as withdrawals
+from serba.wallet.withdrawals.bank_accounts import inquire_bank_account
 from serba.wallet.withdrawals.schemas import WithdrawalRequest
 
 
@@ -30,7 +31,9 @@ async def register_user(uow, phone, balance):
 
 async def create_topup(uow, user_id, amount):
     request = TopupRequest(amount=amount, method="virtual_account")
-    return (await topups.create_topup(uow, user_id=user_id, request=request)).id
+    topup = await topups.request_charge(uow, user_id=user_id, request=request)
+    await topups.record_topup(uow, topup)
+    return topup.id
 
 
 async def finish_topup(uow, topup_id, amount, status):
@@ -86,7 +89,8 @@ async def create_withdrawal(uow, user_id, amount):
         bank="bca", account_number="1234565", holder_name="SARI WULANDARI", amount=amount, pin="000000"
     )
     user = await uow.session.get_one(User, user_id)
-    return (await withdrawals.create_withdrawal(uow, user=user, request=request)).id
+    account = await inquire_bank_account(uow, user=user, request=request)
+    return (await withdrawals.create_withdrawal(uow, user=user, account=account, request=request)).id
 
 
 async def finish_withdrawal(uow, withdrawal_id, amount, status):

@@ -21,8 +21,10 @@ async def get_topup_options(user: CurrentUser, uow: UnitOfWorkDep) -> TopupOptio
 async def create_topup(
     body: TopupRequest, user: CurrentUser, uow: UnitOfWorkDep, idempotency: IdempotencyDep
 ) -> TopupResponse:
+    await idempotency.replay_if_repeated(body)
+    topup = await service.request_charge(uow, user_id=user.id, request=body)
     await idempotency.claim_key(body)
-    topup = await service.create_topup(uow, user_id=user.id, request=body)
+    await service.record_topup(uow, topup)
     return idempotency.store_response(service.serialize_topup(topup, uow.now))
 
 

@@ -53,7 +53,8 @@ async def get_topup(uow: UnitOfWork, *, user_id: UUID, topup_id: UUID) -> Topup:
     return topup
 
 
-async def create_topup(uow: UnitOfWork, *, user_id: UUID, request: TopupRequest) -> Topup:
+async def request_charge(uow: UnitOfWork, *, user_id: UUID, request: TopupRequest) -> Topup:
+    """Return an unsaved top-up. Nobody learns the payment code of one that is then refused or repeated."""
     if request.amount < MIN_TOPUP_AMOUNT:
         raise TopupBelowMinimumError(amount=request.amount, min_amount=MIN_TOPUP_AMOUNT)
     now = uow.now
@@ -68,7 +69,7 @@ async def create_topup(uow: UnitOfWork, *, user_id: UUID, request: TopupRequest)
         expires_at=now + TOPUP_LIFETIME,
         next_check_at=now + STATUS_CHECK_INTERVAL,
     )
-    # The gateway is called before the wallet is locked. Nobody learns the payment code of a refused top-up.
+    await uow.release_connection()
     charge = await uow.providers.payment_gateway.create_charge(
         ChargeRequest(
             reference=topup.id,
@@ -78,15 +79,18 @@ async def create_topup(uow: UnitOfWork, *, user_id: UUID, request: TopupRequest)
             expires_at=topup.expires_at,
         )
     )
-    available_amount = await calculate_receivable_amount(uow, await lock_account(uow, user_id))
-    if request.amount > available_amount:
+    topup.payment_code = charge.payment_code
+    return topup
+
+
+async def record_topup(uow: UnitOfWork, topup: Topup) -> None:
+    available_amount = await calculate_receivable_amount(uow, await lock_account(uow, topup.user_id))
+    if topup.amount > available_amount:
         raise BalanceCapExceededError(available_amount=available_amount, balance_cap=BALANCE_CAP)
 
-    topup.payment_code = charge.payment_code
     uow.session.add(topup)
     details = TransactionDetails(TransactionType.TOPUP, TransactionSource.TOPUP, topup.id, variant=topup.channel)
-    add_transaction(uow, user_id, topup.amount, details, TransactionStatus.PENDING)
-    return topup
+    add_transaction(uow, topup.user_id, topup.amount, details, TransactionStatus.PENDING)
 
 
 async def set_topup_status(uow: UnitOfWork, topup: Topup, status: TransactionStatus) -> None:

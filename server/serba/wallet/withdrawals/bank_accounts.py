@@ -21,6 +21,7 @@ def is_same_name(first_name: str, second_name: str) -> bool:
 
 
 async def inquire_bank_account(uow: UnitOfWork, *, user: User, request: BankAccountRequest) -> BankAccountInquiry:
+    await uow.release_connection()
     await consume_rate_limit(uow.resources, INQUIRY_LIMIT, user.id)
     holder = await uow.providers.payment_gateway.get_account_holder(
         BankAccountReference(bank=request.bank, account_number=request.account_number)

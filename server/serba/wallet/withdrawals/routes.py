@@ -33,9 +33,11 @@ async def inquire_bank_account(body: BankAccountRequest, user: CurrentUser, uow:
 async def create_withdrawal(
     body: WithdrawalRequest, user: CurrentUser, uow: UnitOfWorkDep, idempotency: IdempotencyDep
 ) -> PaymentReceipt:
-    await idempotency.claim_key(body)
+    await idempotency.replay_if_repeated(body)
     await authorize_payout(uow, user, pin=body.pin)
-    withdrawal = await service.create_withdrawal(uow, user=user, request=body)
+    account = await bank_accounts.inquire_bank_account(uow, user=user, request=body)
+    await idempotency.claim_key(body)
+    withdrawal = await service.create_withdrawal(uow, user=user, account=account, request=body)
     return idempotency.store_response(await get_receipt(uow, user_id=user.id, transaction_id=withdrawal.hold_id))
 
 

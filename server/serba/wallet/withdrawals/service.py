@@ -16,10 +16,10 @@ from serba.wallet.holds import capture_hold, create_hold, get_open_hold, release
 from serba.wallet.limits import require_transfer_limits
 from serba.wallet.models import TransactionSource, TransactionStatus, TransactionType
 from serba.wallet.postings import TransactionDetails
-from serba.wallet.withdrawals.bank_accounts import inquire_bank_account, is_same_name
+from serba.wallet.withdrawals.bank_accounts import is_same_name
 from serba.wallet.withdrawals.errors import HolderNameMismatchError, PayoutAmountMismatchError
 from serba.wallet.withdrawals.models import Withdrawal
-from serba.wallet.withdrawals.schemas import WithdrawalRequest
+from serba.wallet.withdrawals.schemas import BankAccountInquiry, WithdrawalRequest
 
 logger = logging.getLogger(__name__)
 
@@ -39,9 +39,10 @@ RESULT_NOTIFICATIONS = {
 }
 
 
-async def create_withdrawal(uow: UnitOfWork, *, user: User, request: WithdrawalRequest) -> Withdrawal:
+async def create_withdrawal(
+    uow: UnitOfWork, *, user: User, account: BankAccountInquiry, request: WithdrawalRequest
+) -> Withdrawal:
     """Hold the amount. A periodic task calls the gateway, so no money leaves before the hold is committed."""
-    account = await inquire_bank_account(uow, user=user, request=request)
     if not is_same_name(account.holder_name, request.holder_name):
         raise HolderNameMismatchError()
     await require_transfer_limits(uow, user.id, request.amount)

@@ -1,9 +1,12 @@
 import { hasActiveJob } from "../../utils/orders";
 import ChatEntryRow from "../chat/ChatEntryRow";
+import ReportProblemLink from "../help/ReportProblemLink";
 import MapScreen from "../map/MapScreen";
 import DriverCard from "../orders/DriverCard";
 import OrderStops from "../orders/OrderStops";
 import OrderTimeline from "../orders/OrderTimeline";
+import HandoverCodeCard from "../safety/HandoverCodeCard";
+import SafetyButton from "../safety/SafetyButton";
 import { StaleDataNotice } from "../ui";
 import CancelOrderButton from "./CancelOrderButton";
 import ChangeDropoffButton from "./ChangeDropoffButton";
@@ -21,12 +24,18 @@ const ActiveTracking = ({ query }) => {
   const { data: order, dataUpdatedAt } = query;
 
   return (
-    <MapScreen map={<TrackingMap order={order} />} updatedAt={dataUpdatedAt} maxInitialHeight={INITIAL_SHEET_HEIGHT}>
+    <MapScreen
+      map={<TrackingMap order={order} />}
+      header={order.kind !== "food" && <SafetyButton order={order} />}
+      updatedAt={dataUpdatedAt}
+      maxInitialHeight={INITIAL_SHEET_HEIGHT}
+    >
       <StatusHeading order={order} updatedAt={dataUpdatedAt} />
       {!order.isUnderReview && <OrderProgress order={order} />}
       <StaleDataNotice query={query} />
       <TrackingNotices order={order} />
       {order.driver && <DriverCard driver={order.driver} />}
+      {order.driver && order.handover && <HandoverCodeCard order={order} />}
       {hasActiveJob(order) && <ChatEntryRow orderId={order.id} name={order.driver.name} />}
       <PaymentLine order={order} />
       {order.canCancel && <CancelOrderButton order={order} />}
@@ -34,6 +43,7 @@ const ActiveTracking = ({ query }) => {
       {order.canChangeDropoff && <ChangeDropoffButton order={order} />}
       <OrderTimeline order={order} variant="filled" />
       <OrderDetailsLink orderId={order.id} />
+      <ReportProblemLink orderId={order.id} />
     </MapScreen>
   );
 };

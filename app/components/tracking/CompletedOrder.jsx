@@ -6,6 +6,7 @@ import { showToast } from "../../stores/toastStore";
 import { triggerHaptic } from "../../utils/haptics";
 import { formatOrderStatus, formatServiceName, getFirstName } from "../../utils/orders";
 import { formatDistance } from "../../utils/units";
+import ReportProblemLink from "../help/ReportProblemLink";
 import OrderStops from "../orders/OrderStops";
 import OrderTimeline from "../orders/OrderTimeline";
 import { Divider, Notice, ReceiptCard, Screen } from "../ui";
@@ -58,6 +59,7 @@ const CompletedOrder = ({ query }) => {
       <OrderStops order={order} />
       <OrderTimeline order={order} />
       <OrderDetailsLink orderId={order.id} />
+      <ReportProblemLink orderId={order.id} />
     </Screen>
   );
 };

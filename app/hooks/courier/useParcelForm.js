@@ -3,6 +3,8 @@ import { useRef, useState } from "react";
 import { createParcelForm, parseParcelContacts, parseWeightKg } from "../../utils/parcelForm";
 import { useCurrentUser } from "../auth/useCurrentUser";
 
+const CHOICE_FIELDS = ["size", "hasHandoverCode"];
+
 /** The parcel's fields. Contact errors appear after the first `validate()`, which also focuses the first of them. */
 export const useParcelForm = (prefilledCourier) => {
   const { data: user } = useCurrentUser();
@@ -18,8 +20,8 @@ export const useParcelForm = (prefilledCourier) => {
   return {
     values,
     weightKg: parseWeightKg(values.weight),
-    courier: { ...contacts, note: values.note.trim() || null },
-    hasTypedText: Object.keys(changes).some((field) => field !== "size" && changes[field] !== ""),
+    courier: { ...contacts, note: values.note.trim() || null, hasHandoverCode: values.hasHandoverCode },
+    hasTypedText: Object.keys(changes).some((field) => !CHOICE_FIELDS.includes(field) && changes[field] !== ""),
     setValue,
     focusField,
     isInvalid: (field) => hasSubmitted && invalidFields.includes(field),

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import ReportProblemLink from "../../components/help/ReportProblemLink";
 import OrderDetailAction from "../../components/orders/OrderDetailAction";
 import OrderDriverSection from "../../components/orders/OrderDriverSection";
 import OrderItems from "../../components/orders/OrderItems";
@@ -37,6 +38,7 @@ const OrderDetailScreen = ({ route }) => {
             <OrderPayment order={order} />
             {order.driver && <OrderDriverSection order={order} />}
             <OrderTimeline order={order} />
+            <ReportProblemLink orderId={order.id} />
           </>
         )}
       </QueryView>

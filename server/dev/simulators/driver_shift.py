@@ -1,11 +1,11 @@
-"""One simulated driver, from going online to the end of one job. It uses only the public API and socket."""
+"""One simulated driver, from going online to the end of one job. It acts only through the public API and socket."""
 
 import asyncio
 import json
 import math
 from contextlib import suppress
 from typing import Any
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import httpx
 import polyline
@@ -15,6 +15,7 @@ from websockets.asyncio.client import ClientConnection, connect
 from dev.resources import DevResources
 from serba.drivers.models import SERVICES_BY_VEHICLE
 from serba.geo.schemas import Coordinates, Vehicle
+from serba.orders.models import Order
 
 STEP_SECONDS = 1
 OFFER_WAIT_STEPS = 8
@@ -140,6 +141,11 @@ class DriverShift:
                 return
             await self.report_position()
 
+    async def read_handover_code(self, order: Document) -> str | None:
+        """Stands in for the customer, who tells the driver the code."""
+        async with self.resources.create_session() as session:
+            return (await session.get_one(Order, UUID(order["id"]))).handover_code
+
     async def advance_job(self, order: Document) -> None:
         if order["status"] in ("accepted", "picked_up"):
             await self.drive_to_next_stop(order)
@@ -147,6 +153,8 @@ class DriverShift:
             await self.wait_at_stop()
         if self.is_job_unchanged(order):
             body = {"status": order["job"]["nextStatus"], "overrideReason": "Jalan berakhir sebelum titik tujuan."}
+            if order["handover"] and order["handover"]["isDue"]:
+                body["handoverCode"] = await self.read_handover_code(order)
             await self.call_api("POST", f"/driver/orders/{order['id']}/status", body)
             response = await self.call_api("GET", f"/orders/{order['id']}")
             self.order = response.json() if response.is_success else None

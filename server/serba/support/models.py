@@ -26,11 +26,13 @@ class TicketReason(StrEnum):
     NOT_RECEIVED = "not_received"
     MONEY_NOT_RECEIVED = "money_not_received"
     UNRECOGNIZED = "unrecognized"
+    WALLET_FROZEN = "wallet_frozen"
+    APP_PROBLEM = "app_problem"
     OTHER = "other"
 
 
 class SupportTicket(Entity):
-    """A user's conversation with the operators about one order or wallet transaction."""
+    """A user's conversation with the operators about an order, a wallet transaction or the account."""
 
     __tablename__ = "support_tickets"
     __table_args__ = (
@@ -40,10 +42,10 @@ class SupportTicket(Entity):
     )
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
-    # The order or wallet transaction that the user reported.
+    # The id of the order, the wallet transaction or, for the account, the user.
     subject_id: Mapped[UUID]
-    # The subject at the time of the report, in the terms of a WalletTransaction.
-    source: Mapped[TransactionSource]
+    # The subject at the time of the report, in the terms of a WalletTransaction. The account has no source.
+    source: Mapped[TransactionSource | None]
     ref_id: Mapped[UUID]
     variant: Mapped[str | None]
     title: Mapped[str | None]

@@ -1,6 +1,6 @@
 """Goodwill refunds, paid by the platform. Drivers, restaurants and billers keep what they received."""
 
-from uuid import UUID
+from uuid import uuid4
 
 from sqlalchemy import exists, func, select
 
@@ -48,19 +48,19 @@ async def calculate_refundable_amount(uow: UnitOfWork, ticket: SupportTicket) ->
     return max(0, await get_paid_amount(uow, ticket) - int(refunded_amount or 0))
 
 
-async def refund_ticket(uow: UnitOfWork, ticket: SupportTicket, *, refund_id: UUID, amount: int) -> None:
+async def refund_ticket(uow: UnitOfWork, ticket: SupportTicket, *, amount: int) -> None:
     if amount <= 0:
         raise ValueError(f"amount={amount} is not positive")
     # The wallet lock serializes the refunds of all tickets of this user.
     await lock_account(uow, ticket.user_id)
     refundable_amount = await calculate_refundable_amount(uow, ticket)
-    if amount > refundable_amount:
+    if ticket.source is None or amount > refundable_amount:
         raise RefundExceedsPaymentError(amount=amount, refundable_amount=refundable_amount)
     await credit_wallet(
         uow,
         user_id=ticket.user_id,
         amount=amount,
         from_account=AccountType.COMPENSATION,
-        reference=f"support:{refund_id}:refund",
+        reference=f"support:{ticket.id}:refund:{uuid4()}",
         details=TransactionDetails(TransactionType.REFUND, ticket.source, ticket.ref_id, ticket.variant, ticket.title),
     )

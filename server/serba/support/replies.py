@@ -31,19 +31,13 @@ def set_ticket_status(uow: UnitOfWork, ticket: SupportTicket, status: TicketStat
     uow.publish_event(ticket.user_id, TicketUpdateEvent(data=TicketSummary.model_validate(ticket)))
 
 
-async def reply_to_ticket(
-    uow: UnitOfWork, ticket_id: UUID, *, message_id: UUID, text: str, refund_amount: int = 0
-) -> SupportTicket:
-    """Answer, and refund `refund_amount` with the answer. A repeat of `message_id` changes nothing."""
+async def reply_to_ticket(uow: UnitOfWork, ticket_id: UUID, *, text: str, refund_amount: int = 0) -> SupportTicket:
+    """Answer, and refund `refund_amount` with the answer."""
     ticket = await lock_ticket(uow, ticket_id)
-    if await uow.session.get(SupportMessage, message_id):
-        return ticket
-
     if refund_amount:
-        await refund_ticket(uow, ticket, refund_id=message_id, amount=refund_amount)
+        await refund_ticket(uow, ticket, amount=refund_amount)
     uow.session.add(
         SupportMessage(
-            id=message_id,
             ticket_id=ticket.id,
             is_from_operator=True,
             text=text,

@@ -13,7 +13,7 @@ router = APIRouter(prefix="/support", tags=["support"])
 
 @router.get("/subjects/{subject_id}")
 async def get_support_subject(subject_id: UUID, user: CurrentUser, uow: UnitOfWorkDep) -> SupportSubject:
-    """Describe an order or a wallet transaction that the user wants to report."""
+    """Describe the order, wallet transaction or account that the user wants to report."""
     subject = await subjects.get_subject(uow, user_id=user.id, subject_id=subject_id)
     subject.ticket_id = await tickets.find_ticket_id(uow, user_id=user.id, subject_id=subject_id)
     return subject

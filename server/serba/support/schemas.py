@@ -19,13 +19,13 @@ class TicketMessageRequest(RequestModel):
 
 
 class TicketRequest(TicketMessageRequest):
-    subject_id: UUID = Field(description="The id of an order or a wallet transaction.")
+    subject_id: UUID = Field(description="The id of an order, a wallet transaction or, for the account, the user.")
     reason: TicketReason
 
 
 class SubjectSummary(ResponseModel):
     subject_id: UUID
-    source: TransactionSource
+    source: TransactionSource | None = Field(description="Null for the account.")
     ref_id: UUID
     variant: str | None
     title: str | None

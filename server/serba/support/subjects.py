@@ -26,6 +26,20 @@ CUSTOMER_REASONS = {
 }
 DRIVER_REASONS = [Reason.WRONG_CHARGE, Reason.MONEY_NOT_RECEIVED, Reason.CUSTOMER_CONDUCT]
 WALLET_REASONS = [Reason.MONEY_NOT_RECEIVED, Reason.WRONG_CHARGE, Reason.UNRECOGNIZED]
+ACCOUNT_REASONS = [Reason.WALLET_FROZEN, Reason.UNRECOGNIZED, Reason.APP_PROBLEM]
+
+
+def describe_account(uow: UnitOfWork, user_id: UUID) -> SupportSubject:
+    return SupportSubject(
+        subject_id=user_id,
+        source=None,
+        ref_id=user_id,
+        variant=None,
+        title=None,
+        amount=0,
+        occurred_at=uow.now,
+        reasons=[*ACCOUNT_REASONS, Reason.OTHER],
+    )
 
 
 def describe_order(order: Order, user_id: UUID) -> SupportSubject:
@@ -60,7 +74,9 @@ def describe_wallet_transaction(transaction: WalletTransaction) -> SupportSubjec
 
 
 async def get_subject(uow: UnitOfWork, *, user_id: UUID, subject_id: UUID) -> SupportSubject:
-    """Describe an order of which the user is a party, or one of the user's wallet transactions."""
+    """Describe the user's account, an order of which the user is a party, or one of the user's wallet transactions."""
+    if subject_id == user_id:
+        return describe_account(uow, user_id)
     is_party = or_(Order.user_id == user_id, Order.driver_id == user_id)
     if order := await uow.session.scalar(select(Order).where(Order.id == subject_id, is_party)):
         return describe_order(order, user_id)

@@ -37,6 +37,12 @@ async def test_transaction_can_be_reported(customer, ride):
     assert (ticket["status"], ticket["refId"], ticket["amount"]) == ("open", ride["id"], 20_000)
 
 
+async def test_account_can_be_reported(customer):
+    ticket = await create_ticket(customer, {"id": str(customer.id)})
+
+    assert (ticket["status"], ticket["source"]) == ("open", None)
+
+
 async def test_user_sees_operator_reply(customer, ticket, answer_ticket):
     await answer_ticket(ticket)
 

@@ -15,15 +15,19 @@ from hypothesis.stateful import (
     run_state_machine_as_test,
 )
 
+from serba.bills.tasks import refresh_products
 from serba.infrastructure.errors import ApiError
 from serba.infrastructure.unit_of_work import open_unit_of_work
 from serba.wallet.service import get_wallet
+from tests.wallet import support_operations
 from tests.wallet import wallet_operations as operations
 from tests.wallet.wallet_model import WalletModel
 
 INITIAL_BALANCES = [0, 9_000_000, 19_000_000]
 user_indexes = st.integers(0, len(INITIAL_BALANCES) - 1)
 amounts = st.sampled_from([9_999, 10_000, 1_000_000, 9_000_000, 10_000_000, 10_000_001]) | st.integers(1, 10_000_000)
+BILL_TOTAL = 102_500
+refund_amounts = st.sampled_from([1, BILL_TOTAL // 2, BILL_TOTAL, BILL_TOTAL + 1])
 results = st.sampled_from(["success", "failed"])
 phone_suffixes = count()
 
@@ -32,6 +36,7 @@ class WalletMachine(RuleBasedStateMachine):
     topups = Bundle("topups")
     holds = Bundle("holds")
     withdrawals = Bundle("withdrawals")
+    tickets = Bundle("tickets")
 
     def __init__(self, resources, loop):
         super().__init__()
@@ -150,6 +155,28 @@ class WalletMachine(RuleBasedStateMachine):
             model.sent_today -= amount
         withdrawal["is_pending"] = False
 
+    @rule(target=tickets, index=user_indexes, status=results)
+    def pay_and_report_bill(self, index, status):
+        model = self.models[index]
+        refusal = model.find_spending_refusal(BILL_TOTAL)
+        ticket_id = self.run(
+            support_operations.pay_and_report_bill, self.user_ids[index], status, expected_refusal=refusal
+        )
+        if refusal:
+            return multiple()
+        paid_amount = BILL_TOTAL if status == "success" else 0
+        model.balance -= paid_amount
+        return {"id": ticket_id, "model": model, "refundable_amount": paid_amount}
+
+    @rule(ticket=tickets, amounts=st.lists(refund_amounts, min_size=1, max_size=3))
+    def refund_ticket(self, ticket, amounts):
+        for amount in amounts:
+            refusal = "refund_exceeds_payment" if amount > ticket["refundable_amount"] else None
+            self.run(support_operations.refund_ticket, ticket["id"], amount, expected_refusal=refusal)
+            if not refusal:
+                ticket["refundable_amount"] -= amount
+                ticket["model"].balance += amount
+
     @invariant()
     def check_totals(self):
         wallets = [self.run(get_wallet, user_id) for user_id in self.user_ids]
@@ -159,6 +186,7 @@ class WalletMachine(RuleBasedStateMachine):
 
 async def test_wallet_matches_model(resources):
     """The `resources` fixture then verifies the ledger of all sequences."""
+    await refresh_products(resources)
     loop = asyncio.get_running_loop()
     # With 20 steps no user can exceed the rate limit of bank account inquiries.
     machine_settings = settings(

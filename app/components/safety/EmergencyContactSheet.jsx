@@ -1,0 +1,80 @@
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useEmergencyContactForm } from "../../hooks/safety/useEmergencyContact";
+import { confirmAction } from "../../stores/dialogStore";
+import { showToast } from "../../stores/toastStore";
+import { Button, ModalSheet, Notice, PhoneField, Text, TextField } from "../ui";
+
+const MAX_NAME_LENGTH = 80;
+
+const EmergencyContactSheet = ({ contact, onClose }) => {
+  const { t } = useTranslation();
+  const phoneRef = useRef(null);
+
+  const closeWithToast = (message) => {
+    onClose();
+    showToast({ tone: "success", message });
+  };
+  const form = useEmergencyContactForm(contact, {
+    onSaved: () => closeWithToast(t("safety.contact.saved")),
+    onRemoved: () => closeWithToast(t("safety.contact.removed")),
+  });
+
+  const handleRemovePress = async () => {
+    const isConfirmed = await confirmAction({
+      title: t("safety.contact.removeTitle"),
+      message: t("safety.contact.removeMessage", { name: contact.name }),
+      confirmTitle: t("common.delete"),
+      isDestructive: true,
+    });
+    if (isConfirmed) form.remove();
+  };
+
+  return (
+    <ModalSheet
+      isVisible
+      title={t("safety.contact.title")}
+      onClose={onClose}
+      footer={
+        <>
+          {form.errors.form && <Notice tone="error" message={form.errors.form} />}
+          <Button title={t("common.save")} isLoading={form.isSaving} onPress={form.save} />
+        </>
+      }
+    >
+      <Text color="textSecondary">{t("safety.contact.explanation")}</Text>
+      <TextField
+        label={t("safety.contact.name")}
+        value={form.name}
+        onChangeText={form.setName}
+        error={form.errors.name}
+        autoCapitalize="words"
+        maxLength={MAX_NAME_LENGTH}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => phoneRef.current.focus()}
+      />
+      <PhoneField
+        ref={phoneRef}
+        label={t("safety.contact.phone")}
+        value={form.phone}
+        onChangeText={form.setPhone}
+        error={form.errors.phone}
+        autoComplete="off"
+        onSubmitEditing={form.save}
+      />
+      {contact && (
+        <Button
+          variant="link"
+          icon="trash-outline"
+          title={t("safety.contact.remove")}
+          isLoading={form.isRemoving}
+          onPress={handleRemovePress}
+        />
+      )}
+    </ModalSheet>
+  );
+};
+
+export default EmergencyContactSheet;

@@ -1,0 +1,57 @@
+import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { createTicket, getSupportSubject } from "../../api/generated/operations";
+import { triggerHaptic } from "../../utils/haptics";
+import { useMoneyMutation } from "../useMoneyMutation";
+import { cacheTicket, SUPPORT_KEY } from "./ticketCache";
+
+export const useSupportSubject = (subjectId) =>
+  useQuery({
+    queryKey: [...SUPPORT_KEY, "subject", subjectId],
+    queryFn: ({ signal }) => getSupportSubject({ subjectId, signal }),
+    enabled: Boolean(subjectId),
+    meta: { persist: false },
+  });
+
+/** A new report. Field errors appear after the first `send()`, and `ticketId` is set once the server has it. */
+export const useProblemForm = (subjectId) => {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const [reason, setReason] = useState(null);
+  const [text, setText] = useState("");
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [ticketId, setTicketId] = useState(null);
+  const hasText = text.trim() !== "";
+
+  const submission = useMoneyMutation({
+    scope: `report:${subjectId}`,
+    mutationFn: (body, idempotencyKey) => createTicket({ body, idempotencyKey }),
+    onSuccess: (ticket) => {
+      triggerHaptic("success");
+      cacheTicket(queryClient, ticket);
+      setTicketId(ticket.id);
+    },
+  });
+
+  const send = () => {
+    setHasSubmitted(true);
+    if (reason && hasText) submission.submit({ subjectId, reason, text: text.trim() });
+  };
+
+  return {
+    reason,
+    setReason,
+    text,
+    setText,
+    hasText,
+    submission,
+    send,
+    ticketId,
+    errors: {
+      reason: hasSubmitted && !reason ? t("help.report.reasonRequired") : undefined,
+      text: hasSubmitted && !hasText ? t("help.report.textRequired") : undefined,
+    },
+  };
+};

@@ -1,0 +1,61 @@
+import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { deleteEmergencyContact, getEmergencyContact, saveEmergencyContact } from "../../api/generated/operations";
+import { formatPhoneNumber, parsePhoneNumber } from "../../utils/phone";
+import { useErrorMessage } from "../useErrorMessage";
+import { useSingleMutation } from "../useSingleMutation";
+
+const EMERGENCY_CONTACT_KEY = ["emergencyContact"];
+
+/** `data.contact` is null when none is saved. */
+export const useEmergencyContact = () =>
+  useQuery({ queryKey: EMERGENCY_CONTACT_KEY, queryFn: ({ signal }) => getEmergencyContact({ signal }) });
+
+/** The state of the form that replaces or removes `contact`. Field errors appear after the first `save()`. */
+export const useEmergencyContactForm = (contact, { onSaved, onRemoved }) => {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const getErrorMessage = useErrorMessage();
+  const [name, setName] = useState(contact?.name ?? "");
+  const [phone, setPhone] = useState(formatPhoneNumber(contact?.phone ?? ""));
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+
+  const saving = useSingleMutation({
+    mutationFn: (body) => saveEmergencyContact({ body }),
+    onSuccess: (data) => {
+      queryClient.setQueryData(EMERGENCY_CONTACT_KEY, data);
+      onSaved();
+    },
+  });
+  const removal = useSingleMutation({
+    mutationFn: () => deleteEmergencyContact(),
+    onSuccess: () => {
+      queryClient.setQueryData(EMERGENCY_CONTACT_KEY, { contact: null });
+      onRemoved();
+    },
+  });
+
+  const body = { name: name.trim(), phone: parsePhoneNumber(phone) };
+  const requestError = saving.error ?? removal.error;
+
+  return {
+    name,
+    phone,
+    setName,
+    setPhone,
+    isSaving: saving.isPending,
+    isRemoving: removal.isPending,
+    remove: () => removal.mutate(),
+    save: () => {
+      setHasSubmitted(true);
+      if (body.name && body.phone) saving.mutate(body);
+    },
+    errors: {
+      name: hasSubmitted && !body.name ? t("safety.contact.nameRequired") : undefined,
+      phone: hasSubmitted && !body.phone ? t("safety.contact.phoneInvalid") : undefined,
+      form: requestError && getErrorMessage(requestError),
+    },
+  };
+};

@@ -21,6 +21,7 @@ from serba.orders.queries import find_active_job
 from serba.orders.serialization import build_order_response
 from serba.orders.values import OfferStatus, OrderRole
 from serba.pricing.schemas import OrderKind
+from serba.wallet.freeze import require_no_deletion_request
 
 # One row per registered vehicle.
 DRIVER_STATE_BY_ID = (
@@ -91,6 +92,7 @@ async def start_work(uow: UnitOfWork, profile: DriverProfile, request: Availabil
 async def set_availability(uow: UnitOfWork, driver_id: UUID, request: AvailabilityRequest) -> None:
     profile = await lock_driver(uow, driver_id)
     if request.online:
+        await require_no_deletion_request(uow, driver_id)
         await start_work(uow, profile, request)
     else:
         await stop_work(uow, profile)

@@ -1,13 +1,15 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from serba.infrastructure.clock import get_remaining_seconds
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.ledger.service import lock_account
-from serba.wallet.errors import WalletFrozenError, WalletSuspendedError
+from serba.users.models import User
+from serba.wallet.errors import DeletionPendingError, WalletFrozenError, WalletSuspendedError
 from serba.wallet.models import WalletSecurity
 from serba.wallet.schemas import WalletTotals, WalletUpdateEvent
 
@@ -31,8 +33,23 @@ def check_wallet_active(security: WalletSecurity | None, now: datetime) -> None:
         raise WalletFrozenError(remaining_seconds=remaining_seconds)
 
 
+async def require_no_deletion_request(uow: UnitOfWork, user_id: UUID) -> None:
+    """Call it under the wallet or driver lock, because a request may have committed during the wait for it."""
+    if await uow.session.scalar(select(User.deletion_requested_at).where(User.id == user_id)):
+        raise DeletionPendingError()
+
+
 async def require_active_wallet(uow: UnitOfWork, user_id: UUID) -> None:
-    check_wallet_active(await uow.session.get(WalletSecurity, user_id, populate_existing=True), uow.now)
+    statement = (
+        select(User.deletion_requested_at, WalletSecurity)
+        .outerjoin(WalletSecurity, WalletSecurity.user_id == User.id)
+        .where(User.id == user_id)
+    )
+    result = await uow.session.execute(statement.execution_options(populate_existing=True))
+    deletion_requested_at, security = result.one()
+    if deletion_requested_at:
+        raise DeletionPendingError()
+    check_wallet_active(security, uow.now)
 
 
 async def set_operator_freeze(uow: UnitOfWork, *, user_id: UUID, is_frozen: bool) -> None:

@@ -43,6 +43,7 @@ class TransactionSource(StrEnum):
     WITHDRAWAL = "withdrawal"
     COMMISSION_DEBT = "commission_debt"
     BALANCE_FORFEIT = "balance_forfeit"
+    FINAL_PAYOUT = "final_payout"
 
 
 class WalletSecurity(Base):

@@ -88,13 +88,14 @@ class ActionPage:
                 is_available = record is None or self.action in await self.view.list_available_actions(uow, record)
                 result = await run_action(uow, self.action, record, submission, is_available=is_available)
                 is_deleted = record is not None and inspect(record).was_deleted
+                next_url = self.view.get_parent_url(record) if is_deleted else self.return_url
         except forms.FormError as error:
             return await self.render_form(values, error)
         finally:
             await form_data.close()
-        return await self.create_response(result, is_deleted=is_deleted)
+        return await self.create_response(result, next_url)
 
-    async def create_response(self, result: object, *, is_deleted: bool) -> Response:
+    async def create_response(self, result: object, next_url: str) -> Response:
         if isinstance(result, Response):
             return result
         if isinstance(result, Result) and result.secret:
@@ -102,4 +103,4 @@ class ActionPage:
         Flash.success(self.request, result.message if isinstance(result, Result) else self.action.success_message)
         if self.record_id is None and isinstance(result, Base):
             return RedirectResponse(get_details_url(self.view.slug, get_record_id(result)), 303)
-        return RedirectResponse(get_list_url(self.view.slug) if is_deleted else self.return_url, 303)
+        return RedirectResponse(next_url, 303)

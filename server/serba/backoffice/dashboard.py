@@ -61,7 +61,7 @@ async def load_queues(uow: UnitOfWork, views: Sequence[RecordView]) -> tuple[lis
     for view in views:
         for tab in view.tabs:
             if tab.dashboard_label:
-                condition, url = tab.get_condition(uow.now), get_list_url(view.slug, tab=tab.name)
+                condition, url = tab.get_condition(uow.resources), get_list_url(view.slug, tab=tab.name)
                 record_count = await uow.session.scalar(select(func.count()).select_from(view.model).where(condition))
                 queues.append(Figure(tab.dashboard_label, record_count or 0, view.icon, url))
                 if record_count and tab.is_urgent:

@@ -8,12 +8,14 @@ from typing import Annotated, Any, NamedTuple, get_origin
 from fastapi import UploadFile
 from pydantic import BaseModel, Field, ValidationError
 from pydantic.fields import FieldInfo
+from sqlalchemy import ColumnElement, exists, select
 from starlette import datastructures
 
 from serba.backoffice.columns import format_label
 from serba.catalogue_import.cells import create_field_parser, describe_validation_error, get_choices, get_value_type
 from serba.infrastructure.schemas import Note, RequestModel
 from serba.infrastructure.storage import MAX_PHOTO_BYTES
+from serba.infrastructure.unit_of_work import UnitOfWork
 
 BYTES_PER_MEGABYTE = 1024 * 1024
 MAX_VIDEO_BYTES = 500 * BYTES_PER_MEGABYTE
@@ -134,7 +136,15 @@ def parse_form(form_model: type[BaseModel], fields: list[FormField], values: Map
         raise FormError(form=describe_validation_error(error)) from error
 
 
-def extract_input[T: BaseModel](form: BaseModel, input_model: type[T]) -> T:
+async def refuse_existing(
+    uow: UnitOfWork, field_name: str, *conditions: ColumnElement[bool], message: str = "This already exists"
+) -> None:
+    """The catalogue's services update a record with the same key, which an Add form must not do."""
+    if await uow.session.scalar(select(exists().where(*conditions))):
+        raise FormError(**{field_name: message})
+
+
+def extract_input[T: BaseModel](form: object, input_model: type[T]) -> T:
     """Return the fields that a domain service takes, without the form's uploads."""
     return input_model.model_validate({name: getattr(form, name) for name in input_model.model_fields})
 
@@ -142,4 +152,5 @@ def extract_input[T: BaseModel](form: BaseModel, input_model: type[T]) -> T:
 def serialize_form(form: BaseModel) -> dict[str, Any]:
     """Return the values for the audit log, with file names in place of uploads."""
     file_names = {name: value.filename for name, value in form if isinstance(value, datastructures.UploadFile)}
-    return form.model_dump(mode="json", by_alias=False, exclude=set(file_names), exclude_none=True) | file_names
+    values = form.model_dump(mode="json", by_alias=False, exclude=set(file_names), exclude_none=True)
+    return values | {name: str(file_name).replace("\x00", "") for name, file_name in file_names.items()}

@@ -3,7 +3,6 @@
 from collections.abc import Callable, Sequence
 from contextlib import suppress
 from dataclasses import dataclass
-from datetime import datetime
 from enum import StrEnum
 from typing import Any, ClassVar, NamedTuple
 from uuid import UUID
@@ -21,6 +20,7 @@ from serba.backoffice.columns import Column, Row, format_short_id, get_record_id
 from serba.backoffice.rendering import get_resources, open_transaction
 from serba.backoffice.urls import get_list_url
 from serba.infrastructure.database import Base
+from serba.infrastructure.resources import Resources
 from serba.infrastructure.unit_of_work import UnitOfWork
 
 PREVIEW_ROW_COUNT = 10
@@ -39,14 +39,15 @@ class Tab:
 
     name: str
     label: str
-    # An SQL condition, or a function of the current time that returns one.
+    # An SQL condition, or a function of the current local time that returns one.
     condition: Any = None
     # With a label, the dashboard counts the tab's records as awaiting review.
     dashboard_label: str | None = None
     # The dashboard lists an urgent tab's records above everything else.
     is_urgent: bool = False
 
-    def get_condition(self, now: datetime) -> ColumnElement[bool]:
+    def get_condition(self, resources: Resources) -> ColumnElement[bool]:
+        now = resources.clock.now().astimezone(resources.settings.timezone)
         condition = self.condition(now) if callable(self.condition) else self.condition
         return true() if condition is None else condition
 
@@ -105,6 +106,10 @@ class RecordView(ModelView):
     def get_title(self, record: Any) -> str:  # noqa: ANN401
         return getattr(record, "name", None) or f"{self.name} {format_short_id(get_record_id(record))}"
 
+    def get_parent_url(self, record: Any) -> str:  # noqa: ANN401
+        """The page to show after the record is deleted."""
+        return get_list_url(self.slug)
+
     def get_id_filters(self, request: Request) -> dict[str, UUID]:
         """Read parameters such as `user_id`, with which a related list links to all of its records."""
         names = [column.key for column in inspect(self.model).columns if isinstance(column.type, Uuid)]
@@ -119,7 +124,7 @@ class RecordView(ModelView):
     def list_query(self, request: Request) -> Select[Any]:
         statement: Select[Any] = select(self.model).filter_by(**self.get_id_filters(request))
         tab = self.get_active_tab(request)
-        return statement.where(tab.get_condition(get_resources(request).clock.now())) if tab else statement
+        return statement.where(tab.get_condition(get_resources(request))) if tab else statement
 
     def sort_query(self, stmt: Select[Any], request: Request) -> Select[Any]:
         return stmt.order_by(*self.get_ordering(), *self.pk_columns)
@@ -142,6 +147,13 @@ class RecordView(ModelView):
     def details_query(self, request: Request) -> Select[Any]:
         return select(self.model).where(self.pk_columns[0] == parse_id(request.path_params["pk"]))
 
+    async def load_record(self, request: Request) -> Any:  # noqa: ANN401
+        """Return the record that the path parameter `pk` names."""
+        record = await self.get_object_for_details(request)
+        if record is None:
+            raise HTTPException(404)
+        return record
+
     async def list_available_actions(self, uow: UnitOfWork, record: Base) -> list[Action]:
         actions = [action for action in self.record_actions if action.is_available(record)]
         if not actions:
@@ -162,10 +174,8 @@ class RecordView(ModelView):
 
     async def details_context(self, request: Request) -> dict[str, Any]:
         columns = [column for column in self.list_columns if column.style != "thumbnail"] + [*self.details_columns]
+        record = await self.load_record(request)
         async with open_transaction(request) as uow:
-            record = await uow.session.scalar(self.details_query(request))
-            if record is None:
-                raise HTTPException(404)
             [row] = await load_rows(uow, [record], columns)
             related_lists = [*self.related_lists, request.app.state.audit_list]
             return {

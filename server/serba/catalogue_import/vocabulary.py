@@ -41,3 +41,8 @@ CHOICE_ALIASES = {
 def normalize_term(text: str) -> str:
     """Ignore letter case, spaces and punctuation."""
     return re.sub(r"[\W_]+", "", text.casefold())
+
+
+def normalize_header(cell: object) -> str:
+    """Also ignore a unit in parentheses, as in `Harga (Rp)`."""
+    return normalize_term(re.sub(r"\([^()]*\)", "", str(cell)))

@@ -108,6 +108,9 @@ h1 {
   text-align: right;
   white-space: nowrap;
 }
+.table-fixed {
+  table-layout: fixed;
+}
 .column-thumbnail {
   width: 1%;
 }

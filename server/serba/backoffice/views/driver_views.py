@@ -10,7 +10,7 @@ from serba.backoffice.actions import Action
 from serba.backoffice.columns import Column, create_user_column
 from serba.backoffice.forms import Reason
 from serba.backoffice.record_view import MenuSection, RecordView, RelatedList, Tab
-from serba.backoffice.rendering import open_transaction
+from serba.backoffice.rendering import get_resources
 from serba.backoffice.search import match_user
 from serba.backoffice.urls import BASE_PATH
 from serba.drivers.models import Approval, DriverLastPosition, DriverProfile, DriverVehicle
@@ -86,13 +86,11 @@ class RegistrationView(RecordView, model=DriverVehicle):
     def get_search_condition(self, term: str) -> ColumnElement[bool]:
         return DriverVehicle.plate.icontains(term, autoescape=True) | match_user(DriverVehicle.driver_id, term)
 
-    @expose("/licence/{vehicle_id}")
+    @expose("/licence/{pk}")
     async def send_licence_photo(self, request: Request) -> Response:
-        async with open_transaction(request) as uow:
-            vehicle = await uow.session.get(DriverVehicle, parse_id(request.path_params["vehicle_id"]))
-        if vehicle is None:
-            raise HTTPException(404)
-        return FileResponse(get_file_path(uow.settings, vehicle.licence_photo_key), media_type="image/webp")
+        vehicle = await self.load_record(request)
+        path = get_file_path(get_resources(request).settings, vehicle.licence_photo_key)
+        return FileResponse(path, media_type="image/webp")
 
 
 class DriverView(RecordView, model=DriverProfile):

@@ -1,0 +1,100 @@
+import segno
+
+from serba.backoffice.actions import Action
+from serba.backoffice.columns import Column, create_reference_column, create_user_column
+from serba.backoffice.forms import refuse_existing
+from serba.backoffice.payees import PAYEE_ACTIONS, select_owed_amount
+from serba.backoffice.record_view import MenuSection, RecordView, RelatedList, Tab
+from serba.backoffice.action_page import parse_id
+from serba.backoffice.rendering import open_transaction
+from serba.backoffice.urls import BASE_PATH
+from serba.infrastructure.unit_of_work import UnitOfWork
+from serba.ledger.models import AccountType
+from serba.wallet.qr.merchants import build_merchant_payload, upsert_merchant
+from serba.wallet.qr.models import QrMerchant, QrPayment
+from serba.wallet.qr.schemas import MerchantInput
+from io import BytesIO
+from sqladmin import expose
+from starlette.requests import Request
+from starlette.responses import Response
+
+OWED_AMOUNT = select_owed_amount(AccountType.MERCHANT, QrMerchant.id)
+MERCHANT_LABELS = {"nmid": "NMID", "is_active": "Accepts Serba"}
+QR_MODULE_PIXELS = 20
+
+
+async def add_merchant(uow: UnitOfWork, record: None, form: MerchantInput) -> QrMerchant:
+    await refuse_existing(uow, "nmid", QrMerchant.nmid == form.nmid)
+    return await upsert_merchant(uow, form)
+
+
+class QrPaymentView(RecordView, model=QrPayment):
+    slug = "qr-payments"
+    name = "QR payment"
+    icon = "qrcode"
+    empty_message = "No payments yet."
+    list_columns = (
+        Column("Time", QrPayment.created_at),
+        create_user_column("Customer", QrPayment.user_id),
+        Column("Amount", QrPayment.amount, "money"),
+        Column("Tip", QrPayment.tip, "money"),
+        Column("Fee", QrPayment.fee, "money"),
+    )
+    details_columns = (
+        create_reference_column("Merchant", "merchants", QrPayment.merchant_id),
+        Column("Bill number", QrPayment.bill_number),
+    )
+
+
+class MerchantView(RecordView, model=QrMerchant):
+    slug = "merchants"
+    name = "QR merchant"
+    icon = "qrcode"
+    menu_section = MenuSection.CATALOGUE
+    search_hint = "Name or NMID"
+    column_searchable_list = (QrMerchant.name, QrMerchant.nmid)
+    empty_message = "No merchants here."
+    ordering = (QrMerchant.name,)
+    tabs = (Tab("all", "All"), Tab("owed", "Owed money", OWED_AMOUNT > 0))
+    list_columns = (
+        Column("Name", QrMerchant.name),
+        Column("NMID", QrMerchant.nmid, "code"),
+        Column("City", QrMerchant.city),
+        Column("Accepts Serba", QrMerchant.is_active),
+        Column("Owed", OWED_AMOUNT, "money"),
+    )
+    details_columns = (Column("QRIS code", lambda merchant: f"{BASE_PATH}/merchants/code/{merchant.id}", "image"),)
+    related_lists = (RelatedList("Payments", QrPaymentView, QrPayment.merchant_id),)
+    list_actions = (
+        Action(
+            "create",
+            "Add merchant",
+            add_merchant,
+            "The merchant is added.",
+            description="The NMID is printed on the merchant's QRIS code, in capital letters and digits.",
+            form_model=MerchantInput,
+            field_labels=MERCHANT_LABELS,
+        ),
+    )
+    record_actions = (
+        Action(
+            "edit",
+            "Edit",
+            lambda uow, merchant, form: upsert_merchant(uow, form),
+            form_model=MerchantInput,
+            field_labels=MERCHANT_LABELS,
+            is_prefilled=True,
+            locked_fields=("nmid",),
+        ),
+        *PAYEE_ACTIONS,
+    )
+
+    @expose("/code/{pk}")
+    async def send_qr_code(self, request: Request) -> Response:
+        output = BytesIO()
+        payload = build_merchant_payload(await self.load_record(request))
+        segno.make_qr(payload, error="m").save(output, kind="png", scale=QR_MODULE_PIXELS)
+        return Response(output.getvalue(), media_type="image/png")
+
+
+VIEWS = [MerchantView, QrPaymentView]

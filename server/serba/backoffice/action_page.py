@@ -5,7 +5,6 @@ from typing import TYPE_CHECKING, Any
 from uuid import UUID, uuid4
 
 from sqladmin.flash import Flash
-from sqlalchemy import inspect
 from starlette.exceptions import HTTPException
 from starlette.requests import Request
 from starlette.responses import RedirectResponse, Response
@@ -87,7 +86,7 @@ class ActionPage:
                 submission = Submission(submission_id, self.request.state.operator.id, self.view.slug, form)
                 is_available = record is None or self.action in await self.view.list_available_actions(uow, record)
                 result = await run_action(uow, self.action, record, submission, is_available=is_available)
-                is_deleted = record is not None and inspect(record).was_deleted
+                is_deleted = record is not None and record not in uow.session
                 next_url = self.view.get_parent_url(record) if is_deleted else self.return_url
         except forms.FormError as error:
             return await self.render_form(values, error)

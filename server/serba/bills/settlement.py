@@ -100,3 +100,8 @@ async def resolve_payment(
     result = PaymentResult(reference=payment.reference, status="success" if is_successful else "failed", token=token)
     await settle_payment(uow, payment, result)
     return payment
+
+
+async def close_conflict(uow: UnitOfWork, payment_id: UUID) -> None:
+    """Record that an operator has reconciled a conflicting result with the biller."""
+    (await lock_payment(uow, BillPayment.id == payment_id)).has_conflicting_result = False

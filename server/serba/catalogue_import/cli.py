@@ -25,7 +25,9 @@ async def run_import(kind: ImportKind, file_name: str, content: bytes, *, is_dry
     engine = create_engine(ImportSettings().database_url, pool_size=1)
     try:
         async with AsyncSession(engine) as session:
-            summary = await import_catalogue(session, kind, file_name=file_name, content=content, now=SystemClock().now())
+            summary = await import_catalogue(
+                session, kind, file_name=file_name, content=content, now=SystemClock().now()
+            )
             await (session.rollback() if is_dry_run else session.commit())
             return summary
     finally:

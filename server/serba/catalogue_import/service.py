@@ -65,7 +65,9 @@ class CatalogueWriter:
     def save_record(
         self, record_type: RecordType, draft: Draft, record: Entity | None, **extra_values: object
     ) -> Entity | None:
-        draft.values = {name: str(value) if isinstance(value, AnyUrl) else value for name, value in draft.values.items()}
+        draft.values = {
+            name: str(value) if isinstance(value, AnyUrl) else value for name, value in draft.values.items()
+        }
         if record is None:
             return self.create_record(record_type, draft, **extra_values)
         self.update_record(record_type, draft, record)
@@ -82,7 +84,9 @@ class CatalogueWriter:
 
     async def save_children(self, record_type: RecordType, parents: list[tuple[Draft, Entity | None]]) -> None:
         parent_id_column = getattr(record_type.model, record_type.parent_id_field)
-        statement = select(record_type.model).where(parent_id_column.in_([parent.id for _, parent in parents if parent]))
+        statement = select(record_type.model).where(
+            parent_id_column.in_([parent.id for _, parent in parents if parent])
+        )
         children_by_parent: dict[UUID | None, dict[Key, Any]] = defaultdict(dict)
         # The query also flushes the new parents, which the children's foreign keys need.
         for child in await self.session.scalars(statement):
@@ -109,7 +113,9 @@ class CatalogueWriter:
 
     def describe_counts(self) -> list[str]:
         names = [record_type.plural_name for record_type in self.format.record_types]
-        return [f"{name}: {', '.join(f'{self.counts[name, outcome]} {outcome}' for outcome in OUTCOMES)}." for name in names]
+        return [
+            f"{name}: {', '.join(f'{self.counts[name, outcome]} {outcome}' for outcome in OUTCOMES)}." for name in names
+        ]
 
 
 async def import_catalogue(

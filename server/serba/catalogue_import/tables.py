@@ -124,6 +124,8 @@ def read_table(file_name: str, content: bytes, import_format: ImportFormat) -> T
             if header := find_header(rows, import_format):
                 return create_table(rows, import_format, *header)
     except (BadZipFile, KeyError, OSError, ParseError, ValueError) as error:
-        raise ImportRejectedError(Problem("The workbook is damaged or has a password. Save it again as XLSX")) from error
+        raise ImportRejectedError(
+            Problem("The workbook is damaged or has a password. Save it again as XLSX")
+        ) from error
     key_headers = " and ".join(import_format.key_headers)
     raise ImportRejectedError(Problem(f"No header row names {key_headers}. Start from the template"))

@@ -1,6 +1,7 @@
 from datetime import date
+from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from serba.infrastructure.hashing import compute_keyed_hash
@@ -53,6 +54,12 @@ async def upsert_promo(uow: UnitOfWork, promo: PromoInput) -> Promo:
     statement = insert(Promo).values(created_at=uow.now, **values)
     statement = statement.on_conflict_do_update(index_elements=["code", "valid_date"], set_=values)
     return (await uow.session.scalars(statement.returning(Promo).execution_options(populate_existing=True))).one()
+
+
+async def delete_unused_promo(uow: UnitOfWork, promo_id: UUID) -> bool:
+    """Return False, and delete nothing, if an order uses the promo."""
+    statement = delete(Promo).where(Promo.id == promo_id, Promo.redemption_count == 0)
+    return await uow.session.scalar(statement.returning(Promo.id)) is not None
 
 
 def serialize_promo(usage: PromoUsage) -> PromoResponse:

@@ -1,9 +1,12 @@
 """Writes to restaurants and dishes. Rows are found by their codes, so repeating a write changes nothing."""
 
+from collections import defaultdict
 from collections.abc import Sequence
+from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from serba.infrastructure.database import with_row_lock
 from serba.infrastructure.storage import save_image
@@ -16,13 +19,17 @@ PHOTO_MAX_SIDE = 1200
 THUMBNAIL_MAX_SIDE = 400
 
 
-async def refresh_search_text(uow: UnitOfWork, restaurant: Restaurant) -> None:
-    """Call after the restaurant is renamed, or one of its dishes is added, renamed or deleted."""
-    await uow.session.execute(with_row_lock(select(Restaurant.id).where(Restaurant.id == restaurant.id)))
-    statement = select(MenuItem.name).where(MenuItem.restaurant_id == restaurant.id).order_by(MenuItem.sort_order)
-    dish_names = list(await uow.session.scalars(statement))
-    restaurant.dish_names = dish_names
-    restaurant.search_text = build_search_text(restaurant.name, dish_names)
+async def refresh_search_texts(session: AsyncSession, restaurants: Sequence[Restaurant]) -> None:
+    """Call after a restaurant is renamed, or one of its dishes is added, renamed or deleted."""
+    restaurant_ids = [restaurant.id for restaurant in restaurants]
+    await session.execute(with_row_lock(select(Restaurant.id).where(Restaurant.id.in_(restaurant_ids))))
+    statement = select(MenuItem.restaurant_id, MenuItem.name).where(MenuItem.restaurant_id.in_(restaurant_ids))
+    dish_names: dict[UUID, list[str]] = defaultdict(list)
+    for restaurant_id, dish_name in await session.execute(statement.order_by(MenuItem.sort_order)):
+        dish_names[restaurant_id].append(dish_name)
+    for restaurant in restaurants:
+        restaurant.dish_names = dish_names[restaurant.id]
+        restaurant.search_text = build_search_text(restaurant.name, restaurant.dish_names)
 
 
 async def upsert_restaurant(uow: UnitOfWork, restaurant_input: RestaurantInput) -> Restaurant:
@@ -31,7 +38,7 @@ async def upsert_restaurant(uow: UnitOfWork, restaurant_input: RestaurantInput) 
     statement = statement.on_conflict_do_update(index_elements=["code"], set_=values)
     result = await uow.session.scalars(statement.returning(Restaurant).execution_options(populate_existing=True))
     restaurant = result.one()
-    await refresh_search_text(uow, restaurant)
+    await refresh_search_texts(uow.session, [restaurant])
     return restaurant
 
 
@@ -44,8 +51,14 @@ async def upsert_menu_items(uow: UnitOfWork, restaurant: Restaurant, inputs: Seq
         for field_name, value in dish_input:
             setattr(dish, field_name, value)
         uow.session.add(dish)
-    await refresh_search_text(uow, restaurant)
+    await refresh_search_texts(uow.session, [restaurant])
     return [dishes_by_code[dish_input.code] for dish_input in inputs]
+
+
+async def delete_menu_item(uow: UnitOfWork, dish: MenuItem) -> None:
+    restaurant = await uow.session.get_one(Restaurant, dish.restaurant_id)
+    await uow.session.delete(dish)
+    await refresh_search_texts(uow.session, [restaurant])
 
 
 async def set_photo(uow: UnitOfWork, owner: PhotoMixin, content: bytes) -> None:

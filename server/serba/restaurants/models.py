@@ -64,7 +64,7 @@ class Restaurant(PhotoMixin, Entity):
     is_accepting_orders: Mapped[bool] = mapped_column(default=True)
     # The operator's switch. An unlisted restaurant is hidden and takes no orders.
     is_listed: Mapped[bool] = mapped_column(default=True)
-    # Derived by refresh_search_text, so that a search reads no menu_items rows.
+    # Derived by refresh_search_texts, so that a search reads no menu_items rows.
     search_text: Mapped[str] = mapped_column(default="", deferred=True)
     dish_names: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list, deferred=True)
 

@@ -62,7 +62,9 @@ class BillView(RecordView, model=BillPayment):
         Action(
             "mark-paid",
             "Mark as paid",
-            lambda uow, payment, form: resolve_payment(uow, payment_id=payment.id, is_successful=True, token=form.token),
+            lambda uow, payment, form: resolve_payment(
+                uow, payment_id=payment.id, is_successful=True, token=form.token
+            ),
             "The payment is marked as paid.",
             description="Only when the biller has confirmed that this reference was paid. The user is notified.",
             form_model=PaidForm,

@@ -1,11 +1,9 @@
 from pydantic import Field
 from sqladmin import expose
 from sqlalchemy import ColumnElement, select
-from starlette.exceptions import HTTPException
 from starlette.requests import Request
 from starlette.responses import FileResponse, Response
 
-from serba.backoffice.action_page import parse_id
 from serba.backoffice.actions import Action
 from serba.backoffice.columns import Column, create_user_column
 from serba.backoffice.forms import Reason

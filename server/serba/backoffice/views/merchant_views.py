@@ -1,26 +1,18 @@
-import segno
+
 
 from serba.backoffice.actions import Action
 from serba.backoffice.columns import Column, create_reference_column, create_user_column
 from serba.backoffice.forms import refuse_existing
 from serba.backoffice.payees import PAYEE_ACTIONS, select_owed_amount
 from serba.backoffice.record_view import MenuSection, RecordView, RelatedList, Tab
-from serba.backoffice.action_page import parse_id
-from serba.backoffice.rendering import open_transaction
-from serba.backoffice.urls import BASE_PATH
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.ledger.models import AccountType
 from serba.wallet.qr.merchants import build_merchant_payload, upsert_merchant
 from serba.wallet.qr.models import QrMerchant, QrPayment
 from serba.wallet.qr.schemas import MerchantInput
-from io import BytesIO
-from sqladmin import expose
-from starlette.requests import Request
-from starlette.responses import Response
 
 OWED_AMOUNT = select_owed_amount(AccountType.MERCHANT, QrMerchant.id)
 MERCHANT_LABELS = {"nmid": "NMID", "is_active": "Accepts Serba"}
-QR_MODULE_PIXELS = 20
 
 
 async def add_merchant(uow: UnitOfWork, record: None, form: MerchantInput) -> QrMerchant:
@@ -63,7 +55,7 @@ class MerchantView(RecordView, model=QrMerchant):
         Column("Accepts Serba", QrMerchant.is_active),
         Column("Owed", OWED_AMOUNT, "money"),
     )
-    details_columns = (Column("QRIS code", lambda merchant: f"{BASE_PATH}/merchants/code/{merchant.id}", "image"),)
+    details_columns = (Column("QRIS payload", build_merchant_payload, "code"),)
     related_lists = (RelatedList("Payments", QrPaymentView, QrPayment.merchant_id),)
     list_actions = (
         Action(
@@ -88,13 +80,6 @@ class MerchantView(RecordView, model=QrMerchant):
         ),
         *PAYEE_ACTIONS,
     )
-
-    @expose("/code/{pk}")
-    async def send_qr_code(self, request: Request) -> Response:
-        output = BytesIO()
-        payload = build_merchant_payload(await self.load_record(request))
-        segno.make_qr(payload, error="m").save(output, kind="png", scale=QR_MODULE_PIXELS)
-        return Response(output.getvalue(), media_type="image/png")
 
 
 VIEWS = [MerchantView, QrPaymentView]

@@ -1,7 +1,5 @@
 from datetime import date
 
-from sqlalchemy import ColumnElement
-
 from serba.backoffice.actions import Action
 from serba.backoffice.columns import Column
 from serba.backoffice.forms import FormError, extract_input, refuse_existing
@@ -77,7 +75,9 @@ class PromoView(ImportableView, model=Promo):
         Column("Uses per user", Promo.per_user_limit),
     )
     list_actions = (
-        Action("create", "Add promo", add_promo, "The promo is added.", form_model=PromoInput, field_labels=PROMO_LABELS),
+        Action(
+            "create", "Add promo", add_promo, "The promo is added.", form_model=PromoInput, field_labels=PROMO_LABELS
+        ),
         create_import_action(ImportKind.PROMOS),
     )
     record_actions = (

@@ -1,11 +1,10 @@
 from uuid import UUID
 
-from pydantic import Field
 from sqlalchemy import exists, func, select
 
 from serba.backoffice.actions import Action, Result
 from serba.backoffice.columns import Column, create_link_getter
-from serba.backoffice.forms import FormError, PhotoUpload, extract_input, refuse_existing
+from serba.backoffice.forms import PhotoUpload, extract_input, refuse_existing
 from serba.backoffice.imports import ImportableView, create_import_action
 from serba.backoffice.payees import PAYEE_ACTIONS, select_owed_amount
 from serba.backoffice.record_view import MenuSection, RecordView, RelatedList, Tab

@@ -34,8 +34,3 @@ class QrAlreadyPaidError(ConflictError):
 class QrAmountInvalidError(InvalidInputError):
     code = "qr_amount_invalid"
     message_template = "amount or tip does not fit the code: {reason}"
-
-
-class MerchantPayoutTooLargeError(ConflictError):
-    code = "merchant_payout_too_large"
-    message_template = "amount={amount} is not between 1 and the merchant's balance={balance}"

@@ -1,5 +1,5 @@
 import asyncio
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 
@@ -7,6 +7,7 @@ from dev.logins import TEST_PIN
 from dev.providers.webhooks import post_webhook
 from serba.providers.errors import ProviderError
 from serba.providers.payment_gateway import HttpPaymentGateway, PayoutRequest, PayoutStatus
+from serba.wallet.withdrawals.models import Withdrawal
 from serba.wallet.withdrawals.tasks import process_withdrawals
 
 WEBHOOK_PATH = "/webhooks/gateway/payouts"
@@ -84,6 +85,16 @@ async def test_failure_after_success_returns_nothing(payer, send_webhook):
     await send_webhook("failed")
 
     assert await get_totals(payer) == (400_000, 0)
+
+
+@pytest.mark.parametrize(("second_status", "expected"), [("success", True), ("failed", False)])
+async def test_only_opposite_status_is_flagged(receipt, send_webhook, open_uow, second_status, expected):
+    await send_webhook("failed")
+
+    await send_webhook(second_status)
+
+    async with open_uow() as uow:
+        assert (await uow.session.get_one(Withdrawal, UUID(receipt["refId"]))).has_conflicting_result is expected
 
 
 async def test_success_with_other_amount_keeps_hold(payer, send_webhook):

@@ -34,4 +34,6 @@ class Withdrawal(Entity):
     account_number: Mapped[str]
     holder_name: Mapped[str]
     status: Mapped[TransactionStatus]
+    # The gateway reported the opposite of the final status, so an operator must reconcile it.
+    has_conflicting_result: Mapped[bool] = mapped_column(default=False)
     next_check_at: Mapped[datetime]

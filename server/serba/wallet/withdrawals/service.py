@@ -92,6 +92,7 @@ async def apply_payout_status(uow: UnitOfWork, payout: PayoutStatus) -> None:
     if payout.status not in ("success", "failed") or payout.status == withdrawal.status:
         return
     if withdrawal.status != TransactionStatus.PENDING:
+        withdrawal.has_conflicting_result = True
         logger.error(
             "withdrawal_id=%s is %s, but the gateway reports %s", withdrawal.id, withdrawal.status, payout.status
         )

@@ -44,7 +44,7 @@ test("PIN sheet", async ({ page, t, createUser, openApp, capture }) => {
 test("first PIN", async ({ page, t, createUser, openApp, capture }) => {
   await openApp(await createUser({ balance: 248_500, pin: null }), { route: "Transfer" });
   await openPinSheet(page, t, await createUser());
-  await enterPin(page, "123456".repeat(2));
+  await enterPin(page, "123456");
   await expectText(page, t("errors.weak_pin"));
   await capture("sheet-7-first-pin");
 });

@@ -1,7 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import {
-  apiError,
   enterPin,
   enterText,
   fakeApi,
@@ -76,10 +75,11 @@ test("two different PINs are not sent", async () => {
   expect(fakeApi.getRequests("setPin")).toEqual([]);
 });
 
-test("a weak PIN shows the server's reason", async () => {
-  fakeApi.on("setPin", apiError(409, "weak_pin"));
+test("a weak PIN is refused before its confirmation", async () => {
+  await openProfileSetup();
+  await submitName("Sari");
 
-  await submitPins("123456", "123456");
+  await enterPin("123456");
 
   expect(await screen.findByText(/easy to guess/)).toBeOnTheScreen();
 });

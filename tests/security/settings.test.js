@@ -74,18 +74,28 @@ test("changing the PIN sends the current and the new one", async () => {
   expect(fakeApi.getRequests("setPin")[0].body).toEqual({ pin: "583920", currentPin: "147258" });
 });
 
-test.each([
-  [apiError(409, "wrong_code", { attemptsLeft: 4 }), /code is wrong/],
-  [apiError(409, "weak_pin"), /easy to guess/],
-])("a refused reset shows its reason (%#)", async (refusal, reason) => {
+const startReset = async () => {
   fakeApi.on("requestCode", { resendInSeconds: 60 });
-  fakeApi.on("resetPin", refusal);
   await renderScreen(ResetPinScreen);
   await screen.findByRole("button", { name: "Continue", disabled: false });
   await pressButton("Continue");
+};
+
+test("a reset with a wrong code shows the reason", async () => {
+  fakeApi.on("resetPin", apiError(409, "wrong_code", { attemptsLeft: 4 }));
+  await startReset();
   await enterPin("583920583920");
 
   await enterText("Verification code", "482913");
 
-  expect(await screen.findByText(reason)).toBeOnTheScreen();
+  expect(await screen.findByText(/code is wrong/)).toBeOnTheScreen();
+});
+
+test.each(["111111", "123456", "567890", "654321"])("a reset refuses the PIN %s before an SMS is sent", async (pin) => {
+  await startReset();
+
+  await enterPin(pin);
+
+  expect(await screen.findByText(/easy to guess/)).toBeOnTheScreen();
+  expect(fakeApi.getRequests("requestCode")).toEqual([]);
 });

@@ -3,15 +3,16 @@ import { useTranslation } from "react-i18next";
 
 import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { triggerHaptic } from "../../utils/haptics";
+import { isWeakPin } from "../../utils/pin";
 import PinHeading from "./PinHeading";
 import PinPad from "./PinPad";
 
 /** Asks for a new PIN twice, then calls `onSubmit(pin)`. If that rejects, it shows the error and starts again. */
-const NewPinEntry = ({ title, initialError = null, isCompact, onSubmit }) => {
+const NewPinEntry = ({ title, isCompact, onSubmit }) => {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const [firstPin, setFirstPin] = useState(null);
-  const [errorMessage, setErrorMessage] = useState(initialError && getErrorMessage(initialError));
+  const [errorMessage, setErrorMessage] = useState(null);
   const isConfirming = firstPin !== null;
 
   const restart = (message) => {
@@ -22,7 +23,7 @@ const NewPinEntry = ({ title, initialError = null, isCompact, onSubmit }) => {
 
   const handleComplete = async (pin) => {
     setErrorMessage(null);
-    if (!isConfirming) return setFirstPin(pin);
+    if (!isConfirming) return isWeakPin(pin) ? restart(t("errors.weak_pin")) : setFirstPin(pin);
     if (pin !== firstPin) return restart(t("auth.pin.mismatch"));
     try {
       return await onSubmit(pin);

@@ -60,7 +60,6 @@ const PinReset = ({ isCompact, onDone, onCancel }) => {
       return (
         <NewPinEntry
           title={t("security.pin.newTitle")}
-          initialError={step.error}
           isCompact={isCompact}
           onSubmit={(pin) => setStep({ name: "code", pin })}
         />
@@ -72,7 +71,6 @@ const PinReset = ({ isCompact, onDone, onCancel }) => {
           pin={step.pin}
           isCompact={isCompact}
           onReset={() => setStep({ name: "done" })}
-          onPinRefused={(error) => setStep({ name: "pin", error })}
         />
       );
     default:

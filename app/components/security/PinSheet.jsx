@@ -7,7 +7,8 @@ import NewPinEntry from "./NewPinEntry";
 import PinEntry from "./PinEntry";
 import PinReset from "./PinReset";
 
-const PinSheetContent = ({ prompt, summary }) => {
+/** The steps without their sheet, for a caller that is itself a sheet. */
+export const PinSheetContent = ({ prompt, summary }) => {
   const user = useCurrentUser().data;
   const setPin = useSetPin();
   const [chosenStep, setChosenStep] = useState(null);

@@ -8,15 +8,17 @@ const EMPTY_CART = { restaurant: null, lines: [] };
 /**
  * A line is `{menuItemId, name, price, qty, note}`, one per dish; `price` is the one that the user last saw.
  * `address` is the last delivery address. It overrides the current location only while `isAddressChosen`.
+ * `dropoffNote` is null until the user types one.
  */
 export const useCartStore = createUserStore(
-  () => ({ ...EMPTY_CART, address: null, isAddressChosen: false, promoCode: null }),
+  () => ({ ...EMPTY_CART, address: null, isAddressChosen: false, promoCode: null, dropoffNote: null }),
   {
     name: "cart",
-    partialize: ({ restaurant, lines, address, isAddressChosen }) => ({
+    partialize: ({ restaurant, lines, address, isAddressChosen, dropoffNote }) => ({
       restaurant,
       lines,
       address,
+      dropoffNote: lines.length > 0 ? dropoffNote : null,
       isAddressChosen: isAddressChosen && lines.length > 0,
     }),
   },
@@ -39,6 +41,9 @@ export const setCartLine = (restaurant, line) => {
 
 export const setCartPromoCode = (promoCode) => useCartStore.setState({ promoCode });
 
+export const setCartDropoffNote = (dropoffNote) => useCartStore.setState({ dropoffNote });
+
 export const chooseDeliveryAddress = (address) => useCartStore.setState({ address, isAddressChosen: true });
 
-export const resetCart = () => useCartStore.setState({ ...EMPTY_CART, isAddressChosen: false, promoCode: null });
+export const resetCart = () =>
+  useCartStore.setState({ ...EMPTY_CART, isAddressChosen: false, promoCode: null, dropoffNote: null });

@@ -4,6 +4,7 @@ import { setDeviceLocation } from "../support/location";
 
 const MENU_PATH = /\/menu$/;
 const DISH_NAME = "Nasi Goreng Spesial";
+const PAUSED_RESTAURANT_NAME = "Nasi Uduk Mpok Ida";
 const LONG_RESTAURANT_NAME = "Rumah Makan Sederhana Bu Hajjah Sari Wulandari Cabang Kebon Sirih Timur";
 const LONG_DISH = {
   name: "Paket Tumpeng Nasi Kuning Komplet untuk Syukuran Lima Puluh Orang",
@@ -40,7 +41,8 @@ test("restaurant list", async ({ page, t, isExtreme, createUser, openApp, captur
   await stopHolding();
   await rewriteResponses(page, "/restaurants", (list) => {
     if (isExtreme && list.items[0]) Object.assign(list.items[0], { name: LONG_RESTAURANT_NAME, photoUrl: null });
-    if (list.items[1]) Object.assign(list.items[1], { isOpen: false, isAcceptingOrders: false });
+    const pausedRestaurant = list.items.find(({ name }) => name === PAUSED_RESTAURANT_NAME);
+    if (pausedRestaurant) Object.assign(pausedRestaurant, { isOpen: false, isAcceptingOrders: false });
     return list;
   });
   await page.getByRole("searchbox").fill("nasi goreng");

@@ -18,8 +18,9 @@ const QUOTE = {
 const renderCheckout = async (quote, lines = [LINE]) => {
   fakeApi.on("getMenu", MENU);
   fakeApi.on("createFoodQuote", quote);
-  await renderScreen(CheckoutScreen);
+  const app = await renderScreen(CheckoutScreen);
   await fillCart(lines);
+  return app;
 };
 
 const getOrderButton = () => screen.getByRole("button", { name: /^Order/ });
@@ -89,6 +90,15 @@ test("ordering is disabled offline", async () => {
   await setOffline(true);
 
   expect(getOrderButton()).toBeDisabled();
+});
+
+test("the driver's note survives a restart", async () => {
+  const { restartApp } = await renderCheckout(QUOTE);
+  await enterText("Note for the driver", "Pagar hitam");
+
+  await restartApp();
+
+  expect(await screen.findByLabelText("Note for the driver")).toHaveDisplayValue("Pagar hitam");
 });
 
 test("an order carries the driver's note and empties the cart", async () => {

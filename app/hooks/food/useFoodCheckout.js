@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 
-import { resetCart, setCartPromoCode, useCartStore } from "../../stores/cartStore";
+import { resetCart, setCartDropoffNote, setCartPromoCode, useCartStore } from "../../stores/cartStore";
 import { useCheckout } from "../checkout/useCheckout";
 import { useLocationNote } from "../places/useLocationNote";
 import { useDeliveryAddress } from "./useDeliveryAddress";
@@ -20,9 +20,10 @@ const describeLine = (line, { menu, lastOption, quoteError }) => {
 
 /** Everything that Checkout shows for a cart that is not empty. */
 export const useFoodCheckout = () => {
-  const { restaurant, lines, promoCode } = useCartStore();
+  const { restaurant, lines, promoCode, dropoffNote: typedNote } = useCartStore();
   const delivery = useDeliveryAddress();
-  const [dropoffNote, setDropoffNote] = useLocationNote(delivery.address);
+  const [savedAddressNote] = useLocationNote(delivery.address);
+  const dropoffNote = typedNote ?? savedAddressNote;
   const { data: menu, refetch: refetchMenu } = useMenu(restaurant.id);
   const { quoteQuery, option, lastOption } = useFoodQuote(delivery.address);
   const quoteError = quoteQuery.error;
@@ -47,7 +48,7 @@ export const useFoodCheckout = () => {
     promoCode,
     delivery,
     dropoffNote,
-    setDropoffNote,
+    setDropoffNote: setCartDropoffNote,
     quoteQuery,
     option,
     lastOption,

@@ -1,4 +1,4 @@
-import { dropResponses, enterPin, expect, navigate, setOffline, test } from "./support";
+import { dropResponses, enterPin, expect, setOffline, test } from "./support";
 import { buyElectricityToken, createCustomerNumber } from "./support/bills";
 
 const pressButton = (page, name) => page.getByRole("button", { name }).click();
@@ -89,12 +89,20 @@ test("a saved number reaches the PIN in four taps from Home", async ({ page, t, 
   await expect(page.getByRole("button", { name: "7", exact: true })).toBeVisible();
 });
 
-test("a receipt reopens from the wallet history while offline", async ({ page, t, createUser, openApp }) => {
-  await openApp(await createUser({ balance: 500_000 }), { route: "BillForm", params: { category: "electricity" } });
-  await buyToken(page, t, createCustomerNumber(11));
-  await expectReceipt(page, t, "success");
-  await pressButton(page, t("common.done"));
-  await navigate(page, "Wallet");
+test("a receipt that the phone never opened opens from the history offline", async ({
+  page,
+  t,
+  createUser,
+  openApp,
+}) => {
+  const user = await createUser({ balance: 500_000 });
+  const { id } = await buyElectricityToken(user);
+  await expect.poll(async () => (await user.api.get(`/bills/payments/${id}`)).status).toBe("success");
+  const receiptResponse = page.waitForResponse(
+    (response) => response.url().endsWith(`/bills/payments/${id}`) && response.request().method() === "GET",
+  );
+  await openApp(user, { route: "Wallet" });
+  await (await receiptResponse).finished();
   await pressButton(page, /Rp102\.500/);
 
   await setOffline(page);

@@ -17,7 +17,8 @@ export const getPhonePrefix = (text) => {
   return nationalNumber.length >= PHONE_PREFIX_LENGTH ? nationalNumber.slice(0, PHONE_PREFIX_LENGTH) : null;
 };
 
-export const formatInGroups = (code, separator = " ") => code.replace(/(.{4})(?=.)/g, `$1${separator}`);
+/** Groups by four characters. A single last character joins the group before it. */
+export const formatInGroups = (code, separator = " ") => code.replace(/(.{4})(?=..)/g, `$1${separator}`);
 
 export const formatCustomerNumber = ({ provider, customerNumber, secondaryId }) => {
   if (provider.numberFormat.type === "phone") return formatPhoneNumber(customerNumber);

@@ -79,6 +79,22 @@ test("postpaid", async ({ page, t, createUser, openApp, capture }) => {
   await capture("receipt-postpaid");
 });
 
+test("submitting and checking", async ({ page, t, createUser, openApp, capture }) => {
+  await openApp(await createUser({ balance: 248_500 }), { route: "BillForm", params: { category: "electricity" } });
+  await page.getByRole("textbox").fill(createCustomerNumber(11));
+  await pressButton(page, /^Rp100\.000/);
+  await waitForText(page, t("bills.review.title"));
+  await capture("token-review");
+
+  await holdRequests(page, "/bills/payments");
+  await holdRequests(page, /^\/idempotency-keys/);
+  await pressButton(page, `${t("bills.review.pay")}, `);
+  await enterPin(page);
+  await capture("payment-submitting");
+  await waitForText(page, t("payments.checking"));
+  await capture("payment-checking");
+});
+
 for (const [status, suffix] of [
   ["success", "7890"],
   ["pending", "8888"],

@@ -24,6 +24,14 @@ test("the token is copied without its spaces", async () => {
   expect(setStringAsync).toHaveBeenCalledWith("48210937551622847703");
 });
 
+test("the reference can be copied", async () => {
+  await renderReceipt(PENDING_PAYMENT);
+
+  await pressButton("Copy reference");
+
+  expect(setStringAsync).toHaveBeenCalledWith("7K2M94XD0A1B");
+});
+
 test("Share passes the receipt to the share sheet", async () => {
   const { services } = await renderReceipt(PAID_PAYMENT);
 

@@ -1,4 +1,4 @@
-import { getPhonePrefix, parseCustomerNumber } from "../../app/utils/customerNumbers";
+import { formatInGroups, getPhonePrefix, parseCustomerNumber } from "../../app/utils/customerNumbers";
 
 const METER_FORMAT = { type: "meter", minLength: 11, maxLength: 12 };
 
@@ -26,4 +26,11 @@ test.each([
   ["+62", null],
 ])("reads the prefix of %j as %j", (text, expected) => {
   expect(getPhonePrefix(text)).toBe(expected);
+});
+
+test.each([
+  ["14235567890", "1423 5567 890"],
+  ["0001234567891", "0001 2345 67891"],
+])("groups %j as %j", (number, expected) => {
+  expect(formatInGroups(number)).toBe(expected);
 });

@@ -4,9 +4,10 @@ import { View } from "react-native";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { useWallet } from "../../hooks/wallet/useWallet";
 import { formatRupiah } from "../../utils/money";
-import PaymentNotice from "../payments/PaymentNotice";
-import PinSheet from "../security/PinSheet";
-import { Button, DetailRow, Divider, ModalSheet, Notice } from "../ui";
+import PayButton from "../payments/PayButton";
+import { PinSheetContent } from "../security/PinSheet";
+import { DetailRow, Divider, ModalSheet, Notice } from "../ui";
+import FrozenNotice from "../wallet/FrozenNotice";
 import { getAccountRows, getBillTitle, getPriceRows } from "./describeBill";
 
 const renderRows = (rows) => (
@@ -17,31 +18,47 @@ const renderRows = (rows) => (
   </View>
 );
 
-const BillReviewSheet = ({ checkout: { review, payment, payBill, reset } }) => {
+const BillSummary = ({ bill }) => {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const wallet = useWallet().data;
+  const walletQuery = useWallet();
+  const wallet = walletQuery.data;
+  const totalRow = { label: t("payments.review.total"), value: formatRupiah(bill.total), isStrong: true };
+  const balanceRows = wallet ? [{ label: t("payments.review.balance"), value: formatRupiah(wallet.balance) }] : [];
+
+  return (
+    <>
+      {isOffline && <Notice tone="warning" icon="cloud-offline-outline" message={t("common.offline")} />}
+      <FrozenNotice walletQuery={walletQuery} />
+      {renderRows(getAccountRows(t, bill))}
+      <Divider />
+      {renderRows([...getPriceRows(t, bill), totalRow, ...balanceRows])}
+    </>
+  );
+};
+
+/** The review and the PIN share one sheet, because iOS can leave a modal open when it closes with a nested one. */
+const BillReviewSheet = ({ checkout: { review, payment, payBill, reset } }) => {
+  const { t } = useTranslation();
   const bill = review.data;
-  const missingAmount = wallet ? bill.total - wallet.balance : 0;
-  // Shown before the PIN is asked for, so that the user does not enter it in vain.
-  const balanceError = missingAmount > 0 ? { code: "insufficient_balance", details: { missingAmount } } : null;
-  const balanceRows = wallet ? [{ label: t("bills.rows.balance"), value: formatRupiah(wallet.balance) }] : [];
+  const { pinPrompt } = payment;
+
+  if (pinPrompt.isOpen) {
+    return (
+      <ModalSheet isVisible isDismissible={!payment.isPending} onClose={pinPrompt.close}>
+        <PinSheetContent prompt={pinPrompt} summary={`${getBillTitle(t, bill)} · ${formatRupiah(bill.total)}`} />
+      </ModalSheet>
+    );
+  }
 
   const footer = (
-    <>
-      {isOffline ? (
-        <Notice tone="warning" icon="cloud-offline-outline" message={t("common.offline")} />
-      ) : (
-        <PaymentNotice payment={{ ...payment, error: payment.error ?? balanceError }} onNavigate={reset} />
-      )}
-      <Button
-        title={t("bills.review.pay")}
-        price={bill.total}
-        isDisabled={isOffline || Boolean(balanceError)}
-        isLoading={payment.isPending}
-        onPress={payBill}
-      />
-    </>
+    <PayButton
+      title={t("bills.review.pay")}
+      total={bill.total}
+      payment={payment}
+      onPress={payBill}
+      onNavigate={reset}
+    />
   );
 
   return (
@@ -52,10 +69,7 @@ const BillReviewSheet = ({ checkout: { review, payment, payBill, reset } }) => {
       onClose={reset}
       footer={footer}
     >
-      {renderRows(getAccountRows(t, bill))}
-      <Divider />
-      {renderRows([...getPriceRows(t, bill), ...balanceRows])}
-      <PinSheet prompt={payment.pinPrompt} summary={`${getBillTitle(t, bill)} · ${formatRupiah(bill.total)}`} />
+      <BillSummary bill={bill} />
     </ModalSheet>
   );
 };

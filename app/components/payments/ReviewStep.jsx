@@ -2,40 +2,22 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../constants/theme";
-import { useIsOffline } from "../../hooks/useIsOffline";
 import { useWallet } from "../../hooks/wallet/useWallet";
 import { formatRupiah } from "../../utils/money";
 import PinSheet from "../security/PinSheet";
-import { AmountText, Button, Card, DetailRow, Divider, Screen, Text } from "../ui";
+import { AmountText, Card, DetailRow, Divider, Screen, Text } from "../ui";
 import FrozenNotice from "../wallet/FrozenNotice";
+import PayButton from "./PayButton";
 import PayeeCard from "./PayeeCard";
-import PaymentNotice from "./PaymentNotice";
 
 /** A payment's last step. Its button asks for the PIN and sends `body`. Rows without a value are left out. */
 const ReviewStep = ({ payee, total, rows, actionTitle, payment, body, children }) => {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
   const walletQuery = useWallet();
   const balance = walletQuery.data?.balance;
-  // Saying so before the PIN saves the user from entering it in vain.
-  const balanceError =
-    balance < total && !payment.isPending
-      ? { code: "insufficient_balance", details: { missingAmount: total - balance } }
-      : null;
   const balanceRow = { label: t("payments.review.balance"), value: balance !== undefined && formatRupiah(balance) };
 
-  const footer = (
-    <>
-      <PaymentNotice payment={{ ...payment, error: payment.error ?? balanceError }} />
-      <Button
-        title={actionTitle}
-        price={total}
-        isLoading={payment.isPending}
-        isDisabled={isOffline || balanceError !== null}
-        onPress={() => payment.submit(body)}
-      />
-    </>
-  );
+  const footer = <PayButton title={actionTitle} total={total} payment={payment} onPress={() => payment.submit(body)} />;
 
   return (
     <Screen

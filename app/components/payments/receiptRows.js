@@ -1,3 +1,4 @@
+import { formatInGroups } from "../../utils/customerNumbers";
 import { formatRupiah } from "../../utils/money";
 import { formatPhoneNumber } from "../../utils/phone";
 
@@ -12,11 +13,7 @@ export const getQrPriceRows = (t, { amount, tip, fee }) =>
   }));
 
 const formatReference = (refId) =>
-  refId
-    .replaceAll("-", "")
-    .slice(0, REFERENCE_LENGTH)
-    .toUpperCase()
-    .replace(/(.{4})(?=.)/g, "$1-");
+  formatInGroups(refId.replaceAll("-", "").slice(0, REFERENCE_LENGTH).toUpperCase(), "-");
 
 const getValuesByLabelKey = (t, { bankAccount, qrPayment, ...receipt }) => {
   if (qrPayment) return { merchant: receipt.title, billNumber: qrPayment.billNumber };

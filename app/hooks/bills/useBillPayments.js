@@ -19,15 +19,16 @@ export const applyPaymentUpdate = (queryClient, payment) => {
   queryClient.invalidateQueries({ queryKey: RECENT_PAYMENTS_KEY });
 };
 
-export const useBillPayment = (paymentId) =>
-  usePolledPayment({
-    queryKey: getPaymentKey(paymentId),
-    queryFn: async ({ client, queryKey, signal }) => {
-      const payment = await getBillPayment({ paymentId, signal });
-      // The socket can deliver the result while a poll that started earlier is in flight.
-      return payment.status === "pending" ? (client.getQueryData(queryKey) ?? payment) : payment;
-    },
-  });
+export const getBillPaymentQuery = (paymentId) => ({
+  queryKey: getPaymentKey(paymentId),
+  queryFn: async ({ client, queryKey, signal }) => {
+    const payment = await getBillPayment({ paymentId, signal });
+    // The socket can deliver the result while a poll that started earlier is in flight.
+    return payment.status === "pending" ? (client.getQueryData(queryKey) ?? payment) : payment;
+  },
+});
+
+export const useBillPayment = (paymentId) => usePolledPayment(getBillPaymentQuery(paymentId));
 
 export const useRecentBillPayments = () =>
   useQuery({

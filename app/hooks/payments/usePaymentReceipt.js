@@ -4,8 +4,9 @@ import { WALLET_KEY } from "../wallet/useWallet";
 
 export const getReceiptKey = (transactionId) => [...WALLET_KEY, "receipts", transactionId];
 
-export const usePaymentReceipt = (transactionId) =>
-  usePolledPayment({
-    queryKey: getReceiptKey(transactionId),
-    queryFn: ({ signal }) => getPaymentReceipt({ transactionId, signal }),
-  }).query;
+export const getReceiptQuery = (transactionId) => ({
+  queryKey: getReceiptKey(transactionId),
+  queryFn: ({ signal }) => getPaymentReceipt({ transactionId, signal }),
+});
+
+export const usePaymentReceipt = (transactionId) => usePolledPayment(getReceiptQuery(transactionId)).query;

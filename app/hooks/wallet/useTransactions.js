@@ -1,4 +1,5 @@
 import { listTransactions } from "../../api/generated/operations";
+import { useOfflineReceipts } from "../payments/useOfflineReceipts";
 import { usePagedQuery } from "../usePagedQuery";
 import { WALLET_KEY } from "./useWallet";
 
@@ -12,8 +13,11 @@ export const TRANSACTION_TYPES_BY_FILTER = {
   earnings: ["earning", "commission", "withdrawal"],
 };
 
-export const useTransactions = (filter) =>
-  usePagedQuery({
+export const useTransactions = (filter) => {
+  const query = usePagedQuery({
     queryKey: [...WALLET_KEY, "transactions", filter],
     fetchPage: ({ cursor, signal }) => listTransactions({ type: TRANSACTION_TYPES_BY_FILTER[filter], cursor, signal }),
   });
+  useOfflineReceipts(query.data);
+  return query;
+};

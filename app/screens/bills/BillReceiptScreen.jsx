@@ -5,7 +5,7 @@ import BillReceipt from "../../components/bills/BillReceipt";
 import SaveBillPrompt from "../../components/bills/SaveBillPrompt";
 import ReceiptActions from "../../components/receipts/ReceiptActions";
 import ShareableView from "../../components/receipts/ShareableView";
-import { BlockSkeleton, Button, Notice, QueryView, Screen } from "../../components/ui";
+import { BlockSkeleton, Button, CopyButton, Notice, QueryView, Screen } from "../../components/ui";
 import { useBillPayment } from "../../hooks/bills/useBillPayments";
 
 const BillReceiptScreen = ({ navigation, route }) => {
@@ -48,6 +48,7 @@ const BillReceiptScreen = ({ navigation, route }) => {
                 onPress={() => navigation.replace("BillForm", { category: payment.category, account: payment })}
               />
             )}
+            <CopyButton variant="link" text={payment.reference} title={t("bills.receipt.copyReference")} />
           </>
         )}
       </QueryView>

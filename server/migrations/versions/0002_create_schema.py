@@ -1181,6 +1181,7 @@ def upgrade() -> None:
             sa.Enum("pending", "success", "failed", name="transactionstatus", native_enum=False, length=32),
             nullable=False,
         ),
+        sa.Column("has_conflicting_result", sa.Boolean(), nullable=False),
         sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["hold_id"], ["wallet_transactions.id"], name=op.f("fk_withdrawals_hold_id")),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_withdrawals_user_id")),

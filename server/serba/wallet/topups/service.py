@@ -13,6 +13,7 @@ from serba.notifications.service import NotificationTemplate, format_rupiah, que
 from serba.providers.payment_gateway import ChargeRequest, ChargeStatus
 from serba.wallet.balance_cap import BALANCE_CAP, calculate_receivable_amount
 from serba.wallet.errors import BalanceCapExceededError, TopupAmountMismatchError, TopupBelowMinimumError
+from serba.wallet.freeze import require_no_deletion_request
 from serba.wallet.models import TransactionSource, TransactionStatus, TransactionType, WalletTransaction
 from serba.wallet.postings import TransactionDetails, add_transaction, post_lines
 from serba.wallet.topups.models import CHANNELS_BY_METHOD, Topup
@@ -85,6 +86,7 @@ async def request_charge(uow: UnitOfWork, *, user_id: UUID, request: TopupReques
 
 async def record_topup(uow: UnitOfWork, topup: Topup) -> None:
     available_amount = await calculate_receivable_amount(uow, await lock_account(uow, topup.user_id))
+    await require_no_deletion_request(uow, topup.user_id)
     if topup.amount > available_amount:
         raise BalanceCapExceededError(available_amount=available_amount, balance_cap=BALANCE_CAP)
 

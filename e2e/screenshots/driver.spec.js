@@ -1,13 +1,4 @@
-import {
-  expect,
-  failRequests,
-  holdRequests,
-  LONG_NAME,
-  navigate,
-  rewriteResponses,
-  setOffline,
-  test,
-} from "../support";
+import { expect, failRequests, holdRequests, navigate, rewriteResponses, setOffline, test } from "../support";
 import { chooseLicencePhoto, getButton, getOnlineSwitch, goOffline, goOnline, waitForOffer } from "../support/driver";
 import { setDeviceLocation, waitForMap } from "../support/location";
 import { advanceOrder, createDriver, placeFoodOrder, placeParcel, placeRide } from "../support/orders";
@@ -88,13 +79,19 @@ test("standby and offers", async ({ page, t, api, createUser, openApp, capture }
   await captureMap({ page, capture }, "10-offer");
   await customer.api.post(`/orders/${ride.id}/cancel`, {});
   await expect(page.getByTestId("offer-card")).toBeHidden();
+  await expect(page.getByText(t("driver.acceptedServices"))).toBeInViewport();
 
   await navigate(page, "Wallet");
   const foodOrder = await placeConfirmedFoodOrder(api, customer);
   await waitForOffer(driver, customer);
   await expect(page.getByTestId("offer-card")).toBeVisible();
   await capture("11-offer-over-wallet");
+  await getButton(page, t("driver.offer.accept")).click();
+  await expect(getButton(page, t("driver.route.title"))).toBeVisible();
+  await captureMap({ page, capture }, "11-offer-then-accepted");
   await customer.api.post(`/orders/${foodOrder.id}/cancel`, {});
+  await expect(page.getByText(t("driver.outcomes.cancelled.message"))).toBeVisible();
+  await captureMap({ page, capture }, "11-offer-then-cancelled");
   await goOffline(driver);
 });
 
@@ -151,13 +148,14 @@ test("food order and parcel", async ({ page, t, api, createUser, openApp, captur
   await capture("21-job-no-network");
 });
 
-test("earnings", async ({ page, t, createUser, openApp, capture, isExtreme }) => {
-  const [customer, driver] = [await createUser({ balance: 100_000 }), await createDriver(LONG_NAME)];
-  await openApp(driver, { route: "Earnings" });
+test("no earnings", async ({ page, t, openApp, capture }) => {
+  await openApp(await createDriver(), { route: "Earnings" });
   await expect(page.getByText(t("driver.earnings.emptyTitle"))).toBeVisible();
   await capture("22-earnings-empty");
+});
 
-  await page.goto("about:blank");
+test("earnings", async ({ page, t, createUser, openApp, capture, isExtreme }) => {
+  const [customer, driver] = [await createUser({ balance: 100_000 }), await createDriver()];
   const walletRide = await placeRide(customer);
   await advanceOrder(walletRide, driver, "completed");
   await customer.api.post(`/orders/${walletRide.id}/tip`, { amount: 5_000 });

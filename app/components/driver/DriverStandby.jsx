@@ -1,3 +1,5 @@
+import { useIsFocused } from "@react-navigation/native";
+
 import { useAvailability } from "../../hooks/driver/useAvailability";
 import { useOffer } from "../../hooks/driver/useOffer";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
@@ -18,7 +20,8 @@ const DriverStandby = ({ query }) => {
   const { data: driver, dataUpdatedAt } = query;
   const getErrorMessage = useErrorMessage();
   const availability = useAvailability(driver);
-  const offer = useOffer(driver);
+  const openOffer = useOffer(driver);
+  const offer = useIsFocused() ? openOffer : null;
 
   return (
     <MapScreen

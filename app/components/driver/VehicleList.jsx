@@ -19,7 +19,9 @@ const VehicleRow = ({ registration, availability }) => {
   }
 
   const isRejected = approval === "rejected";
-  const badge = <Badge tone={isRejected ? "error" : "pending"} label={t(`driver.vehicles.${approval}`)} />;
+  const badge = (
+    <Badge tone={isRejected ? "error" : "pending"} label={t(`driver.vehicles.${approval}`)} style={styles.badge} />
+  );
   return (
     <View>
       <ListRow {...rowProps} trailing={badge} />
@@ -59,6 +61,7 @@ const VehicleList = ({ driver, availability }) => {
 };
 
 const styles = StyleSheet.create({
+  badge: { alignSelf: "center" },
   section: { gap: spacing.sm },
 });
 

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import DriverIntro from "../../components/driver/DriverIntro";
 import DriverStandby from "../../components/driver/DriverStandby";
 import ActiveJob from "../../components/driver/job/ActiveJob";
+import MountOnFocus from "../../components/driver/MountOnFocus";
 import { QueryView, Screen } from "../../components/ui";
 import { useDriver } from "../../hooks/driver/useDriver";
 
@@ -18,8 +19,13 @@ const DriverModeScreen = () => {
       </Screen>
     );
   }
-  if (driver.activeJob) return <ActiveJob key={driver.activeJob.id} query={query} />;
-  return driver.vehicles.length > 0 ? <DriverStandby query={query} /> : <DriverIntro />;
+  if (driver.vehicles.length === 0) return <DriverIntro />;
+
+  return (
+    <MountOnFocus key={driver.activeJob?.id}>
+      {driver.activeJob ? <ActiveJob query={query} /> : <DriverStandby query={query} />}
+    </MountOnFocus>
+  );
 };
 
 export default DriverModeScreen;

@@ -5,7 +5,7 @@ import { formatDateTime } from "../../../utils/dates";
 import { formatRupiah, formatSignedRupiah } from "../../../utils/money";
 import { formatDistance } from "../../../utils/units";
 import OrderStops from "../../orders/OrderStops";
-import { DetailRow, Divider, ModalSheet, Text } from "../../ui";
+import { Card, DetailRow, Divider, ModalSheet, Text } from "../../ui";
 import WalletChangeRows from "./WalletChangeRows";
 
 const JobEarningSheet = ({ job, onClose }) => {
@@ -23,12 +23,16 @@ const JobEarningSheet = ({ job, onClose }) => {
         <DetailRow label={t("orders.detail.tip")} value={formatRupiah(job.tip)} />
         <Divider />
         <DetailRow isStrong label={t("driver.earnings.earning")} value={formatRupiah(job.total)} />
-        <DetailRow label={t("driver.earnings.cashCollected")} value={formatRupiah(job.cashCollected)} />
-        {job.cashAdvanced > 0 && (
-          <DetailRow label={t("driver.earnings.cashAdvanced")} value={formatRupiah(job.cashAdvanced)} />
-        )}
         <WalletChangeRows cashKept={job.cashKept} walletChange={job.walletChange} />
       </View>
+      {job.paymentMethod === "cash" && (
+        <Card variant="filled">
+          <DetailRow label={t("driver.earnings.cashCollected")} value={formatRupiah(job.cashCollected)} />
+          {job.cashAdvanced > 0 && (
+            <DetailRow label={t("driver.earnings.cashAdvanced")} value={formatRupiah(job.cashAdvanced)} />
+          )}
+        </Card>
+      )}
       {job.discount > 0 && (
         <Text variant="caption" color="textSecondary">
           {t("driver.earnings.discountNote", { discount: job.discount })}

@@ -36,9 +36,9 @@ const ActiveJob = ({ query }) => {
       <StaleDataNotice query={query} />
       <DeviceNotices />
       <JobNotices order={order} />
+      {order.food && <OrderItems order={order} variant="filled" />}
       <JobContact order={order} />
       <ChatEntryRow orderId={order.id} name={order.customerName} />
-      {order.food && <OrderItems order={order} variant="filled" />}
       {order.courier && <ParcelDetails order={order} variant="filled" />}
       <JobPayment order={order} />
       <OrderStops order={order} variant="filled" />

@@ -25,6 +25,15 @@ const LicencePhotoField = ({ label, photo, error, onChange }) => {
       <Text variant="label" weight="semibold">
         {label}
       </Text>
+      <FieldMessage error={error} hint={t("driver.registration.photoHint")} />
+      {failure ? (
+        <Notice
+          tone="error"
+          message={t(`driver.registration.${failure.status}`, { context: failure.source })}
+          actionTitle={failure.status === "denied" ? t("common.openSettings") : undefined}
+          onActionPress={() => Linking.openSettings()}
+        />
+      ) : null}
       <View style={[styles.frame, error && styles.invalidFrame]}>
         {photo ? (
           <RemoteImage uri={photo.uri} illustration="idCard" label={label} style={styles.photo} />
@@ -43,15 +52,6 @@ const LicencePhotoField = ({ label, photo, error, onChange }) => {
           ))}
         </View>
       </View>
-      {failure ? (
-        <Notice
-          tone="error"
-          message={t(`driver.registration.${failure.status}`, { context: failure.source })}
-          actionTitle={failure.status === "denied" ? t("common.openSettings") : undefined}
-          onActionPress={() => Linking.openSettings()}
-        />
-      ) : null}
-      <FieldMessage error={error} hint={t("driver.registration.photoHint")} />
     </View>
   );
 };

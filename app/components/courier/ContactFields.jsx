@@ -2,11 +2,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../constants/theme";
-import { PhoneField, SectionHeader, TextField } from "../ui";
+import { PhoneField, SectionHeader, SwitchRow, TextField } from "../ui";
 
 const MAX_NAME_LENGTH = 80;
 
-/** The name and phone number of `party`, which is "sender" or "recipient". */
+/** The name and phone number of `party`, which is "sender" or "recipient". The recipient can get a handover code. */
 const ContactFields = ({ form, party }) => {
   const { t } = useTranslation();
   const nameField = `${party}Name`;
@@ -31,6 +31,15 @@ const ContactFields = ({ form, party }) => {
         error={form.isInvalid(phoneField) ? t("courier.phoneInvalid") : undefined}
         {...form.getFieldProps(phoneField)}
       />
+      {party === "recipient" && (
+        <SwitchRow
+          icon="keypad"
+          title={t("safety.code.title_courier")}
+          subtitle={t("safety.code.parcelSetting")}
+          value={form.values.hasHandoverCode}
+          onValueChange={(value) => form.setValue("hasHandoverCode", value)}
+        />
+      )}
     </View>
   );
 };

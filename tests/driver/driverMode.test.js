@@ -8,7 +8,7 @@ import { buildDriver, buildJob, ONLINE_FIELDS, stubDriver } from "./driverModels
 const ROUTE = { name: "DriverMode" };
 
 const switchOnline = async () => {
-  const onlineSwitch = await screen.findByRole("switch", { name: "Online" });
+  const onlineSwitch = await screen.findByLabelText("Online");
   await act(async () => fireEvent(onlineSwitch, "valueChange", true));
 };
 

@@ -326,6 +326,7 @@ def upgrade() -> None:
         ),
         sa.Column("has_conflicting_result", sa.Boolean(), nullable=False),
         sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("settled_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("provider_code", sa.Text(), nullable=False),
         sa.Column("customer_number", sa.Text(), nullable=False),
         sa.Column("secondary_id", sa.Text(), nullable=True),

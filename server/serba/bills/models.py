@@ -82,6 +82,7 @@ class BillPayment(AccountColumns, PriceColumns, Entity):
     # The biller reported the opposite result after the payment was settled, so an operator must reconcile it.
     has_conflicting_result: Mapped[bool] = mapped_column(default=False)
     next_check_at: Mapped[datetime]
+    settled_at: Mapped[datetime | None]
 
     @property
     def title(self) -> str:

@@ -9,13 +9,14 @@ from sqlalchemy import func, or_, select
 from serba.bills.accounts import normalize_customer_number, parse_account
 from serba.bills.catalogue import get_provider
 from serba.bills.errors import (
+    BillInquiryExpiredError,
     BillInquiryUsedError,
     BillPaymentInProgressError,
     BillPriceChangedError,
     DuplicateBillPaymentError,
 )
 from serba.bills.inquiries import INQUIRY_LIFETIME, get_valid_inquiry
-from serba.bills.models import BillPayment, BillPaymentStatus
+from serba.bills.models import BillInquiry, BillPayment, BillPaymentStatus
 from serba.bills.products import get_product
 from serba.bills.schemas import BillPaymentRequest
 from serba.infrastructure.clock import get_remaining_seconds
@@ -48,10 +49,7 @@ async def build_product_payment(uow: UnitOfWork, request: BillPaymentRequest, pr
     )
 
 
-async def build_inquiry_payment(
-    uow: UnitOfWork, request: BillPaymentRequest, user_id: UUID, inquiry_id: UUID
-) -> BillPayment:
-    inquiry = await get_valid_inquiry(uow, user_id=user_id, inquiry_id=inquiry_id)
+def build_inquiry_payment(request: BillPaymentRequest, inquiry: BillInquiry) -> BillPayment:
     number_format = inquiry.provider.number_format
     customer_number = normalize_customer_number(number_format, request.customer_number or inquiry.customer_number)
     if (request.category, customer_number) != (inquiry.provider.category, inquiry.customer_number):
@@ -68,7 +66,17 @@ async def build_inquiry_payment(
     )
 
 
-async def refuse_repeated_payment(uow: UnitOfWork, payment: BillPayment) -> None:
+def refuse_outdated_inquiry(inquiry: BillInquiry, earlier: BillPayment) -> None:
+    """Refuse an inquiry whose bill `earlier` is still paying, or paid after the inquiry was made."""
+    if earlier.provider_code != inquiry.provider_code or earlier.status == BillPaymentStatus.REFUNDED:
+        return
+    if earlier.settled_at is None:
+        raise BillPaymentInProgressError(provider_code=inquiry.provider_code)
+    if earlier.settled_at >= inquiry.created_at:
+        raise BillInquiryExpiredError(inquiry_id=inquiry.id)
+
+
+async def refuse_repeated_payment(uow: UnitOfWork, payment: BillPayment, inquiry: BillInquiry | None) -> None:
     """Compare with every user's payments of the number. The lock serializes them until the transaction ends."""
     lock_name = f"bill:{payment.category}:{payment.customer_number}"
     await uow.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(lock_name, 0))))
@@ -76,17 +84,16 @@ async def refuse_repeated_payment(uow: UnitOfWork, payment: BillPayment) -> None
     statement = select(BillPayment).where(
         BillPayment.customer_number == payment.customer_number,
         BillPayment.category == payment.category,
-        or_(BillPayment.created_at > now - INQUIRY_LIFETIME, BillPayment.status == BillPaymentStatus.PENDING),
+        or_(BillPayment.settled_at > now - INQUIRY_LIFETIME, BillPayment.status == BillPaymentStatus.PENDING),
     )
     for earlier in await uow.session.scalars(statement.order_by(BillPayment.created_at.desc())):
-        if payment.inquiry_id and earlier.inquiry_id == payment.inquiry_id:
-            raise BillInquiryUsedError(inquiry_id=payment.inquiry_id)
+        if inquiry and earlier.inquiry_id == inquiry.id:
+            raise BillInquiryUsedError(inquiry_id=inquiry.id)
         remaining_seconds = get_remaining_seconds(earlier.created_at + DUPLICATE_WINDOW, now)
         if remaining_seconds and earlier.status != BillPaymentStatus.REFUNDED:
             raise DuplicateBillPaymentError(retry_after_seconds=remaining_seconds)
-        is_same_bill = payment.inquiry_id and earlier.provider_code == payment.provider_code
-        if is_same_bill and earlier.status == BillPaymentStatus.PENDING:
-            raise BillPaymentInProgressError(provider_code=payment.provider_code)
+        if inquiry:
+            refuse_outdated_inquiry(inquiry, earlier)
 
 
 def get_transaction_details(payment: BillPayment, transaction_type: TransactionType) -> TransactionDetails:
@@ -94,14 +101,16 @@ def get_transaction_details(payment: BillPayment, transaction_type: TransactionT
 
 
 async def create_payment(uow: UnitOfWork, *, user_id: UUID, request: BillPaymentRequest) -> BillPayment:
+    inquiry = None
     if request.inquiry_id:
-        payment = await build_inquiry_payment(uow, request, user_id, request.inquiry_id)
+        inquiry = await get_valid_inquiry(uow, user_id=user_id, inquiry_id=request.inquiry_id)
+        payment = build_inquiry_payment(request, inquiry)
     else:
         payment = await build_product_payment(uow, request, request.product_code or "")
     if request.expected_total not in (None, payment.total):
         raise BillPriceChangedError(total=payment.total, expected_total=request.expected_total)
     payment.category = request.category
-    await refuse_repeated_payment(uow, payment)
+    await refuse_repeated_payment(uow, payment, inquiry)
 
     payment.id = uuid4()
     payment.user_id = user_id

@@ -56,15 +56,7 @@ async def refund_payment(uow: UnitOfWork, payment: BillPayment) -> None:
     await post_lines(uow, f"bill:{payment.id}:refund", lines)
 
 
-async def settle_payment(uow: UnitOfWork, payment: BillPayment, result: PaymentResult) -> None:
-    """Apply a success or a failure to a locked, pending payment."""
-    payment.status = STATUSES_BY_RESULT[result.status]
-    if payment.status == BillPaymentStatus.SUCCESS:
-        payment.token = result.token
-        payment.details = payment.details | result.details.model_dump(exclude_defaults=True)
-    else:
-        payment.failure_reason = result.failure_reason
-        await refund_payment(uow, payment)
+def notify_payer(uow: UnitOfWork, payment: BillPayment) -> None:
     uow.publish_event(payment.user_id, BillUpdateEvent(data=BillPaymentResponse.model_validate(payment)))
     queue_notification(
         uow,
@@ -74,6 +66,24 @@ async def settle_payment(uow: UnitOfWork, payment: BillPayment, result: PaymentR
         name=payment.title,
         total=format_rupiah(payment.total),
     )
+
+
+async def settle_payment(uow: UnitOfWork, payment: BillPayment, result: PaymentResult) -> None:
+    """Apply a success or a failure to a locked, pending payment."""
+    payment.status = STATUSES_BY_RESULT[result.status]
+    payment.settled_at = uow.now
+    if payment.status == BillPaymentStatus.SUCCESS:
+        payment.token = result.token
+        payment.details = payment.details | result.details.model_dump(exclude_defaults=True)
+    else:
+        payment.failure_reason = result.failure_reason
+        await refund_payment(uow, payment)
+    notify_payer(uow, payment)
+
+
+def is_awaiting_token(payment: BillPayment) -> bool:
+    """A success can precede its token. Erasure also clears the token, together with the customer number."""
+    return payment.status == BillPaymentStatus.SUCCESS and payment.token is None and payment.customer_number != ""
 
 
 async def apply_payment_result(uow: UnitOfWork, result: PaymentResult) -> None:
@@ -88,6 +98,9 @@ async def apply_payment_result(uow: UnitOfWork, result: PaymentResult) -> None:
         logger.error(
             "The biller reports %s for payment_id=%s with status=%s", result.status, payment.id, payment.status
         )
+    elif result.token and is_awaiting_token(payment):
+        payment.token = result.token
+        notify_payer(uow, payment)
 
 
 async def resolve_payment(

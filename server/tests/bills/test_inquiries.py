@@ -103,6 +103,23 @@ async def test_bill_with_a_pending_payment_is_not_paid_again(bill_payer, clock):
     assert response.json()["code"] == "bill_payment_in_progress"
 
 
+async def test_bill_paid_since_the_inquiry_is_not_paid_again(bill_payer, create_user, clock):
+    relative = await create_user(balance=500_000, pin=TEST_PIN)
+    inquiry = await inquire(relative)
+    await pay_inquiry(bill_payer, await inquire(bill_payer))
+    clock.advance(minutes=3)
+
+    assert (await pay_inquiry(relative, inquiry)).json()["code"] == "bill_inquiry_expired"
+
+
+async def test_inquiry_made_after_a_payment_is_payable(bill_payer, create_user, clock):
+    relative = await create_user(balance=500_000, pin=TEST_PIN)
+    await pay_inquiry(relative, await inquire(relative))
+    clock.advance(minutes=3)
+
+    assert (await pay_inquiry(bill_payer, await inquire(bill_payer))).status_code == 201
+
+
 async def test_inquiry_of_another_user_returns_404(bill_payer, create_user):
     inquiry = await inquire(await create_user())
 

@@ -119,6 +119,15 @@ async def test_success_after_a_refund_is_flagged(buy_electricity_token, send_cal
     assert (payment.status, payment.has_conflicting_result) == ("refunded", True)
 
 
+async def test_token_that_follows_the_success_is_stored(buy_electricity_token, send_callback, get_bill_payment):
+    response = await buy_electricity_token(PENDING_NUMBER)
+    await send_callback(response, "success")
+
+    await send_callback(response, "success", token="4821")
+
+    assert (await get_bill_payment(response))["token"] == "4821"
+
+
 async def test_unsigned_callback_returns_401(buy_electricity_token, client):
     reference = (await buy_electricity_token(PENDING_NUMBER)).json()["reference"]
 

@@ -1,14 +1,23 @@
+import { useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
-import { confirmAction } from "../stores/dialogStore";
+import { setAvailability } from "../api/generated/operations";
+import { confirmAction, showDialog } from "../stores/dialogStore";
 import { useSignOut } from "./auth/useSignOut";
+import { DRIVER_KEY } from "./driver/driverCache";
 
-/** Returns a function that signs out after the user confirms. */
+/** Returns a function that signs out after the user confirms. A driver goes offline first, which a job prevents. */
 export const useConfirmSignOut = () => {
   const { t } = useTranslation();
+  const queryClient = useQueryClient();
   const signOut = useSignOut();
 
   return async () => {
+    const driver = queryClient.getQueryData(DRIVER_KEY);
+    if (driver?.activeJob) {
+      await showDialog({ tone: "warning", title: t("common.signOutDuringJob") });
+      return;
+    }
     const isConfirmed = await confirmAction({
       illustration: "wave",
       title: t("common.signOutTitle"),
@@ -16,6 +25,9 @@ export const useConfirmSignOut = () => {
       confirmTitle: t("common.signOut"),
       isDestructive: true,
     });
-    if (isConfirmed) await signOut();
+    if (!isConfirmed) return;
+    // If this fails, the server still stops offering orders once the driver's locations stop.
+    if (driver?.online) await Promise.allSettled([setAvailability({ body: { online: false } })]);
+    await signOut();
   };
 };

@@ -13,7 +13,17 @@ export const showDialog = (options) =>
     useDialogStore.setState(({ dialogs }) => ({ dialogs: [...dialogs, { ...options, resolve }] }));
   });
 
-export const confirmAction = (options) => showDialog({ tone: "warning", cancelTitle: i18n.t("common.cancel"), ...options });
+export const confirmAction = (options) =>
+  showDialog({ tone: "warning", cancelTitle: i18n.t("common.cancel"), ...options });
+
+/** Asks whether typed input may be dropped. The texts are `title`, `message` and `confirm` under `keyPrefix`. */
+export const confirmDiscard = (keyPrefix) =>
+  confirmAction({
+    title: i18n.t(`${keyPrefix}.title`),
+    message: i18n.t(`${keyPrefix}.message`),
+    confirmTitle: i18n.t(`${keyPrefix}.confirm`),
+    isDestructive: true,
+  });
 
 export const closeDialog = (dialog, isConfirmed) => {
   useDialogStore.setState(({ dialogs }) => ({ dialogs: dialogs.filter((entry) => entry !== dialog) }));

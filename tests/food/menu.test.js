@@ -102,3 +102,10 @@ test("a past order's items fill the cart and open Checkout", async () => {
   await screen.findByText("Es Teh", { includeHiddenElements: true });
   expect([getCurrentRoute().name, getCartLines()]).toEqual(["Checkout", repeatItems]);
 });
+
+test("a repeated order keeps its promo code", async () => {
+  await renderMenu(MENU, { repeatItems: [buildLine(ICED_TEA)], repeatPromoCode: "KENYANG30" });
+
+  await screen.findByText("Es Teh", { includeHiddenElements: true });
+  expect(useCartStore.getState().promoCode).toBe("KENYANG30");
+});

@@ -67,8 +67,8 @@ describe.each([tileDriver, nativeDriver])("$name", ({ renderer, getMarkerPoint, 
   test("fits the markers between the top margin and the sheet", async () => {
     await renderMap({ markers: MARKERS }, { sheetHeight: 900 });
 
-    expect(getMarkerPoint("Pickup point").y).toBeCloseTo(52, 0);
-    expect(getMarkerPoint("Drop-off point").y).toBeCloseTo(VIEWPORT.height - 900 - 36, 0);
+    expect(getMarkerPoint("Pickup point").y).toBeCloseTo(48, 0);
+    expect(getMarkerPoint("Drop-off point").y).toBeCloseTo(VIEWPORT.height - 900 - 28, 0);
   });
 
   test("a pan moves the markers with the map", async () => {

@@ -25,6 +25,22 @@ test("no token is registered while permission is denied", async () => {
   expect(fakeApi.getRequests("registerPushToken")).toEqual([]);
 });
 
+test("permission is requested when Android reports it as denied before the first prompt", async () => {
+  const push = { ...createFakePushService({ permission: "denied" }), requestPermission: async () => "granted" };
+
+  await renderApp({ services: { push } });
+
+  await waitFor(() => expect(fakeApi.getRequests("registerPushToken")).not.toEqual([]));
+});
+
+test("a denied permission is not requested again", async () => {
+  const push = { ...createFakePushService({ permission: "denied" }), requestPermission: jest.fn() };
+
+  await renderApp({ services: { push }, preferences: { hasRequestedPush: true } });
+
+  expect(push.requestPermission).not.toHaveBeenCalled();
+});
+
 test("a tap opens the notification's screen", async () => {
   const push = await renderWithPush();
 

@@ -71,6 +71,15 @@ test.each([
   expect(getCurrentRoute()).toMatchObject({ name, params });
 });
 
+test("retrying a food order that found no driver keeps its promo code", async () => {
+  servePastOrders([buildOrder("no_driver", { ...FOOD_FIELDS, promoCode: "KENYANG30" })]);
+  await renderScreen(OrderListScreen);
+
+  await pressButton("Try again");
+
+  expect(getCurrentRoute().params.repeatPromoCode).toBe("KENYANG30");
+});
+
 test("the details break down a food order's price", async () => {
   fakeApi.on("getOrder", buildOrder("completed", { ...FOOD_FIELDS, discount: 10_000, total: 48_000 }));
 

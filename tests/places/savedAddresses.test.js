@@ -80,3 +80,23 @@ test("removes an address from the list after a confirmation", async () => {
 
   expect(await screen.findByText("No saved addresses yet")).toBeOnTheScreen();
 });
+
+test("keeps the typed label when the user cancels closing the sheet", async () => {
+  await renderAddresses([OFFICE]);
+  await pressButton(/Jalan Thamrin 1/);
+  await enterText("Name", "Kantor baru");
+
+  await pressButtonWithoutWaiting("Close");
+  await pressButton("Cancel");
+
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("Kantor baru");
+});
+
+test("closes an unchanged address without a confirmation", async () => {
+  await renderAddresses([OFFICE]);
+  await pressButton(/Jalan Thamrin 1/);
+
+  await pressButton("Close");
+
+  expect(screen.queryByLabelText("Name")).not.toBeOnTheScreen();
+});

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { Modal } from "react-native";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { ModalSheet } from "../../app/components/ui";
 import { confirmAction, showDialog } from "../../app/stores/dialogStore";
@@ -91,6 +92,18 @@ test.each([
   await renderScreen(() => <ModalSheet isVisible isDismissible={isDismissible} onClose={onClose} />);
 
   await pressAndroidBack();
+
+  expect(onClose).toHaveBeenCalledTimes(callCount);
+});
+
+test.each([
+  [200, 1],
+  [40, 0],
+])("dragging a sheet down by %d dp calls its onClose %d times", async (translationY, callCount) => {
+  const onClose = jest.fn();
+  await renderScreen(() => <ModalSheet isVisible onClose={onClose} />);
+
+  await act(async () => fireGestureHandler(getByGestureTestId("sheet-drag"), [{ translationY, velocityY: 0 }]));
 
   expect(onClose).toHaveBeenCalledTimes(callCount);
 });

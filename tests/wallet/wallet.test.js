@@ -13,6 +13,7 @@ import {
   renderScreen,
   setOffline,
 } from "../support";
+import { buildOrder } from "../support/buildOrder";
 
 const buildTransaction = (fields) =>
   buildModel("TransactionResponse", { type: "payment", source: "food", status: "success", amount: 64_000, ...fields });
@@ -29,7 +30,6 @@ beforeEach(() => {
   fakeApi.on("getWallet", { balance: 248_500 });
 });
 
-
 describe("balance", () => {
   test("shows the held amount", async () => {
     fakeApi.on("getWallet", { heldAmount: 16_000 });
@@ -37,6 +37,15 @@ describe("balance", () => {
     await renderHistory();
 
     expect(await screen.findByText("Rp16.000 is held for transactions in progress")).toBeOnTheScreen();
+  });
+
+  test("counts the orders for which the amount is held", async () => {
+    fakeApi.on("getWallet", { heldAmount: 16_000 });
+    fakeApi.on("listOrders", { items: [buildOrder("searching", { paymentMethod: "wallet", total: 16_000 })] });
+
+    await renderHistory();
+
+    expect(await screen.findByText("Rp16.000 is held for 1 active order")).toBeOnTheScreen();
   });
 
   test("a wallet:update event refreshes it", async () => {

@@ -16,9 +16,9 @@ const ROUTE_STROKES = [
   { color: colors.brand, width: 5 },
 ];
 // Room for the pins, which extend above their location, and for the attribution.
-const FIT_MARGINS = { top: PIN_SIZE.height + 8, right: 48, bottom: 36, left: 48 };
+const FIT_MARGINS = { top: PIN_SIZE.height + 4, right: 48, bottom: 28, left: 48 };
 // The driver marker also extends below its location, where the attribution and the recenter button are.
-const DRIVER_FIT_MARGINS = { ...FIT_MARGINS, bottom: 68 };
+const DRIVER_FIT_MARGINS = { ...FIT_MARGINS, bottom: 56 };
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 
 const useRoute = (polyline) =>

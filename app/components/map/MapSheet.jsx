@@ -3,21 +3,27 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { colors, radii, shadows, spacing } from "../../constants/theme";
+import SheetGrabber from "../ui/SheetGrabber";
 
 const HANDLE_HEIGHT = 24;
 const COLLAPSED_HEIGHT = 88;
 // The sheet and the footer together initially cover at most this share of the screen.
 const MAX_INITIAL_COVERAGE = 0.6;
+// On a short screen the sheet opens lower, down to MIN_INITIAL_HEIGHT, so that a route stays readable.
+const MIN_INITIAL_MAP_HEIGHT = 210;
+const MIN_INITIAL_HEIGHT = 184;
 const MIN_VISIBLE_MAP_HEIGHT = 64;
 export const INITIAL_SNAP_INDEX = 1;
 
 /** Returns the sheet's collapsed, initial and fully open heights. The library needs them strictly increasing. */
 export const getSnapPoints = ({ screenHeight, headerHeight, contentHeight, footerHeight, maxInitialHeight }) => {
-  const maxHeight = screenHeight - headerHeight - footerHeight - MIN_VISIBLE_MAP_HEIGHT;
+  const availableHeight = screenHeight - headerHeight - footerHeight;
+  const maxHeight = availableHeight - MIN_VISIBLE_MAP_HEIGHT;
   const fullHeight = Math.max(Math.min(contentHeight + HANDLE_HEIGHT, maxHeight), HANDLE_HEIGHT + 2);
   const initialHeight = Math.min(
     fullHeight - 1,
     Math.round(screenHeight * MAX_INITIAL_COVERAGE) - footerHeight,
+    Math.max(availableHeight - MIN_INITIAL_MAP_HEIGHT, MIN_INITIAL_HEIGHT),
     maxInitialHeight,
   );
   return [Math.min(COLLAPSED_HEIGHT, initialHeight - 1), initialHeight, fullHeight];
@@ -27,7 +33,7 @@ const SheetHandle = () => {
   const { t } = useTranslation();
   return (
     <View aria-label={t("map.sheetHandle")} style={styles.handle}>
-      <View style={styles.handleIndicator} />
+      <SheetGrabber />
     </View>
   );
 };
@@ -65,8 +71,7 @@ const styles = StyleSheet.create({
     pointerEvents: "none",
     ...shadows.floating,
   },
-  handle: { height: HANDLE_HEIGHT, alignItems: "center", paddingTop: spacing.sm },
-  handleIndicator: { width: 40, height: 4, borderRadius: radii.full, backgroundColor: colors.handle },
+  handle: { height: HANDLE_HEIGHT },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
 });
 

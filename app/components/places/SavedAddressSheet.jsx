@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useDeleteAddress, useSaveAddress } from "../../hooks/places/useSavedAddresses";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
-import { confirmAction } from "../../stores/dialogStore";
+import { confirmAction, confirmDiscard } from "../../stores/dialogStore";
 import { getAddressIcon } from "../../utils/places";
 import { Button, ChipRow, ModalSheet, Notice, TextField } from "../ui";
 import DriverNoteField from "./DriverNoteField";
@@ -12,7 +12,7 @@ const MAX_LABEL_LENGTH = 30;
 const MAX_TEXT_LENGTH = 300;
 const PRESET_LABEL_KEYS = ["places.saved.home", "places.saved.work"];
 
-/** Edits `draft` (`{id?, label, text, note?, lat, lng}`), which the screen owns so that it survives a change of location. */
+/** Edits `draft` (`{id?, label, text, note?, lat, lng, isEdited?}`). The screen owns it, so it survives the search. */
 const SavedAddressSheet = ({ draft, onChange, onChangeLocation, onClose }) => {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
@@ -31,6 +31,10 @@ const SavedAddressSheet = ({ draft, onChange, onChangeLocation, onClose }) => {
     }
   };
 
+  const handleClose = async () => {
+    if (!draft.isEdited || (await confirmDiscard("places.saved.discard"))) onClose();
+  };
+
   const handleDelete = async () => {
     const isConfirmed = await confirmAction({
       title: t("places.saved.deleteTitle"),
@@ -45,7 +49,7 @@ const SavedAddressSheet = ({ draft, onChange, onChangeLocation, onClose }) => {
     <ModalSheet
       isVisible
       title={t(draft.id ? "places.saved.edit" : "places.saved.add")}
-      onClose={onClose}
+      onClose={handleClose}
       footer={<Button title={t("common.save")} isLoading={saveMutation.isPending} onPress={handleSave} />}
     >
       {error && <Notice tone="error" message={getErrorMessage(error)} />}

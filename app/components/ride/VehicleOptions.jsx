@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { spacing } from "../../constants/theme";
 import { formatRupiah } from "../../utils/money";
@@ -8,6 +8,8 @@ import SelectableCard from "../checkout/SelectableCard";
 import { Illustration, Skeleton, Text } from "../ui";
 
 const VEHICLES = ["motorcycle", "car"];
+// Below this window height the cards leave out their pictures, to make room for the map and the payment method.
+const MIN_ILLUSTRATED_HEIGHT = 640;
 
 const Estimate = ({ option }) => (
   <>
@@ -37,6 +39,7 @@ const EstimateSkeleton = () => (
 /** `options` is undefined while the quote loads. A vehicle that has no option has no route. */
 const VehicleOptions = ({ options, selectedVehicle, onSelect }) => {
   const { t } = useTranslation();
+  const isCompact = useWindowDimensions().height < MIN_ILLUSTRATED_HEIGHT;
 
   return (
     <View role="radiogroup" style={styles.row}>
@@ -50,8 +53,14 @@ const VehicleOptions = ({ options, selectedVehicle, onSelect }) => {
             isDisabled={isUnavailable}
             onSelect={() => onSelect(vehicle)}
           >
-            <Illustration name={vehicle} size={52} style={styles.illustration} />
-            <Text variant="subtitle">{t(`ride.vehicles.${vehicle}`)}</Text>
+            {!isCompact && <Illustration name={vehicle} size={52} style={styles.illustration} />}
+            <Text
+              variant={isCompact ? "bodyStrong" : "subtitle"}
+              numberOfLines={1}
+              style={isCompact && styles.compactTitle}
+            >
+              {t(`ride.vehicles.${vehicle}`)}
+            </Text>
             {option && <Estimate option={option} />}
             {!options && <EstimateSkeleton />}
             {isUnavailable && (
@@ -69,6 +78,7 @@ const VehicleOptions = ({ options, selectedVehicle, onSelect }) => {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: spacing.md },
   illustration: { marginTop: -spacing.sm, marginBottom: spacing.xs },
+  compactTitle: { marginRight: spacing.xl },
   prices: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: spacing.xs },
   originalFare: { textDecorationLine: "line-through" },
   skeleton: { height: 42, justifyContent: "space-evenly" },

@@ -5,17 +5,7 @@ import FieldMessage from "./FieldMessage";
 import Text from "./Text";
 
 /** One transparent input lies over the boxes, so that paste, autofill and screen readers see a single field. */
-const CodeBoxes = ({
-  label,
-  value,
-  onChangeText,
-  onComplete,
-  length = 6,
-  isSecure = false,
-  error,
-  style,
-  ...inputProps
-}) => {
+const CodeBoxes = ({ label, value, onChangeText, onComplete, length = 6, error, style, ...inputProps }) => {
   const handleChangeText = (text) => {
     const digits = text.replace(/\D/g, "").slice(0, length);
     onChangeText(digits);
@@ -36,11 +26,7 @@ const CodeBoxes = ({
                 error && styles.invalidBox,
               ]}
             >
-              {isSecure ? (
-                index < value.length && <View style={styles.dot} />
-              ) : (
-                <Text variant="heading">{value[index]}</Text>
-              )}
+              <Text variant="heading">{value[index]}</Text>
             </View>
           ))}
         </View>
@@ -49,8 +35,7 @@ const CodeBoxes = ({
           value={value}
           onChangeText={handleChangeText}
           inputMode="numeric"
-          autoComplete={isSecure ? "off" : "one-time-code"}
-          secureTextEntry={isSecure}
+          autoComplete="one-time-code"
           caretHidden
           style={styles.input}
           {...inputProps}
@@ -78,7 +63,6 @@ const styles = StyleSheet.create({
   filledBox: { borderColor: colors.brand, backgroundColor: colors.brandSurface },
   currentBox: { borderWidth: 2, borderColor: colors.brand, backgroundColor: colors.page },
   invalidBox: { borderColor: colors.error },
-  dot: { width: 12, height: 12, borderRadius: radii.full, backgroundColor: colors.text },
   // iOS delivers no touches to a view whose opacity is 0.01 or less.
   input: { position: "absolute", inset: 0, opacity: 0.02, color: colors.transparent },
 });

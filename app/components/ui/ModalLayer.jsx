@@ -1,5 +1,6 @@
 import { useEffect, useId, useState } from "react";
 import { Modal } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { useIsAppLocked } from "../../stores/securityStore";
 import { registerSheet } from "../../stores/sheetStore";
@@ -19,7 +20,8 @@ const ModalLayer = ({ onClose, children }) => {
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-      {children}
+      {/* On Android a modal is its own window, outside the app's gesture root. */}
+      <GestureHandlerRootView>{children}</GestureHandlerRootView>
       <DialogHost sheetId={sheetId} />
       <ToastHost sheetId={sheetId} />
     </Modal>

@@ -1,12 +1,10 @@
-import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { colors, radii, spacing } from "../../constants/theme";
-import IconButton from "./IconButton";
+import { colors, spacing } from "../../constants/theme";
 import ModalLayer from "./ModalLayer";
+import SheetPanel from "./SheetPanel";
 import SlideInView from "./SlideInView";
-import Text from "./Text";
 
 /** iOS presents one modal per parent, so a sheet that opens over another must be rendered among its children. */
 const ModalSheet = ({
@@ -19,7 +17,6 @@ const ModalSheet = ({
   style,
   children,
 }) => {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   if (!isVisible) return null;
 
@@ -36,31 +33,21 @@ const ModalSheet = ({
           onPress={handleClose}
           style={[styles.backdrop, { minHeight: insets.top + spacing.lg }]}
         />
-        <SlideInView
-          offsetY={320}
-          onAccessibilityEscape={handleClose}
-          style={[styles.sheet, { paddingBottom: insets.bottom }]}
-        >
-          <View style={styles.header}>
-            <Text role={title ? "heading" : undefined} variant="title" style={styles.title}>
-              {title}
-            </Text>
-            {isDismissible && (
-              <IconButton icon="close" color="textSecondary" label={t("common.close")} onPress={handleClose} />
+        <SlideInView offsetY={320} onAccessibilityEscape={handleClose} style={styles.sheet}>
+          <SheetPanel title={title} isDismissible={isDismissible} onClose={handleClose}>
+            {isScrollable ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                style={styles.body}
+                contentContainerStyle={[styles.content, style]}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={[styles.body, styles.content, style]}>{children}</View>
             )}
-          </View>
-          {isScrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              style={styles.body}
-              contentContainerStyle={[styles.content, style]}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={[styles.body, styles.content, style]}>{children}</View>
-          )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </SheetPanel>
         </SlideInView>
       </KeyboardAvoidingView>
     </ModalLayer>
@@ -70,21 +57,7 @@ const ModalSheet = ({
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   backdrop: { flex: 1 },
-  sheet: {
-    flexShrink: 1,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.page,
-  },
-  header: {
-    minHeight: 64,
-    flexDirection: "row",
-    alignItems: "center",
-    padding: spacing.sm,
-    paddingTop: spacing.md,
-    paddingLeft: spacing.lg,
-  },
-  title: { flex: 1 },
+  sheet: { flexShrink: 1 },
   body: { flexGrow: 0, flexShrink: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },

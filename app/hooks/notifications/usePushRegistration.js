@@ -1,6 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
+import { usePreferencesStore } from "../../stores/preferencesStore";
 import { useServices } from "../useServices";
 
 const PERMISSION_KEY = ["pushPermission"];
@@ -13,7 +14,11 @@ export const usePushPermission = () => {
   const resolvePermission = async () => {
     await push.createChannels((channelId) => t(`notifications.channels.${channelId}`));
     const status = await push.getPermission();
-    return status === "undetermined" ? push.requestPermission() : status;
+    // Android 13 and later report "denied" before the first prompt, and never "undetermined".
+    const isFirstDenial = status === "denied" && !usePreferencesStore.getState().hasRequestedPush;
+    if (status !== "undetermined" && !isFirstDenial) return status;
+    usePreferencesStore.setState({ hasRequestedPush: true });
+    return push.requestPermission();
   };
 
   return useQuery({

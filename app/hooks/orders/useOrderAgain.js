@@ -3,11 +3,12 @@ import { useTranslation } from "react-i18next";
 
 const getBookingRoute = (order) => {
   const { pickup, dropoff, paymentMethod } = order;
-  if (order.kind === "food") {
-    return ["Menu", { restaurantId: order.food.restaurantId, repeatItems: order.food.items, repeatAddress: dropoff }];
-  }
   // An order that found no driver has returned its promo use.
   const promoCode = order.status === "no_driver" ? order.promoCode : null;
+  if (order.kind === "food") {
+    const { restaurantId, items } = order.food;
+    return ["Menu", { restaurantId, repeatItems: items, repeatAddress: dropoff, repeatPromoCode: promoCode }];
+  }
   const trip = { pickup, dropoff, paymentMethod, promoCode };
   return order.kind === "courier"
     ? ["CourierBooking", { ...trip, courier: order.courier }]

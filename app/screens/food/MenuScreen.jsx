@@ -14,10 +14,10 @@ import { useIsOffline } from "../../hooks/useIsOffline";
 
 const SOLID_BAR_SCROLL_OFFSET = COVER_HEIGHT - 2 * TOP_BAR_HEIGHT;
 
-/** Params: `restaurantId`, and optionally `repeatItems` and `repeatAddress`, which repeat a past order. */
+/** Params: `restaurantId`, and optionally `repeatItems`, `repeatAddress` and `repeatPromoCode` of a past order. */
 const MenuScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
-  const { restaurantId, repeatItems, repeatAddress } = route.params;
+  const { restaurantId, ...repeatParams } = route.params;
   const insets = useSafeAreaInsets();
   // The cover extends under the status bar unless the offline banner is between them.
   const topInset = useIsOffline() ? 0 : insets.top;
@@ -25,7 +25,7 @@ const MenuScreen = ({ navigation, route }) => {
   const menuQuery = useMenu(restaurantId);
   const menu = menuQuery.data;
   const cart = useRestaurantCart(menu?.restaurant);
-  useRepeatOrder({ repeatItems, repeatAddress, isMenuLoaded: Boolean(menu), cart });
+  useRepeatOrder({ ...repeatParams, isMenuLoaded: Boolean(menu), cart });
 
   if (!menu && menuQuery.isError) {
     return (

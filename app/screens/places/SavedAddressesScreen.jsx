@@ -21,7 +21,7 @@ const SavedAddressesScreen = () => {
 
   const chooseLocation = async () => {
     const location = await pickAddress({ purpose: "saved", initialLocation: draft ? pickLocation(draft) : undefined });
-    if (location) setDraft({ label: "", ...draft, ...location });
+    if (location) setDraft({ label: "", ...draft, ...location, isEdited: Boolean(draft) });
   };
 
   return (
@@ -39,7 +39,7 @@ const SavedAddressesScreen = () => {
       {draft && isFocused && (
         <SavedAddressSheet
           draft={draft}
-          onChange={(changes) => setDraft({ ...draft, ...changes })}
+          onChange={(changes) => setDraft({ ...draft, ...changes, isEdited: true })}
           onChangeLocation={chooseLocation}
           onClose={() => setDraft(null)}
         />

@@ -8,12 +8,18 @@ import { toCamera, toCoordinate, toRegion } from "./region";
 const NativeMapSurface = (props) => {
   const { ref, tileSource, initialCamera, viewport, route, isInteractive, onGestureStart, onGestureEnd } = props;
   const mapRef = useRef(null);
+  const requestedCameraRef = useRef(null);
   // Apple Maps does not report whether a region change came from a gesture, so touches are tracked here.
   const isGestureActive = useRef(false);
 
-  useImperativeHandle(ref, () => ({
-    moveCamera: (camera) => mapRef.current.animateToRegion(toRegion(camera, viewport), CAMERA_ANIMATION_MS),
-  }));
+  const moveCamera = (camera) => {
+    requestedCameraRef.current = camera;
+    mapRef.current.animateToRegion(toRegion(camera, viewport), CAMERA_ANIMATION_MS);
+  };
+  useImperativeHandle(ref, () => ({ moveCamera }));
+
+  // Google Maps ignores a camera move that arrives before it is ready.
+  const handleMapReady = () => requestedCameraRef.current && moveCamera(requestedCameraRef.current);
 
   const handleGesture = () => {
     if (!isGestureActive.current) {
@@ -46,6 +52,7 @@ const NativeMapSurface = (props) => {
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
+      onMapReady={handleMapReady}
       onPanDrag={handleGesture}
       onDoublePress={handleGesture}
       onRegionChangeComplete={handleRegionChangeComplete}

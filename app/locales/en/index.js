@@ -20,6 +20,7 @@ import promos from "./promos.json";
 import ride from "./ride.json";
 import safety from "./safety.json";
 import security from "./security.json";
+import spending from "./spending.json";
 import tracking from "./tracking.json";
 import wallet from "./wallet.json";
 
@@ -46,6 +47,7 @@ export default {
   ride,
   safety,
   security,
+  spending,
   tracking,
   wallet,
 };

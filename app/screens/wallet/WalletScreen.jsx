@@ -2,11 +2,13 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import SpendingCard from "../../components/spending/SpendingCard";
 import { Button, ChipRow, EmptyState, ListSkeleton, QueryList, Screen, StaleDataNotice } from "../../components/ui";
 import TransactionRow from "../../components/wallet/TransactionRow";
 import TransactionSheet from "../../components/wallet/TransactionSheet";
 import WalletSummary from "../../components/wallet/WalletSummary";
 import { spacing } from "../../constants/theme";
+import { useSpendingSummary } from "../../hooks/wallet/useSpendingSummary";
 import { TRANSACTION_TYPES_BY_FILTER, useTransactions } from "../../hooks/wallet/useTransactions";
 import { useWallet } from "../../hooks/wallet/useWallet";
 import { formatDayLabel } from "../../utils/dates";
@@ -16,6 +18,7 @@ const WalletScreen = ({ navigation }) => {
   const [filter, setFilter] = useState("all");
   const [selectedId, setSelectedId] = useState(null);
   const walletQuery = useWallet();
+  const spendingQuery = useSpendingSummary();
   const transactionsQuery = useTransactions(filter);
   const selectedTransaction = transactionsQuery.data?.find(({ id }) => id === selectedId);
   const filterOptions = Object.keys(TRANSACTION_TYPES_BY_FILTER).map((value) => ({
@@ -50,11 +53,12 @@ const WalletScreen = ({ navigation }) => {
     <Screen title={t("wallet.title")} headerRight={withdrawButton} updatedAt={walletQuery.dataUpdatedAt}>
       <QueryList
         query={transactionsQuery}
-        onRefresh={() => Promise.all([walletQuery.refetch(), transactionsQuery.refetch()])}
+        onRefresh={() => Promise.all([walletQuery.refetch(), spendingQuery.refetch(), transactionsQuery.refetch()])}
         header={
           <View style={styles.header}>
             <WalletSummary walletQuery={walletQuery} />
             {!transactionsQuery.isRefetchError && <StaleDataNotice query={walletQuery} />}
+            <SpendingCard spendingQuery={spendingQuery} />
             <ChipRow options={filterOptions} value={filter} onChange={setFilter} />
           </View>
         }

@@ -1,0 +1,82 @@
+"""Spending is what the user paid for completed orders (wallet or cash, with tips), bills and QR merchants.
+
+A payment counts in the month in which it was made, and its later tip or refund counts with it.
+"""
+
+from datetime import date, timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, Subquery, Text, cast, func, literal, select, union_all
+
+from serba.bills.models import BillPayment, BillPaymentStatus
+from serba.infrastructure.clock import get_day_start
+from serba.infrastructure.unit_of_work import UnitOfWork
+from serba.orders.models import Order
+from serba.orders.values import OrderStatus
+from serba.spending.schemas import ServiceSpending, SpendingService, SpendingSummary
+from serba.users.models import User
+from serba.wallet.models import TransactionType, WalletTransaction
+from serba.wallet.qr.models import QrPayment
+
+
+def sum_refunds(user_id: UUID, ref_id: SQLColumnExpression[UUID]) -> ColumnElement[int]:
+    refunds = select(func.coalesce(func.sum(WalletTransaction.amount), 0)).where(
+        WalletTransaction.ref_id == ref_id,
+        WalletTransaction.user_id == user_id,
+        WalletTransaction.type == TransactionType.REFUND,
+    )
+    return refunds.scalar_subquery()
+
+
+def select_payments(user_id: UUID) -> Subquery:
+    order_amount = Order.subtotal + Order.fare - Order.discount + func.coalesce(Order.tip, 0)
+    orders = select(
+        cast(Order.kind, Text).label("service"),
+        (order_amount - sum_refunds(user_id, Order.id)).label("amount"),
+        Order.discount,
+        Order.created_at,
+    ).where(Order.user_id == user_id, Order.status == OrderStatus.COMPLETED)
+    bills = select(
+        literal(SpendingService.BILL.value),
+        BillPayment.amount + BillPayment.admin_fee - sum_refunds(user_id, BillPayment.id),
+        literal(0),
+        BillPayment.created_at,
+    ).where(BillPayment.user_id == user_id, BillPayment.status == BillPaymentStatus.SUCCESS)
+    qr_payments = select(
+        literal(SpendingService.QR_PAYMENT.value),
+        QrPayment.amount + QrPayment.tip + QrPayment.fee,
+        literal(0),
+        QrPayment.created_at,
+    ).where(QrPayment.user_id == user_id)
+    return union_all(orders, bills, qr_payments).subquery()
+
+
+async def summarize_spending(uow: UnitOfWork, user: User, month: str | None) -> SpendingSummary:
+    timezone = uow.settings.timezone
+    first_day = date.fromisoformat(f"{month}-01") if month else uow.today.replace(day=1)
+    next_first_day = (first_day + timedelta(days=31)).replace(day=1)
+    start, end = get_day_start(first_day, timezone), get_day_start(next_first_day, timezone)
+
+    payments = select_payments(user.id)
+    amount = func.sum(payments.c.amount).label("amount")
+    result = await uow.session.execute(
+        select(
+            payments.c.service,
+            amount,
+            func.count().label("payment_count"),
+            func.sum(payments.c.discount).label("discount"),
+        )
+        .where(payments.c.created_at >= start, payments.c.created_at < end)
+        .group_by(payments.c.service)
+        .order_by(amount.desc(), payments.c.service)
+    )
+    rows = result.all()
+
+    return SpendingSummary(
+        month=f"{first_day:%Y-%m}",
+        previous_month=f"{first_day - timedelta(days=1):%Y-%m}" if user.created_at < start else None,
+        next_month=f"{next_first_day:%Y-%m}" if end <= uow.now else None,
+        total=sum(int(row.amount) for row in rows),
+        promo_savings=sum(int(row.discount) for row in rows),
+        services=[ServiceSpending.model_validate(row) for row in rows],
+    )

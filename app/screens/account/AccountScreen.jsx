@@ -1,9 +1,13 @@
 import { useTranslation } from "react-i18next";
 
+import DataExportRow from "../../components/account/DataExportRow";
 import LanguageRow from "../../components/account/LanguageRow";
 import NotificationsRow from "../../components/account/NotificationsRow";
 import ProfileCard from "../../components/account/ProfileCard";
 import SettingsGroup from "../../components/account/SettingsGroup";
+import HelpRow from "../../components/help/HelpRow";
+import EmergencyContactRow from "../../components/safety/EmergencyContactRow";
+import RideCodeSwitchRow from "../../components/safety/RideCodeSwitchRow";
 import BiometricSwitchRow from "../../components/security/BiometricSwitchRow";
 import { BlockSkeleton, Button, ListRow, QueryView, Screen } from "../../components/ui";
 import { useCurrentUser } from "../../hooks/auth/useCurrentUser";
@@ -31,12 +35,25 @@ const AccountScreen = ({ navigation }) => {
       </SettingsGroup>
       <SettingsGroup title={t("account.groups.security")}>
         <ListRow
-          icon="keypad"
+          icon="lock-closed"
           title={t(userQuery.data?.hasPin === false ? "account.createPin" : "account.changePin")}
           onPress={() => navigation.navigate("ChangePin")}
           hasDivider
         />
-        <BiometricSwitchRow />
+        <BiometricSwitchRow hasDivider />
+        <EmergencyContactRow hasDivider />
+        <RideCodeSwitchRow />
+      </SettingsGroup>
+      <SettingsGroup title={t("account.groups.helpAndData")}>
+        <HelpRow hasDivider />
+        <DataExportRow hasDivider />
+        <ListRow
+          icon="trash"
+          tone="error"
+          title={t("account.deletion.title")}
+          titleColor="error"
+          onPress={() => navigation.navigate("DeleteAccount")}
+        />
       </SettingsGroup>
       <Button variant="surface" icon="log-out-outline" title={t("common.signOut")} onPress={confirmSignOut} />
     </Screen>

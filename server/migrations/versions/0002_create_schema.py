@@ -355,6 +355,31 @@ def upgrade() -> None:
         op.f("ix_bill_payments_user_id_created_at_id"), "bill_payments", ["user_id", "created_at", "id"], unique=False
     )
     op.create_table(
+        "deletion_requests",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("forfeit_amount", sa.BigInteger(), nullable=False),
+        sa.Column("erased_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("confirmation_email", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_deletion_requests_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_deletion_requests")),
+    )
+    op.create_index(
+        op.f("ix_deletion_requests_due_at"),
+        "deletion_requests",
+        ["due_at"],
+        unique=False,
+        postgresql_where=sa.text("erased_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_deletion_requests_erased_at"),
+        "deletion_requests",
+        ["erased_at"],
+        unique=False,
+        postgresql_where=sa.text("confirmation_email IS NOT NULL"),
+    )
+    op.create_table(
         "driver_profiles",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("online", sa.Boolean(), nullable=False),

@@ -1,0 +1,58 @@
+"""What must be settled before a deletion request, and again before erasure."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, literal, or_, select, union_all
+
+from serba.bills.models import BillPayment, BillPaymentStatus
+from serba.deletion.models import DeletionRequest
+from serba.deletion.schemas import BlockerType, DeletionBlocker
+from serba.infrastructure.unit_of_work import UnitOfWork
+from serba.ledger.models import UserAccount
+from serba.orders.models import IS_ACTIVE_ORDER, Order
+from serba.wallet.models import TransactionStatus
+from serba.wallet.topups.models import Topup
+from serba.wallet.withdrawals.models import Withdrawal
+
+
+def build_blocker_queries(
+    user_id: UUID | SQLColumnExpression[UUID], forfeit_amount: int | SQLColumnExpression[int], now: datetime
+) -> dict[BlockerType, Select[UUID, int]]:
+    """Each query selects the id and the amount of its blockers."""
+    orders = select(Order.id, Order.subtotal + Order.fare - Order.discount).where(IS_ACTIVE_ORDER)
+    return {
+        BlockerType.BALANCE: select(UserAccount.user_id, UserAccount.balance).where(
+            UserAccount.user_id == user_id, UserAccount.balance > forfeit_amount
+        ),
+        BlockerType.COMMISSION_DEBT: select(UserAccount.user_id, UserAccount.commission_debt).where(
+            UserAccount.user_id == user_id, UserAccount.commission_debt > 0
+        ),
+        BlockerType.ACTIVE_ORDER: orders.where(Order.user_id == user_id),
+        # Includes a job under review, whose settlement still changes the driver's wallet.
+        BlockerType.ACTIVE_JOB: orders.where(Order.driver_id == user_id),
+        BlockerType.PENDING_TOPUP: select(Topup.id, Topup.amount).where(
+            Topup.user_id == user_id, Topup.status == TransactionStatus.PENDING, Topup.expires_at > now
+        ),
+        BlockerType.PENDING_BILL: select(BillPayment.id, BillPayment.amount + BillPayment.admin_fee).where(
+            BillPayment.user_id == user_id, BillPayment.status == BillPaymentStatus.PENDING
+        ),
+        BlockerType.PENDING_WITHDRAWAL: select(Withdrawal.hold_id, Withdrawal.amount).where(
+            Withdrawal.user_id == user_id, Withdrawal.status == TransactionStatus.PENDING
+        ),
+    }
+
+
+async def list_blockers(uow: UnitOfWork, user_id: UUID, *, forfeit_amount: int) -> list[DeletionBlocker]:
+    """One statement, so that money moving between a blocker and the balance is seen in one of them."""
+    queries = build_blocker_queries(user_id, forfeit_amount, uow.now)
+    rows = await uow.session.execute(
+        union_all(*(query.add_columns(literal(blocker_type.value)) for blocker_type, query in queries.items()))
+    )
+    return [DeletionBlocker(type=blocker_type, amount=amount, ref_id=ref_id) for ref_id, amount, blocker_type in rows]
+
+
+def match_blocked_requests(now: datetime) -> ColumnElement[bool]:
+    """The condition for a DeletionRequest whose account has received money, before or after its erasure."""
+    queries = build_blocker_queries(DeletionRequest.user_id, DeletionRequest.forfeit_amount, now)
+    return or_(*(query.exists() for query in queries.values()))

@@ -1,0 +1,37 @@
+import re
+
+from tests.fixtures.orders import get_refusal
+from tests.fixtures.personal_data import PERSONAL_TEXTS
+
+
+async def test_export_holds_the_records_of_every_feature(journey):
+    response = await journey.user.get("/me/export")
+
+    export = response.json()
+    assert [text for text in PERSONAL_TEXTS if text not in response.text] == []
+    assert [name for name, section in export.items() if not section] == ["qrPayments", "jobIncidents"]
+    assert [order["kind"] for order in export["orders"]] == ["ride", "courier", "food"]
+    assert [message["isSentByMe"] for message in export["chatMessages"]] == [True, False]
+
+
+async def test_export_holds_no_secret_and_no_other_users_phone_number(journey):
+    response = await journey.user.get("/me/export")
+
+    assert re.findall(r"argon2|device-token|shareToken|handoverCode|licencePhoto", response.text) == []
+    assert journey.other_user.phone not in response.text
+
+
+async def test_export_of_a_new_user_holds_none_of_another_users_records(journey, create_user):
+    user = await create_user()
+
+    export = (await user.get("/me/export")).json()
+
+    assert [name for name, section in export.items() if section] == ["exportedAt", "profile", "wallet", "sessions"]
+
+
+async def test_sixth_export_in_an_hour_returns_429(create_user):
+    user = await create_user()
+    for _ in range(5):
+        await user.get("/me/export")
+
+    assert get_refusal(await user.get("/me/export")) == (429, "rate_limited")

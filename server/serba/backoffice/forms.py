@@ -12,14 +12,19 @@ from sqlalchemy import ColumnElement, exists, select
 from starlette import datastructures
 
 from serba.backoffice.columns import format_label
-from serba.catalogue_import.cells import create_field_parser, describe_validation_error, get_choices, get_value_type
+from serba.catalogue_import.cells import (
+    create_field_parser,
+    describe_validation_error,
+    get_choices,
+    get_value_type,
+    is_multiline,
+)
 from serba.infrastructure.schemas import Note, RequestModel
 from serba.infrastructure.storage import MAX_PHOTO_BYTES
 from serba.infrastructure.unit_of_work import UnitOfWork
 
 BYTES_PER_MEGABYTE = 1024 * 1024
 MAX_VIDEO_BYTES = 500 * BYTES_PER_MEGABYTE
-MULTILINE_MIN_LENGTH = 500
 REQUIRED_MESSAGE = "This is required"
 WIDGETS: dict[object, str] = {bool: "checkbox", int: "integer", date: "date", time: "time", UploadFile: "file"}
 
@@ -69,7 +74,7 @@ def select_widget(field: FieldInfo) -> str:
     value_type = get_value_type(field.annotation)
     if get_choices(value_type):
         return "checkboxes" if get_origin(value_type) is list else "select"
-    if any((getattr(constraint, "max_length", None) or 0) >= MULTILINE_MIN_LENGTH for constraint in field.metadata):
+    if is_multiline(field):
         return "textarea"
     return WIDGETS.get(value_type, "text")
 

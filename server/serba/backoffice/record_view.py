@@ -8,8 +8,8 @@ from typing import Any, ClassVar, NamedTuple
 from uuid import UUID
 
 from sqladmin import ModelView, expose
-from sqlalchemy import ColumnElement, Select, String, Uuid, cast, inspect, select, true
-from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy import ColumnElement, Select, String, Uuid, cast, select, true
+from sqlalchemy.orm import InstrumentedAttribute, class_mapper
 from starlette.exceptions import HTTPException
 from starlette.requests import Request
 from starlette.responses import Response
@@ -94,12 +94,12 @@ class RecordView(ModelView):
 
     @classmethod
     def get_ordering(cls) -> Sequence[Any]:
-        return cls.ordering or [inspect(cls.model).columns.created_at.desc()]
+        return cls.ordering or [class_mapper(cls.model).columns.created_at.desc()]
 
     @classmethod
     async def load_preview(cls, uow: UnitOfWork, title: str, condition: ColumnElement[bool], url: str) -> Preview:
-        statement = select(cls.model).where(condition).order_by(*cls.get_ordering()).limit(PREVIEW_ROW_COUNT + 1)
-        records: Sequence[Base] = (await uow.session.scalars(statement)).all()
+        statement: Select[Base] = select(cls.model).where(condition).order_by(*cls.get_ordering())
+        records = (await uow.session.scalars(statement.limit(PREVIEW_ROW_COUNT + 1))).all()
         rows = await load_rows(uow, records[:PREVIEW_ROW_COUNT], cls.list_columns)
         return Preview(title, cls, rows, url, has_more=len(records) > PREVIEW_ROW_COUNT)
 
@@ -112,7 +112,7 @@ class RecordView(ModelView):
 
     def get_id_filters(self, request: Request) -> dict[str, UUID]:
         """Read parameters such as `user_id`, with which a related list links to all of its records."""
-        names = [column.key for column in inspect(self.model).columns if isinstance(column.type, Uuid)]
+        names = [column.key for column in class_mapper(self.model).columns if isinstance(column.type, Uuid)]
         return {name: parse_id(request.query_params[name]) for name in names if name in request.query_params}
 
     def get_active_tab(self, request: Request) -> Tab | None:

@@ -10,7 +10,9 @@ from functools import cache
 from types import UnionType
 from typing import Annotated, Any, Union, get_args, get_origin
 
+from openpyxl.cell.cell import ERROR_CODES
 from pydantic import BaseModel, TypeAdapter, ValidationError
+from pydantic.fields import FieldInfo
 
 from serba.catalogue_import.vocabulary import BOOLEANS, CHOICE_ALIASES, MONTHS, normalize_term
 
@@ -24,13 +26,20 @@ YEAR_FIRST_PATTERN = re.compile(r"(?P<year>\d{4})[-/.](?P<month>\d{1,2})[-/.](?P
 MIDNIGHT_SUFFIX_PATTERN = re.compile(r"[ t]0?0[:.]00([:.]00)?$")
 TIME_PATTERN = re.compile(r"(?P<hour>\d{1,2})[:.](?P<minute>\d{2})(?:[:.]00)?\s*(?P<period>am|pm)?")
 TWO_DIGIT_YEAR_BASE = 2000
+MULTILINE_MIN_LENGTH = 500
 
 
-def parse_text(cell: object) -> str:
+def parse_multiline_text(cell: object) -> str:
+    if cell in ERROR_CODES:
+        raise ValueError("The cell's formula has an error")
     if isinstance(cell, date | time):
         raise ValueError("Excel stored this as a date or time. Format the cell as text and type it again")
     text = str(int(cell) if isinstance(cell, float) and cell.is_integer() else cell)
     return unicodedata.normalize("NFC", text).replace("\xa0", " ").replace("\r\n", "\n").strip()
+
+
+def parse_text(cell: object) -> str:
+    return " ".join(parse_multiline_text(cell).split())
 
 
 def parse_integer(cell: object) -> int:
@@ -105,7 +114,14 @@ def get_choices(value_type: object) -> type[StrEnum] | None:
     return item_type if isinstance(item_type, type) and issubclass(item_type, StrEnum) else None
 
 
-def select_parser(value_type: object) -> Callable[[object], object]:
+def is_multiline(field: FieldInfo) -> bool:
+    return any((getattr(constraint, "max_length", None) or 0) >= MULTILINE_MIN_LENGTH for constraint in field.metadata)
+
+
+def select_parser(field: FieldInfo) -> Callable[[object], object]:
+    if is_multiline(field):
+        return parse_multiline_text
+    value_type = get_value_type(field.annotation)
     choices = get_choices(value_type)
     if choices is None:
         return PARSERS.get(value_type, parse_text)
@@ -118,7 +134,7 @@ def select_parser(value_type: object) -> Callable[[object], object]:
 def create_field_parser(input_model: type[BaseModel], field_name: str) -> Callable[[object], Any]:
     """The parser applies the field's own constraints, and raises a ValueError whose text is meant for the operator."""
     field = input_model.model_fields[field_name]
-    parse_cell = select_parser(get_value_type(field.annotation))
+    parse_cell = select_parser(field)
     adapter: TypeAdapter[Any] = TypeAdapter(field.rebuild_annotation())
 
     def parse_field(cell: object) -> object:

@@ -70,7 +70,7 @@ def list_xlsx_candidates(content: bytes) -> Iterable[NumberedRows]:
             raise ImportRejectedError(Problem("The workbook holds too much data. Split it into several files"))
     for sheet in openpyxl.load_workbook(BytesIO(content), read_only=True, data_only=True).worksheets:
         # The declared dimensions can be wrong, which would drop rows silently.
-        sheet.reset_dimensions()  # type: ignore[attr-defined]
+        sheet.reset_dimensions()
         yield enumerate(([get_cell_value(cell) for cell in row] for row in sheet.iter_rows()), 1)
 
 

@@ -39,3 +39,12 @@ def test_time_notations(cell):
 
 def test_numeric_code_has_no_decimal_point():
     assert parse_text(101.0) == "101"
+
+
+def test_line_break_in_name_becomes_space():
+    assert parse_text("Nasi\r\nGoreng\t Spesial") == "Nasi Goreng Spesial"
+
+
+def test_formula_error_is_refused():
+    with pytest.raises(ValueError, match="formula has an error"):
+        parse_text("#N/A")

@@ -1,5 +1,3 @@
-
-
 from serba.backoffice.actions import Action
 from serba.backoffice.columns import Column, create_reference_column, create_user_column
 from serba.backoffice.forms import refuse_existing

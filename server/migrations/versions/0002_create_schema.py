@@ -339,6 +339,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("reference", name=op.f("uq_bill_payments_reference")),
     )
     op.create_index(
+        "ix_bill_payments_conflicts",
+        "bill_payments",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("has_conflicting_result"),
+    )
+    op.create_index(
         op.f("ix_bill_payments_customer_number_category_created_at"),
         "bill_payments",
         ["customer_number", "category", "created_at"],
@@ -1213,6 +1220,13 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_withdrawals_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_withdrawals")),
         sa.UniqueConstraint("hold_id", name=op.f("uq_withdrawals_hold_id")),
+    )
+    op.create_index(
+        "ix_withdrawals_conflicts",
+        "withdrawals",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("has_conflicting_result"),
     )
     op.create_index(
         op.f("ix_withdrawals_next_check_at"),

@@ -38,7 +38,10 @@ class ActionPage:
 
     @property
     def fields(self) -> list[forms.FormField]:
-        return forms.list_form_fields(self.action.form_model, self.action.field_labels)
+        fields = {
+            field.name: field for field in forms.list_form_fields(self.action.form_model, self.action.field_labels)
+        }
+        return [fields[name] for name in dict.fromkeys([*self.action.leading_fields, *fields])]
 
     @property
     def return_url(self) -> str:

@@ -42,6 +42,8 @@ class Action:
     refusals: Mapping[str, str] = field(default_factory=dict)
     # Replace the labels that the form model's field names and titles give.
     field_labels: Mapping[str, str] = field(default_factory=dict)
+    # Shown first, in this order. The other fields follow in the model's order.
+    leading_fields: tuple[str, ...] = ()
     # The form starts with the record's values, and `locked_fields` cannot be changed.
     is_prefilled: bool = False
     locked_fields: tuple[str, ...] = ()

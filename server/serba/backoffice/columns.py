@@ -2,7 +2,7 @@
 
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
-from datetime import date, datetime, time
+from datetime import date, datetime
 from enum import StrEnum
 from typing import Any, Literal, NamedTuple
 from uuid import UUID
@@ -76,8 +76,6 @@ def format_value(uow: UnitOfWork, value: object) -> str:
             return f"{value.astimezone(uow.settings.timezone):%d %b %Y, %H.%M}"
         case date():
             return f"{value:%d %b %Y}"
-        case time():
-            return f"{value:%H.%M}"
         case list():
             return ", ".join(format_label(item) for item in value)
         case _:

@@ -63,6 +63,7 @@ class BillPayment(AccountColumns, PriceColumns, Entity):
         Index(None, "user_id", "created_at", "id"),
         Index(None, "customer_number", "category", "created_at"),
         Index(None, "next_check_at", postgresql_where=text("status = 'pending'")),
+        Index("ix_bill_payments_conflicts", "created_at", postgresql_where=text("has_conflicting_result")),
         CheckConstraint("amount > 0 AND admin_fee >= 0", "valid_price"),
     )
 

@@ -2,6 +2,8 @@ import pytest
 
 from serba.bills.settlement import apply_payment_result
 from serba.providers.biller import PaymentResult
+from serba.providers.payment_gateway import PayoutStatus
+from serba.wallet.withdrawals.service import apply_payout_status
 from tests.fixtures.orders import get_status
 
 
@@ -101,3 +103,14 @@ async def test_withdrawal_action_resolves_hold(operator, payer, withdrawal_id, a
 
     wallet = await payer.get_wallet()
     assert (wallet["balance"], wallet["heldAmount"]) == (expected_balance, 0)
+
+
+async def test_close_withdrawal_conflict_empties_queue(operator, withdrawal_id, open_uow):
+    await operator.run_action("withdrawals", "mark-sent", withdrawal_id)
+    async with open_uow() as uow:
+        await apply_payout_status(uow, PayoutStatus(reference=withdrawal_id, status="failed"))
+    assert "Withdrawal conflicts 1" in (await operator.get("/")).visible_text
+
+    await operator.run_action("withdrawals", "close-conflict", withdrawal_id, resolution="Sent again")
+
+    assert "Withdrawal conflicts 0" in (await operator.get("/")).visible_text

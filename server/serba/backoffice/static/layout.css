@@ -171,10 +171,11 @@
   white-space: pre-line;
 }
 .details figure {
+  flex: 0 1 440px;
   margin: 0;
 }
 .details img {
-  max-width: min(440px, 100%);
+  max-width: 100%;
   max-height: 320px;
   margin-bottom: 4px;
   border-radius: 12px;

@@ -86,6 +86,9 @@ h1 {
 .form-check-input {
   border-color: var(--input-border);
 }
+.form-check-input[type="checkbox"] {
+  border-radius: 4px;
+}
 .form-hint {
   margin-top: 4px;
   font-size: 12px;

@@ -58,7 +58,7 @@
 
 {% macro render_action_links(view, actions, record_id=None) %}
 {% for action in actions %}
-{% set variant = "btn-outline-danger" if action.is_destructive else "btn-primary" if loop.first %}
+{% set variant = "btn-outline-danger" if action.is_destructive else "btn-primary" if loop.first else "" %}
 <a class="btn {{ variant }}" href="{{ urls.get_action_url(view.slug, action.name, record_id) }}">{{ action.label }}</a>
 {% endfor %}
 {% endmacro %}

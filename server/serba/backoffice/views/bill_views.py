@@ -23,7 +23,7 @@ class PaidForm(RequestModel):
 
 
 class ConflictForm(RequestModel):
-    resolution: Reason = Field(description="How it was settled with the biller. Only the audit log keeps this.")
+    resolution: Reason = Field(description="How it was settled with the provider. Only the audit log keeps this.")
 
 
 def is_stuck(now: datetime) -> ColumnElement[bool]:
@@ -40,7 +40,7 @@ class BillView(RecordView, model=BillPayment):
     tabs = (
         Tab("all", "All"),
         Tab("stuck", "Stuck", is_stuck, dashboard_label="Stuck bill payments"),
-        Tab("conflicts", "Conflicts", BillPayment.has_conflicting_result.is_(True), dashboard_label="Biller conflicts"),
+        Tab("conflicts", "Conflicts", BillPayment.has_conflicting_result, dashboard_label="Biller conflicts"),
     )
     list_columns = (
         Column("Reference", BillPayment.reference, "code"),

@@ -24,6 +24,7 @@ OWED_AMOUNT = select_owed_amount(AccountType.RESTAURANT, Restaurant.id)
 DISH_COUNT = select(func.count()).where(MenuItem.restaurant_id == Restaurant.id).scalar_subquery()
 RESTAURANT_NAME = select(Restaurant.name).where(Restaurant.id == MenuItem.restaurant_id).scalar_subquery()
 RESTAURANT_LABELS = {"lat": "Latitude", "lng": "Longitude", "is_listed": "Listed in the app"}
+RESTAURANT_LEADING_FIELDS = ("code", "name", "cuisine", "address")
 DISH_LABELS = {"price": "Price (Rp)"}
 
 
@@ -59,6 +60,11 @@ async def add_dish(uow: UnitOfWork, restaurant: Restaurant, form: DishForm) -> N
 async def create_key(uow: UnitOfWork, restaurant: Restaurant, form: object) -> Result:
     key = await create_partner_key(uow, restaurant.id)
     return Result("Copy this key now and send it to the restaurant. It cannot be shown again.", secret=key)
+
+
+def describe_opening_hours(restaurant: Restaurant) -> str:
+    is_always_open = restaurant.opens_at == restaurant.closes_at
+    return "All day" if is_always_open else f"{restaurant.opens_at:%H.%M} to {restaurant.closes_at:%H.%M}"
 
 
 class PartnerKeyView(RecordView, model=PartnerKey):
@@ -145,8 +151,7 @@ class RestaurantView(ImportableView, model=Restaurant):
     )
     details_columns = (
         Column("Accepting orders", Restaurant.is_accepting_orders),
-        Column("Opens", Restaurant.opens_at),
-        Column("Closes", Restaurant.closes_at),
+        Column("Opening hours", describe_opening_hours),
         Column("Position", lambda restaurant: f"{restaurant.lat}, {restaurant.lng}"),
         Column("Address", Restaurant.address),
         Column("Photo", lambda restaurant: restaurant.photo_url, "image"),
@@ -165,6 +170,7 @@ class RestaurantView(ImportableView, model=Restaurant):
             description="Equal opening and closing times mean open all day.",
             form_model=RestaurantForm,
             field_labels=RESTAURANT_LABELS,
+            leading_fields=RESTAURANT_LEADING_FIELDS,
         ),
         create_import_action(ImportKind.RESTAURANTS),
     )
@@ -175,6 +181,7 @@ class RestaurantView(ImportableView, model=Restaurant):
             save_restaurant,
             form_model=RestaurantForm,
             field_labels=RESTAURANT_LABELS,
+            leading_fields=RESTAURANT_LEADING_FIELDS,
             is_prefilled=True,
             locked_fields=("code",),
         ),

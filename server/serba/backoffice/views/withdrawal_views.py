@@ -8,11 +8,12 @@ from serba.backoffice.columns import Column, create_user_column, format_short_id
 from serba.backoffice.forms import FormError
 from serba.backoffice.record_view import MenuSection, RecordView, Tab
 from serba.backoffice.search import match_short_id, match_user
+from serba.backoffice.views.bill_views import ConflictForm
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.providers.payment_gateway import PayoutStatus
 from serba.wallet.models import TransactionStatus
 from serba.wallet.withdrawals.models import Withdrawal
-from serba.wallet.withdrawals.service import apply_payout_status
+from serba.wallet.withdrawals.service import apply_payout_status, close_withdrawal_conflict
 
 STUCK_AFTER = timedelta(minutes=30)
 
@@ -34,7 +35,11 @@ class WithdrawalView(RecordView, model=Withdrawal):
     menu_section = MenuSection.FINANCE
     search_hint = "Id, name or phone"
     empty_message = "No withdrawals here."
-    tabs = (Tab("all", "All"), Tab("stuck", "Stuck", is_stuck, dashboard_label="Stuck withdrawals"))
+    tabs = (
+        Tab("all", "All"),
+        Tab("stuck", "Stuck", is_stuck, dashboard_label="Stuck withdrawals"),
+        Tab("conflicts", "Conflicts", Withdrawal.has_conflicting_result, dashboard_label="Withdrawal conflicts"),
+    )
     list_columns = (
         Column("Withdrawal", lambda withdrawal: format_short_id(withdrawal.id), "code"),
         Column("Time", Withdrawal.created_at),
@@ -47,6 +52,7 @@ class WithdrawalView(RecordView, model=Withdrawal):
         Column("Account number", Withdrawal.account_number, "code"),
         Column("Account holder", Withdrawal.holder_name),
         Column("Gateway reference", Withdrawal.id, "code"),
+        Column("Gateway reports the opposite", Withdrawal.has_conflicting_result),
     )
     record_actions = (
         Action(
@@ -65,6 +71,15 @@ class WithdrawalView(RecordView, model=Withdrawal):
             description="Only when the gateway has confirmed that it will not send it, or the user is paid twice.",
             is_available=lambda withdrawal: withdrawal.status == TransactionStatus.PENDING,
             is_destructive=True,
+        ),
+        Action(
+            "close-conflict",
+            "Close conflict",
+            lambda uow, withdrawal, form: close_withdrawal_conflict(uow, withdrawal.id),
+            "The conflict is closed.",
+            description="The gateway reported the opposite result after this withdrawal ended. This moves no money.",
+            form_model=ConflictForm,
+            is_available=lambda withdrawal: withdrawal.has_conflicting_result,
         ),
     )
 

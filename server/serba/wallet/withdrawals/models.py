@@ -25,6 +25,7 @@ class Withdrawal(Entity):
     __table_args__ = (
         Index(None, "user_id", "created_at"),
         Index(None, "next_check_at", postgresql_where=text("status = 'pending'")),
+        Index("ix_withdrawals_conflicts", "created_at", postgresql_where=text("has_conflicting_result")),
     )
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))

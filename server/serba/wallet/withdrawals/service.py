@@ -1,7 +1,7 @@
 import logging
-from uuid import uuid4
+from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from serba.infrastructure.database import with_row_lock
 from serba.infrastructure.errors import NotFoundError
@@ -100,3 +100,8 @@ async def apply_payout_status(uow: UnitOfWork, payout: PayoutStatus) -> None:
     if payout.status == "success" and payout.amount != withdrawal.amount:
         raise PayoutAmountMismatchError(paid_amount=payout.amount, amount=withdrawal.amount)
     await resolve_withdrawal(uow, withdrawal, TransactionStatus(payout.status))
+
+
+async def close_withdrawal_conflict(uow: UnitOfWork, withdrawal_id: UUID) -> None:
+    """Record that an operator has reconciled a conflicting result with the gateway."""
+    await uow.session.execute(update(Withdrawal).filter_by(id=withdrawal_id).values(has_conflicting_result=False))

@@ -7,8 +7,8 @@ import { Button, CodeBoxes, ModalSheet, Text } from "../ui";
 
 const CODE_LENGTH = 4;
 
-/** Where the driver enters the code. `onSubmit(code, onRefused)` sends it. `children` may hold a further sheet. */
-const HandoverCodeSheet = ({ kind, error, isPending, onSubmit, onClose, children }) => {
+/** Where the driver enters the code. `onSubmit(code, onRefused)` sends it. */
+const HandoverCodeSheet = ({ kind, error, isPending, onSubmit, onClose }) => {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const [code, setCode] = useState("");
@@ -44,7 +44,6 @@ const HandoverCodeSheet = ({ kind, error, isPending, onSubmit, onClose, children
         onChangeText={setCode}
         error={error ? getErrorMessage(error) : undefined}
       />
-      {children}
     </ModalSheet>
   );
 };

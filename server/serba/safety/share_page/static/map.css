@@ -16,7 +16,9 @@
   left: 12px;
   color: var(--text-secondary);
   font-size: 0.6875rem;
-  text-shadow: 0 0 3px white;
+  padding: 0 6px;
+  border-radius: 8px;
+  background: rgb(255 255 255 / 85%);
 }
 polyline {
   fill: none;

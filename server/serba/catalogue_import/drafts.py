@@ -2,6 +2,7 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass, field
+from functools import lru_cache
 from typing import Any, NamedTuple
 
 from serba.catalogue_import.cells import create_field_parser
@@ -29,12 +30,17 @@ class ColumnReader(NamedTuple):
     parse: Callable[[object], Any]
 
 
+def create_cached_parser(record_type: RecordType, field_name: str) -> Callable[[object], Any]:
+    """Most cells repeat a recent one in their column, such as the restaurant's address on each of its dishes."""
+    return lru_cache(typed=True)(create_field_parser(record_type.input_model, field_name))
+
+
 class RecordReader:
     def __init__(self, record_type: RecordType, table: Table, problems: list[Problem]) -> None:
         self.record_type = record_type
         self.problems = problems
         self.columns = [
-            ColumnReader(index, column.field_name, create_field_parser(record_type.input_model, column.field_name))
+            ColumnReader(index, column.field_name, create_cached_parser(record_type, column.field_name))
             for column in record_type.columns
             if (index := table.indexes_by_header.get(column.header)) is not None
         ]

@@ -46,7 +46,10 @@ const BillReviewSheet = ({ checkout: { review, payment, payBill, reset } }) => {
   if (pinPrompt.isOpen) {
     return (
       <ModalSheet isVisible isDismissible={!payment.isPending} onClose={pinPrompt.close}>
-        <PinSheetContent prompt={pinPrompt} summary={`${getBillTitle(t, bill)} · ${formatRupiah(bill.total)}`} />
+        <PinSheetContent
+          prompt={pinPrompt}
+          summary={t("bills.review.summary", { total: bill.total, name: getBillTitle(t, bill) })}
+        />
       </ModalSheet>
     );
   }

@@ -114,3 +114,11 @@ async def test_close_withdrawal_conflict_empties_queue(operator, withdrawal_id, 
     await operator.run_action("withdrawals", "close-conflict", withdrawal_id, resolution="Sent again")
 
     assert "Withdrawal conflicts 0" in (await operator.get("/")).visible_text
+
+
+async def test_bill_is_found_by_reference_as_printed_on_receipt(operator, pending_bill):
+    reference = pending_bill.json()["reference"]
+
+    page = await operator.get(f"/bills/list?search={reference[:4]}-{reference[4:8]}-{reference[8:]}")
+
+    assert "PLN Prabayar" in page.visible_text

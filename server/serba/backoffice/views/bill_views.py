@@ -96,7 +96,9 @@ class BillView(RecordView, model=BillPayment):
         return record.title
 
     def get_search_condition(self, term: str) -> ColumnElement[bool]:
-        is_exact_match = (BillPayment.reference == term.upper()) | (BillPayment.customer_number == term)
+        # The receipt shows the reference in groups.
+        reference = term.replace("-", "").upper()
+        is_exact_match = (BillPayment.reference == reference) | (BillPayment.customer_number == term)
         return is_exact_match | match_user(BillPayment.user_id, term)
 
 

@@ -10,7 +10,8 @@ from serba.infrastructure.errors import UnauthorizedError
 from serba.infrastructure.idempotency import Idempotency
 from serba.users.models import User
 
-IDEMPOTENCY_KEY_PATTERN = r"^[A-Za-z0-9._:-]{1,128}$"
+IDEMPOTENCY_KEY_PATTERN = r"^[A-Za-z0-9._:-]+$"
+MAX_IDEMPOTENCY_KEY_LENGTH = 128
 
 bearer_scheme = HTTPBearer(scheme_name="SessionToken", auto_error=False)
 
@@ -37,7 +38,9 @@ async def get_idempotency(
     request: Request,
     uow: UnitOfWorkDep,
     user: CurrentUser,
-    key: Annotated[str, Header(alias="Idempotency-Key", pattern=IDEMPOTENCY_KEY_PATTERN)],
+    key: Annotated[
+        str, Header(alias="Idempotency-Key", pattern=IDEMPOTENCY_KEY_PATTERN, max_length=MAX_IDEMPOTENCY_KEY_LENGTH)
+    ],
 ) -> Idempotency:
     return Idempotency(uow, user.id, key, request.url.path, status_code=request.scope["route"].status_code or 200)
 

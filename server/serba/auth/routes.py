@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Path, Request
 
 from serba.auth import codes, service
-from serba.auth.dependencies import IDEMPOTENCY_KEY_PATTERN, CurrentSession, CurrentUser
+from serba.auth.dependencies import IDEMPOTENCY_KEY_PATTERN, MAX_IDEMPOTENCY_KEY_LENGTH, CurrentSession, CurrentUser
 from serba.auth.models import UserSession
 from serba.auth.schemas import CodeRequest, CodeResponse, SignInResponse, StoredResponse, VerifyRequest
 from serba.auth.sessions import revoke_sessions
@@ -37,7 +37,9 @@ async def sign_out(user_session: CurrentSession, uow: UnitOfWorkDep) -> None:
 
 @router.get("/idempotency-keys/{key}")
 async def get_stored_response(
-    key: Annotated[str, Path(pattern=IDEMPOTENCY_KEY_PATTERN)], user: CurrentUser, uow: UnitOfWorkDep
+    key: Annotated[str, Path(pattern=IDEMPOTENCY_KEY_PATTERN, max_length=MAX_IDEMPOTENCY_KEY_LENGTH)],
+    user: CurrentUser,
+    uow: UnitOfWorkDep,
 ) -> StoredResponse:
     """A 404 means that no request with this key has committed; repeating it under the same key is safe."""
     record = await uow.session.get(IdempotencyKey, (user.id, key))

@@ -2,7 +2,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, FastAPI, Query, Response
+from fastapi import APIRouter, Depends, FastAPI, Path, Query, Response
 
 from serba.auth.dependencies import get_current_session
 from serba.geo.builds import read_manifest
@@ -20,6 +20,8 @@ from serba.geo.schemas import (
 from serba.geo.tiles.service import read_tile
 from serba.infrastructure.dependencies import ResourcesDep
 from serba.infrastructure.pagination import Page
+
+TileIndex = Annotated[int, Path(ge=0, le=2**24)]
 
 TILE_CACHE_CONTROL = "public, max-age=86400"
 
@@ -58,6 +60,6 @@ async def get_map_manifest(resources: ResourcesDep) -> MapManifest:
 
 
 @router.get("/map/tiles/{z}/{x}/{y}.png", response_class=Response, responses={200: {"content": {"image/png": {}}}})
-async def get_map_tile(resources: ResourcesDep, z: int, x: int, y: int) -> Response:
+async def get_map_tile(resources: ResourcesDep, z: TileIndex, x: TileIndex, y: TileIndex) -> Response:
     tile = read_tile(resources.settings, zoom=z, x=x, y=y)
     return Response(tile, media_type="image/png", headers={"Cache-Control": TILE_CACHE_CONTROL})

@@ -1,6 +1,5 @@
 import httpx
 import pytest
-from sqlalchemy import event
 
 
 async def test_validation_error_does_not_echo_input(client):
@@ -24,21 +23,25 @@ async def test_unknown_path_returns_not_found(client):
 
 
 @pytest.fixture
-def fail_next_commit(resources):
-    def raise_error(connection):
-        raise ConnectionError("Simulated commit failure")
+async def failing_sign_out_commit(resources):
+    """A deferred trigger makes PostgreSQL refuse the COMMIT of a transaction that deletes a session."""
+    async with resources.engine.begin() as connection:
+        await connection.exec_driver_sql("""
+            CREATE FUNCTION refuse_commit() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN RAISE 'refused'; END $$;
+            CREATE CONSTRAINT TRIGGER refuse_commit AFTER DELETE ON user_sessions INITIALLY DEFERRED
+            FOR EACH ROW EXECUTE FUNCTION refuse_commit()
+        """)
+    yield
+    async with resources.engine.begin() as connection:
+        await connection.exec_driver_sql("DROP FUNCTION refuse_commit CASCADE")
 
-    return lambda: event.listen(resources.engine.sync_engine, "commit", raise_error, once=True)
 
-
-async def test_failed_commit_returns_500_and_publishes_no_event(
-    session_app, create_user, open_socket, fail_next_commit
-):
+@pytest.mark.usefixtures("failing_sign_out_commit")
+async def test_failed_commit_returns_500_and_publishes_no_event(session_app, create_user, open_socket):
     user = await create_user()
     socket = await open_socket(user)
     transport = httpx.ASGITransport(session_app, raise_app_exceptions=False)
     user.client = httpx.AsyncClient(transport=transport, base_url="http://serba.test")
-    fail_next_commit()
 
     response = await user.post("/auth/logout")
 

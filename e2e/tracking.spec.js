@@ -142,3 +142,15 @@ test("a food order is repeated in four taps from Home", async ({ page, t, create
   const { items } = await user.api.get("/orders?state=active");
   expect(items).toMatchObject([{ food: order.food, dropoff: order.dropoff }]);
 });
+
+test("stopping the simulation returns an accepted ride to the search", async ({ api, createUser }) => {
+  await api.put("/dev/simulation", { isEnabled: true });
+  const user = await createUser({ balance: 50_000 });
+  const { id } = await placeRide(user);
+  await expect.poll(async () => (await user.api.get(`/orders/${id}`)).status, SIMULATED_LEG).toBe("accepted");
+
+  await api.put("/dev/simulation", { isEnabled: false });
+
+  expect(await user.api.get(`/orders/${id}`)).toMatchObject({ status: "searching", driver: null });
+  await user.api.post(`/orders/${id}/cancel`);
+});

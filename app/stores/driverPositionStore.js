@@ -7,14 +7,16 @@ export const useDriverPositionStore = createUserStore(() => ({ positions: {} }))
 
 export const getDriverPosition = (positionKey) => useDriverPositionStore.getState().positions[positionKey];
 
-/** Stores `{lat, lng, heading, recordedAt}` and adds `receivedAt`, unless a later position is already stored. */
+/**
+ * Stores `{lat, lng, heading, recordedAt}`, unless a later position is already stored. It adds `receivedAt`, and
+ * `intervalMs`, the time between the previous position and this one.
+ */
 export const setDriverPosition = (positionKey, position) => {
   const storedPosition = getDriverPosition(positionKey);
-  if (storedPosition && Date.parse(position.recordedAt) < Date.parse(storedPosition.recordedAt)) {
-    return;
-  }
+  const intervalMs = storedPosition ? Date.parse(position.recordedAt) - Date.parse(storedPosition.recordedAt) : 0;
+  if (intervalMs < 0) return;
   useDriverPositionStore.setState(({ positions }) => ({
-    positions: { ...positions, [positionKey]: { receivedAt: Date.now(), ...position } },
+    positions: { ...positions, [positionKey]: { receivedAt: Date.now(), intervalMs, ...position } },
   }));
 };
 

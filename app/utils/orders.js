@@ -28,6 +28,10 @@ export const formatOrderStatus = (order) =>
     driver: getFirstName(order.driver?.name ?? ""),
   });
 
+/** Returns the driver's current task, such as "Pick up Sari". */
+export const formatJobTitle = (order) =>
+  i18n.t(`driver.job.titles.${order.status}`, { context: order.kind, name: getFirstName(order.customerName) });
+
 export const getOrderIllustration = ({ kind, vehicle }) => ({ food: "noodles", courier: "parcel" })[kind] ?? vehicle;
 
 const PICKUP_MARKER_TYPES = { ride: "pickup", food: "restaurant", courier: "parcel" };

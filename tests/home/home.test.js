@@ -1,7 +1,9 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import HomeScreen from "../../app/screens/home/HomeScreen";
-import { fakeApi, getCurrentRoute, networkError, pressButton, renderScreen } from "../support";
+import { navigateToDrawer } from "../../app/navigation/navigationRef";
+import { buildJob, ONLINE_FIELDS, stubDriver } from "../driver/driverModels";
+import { fakeApi, getCurrentRoute, networkError, pressButton, renderApp, renderScreen } from "../support";
 
 test.each([
   ["Ride", "RideBooking"],
@@ -30,4 +32,15 @@ test("pressing a balance that failed to load retries", async () => {
   await pressButton(/Tap to try again/);
 
   expect(await screen.findByText("Rp248.500")).toBeOnTheScreen();
+});
+
+test("a driver returns from Home to the active job", async () => {
+  stubDriver({ ...ONLINE_FIELDS, activeJob: buildJob("accepted") });
+  await renderApp();
+  await screen.findByRole("heading", { name: /^Pick up/ });
+  await act(async () => navigateToDrawer("Home"));
+
+  await pressButton(/Pick up/);
+
+  expect(getCurrentRoute().name).toBe("DriverMode");
 });

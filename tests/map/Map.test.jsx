@@ -117,6 +117,16 @@ describe.each([tileDriver, nativeDriver])("$name", ({ renderer, getMarkerPoint, 
     expect(screen.getByLabelText("Driver's last known position")).toBeOnTheScreen();
   });
 
+  test("the marker keeps up with positions that arrive every second", async () => {
+    await renderMap({ markers: MARKERS, driver: DRIVER });
+    await moveDriver({ ...PICKUP, recordedAt: "2027-01-11T03:00:00Z" });
+
+    await act(async () => setDriverPosition(DRIVER.positionKey, { ...DROPOFF, recordedAt: "2027-01-11T03:00:01Z" }));
+    await advanceTime(1_100);
+
+    expect(getMarkerPoint("Driver's position").y).toBeCloseTo(getMarkerPoint("Drop-off point").y, 0);
+  });
+
   test("the camera follows a driver who leaves the view", async () => {
     await renderMap({ driver: DRIVER });
     await moveDriver(PICKUP);

@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { act, render, screen, waitFor } from "@testing-library/react-native";
@@ -12,7 +14,7 @@ import { usePreferencesStore } from "../../app/stores/preferencesStore";
 import { useSessionStore } from "../../app/stores/sessionStore";
 import { createFakeServices } from "./createFakeServices";
 
-export const TEST_SESSION = { id: "test-session", token: "test-token", needsProfileSetup: false };
+export const TEST_SESSION = { token: "test-token", needsProfileSetup: false };
 
 const SUBJECT_ROUTE_NAME = "Subject";
 const Stack = createNativeStackNavigator();
@@ -46,7 +48,8 @@ const mountApp = async (services, children) => {
 
 const launchApp = async (children, { session = TEST_SESSION, preferences, services: serviceOverrides } = {}) => {
   const services = { ...createFakeServices(), ...serviceOverrides };
-  if (session) await services.secureStore.setItem("session", JSON.stringify(session));
+  // The previous test's cache can still be written after it ends, and only a new id keeps it out of this session.
+  if (session) await services.secureStore.setItem("session", JSON.stringify({ id: randomUUID(), ...session }));
   usePreferencesStore.setState({
     ...usePreferencesStore.getInitialState(),
     hasSeenWelcome: true,

@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { notifyManager, timeoutManager } from "@tanstack/react-query";
-import { act, cleanup, configure } from "@testing-library/react-native";
+import { timeoutManager } from "@tanstack/react-query";
+import { cleanup, configure } from "@testing-library/react-native";
 
 import { resetUserStores } from "../../app/stores/createUserStore";
 import { useSessionStore } from "../../app/stores/sessionStore";
@@ -19,9 +19,11 @@ timeoutManager.setTimeoutProvider({
   setInterval: (callback, delayMs) => unrefTimer(setInterval(callback, delayMs)),
   clearInterval: (timer) => clearInterval(timer),
 });
-notifyManager.setNotifyFunction((notify) => act(notify));
 
 beforeEach(async () => {
+  // Tests run the whole app, whose list, debounce and storage timers fire between a test's steps, and they wait for
+  // results with findBy and waitFor. Testing Library still enables the flag inside each act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   useSessionStore.setState({ session: null });
   resetUserStores();
   await AsyncStorage.clear();

@@ -9,13 +9,17 @@ import { useServices } from "../../hooks/useServices";
 import { useDriverPosition } from "../../stores/driverPositionStore";
 import { getShortestRotation } from "../../utils/geometry";
 import { Illustration } from "../ui";
+import { clampValue } from "./camera";
 
 const MARKER_SIZE = { width: 64, height: 64 };
 const MARKER_ANCHOR = { x: 0.5, y: 0.5 };
 const HEADING_POINTER_OUTLINE = "M32 2 40 14H24Z";
-// Positions arrive every 5 s. Apple Maps takes whole seconds, and drops a move that starts during another.
-const GLIDE_DURATION_MS = 4_000;
+const MAX_GLIDE_SECONDS = 4;
 const ROTATION_DURATION_MS = 600;
+
+// A glide must end before the next position arrives, or the marker cuts corners and Apple Maps drops the next move.
+// Apple Maps takes whole seconds.
+const getGlideDurationMs = (intervalMs) => clampValue(Math.floor(intervalMs / 1000), 1, MAX_GLIDE_SECONDS) * 1000;
 
 const useHeadingStyle = (heading) => {
   const rotation = useSharedValue(heading ?? 0);
@@ -36,9 +40,10 @@ const DriverMarker = ({ positionKey, vehicle = "motorcycle", isStale = false }) 
   const { Marker } = useServices().mapRenderer;
   const position = useDriverPosition(positionKey);
   const headingStyle = useHeadingStyle(position?.heading);
-  const glideDurationMs = useReducedMotion() ? 0 : GLIDE_DURATION_MS;
+  const isMotionReduced = useReducedMotion();
   if (!position) return null;
 
+  const glideDurationMs = isMotionReduced ? 0 : getGlideDurationMs(position.intervalMs);
   const color = isStale ? colors.inputBorder : colors.brand;
   return (
     <Marker location={position} size={MARKER_SIZE} anchor={MARKER_ANCHOR} glideDurationMs={glideDurationMs}>

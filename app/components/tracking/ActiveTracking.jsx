@@ -22,6 +22,7 @@ const INITIAL_SHEET_HEIGHT = 400;
 
 const ActiveTracking = ({ query }) => {
   const { data: order, dataUpdatedAt } = query;
+  const stops = <OrderStops order={order} variant="filled" />;
 
   return (
     <MapScreen
@@ -37,9 +38,10 @@ const ActiveTracking = ({ query }) => {
       {order.driver && <DriverCard driver={order.driver} />}
       {order.driver && order.handover && <HandoverCodeCard order={order} />}
       {hasActiveJob(order) && <ChatEntryRow orderId={order.id} name={order.driver.name} />}
+      {!order.driver && stops}
       <PaymentLine order={order} />
       {order.canCancel && <CancelOrderButton order={order} />}
-      <OrderStops order={order} variant="filled" />
+      {order.driver && stops}
       {order.canChangeDropoff && <ChangeDropoffButton order={order} />}
       <OrderTimeline order={order} variant="filled" />
       <OrderDetailsLink orderId={order.id} />

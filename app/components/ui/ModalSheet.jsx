@@ -56,7 +56,7 @@ const ModalSheet = ({
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  backdrop: { flex: 1 },
+  backdrop: { flex: 1, outlineStyle: "solid", outlineWidth: 0 },
   sheet: { flexShrink: 1 },
   body: { flexGrow: 0, flexShrink: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },

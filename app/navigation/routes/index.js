@@ -7,13 +7,11 @@ import driverRoutes from "./driverRoutes";
 import foodRoutes from "./foodRoutes";
 import helpRoutes from "./helpRoutes";
 import homeRoutes from "./homeRoutes";
-import notificationsRoutes from "./notificationsRoutes";
 import ordersRoutes from "./ordersRoutes";
 import paymentsRoutes from "./paymentsRoutes";
 import placesRoutes from "./placesRoutes";
 import promosRoutes from "./promosRoutes";
 import rideRoutes from "./rideRoutes";
-import safetyRoutes from "./safetyRoutes";
 import securityRoutes from "./securityRoutes";
 import trackingRoutes from "./trackingRoutes";
 import walletRoutes from "./walletRoutes";
@@ -29,13 +27,11 @@ const routes = [
   ...driverRoutes,
   ...foodRoutes,
   ...helpRoutes,
-  ...notificationsRoutes,
   ...ordersRoutes,
   ...paymentsRoutes,
   ...placesRoutes,
   ...promosRoutes,
   ...rideRoutes,
-  ...safetyRoutes,
   ...securityRoutes,
   ...trackingRoutes,
   ...walletRoutes,

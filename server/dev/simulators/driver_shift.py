@@ -63,9 +63,24 @@ class DriverShift:
                 while self.order and self.order["job"]["isActive"]:
                     await self.advance_job(self.order)
                 reader.cancel()
+        except asyncio.CancelledError:
+            with suppress(httpx.TransportError):
+                await self.end_active_job()
+            raise
         finally:
             with suppress(httpx.TransportError):
                 await self.call_api("PUT", "/driver/availability", {"online": False})
+
+    async def end_active_job(self) -> None:
+        """A job prevents going offline, so a stopped driver cancels it or, after the pickup, completes it."""
+        while order := (await self.call_api("GET", "/driver")).json().get("activeJob"):
+            if order["job"]["canCancel"]:
+                body = {"reason": "Simulasi dihentikan."}
+                response = await self.call_api("POST", f"/driver/orders/{order['id']}/cancel", body)
+            else:
+                response = await self.set_next_status(order)
+            if not response.is_success:
+                return
 
     async def read_events(self, socket: ClientConnection, task_group: asyncio.TaskGroup) -> None:
         async for message in socket:
@@ -146,15 +161,18 @@ class DriverShift:
         async with self.resources.create_session() as session:
             return (await session.get_one(Order, UUID(order["id"]))).handover_code
 
+    async def set_next_status(self, order: Document) -> httpx.Response:
+        body = {"status": order["job"]["nextStatus"], "overrideReason": "Jalan berakhir sebelum titik tujuan."}
+        if order["handover"] and order["handover"]["isDue"]:
+            body["handoverCode"] = await self.read_handover_code(order)
+        return await self.call_api("POST", f"/driver/orders/{order['id']}/status", body)
+
     async def advance_job(self, order: Document) -> None:
         if order["status"] in ("accepted", "picked_up"):
             await self.drive_to_next_stop(order)
         else:
             await self.wait_at_stop()
         if self.is_job_unchanged(order):
-            body = {"status": order["job"]["nextStatus"], "overrideReason": "Jalan berakhir sebelum titik tujuan."}
-            if order["handover"] and order["handover"]["isDue"]:
-                body["handoverCode"] = await self.read_handover_code(order)
-            await self.call_api("POST", f"/driver/orders/{order['id']}/status", body)
+            await self.set_next_status(order)
             response = await self.call_api("GET", f"/orders/{order['id']}")
             self.order = response.json() if response.is_success else None

@@ -108,7 +108,7 @@ class Fleet:
         self.task_group.create_task(run_shift())
 
     async def resume_jobs(self) -> None:
-        """Continue the jobs that a restart or a stopped simulation interrupted."""
+        """Continue the jobs that a restart or a failed shift interrupted."""
         drivers = {driver.id: driver for driver in self.idle_drivers}
         async with open_unit_of_work(self.resources) as uow:
             for job in await uow.session.scalars(select(Order).where(Order.driver_id.in_(drivers), IS_ACTIVE_JOB)):

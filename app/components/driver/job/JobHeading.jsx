@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { useExternalApps } from "../../../hooks/driver/useExternalApps";
-import { getFirstName, isBeforePickup, isDriverTravelling } from "../../../utils/orders";
+import { formatJobTitle, isBeforePickup, isDriverTravelling } from "../../../utils/orders";
 import { IconButton } from "../../ui";
 import SheetHeading from "../SheetHeading";
 
@@ -21,7 +21,7 @@ const JobHeading = ({ order }) => {
 
   return (
     <SheetHeading
-      title={t(`driver.job.titles.${order.status}`, { context: order.kind, name: getFirstName(order.customerName) })}
+      title={formatJobTitle(order)}
       message={[stop.text, note].filter(Boolean).join(", ")}
       trailing={isDriverTravelling(order) && navigateButton}
     />

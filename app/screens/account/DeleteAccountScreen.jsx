@@ -1,10 +1,12 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import DataExportRow from "../../components/account/DataExportRow";
 import DeletionBlockerCard from "../../components/account/DeletionBlockerCard";
 import DeletionEffects from "../../components/account/DeletionEffects";
 import { BlockSkeleton, Button, Notice, QueryView, Screen, SectionHeader, SwitchRow } from "../../components/ui";
+import { colors, radii, spacing } from "../../constants/theme";
 import { useDeletionRequest, useDeletionStatus } from "../../hooks/account/useAccountDeletion";
 import { useIsOffline } from "../../hooks/useIsOffline";
 
@@ -27,6 +29,7 @@ const DeleteAccountScreen = () => {
           subtitle={t("account.deletion.forfeit.hint")}
           value={isForfeitAccepted}
           onValueChange={(isOn) => setAcceptedAmount(isOn ? status.forfeitAmount : 0)}
+          style={styles.forfeit}
         />
       )}
       <Button
@@ -60,5 +63,9 @@ const DeleteAccountScreen = () => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  forfeit: { paddingHorizontal: spacing.lg, borderRadius: radii.lg, backgroundColor: colors.pendingFill },
+});
 
 export default DeleteAccountScreen;

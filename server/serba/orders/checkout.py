@@ -21,6 +21,7 @@ from serba.promos.redemptions import redeem_promo
 from serba.restaurants.cart import verify_cart
 from serba.users.models import User
 from serba.users.phone_numbers import normalize_phone_number
+from serba.wallet.freeze import require_no_deletion_request
 
 
 def build_courier_detail(quote: Quote, contacts: CourierContacts | None) -> CourierDetail | None:
@@ -122,6 +123,7 @@ async def create_order(uow: UnitOfWork, customer: User, request: OrderRequest) -
 
     # The wallet lock serializes a customer's checkouts, also for cash.
     await lock_account(uow, customer.id)
+    await require_no_deletion_request(uow, customer.id)
     await require_unused_quote(uow, quote.id)
     await require_order_capacity(uow, customer.id, order.kind)
     if quote.restaurant_id:

@@ -155,6 +155,18 @@ test("checkout", async ({ page, t, isExtreme, createUser, openApp, capture }) =>
   await capture("checkout-submitting");
 });
 
+test("checkout with an unusable promo", async ({ page, t, createUser, openApp, capture }) => {
+  await openApp(await createUser({ balance: 248_500 }), {
+    route: "RestaurantList",
+    params: { promoCode: "KENYANG30" },
+  });
+  await page.getByText("Dapur Bu Sari").click();
+  await addDish(page, t, DISH_NAME);
+  await openPricedCart(page, t);
+  await waitForText(page, t("checkout.promoOmitted", { code: "KENYANG30" }));
+  await capture("checkout-promo-omitted");
+});
+
 test("checkout with an unknown outcome", async ({ page, t, createUser, openApp, capture }) => {
   await openMenu({ page, createUser, openApp });
   await addDish(page, t, DISH_NAME);

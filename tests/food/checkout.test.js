@@ -111,3 +111,25 @@ test("an order carries the driver's note and empties the cart", async () => {
   await waitFor(() => expect(useCartStore.getState().lines).toEqual([]));
   expect(fakeApi.getRequests("createOrder")[0].body.dropoffNote).toBe("Pagar hitam");
 });
+
+const QUOTE_WITH_UNUSABLE_PROMO = {
+  ...QUOTE,
+  promoCode: "KENYANG30",
+  promoErrorCode: "promo_sold_out",
+  quoteIdWithoutPromo: "6f1c1a52-6f0e-4c55-9d0c-0d1f4f7f8a11",
+};
+
+test("the order button says that an unusable promo is left out", async () => {
+  await renderCheckout(QUOTE_WITH_UNUSABLE_PROMO);
+
+  expect(await screen.findByText("This price is without promo KENYANG30.")).toBeOnTheScreen();
+});
+
+test("one tap orders without an unusable promo", async () => {
+  fakeApi.on("createOrder", { food: buildModel("FoodDetail", { restaurantId: RESTAURANT.id }) });
+  await renderCheckout(QUOTE_WITH_UNUSABLE_PROMO);
+
+  await pressButton("Order, Rp33.000");
+
+  expect(fakeApi.getRequests("createOrder")[0].body.quoteId).toBe(QUOTE_WITH_UNUSABLE_PROMO.quoteIdWithoutPromo);
+});

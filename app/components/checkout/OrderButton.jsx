@@ -4,12 +4,16 @@ import { Button, Text } from "../ui";
 
 const OrderButton = ({ checkout, title, isDisabled = false, onPress }) => {
   const { t } = useTranslation();
+  const { isChecking, omittedPromoCode } = checkout;
+  const notice = isChecking
+    ? t("checkout.checking")
+    : omittedPromoCode && t("checkout.promoOmitted", { code: omittedPromoCode });
 
   return (
     <>
-      {checkout.isChecking && (
+      {notice && (
         <Text role="alert" variant="label" color="pending" align="center">
-          {t("checkout.checking")}
+          {notice}
         </Text>
       )}
       <Button

@@ -58,10 +58,11 @@ export const useCheckout = ({ scope, quoteQuery, option, initialPaymentMethod, o
 
   return {
     total: option?.total,
+    omittedPromoCode: option?.quoteIdWithoutPromo ? option.promoCode : null,
     paymentMethod,
     setPaymentMethod,
     canPlaceOrder: Boolean(option) && !isOffline,
-    placeOrder: (fields) => submit({ quoteId: option.quoteId, paymentMethod, ...fields }),
+    placeOrder: (fields) => submit({ quoteId: option.quoteIdWithoutPromo ?? option.quoteId, paymentMethod, ...fields }),
     isPending,
     isChecking,
   };

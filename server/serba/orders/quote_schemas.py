@@ -48,6 +48,9 @@ class QuoteOption(ResponseModel):
     promo_code: str | None
     promo_error_code: str | None = Field(description="Why the code gives no discount. Ordering it is refused.")
     promo_error_details: dict[str, Any] | None
+    quote_id_without_promo: UUID | None = Field(
+        default=None, description="With a `promoErrorCode`, a quote at the same total that can be ordered."
+    )
     expires_in_seconds: int
 
 

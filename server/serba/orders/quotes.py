@@ -1,6 +1,6 @@
 """Prices a ride, a parcel or a food delivery."""
 
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic.alias_generators import to_camel
 
@@ -88,7 +88,7 @@ def serialize_quote(quote: Quote, promo_error: PromoError | None = None) -> Quot
 async def issue_quotes(uow: UnitOfWork, user: User, quotes: list[Quote], promo_code: str | None) -> list[QuoteOption]:
     """Apply the promo to each quote and store them."""
     usage = await find_promo_usage(uow, user=user, code=promo_code) if promo_code else None
-    options = []
+    options, fallback_quotes = [], []
     for quote in quotes:
         promo_error = None
         if promo_code:
@@ -96,8 +96,12 @@ async def issue_quotes(uow: UnitOfWork, user: User, quotes: list[Quote], promo_c
                 usage, code=promo_code, service=quote.kind, total=quote.undiscounted_total, today=uow.today
             )
             quote.promo_code, quote.discount, promo_error = promo_code, evaluation.discount, evaluation.error
-        options.append(serialize_quote(quote, promo_error))
-    await save_quotes(uow.resources, quotes)
+        option = serialize_quote(quote, promo_error)
+        if promo_error:
+            option.quote_id_without_promo = uuid4()
+            fallback_quotes.append(quote.model_copy(update={"id": option.quote_id_without_promo, "promo_code": None}))
+        options.append(option)
+    await save_quotes(uow.resources, [*quotes, *fallback_quotes])
     return options
 
 

@@ -52,3 +52,23 @@ async def test_cancellation_returns_promo_use(create_user, create_promo, create_
     await customer.post(f"/orders/{order['id']}/cancel", {})
 
     assert (await customer.get("/promos")).json()["items"][0]["remainingUses"] == 1
+
+
+async def test_quote_with_unusable_promo_is_refused_with_reason(create_user, create_promo, create_restaurant):
+    customer = await create_user(balance=100_000)
+    await create_promo(min_spend=100_000)
+    quote = await quote_food(customer, await create_restaurant(), promo_code="HEMAT20")
+
+    response = await place_order(customer, quote)
+
+    assert response.json()["code"] == "promo_below_min_spend"
+
+
+async def test_unusable_promo_comes_with_orderable_quote(create_user, create_promo, create_restaurant):
+    customer = await create_user(balance=100_000)
+    await create_promo(min_spend=100_000)
+    quote = await quote_food(customer, await create_restaurant(), promo_code="HEMAT20")
+
+    order = (await place_order(customer, {"quoteId": quote["quoteIdWithoutPromo"]})).json()
+
+    assert (order["promoCode"], order["total"]) == (None, 60_000)

@@ -1,6 +1,6 @@
 import { expect, navigate, test } from "./support";
 import { getButton } from "./support/driver";
-import { openBackOffice, runOperatorAction } from "./support/operator";
+import { runAsOperator, runRecordAction } from "./support/operator";
 import { advanceOrder, createDriver, placeRide } from "./support/orders";
 
 test("a reported order gets an answer and a refund", async ({ page, browser, t, createUser, openApp }) => {
@@ -16,10 +16,10 @@ test("a reported order gets an answer and a refund", async ({ page, browser, t, 
   await expect(page.getByText(t("help.waiting"))).toBeVisible();
 
   const [ticket] = (await user.api.get("/support/tickets")).items;
-  const operatorPage = await openBackOffice(browser);
   const fields = { Reply: "Sorry about that. We have refunded it.", Refund: "5.000" };
-  await runOperatorAction(operatorPage, `tickets/details/${ticket.id}`, "Reply with a refund", fields);
-  await operatorPage.close();
+  await runAsOperator(browser, async (operatorPage) => {
+    await runRecordAction(operatorPage, `tickets/details/${ticket.id}`, "Reply with a refund", fields);
+  });
 
   await expect(page.getByText(fields.Reply)).toBeVisible();
   await expect(page.getByText("Rp5.000 refunded to your balance")).toBeVisible();

@@ -1,6 +1,6 @@
 import { expect, failRequests, holdRequests, navigate, setOffline, test } from "../support";
 import { getButton } from "../support/driver";
-import { openBackOffice, runOperatorAction } from "../support/operator";
+import { runAsOperator, runRecordAction } from "../support/operator";
 import { advanceOrder, createDriver, placeRide } from "../support/orders";
 
 const COMPLAINT = "Pengemudi minta tambahan Rp5.000 tunai, padahal sudah bayar pakai saldo.";
@@ -25,10 +25,10 @@ test("report and answer", async ({ page, browser, t, createUser, openApp, captur
   await capture("04-waiting");
 
   const [ticket] = (await user.api.get("/support/tickets")).items;
-  const operatorPage = await openBackOffice(browser);
-  await runOperatorAction(operatorPage, `tickets/details/${ticket.id}`, "Reply with a refund", REPLY);
-  await capture("05-operator", operatorPage);
-  await operatorPage.close();
+  await runAsOperator(browser, async (operatorPage) => {
+    await runRecordAction(operatorPage, `tickets/details/${ticket.id}`, "Reply with a refund", REPLY);
+    await capture("05-operator", operatorPage);
+  });
   await expect(page.getByText(REPLY.Reply)).toBeVisible();
   await capture("06-answered");
 

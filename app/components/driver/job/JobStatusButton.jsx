@@ -5,40 +5,60 @@ import { useJobStatus } from "../../../hooks/driver/useJobActions";
 import { useErrorMessage } from "../../../hooks/useErrorMessage";
 import { useIsOffline } from "../../../hooks/useIsOffline";
 import { useRemainingSeconds } from "../../../hooks/useRemainingSeconds";
+import HandoverCodeSheet from "../../safety/HandoverCodeSheet";
 import { Button, Notice } from "../../ui";
 import DistanceOverrideSheet from "./DistanceOverrideSheet";
 
 // After a fast response, the second tap of a double tap would set the next status, which cannot be undone.
 const MIN_TAP_INTERVAL_MS = 1_000;
 
-/** The one button that moves the job to its next status. Far from the stop, it asks for a reason. */
+/** The one button that moves the job to its next status. It asks for a handover code, and far from the stop a reason. */
 const JobStatusButton = ({ order }) => {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
   const mutation = useJobStatus(order.id);
   const [override, setOverride] = useState(null);
+  const [isCodeRequested, setIsCodeRequested] = useState(false);
   const isJustTapped = useRemainingSeconds(mutation.submittedAt + MIN_TAP_INTERVAL_MS) > 0;
   const { nextStatus, cashToCollect } = order.job;
   const isOverriding = override?.body.status === nextStatus;
+  const isCodeDue = order.handover?.isDue ?? false;
+  const isCodeLocked = isCodeDue && order.handover.attemptsLeft === 0;
+  const isEnteringCode = isCodeRequested && isCodeDue && !isCodeLocked && !isOverriding;
   // A request whose response was lost may have moved the job on, and then its error no longer applies.
   const error = mutation.variables?.status === nextStatus && mutation.error;
 
-  const submitStatus = (body) =>
+  const submitStatus = (body, onRefused) =>
     mutation.mutate(body, {
-      onError: ({ code, details }) => code === "too_far_from_stop" && setOverride({ body, ...details }),
+      onError: (refusal) => {
+        if (refusal.code === "too_far_from_stop") setOverride({ body, ...refusal.details });
+        onRefused?.(refusal);
+      },
     });
 
   return (
     <>
-      {error && !isOverriding && <Notice tone="error" message={getErrorMessage(error)} />}
+      {isCodeLocked && <Notice tone="warning" icon="lock-closed" message={t("errors.handover_code_locked")} />}
+      {error && !isOverriding && !isEnteringCode && !error.code.includes("handover_code") && (
+        <Notice tone="error" message={getErrorMessage(error)} />
+      )}
       <Button
         title={t(`driver.job.actions.${nextStatus}`, { context: order.kind })}
         price={nextStatus === "completed" ? cashToCollect : undefined}
         isLoading={mutation.isPending || isJustTapped}
-        isDisabled={isOffline}
-        onPress={() => submitStatus({ status: nextStatus })}
+        isDisabled={isOffline || isCodeLocked}
+        onPress={() => (isCodeDue ? setIsCodeRequested(true) : submitStatus({ status: nextStatus }))}
       />
+      {isEnteringCode && (
+        <HandoverCodeSheet
+          kind={order.kind}
+          isPending={mutation.isPending}
+          error={error}
+          onSubmit={(handoverCode, onRefused) => submitStatus({ status: nextStatus, handoverCode }, onRefused)}
+          onClose={() => setIsCodeRequested(false)}
+        />
+      )}
       {isOverriding && (
         <DistanceOverrideSheet
           distanceMeters={override.distanceMeters}

@@ -142,7 +142,8 @@ def upgrade() -> None:
         sa.Column("is_accepting_orders", sa.Boolean(), nullable=False),
         sa.Column("is_listed", sa.Boolean(), nullable=False),
         sa.Column("search_text", sa.Text(), nullable=False),
-        sa.Column("dish_names", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("word_pair_keys", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("dish_names", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("photo_key", sa.Text(), nullable=True),
         sa.Column("thumbnail_key", sa.Text(), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_restaurants")),
@@ -163,6 +164,9 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(
+        op.f("ix_restaurants_word_pair_keys"), "restaurants", ["word_pair_keys"], unique=False, postgresql_using="gin"
     )
     op.create_table(
         "sms_codes",

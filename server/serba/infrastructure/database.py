@@ -3,12 +3,14 @@ from enum import StrEnum
 from typing import Any, ClassVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, DateTime, Enum, MetaData, Select, Text
+from sqlalchemy import BigInteger, DateTime, Enum, MetaData, Select, Text, event
 from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.engine import AdaptedConnection
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
 CONNECT_TIMEOUT_SECONDS = 5
+MAX_PREPARED_STATEMENT_COUNT = 500
 # Without it, a query to a host that has disappeared waits for the kernel's 15 minutes of retransmissions.
 TCP_USER_TIMEOUT_MILLISECONDS = 10_000
 
@@ -45,15 +47,25 @@ class Entity(Base):
     created_at: Mapped[datetime] = mapped_column(sort_order=-1)
 
 
+def configure_prepared_statements(connection: AdaptedConnection, _: object) -> None:
+    """psycopg keeps 100 by default. The API runs more distinct statements, so most would be planned on every use."""
+    connection.driver_connection.prepared_max = MAX_PREPARED_STATEMENT_COUNT
+    connection.driver_connection.prepare_threshold = 1
+
+
 def create_engine(database_url: str, *, pool_size: int, pool_timeout_seconds: float = 30) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         database_url,
         pool_size=pool_size,
         max_overflow=0,
         pool_timeout=pool_timeout_seconds,
+        # The connection that was used last has the most statements prepared.
+        pool_use_lifo=True,
         hide_parameters=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "tcp_user_timeout": TCP_USER_TIMEOUT_MILLISECONDS},
     )
+    event.listen(engine.sync_engine, "connect", configure_prepared_statements)
+    return engine
 
 
 def with_row_lock[T](statement: Select[T], *, skip_locked: bool = False) -> Select[T]:

@@ -1,7 +1,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, Index, Text, UniqueConstraint
+from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, Index, Text, UniqueConstraint, exists, func, select
 from sqlalchemy.orm import Mapped, mapped_column
 
 from serba.infrastructure.database import Entity
@@ -25,6 +25,7 @@ class Promo(Entity):
     per_user_limit: Mapped[int]
     # Null means unlimited.
     total_quota: Mapped[int | None]
+    # Maintained only while there is a quota, so that the uses of an unlimited promo update no shared row.
     redemption_count: Mapped[int] = mapped_column(default=0)
 
 
@@ -36,3 +37,7 @@ class PromoRedemption(Entity):
     order_id: Mapped[UUID] = mapped_column(unique=True)
     # A keyed hash in place of the user id, so the per-user limit survives erasure and re-registration.
     phone_hash: Mapped[str]
+
+
+USE_TOTAL = select(func.count()).where(PromoRedemption.promo_id == Promo.id).correlate(Promo).scalar_subquery()
+IS_UNUSED = ~exists().where(PromoRedemption.promo_id == Promo.id).correlate(Promo)

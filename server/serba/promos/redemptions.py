@@ -1,11 +1,15 @@
-"""A promo's row lock serializes its redemptions. Take it after the order's and the wallets' locks."""
+"""The wallet lock serializes a user's redemptions, and the promo's lock those of a promo with a quota.
+
+Take the promo's lock after the order's and the wallets' locks.
+"""
 
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import ColumnElement, delete, select
 
 from serba.infrastructure.database import with_row_lock
 from serba.infrastructure.unit_of_work import UnitOfWork
+from serba.ledger.service import lock_account
 from serba.pricing.schemas import OrderKind
 from serba.promos.errors import PromoNotValidTodayError
 from serba.promos.models import Promo, PromoRedemption
@@ -14,12 +18,24 @@ from serba.promos.service import compute_phone_hash, evaluate_promo
 from serba.users.models import User
 
 
+async def lock_promo(uow: UnitOfWork, *conditions: ColumnElement[bool]) -> Promo | None:
+    """FOR KEY SHARE holds back only an operator's change, so orders wait for each other only under a quota."""
+    statement = select(Promo).where(*conditions)
+    promo = await uow.session.scalar(
+        statement.with_for_update(read=True, key_share=True).execution_options(populate_existing=True)
+    )
+    if promo is None or promo.total_quota is None:
+        return promo
+    return await uow.session.scalar(with_row_lock(statement))
+
+
 async def redeem_promo(
     uow: UnitOfWork, *, user: User, code: str, service: OrderKind, total: int, order_id: UUID
 ) -> int:
     """Record one use and return the discount, or raise the refusal."""
     today = uow.today
-    promo = await uow.session.scalar(with_row_lock(select(Promo).where(Promo.code == code, Promo.valid_date == today)))
+    await lock_account(uow, user.id)
+    promo = await lock_promo(uow, Promo.code == code, Promo.valid_date == today)
     # A separate statement sees the redemptions that were committed while the lock was awaited.
     evaluation = await evaluate_promo(uow, user=user, code=code, service=service, total=total)
     if evaluation.error:
@@ -27,7 +43,8 @@ async def redeem_promo(
     if promo is None or today != uow.today:
         raise PromoNotValidTodayError(promo_code=code, today=today)
 
-    promo.redemption_count += 1
+    if promo.total_quota is not None:
+        promo.redemption_count += 1
     phone_hash = compute_phone_hash(uow, user)
     uow.session.add(PromoRedemption(promo_id=promo.id, order_id=order_id, phone_hash=phone_hash, created_at=uow.now))
     return evaluation.discount
@@ -38,10 +55,9 @@ async def release_promo(uow: UnitOfWork, order_id: UUID) -> None:
     promo_id = await uow.session.scalar(
         delete(PromoRedemption).where(PromoRedemption.order_id == order_id).returning(PromoRedemption.promo_id)
     )
-    if promo_id:
-        await uow.session.execute(
-            update(Promo).where(Promo.id == promo_id).values(redemption_count=Promo.redemption_count - 1)
-        )
+    promo = await lock_promo(uow, Promo.id == promo_id) if promo_id else None
+    if promo and promo.total_quota is not None:
+        promo.redemption_count -= 1
 
 
 async def recalculate_discount(uow: UnitOfWork, *, order_id: UUID, total: int) -> int:

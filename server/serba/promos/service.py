@@ -1,39 +1,43 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Select, delete, func, select
+from sqlalchemy import ColumnElement, bindparam, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from serba.infrastructure.hashing import compute_keyed_hash
 from serba.infrastructure.pagination import MAX_PAGE_SIZE
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.pricing.schemas import OrderKind
-from serba.promos.models import Promo, PromoRedemption
+from serba.promos.models import IS_UNUSED, USE_TOTAL, Promo, PromoRedemption
 from serba.promos.rules import PromoEvaluation, PromoUsage, evaluate_usage
 from serba.promos.schemas import PromoInput, PromoOffer, PromoResponse, PromoTerms
 from serba.users.models import User
+
+USAGES = select(
+    Promo,
+    select(func.count())
+    .where(PromoRedemption.promo_id == Promo.id, PromoRedemption.phone_hash == bindparam("phone_hash"))
+    .scalar_subquery(),
+)
+USAGES_BY_DAY = (
+    USAGES.where(Promo.valid_date == bindparam("day")).order_by(Promo.created_at, Promo.code).limit(MAX_PAGE_SIZE)
+)
+USAGE_BY_CODE = USAGES.where(Promo.code == bindparam("code")).order_by(Promo.valid_date != bindparam("day")).limit(1)
 
 
 def compute_phone_hash(uow: UnitOfWork, user: User) -> str:
     return compute_keyed_hash(uow.settings, f"promo:{user.phone}")
 
 
-def select_usages(uow: UnitOfWork, user: User) -> Select[Promo, int]:
-    use_count = select(func.count()).where(
-        PromoRedemption.promo_id == Promo.id, PromoRedemption.phone_hash == compute_phone_hash(uow, user)
-    )
-    return select(Promo, use_count.scalar_subquery())
-
-
 async def list_promo_usages(uow: UnitOfWork, *, user: User, valid_date: date) -> list[PromoUsage]:
-    statement = select_usages(uow, user).where(Promo.valid_date == valid_date).order_by(Promo.created_at, Promo.code)
-    return [PromoUsage(*row) for row in await uow.session.execute(statement.limit(MAX_PAGE_SIZE))]
+    parameters = {"phone_hash": compute_phone_hash(uow, user), "day": valid_date}
+    return [PromoUsage(*row) for row in await uow.session.execute(USAGES_BY_DAY, parameters)]
 
 
 async def find_promo_usage(uow: UnitOfWork, *, user: User, code: str) -> PromoUsage | None:
     """Return today's promo with this upper-case code, or else one of another day."""
-    statement = select_usages(uow, user).where(Promo.code == code).order_by(Promo.valid_date != uow.today).limit(1)
-    row = (await uow.session.execute(statement)).first()
+    parameters = {"phone_hash": compute_phone_hash(uow, user), "code": code, "day": uow.today}
+    row = (await uow.session.execute(USAGE_BY_CODE, parameters)).first()
     return PromoUsage(*row) if row else None
 
 
@@ -49,16 +53,27 @@ async def list_promo_offers(uow: UnitOfWork, *, user: User, service: OrderKind, 
     return sorted(offers, key=lambda offer: (-offer.discount, offer.missing_amount is None, offer.missing_amount or 0))
 
 
-async def upsert_promo(uow: UnitOfWork, promo: PromoInput) -> Promo:
-    values = promo.model_dump(by_alias=False)
+async def wait_for_redemptions(uow: UnitOfWork, *conditions: ColumnElement[bool]) -> None:
+    """FOR UPDATE waits for every redemption in progress, and holds back new ones until the transaction ends."""
+    await uow.session.execute(select(Promo.id).where(*conditions).with_for_update())
+
+
+async def upsert_promo(uow: UnitOfWork, promo_input: PromoInput) -> Promo:
+    await wait_for_redemptions(uow, Promo.code == promo_input.code, Promo.valid_date == promo_input.valid_date)
+    values = promo_input.model_dump(by_alias=False)
     statement = insert(Promo).values(created_at=uow.now, **values)
     statement = statement.on_conflict_do_update(index_elements=["code", "valid_date"], set_=values)
-    return (await uow.session.scalars(statement.returning(Promo).execution_options(populate_existing=True))).one()
+    promo = (await uow.session.scalars(statement.returning(Promo).execution_options(populate_existing=True))).one()
+    if promo.total_quota is not None:
+        # Uses from before the quota count toward it.
+        promo.redemption_count = (await uow.session.scalars(select(USE_TOTAL).where(Promo.id == promo.id))).one()
+    return promo
 
 
 async def delete_unused_promo(uow: UnitOfWork, promo_id: UUID) -> bool:
     """Return False, and delete nothing, if an order uses the promo."""
-    statement = delete(Promo).where(Promo.id == promo_id, Promo.redemption_count == 0)
+    await wait_for_redemptions(uow, Promo.id == promo_id)
+    statement = delete(Promo).where(Promo.id == promo_id, IS_UNUSED)
     return await uow.session.scalar(statement.returning(Promo.id)) is not None
 
 

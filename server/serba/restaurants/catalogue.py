@@ -13,7 +13,7 @@ from serba.infrastructure.storage import save_image
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.restaurants.models import MenuItem, PhotoMixin, Restaurant
 from serba.restaurants.schemas import MenuItemInput, RestaurantInput
-from serba.restaurants.search_text import build_search_text
+from serba.restaurants.search_text import build_search_text, list_pair_keys
 
 PHOTO_MAX_SIDE = 1200
 THUMBNAIL_MAX_SIDE = 400
@@ -30,6 +30,7 @@ async def refresh_search_texts(session: AsyncSession, restaurants: Sequence[Rest
     for restaurant in restaurants:
         restaurant.dish_names = dish_names[restaurant.id]
         restaurant.search_text = build_search_text(restaurant.name, restaurant.dish_names)
+        restaurant.word_pair_keys = list_pair_keys(restaurant.search_text)
 
 
 async def upsert_restaurant(uow: UnitOfWork, restaurant_input: RestaurantInput) -> Restaurant:

@@ -2,7 +2,8 @@ from datetime import time
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ARRAY, CheckConstraint, ForeignKey, Index, Text, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint, text
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from serba.geo.schemas import Location
@@ -48,6 +49,7 @@ class Restaurant(PhotoMixin, Entity):
     __table_args__ = (
         Index("ix_restaurants_position", text(MERCATOR_POINT_SQL), postgresql_using="gist"),
         Index(None, "search_text", postgresql_using="gin", postgresql_ops={"search_text": "gin_trgm_ops"}),
+        Index(None, "word_pair_keys", postgresql_using="gin"),
     )
 
     # The operator's identifier, by which imports find the row.
@@ -66,6 +68,7 @@ class Restaurant(PhotoMixin, Entity):
     is_listed: Mapped[bool] = mapped_column(default=True)
     # Derived by refresh_search_texts, so that a search reads no menu_items rows.
     search_text: Mapped[str] = mapped_column(default="", deferred=True)
+    word_pair_keys: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list, deferred=True)
     dish_names: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list, deferred=True)
 
     @property

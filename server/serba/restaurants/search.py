@@ -4,7 +4,7 @@ from itertools import pairwise
 from uuid import UUID
 
 from pydantic import FiniteFloat, TypeAdapter
-from sqlalchemy import ColumnElement, Float, Select, Text, func, literal, literal_column, select, tuple_
+from sqlalchemy import ARRAY, ColumnElement, Float, Select, Text, cast, func, literal, literal_column, select, tuple_
 from sqlalchemy.orm import undefer
 
 from serba.geo.distance import calculate_distance_meters
@@ -15,7 +15,7 @@ from serba.pricing.fares import round_to_km
 from serba.restaurants.models import MERCATOR_POINT_SQL, Cuisine, Restaurant
 from serba.restaurants.opening_hours import get_local_time
 from serba.restaurants.schemas import NearbyRestaurant
-from serba.restaurants.search_text import find_matching_dishes, split_words
+from serba.restaurants.search_text import build_pair_keys, find_matching_dishes, split_words
 from serba.restaurants.service import is_within_delivery_radius, serialize_restaurant
 
 MAX_WORD_COUNT = 8
@@ -29,7 +29,12 @@ def match_words(words: list[str]) -> list[ColumnElement[bool]]:
     if len(words) == 1:
         return [Restaurant.search_text.like(literal(f"% {words[0]}%", literal_execute=True))]
     patterns = [f"(?n) {first}.* {second}| {second}.* {first}" for first, second in pairwise(words)]
-    return [Restaurant.search_text.regexp_match(literal(pattern, literal_execute=True)) for pattern in patterns]
+    # Most menus have any two common words somewhere; the keys skip those in which they share no name.
+    pair_keys = cast(literal(build_pair_keys(pairwise(words)), ARRAY(Text), literal_execute=True), ARRAY(Text))
+    return [
+        Restaurant.word_pair_keys.contains(pair_keys),
+        *(Restaurant.search_text.regexp_match(literal(pattern, literal_execute=True)) for pattern in patterns),
+    ]
 
 
 def select_nearest(origin: Coordinates, page: PageRequest) -> Select[Restaurant, float]:

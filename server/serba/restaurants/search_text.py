@@ -3,8 +3,10 @@
 import re
 import unicodedata
 from collections.abc import Iterable, Sequence
+from itertools import combinations
 
 SPELLING_VARIANTS = {"mie": "mi", "bakmie": "bakmi", "baso": "bakso", "satay": "sate", "kwetiaw": "kwetiau"}
+PAIR_PREFIX_LENGTH = 2
 
 
 def split_words(text: str) -> list[str]:
@@ -15,6 +17,22 @@ def split_words(text: str) -> list[str]:
 
 def build_search_text(restaurant_name: str, dish_names: Iterable[str]) -> str:
     return "\n".join(f" {' '.join(split_words(name))}" for name in [restaurant_name, *dish_names])
+
+
+def build_pair_keys(word_pairs: Iterable[tuple[str, str]]) -> list[str]:
+    """Return the starts of both words, in either order: "nasi goreng" and "gor nas" both give "gona"."""
+    return sorted(
+        {
+            "".join(sorted(word[:PAIR_PREFIX_LENGTH] for word in pair))
+            for pair in word_pairs
+            if min(map(len, pair)) >= PAIR_PREFIX_LENGTH
+        }
+    )
+
+
+def list_pair_keys(search_text: str) -> list[str]:
+    """Return a key for every two words that share a name."""
+    return build_pair_keys(pair for line in search_text.split("\n") for pair in combinations(line.split(), 2))
 
 
 def find_matching_dishes(search_text: str, dish_names: Iterable[str], words: Sequence[str]) -> list[str]:

@@ -2,6 +2,7 @@ import asyncio
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import text
 
 from serba.pricing.schemas import OrderKind
 from serba.promos.errors import PromoError
@@ -86,6 +87,30 @@ async def test_updating_promo_keeps_its_redemptions(create_user, create_promo, r
     await create_promo(total_quota=1, title="Judul baru")
 
     assert await redeem(await create_user()) == "promo_sold_out"
+
+
+async def test_quota_added_later_counts_earlier_uses(create_user, create_promo, redeem):
+    await create_promo()
+    await redeem(await create_user())
+
+    await create_promo(total_quota=1)
+
+    assert await redeem(await create_user()) == "promo_sold_out"
+
+
+async def test_promo_without_quota_does_not_wait_for_another_checkout(create_user, create_promo, open_uow):
+    customers = [await create_user() for _ in range(2)]
+    await create_promo()
+    terms = {"code": "HEMAT20", "service": OrderKind.RIDE, "total": 20_000}
+
+    async with open_uow() as first_uow, open_uow() as second_uow:
+        await second_uow.session.execute(text("SET LOCAL lock_timeout = '1s'"))
+        discounts = [
+            await redeem_promo(uow, user=await uow.session.get(User, customer.id), order_id=uuid4(), **terms)
+            for uow, customer in zip((first_uow, second_uow), customers, strict=True)
+        ]
+
+    assert discounts == [4_000, 4_000]
 
 
 @pytest.mark.parametrize(("total", "expected_discount"), [(30_000, 6_000), (19_500, 0)])

@@ -1,5 +1,7 @@
 from datetime import date
 
+from sqlalchemy import func
+
 from serba.backoffice.actions import Action
 from serba.backoffice.columns import Column
 from serba.backoffice.forms import FormError, extract_input, refuse_existing
@@ -8,7 +10,7 @@ from serba.backoffice.record_view import MenuSection, Tab
 from serba.catalogue_import.formats import ImportKind
 from serba.infrastructure.schemas import RequestModel
 from serba.infrastructure.unit_of_work import UnitOfWork
-from serba.promos.models import Promo
+from serba.promos.models import IS_UNUSED, USE_TOTAL, Promo
 from serba.promos.schemas import PromoInput
 from serba.promos.service import delete_unused_promo, upsert_promo
 
@@ -43,10 +45,6 @@ async def delete_promo(uow: UnitOfWork, promo: Promo, form: object) -> None:
         raise FormError(form="A customer has just used this promo. To stop it, set its uses in total to 0.")
 
 
-def describe_uses(promo: Promo) -> str:
-    return f"{promo.redemption_count}" + ("" if promo.total_quota is None else f" of {promo.total_quota}")
-
-
 class PromoView(ImportableView, model=Promo):
     slug = "promos"
     name = "Promo"
@@ -67,7 +65,7 @@ class PromoView(ImportableView, model=Promo):
         Column("Title", Promo.title),
         Column("Services", Promo.services),
         Column("Discount", lambda promo: f"{promo.discount_pct}%"),
-        Column("Used", describe_uses),
+        Column("Used", func.concat_ws(" of ", USE_TOTAL, Promo.total_quota)),
         Column("Up to", Promo.max_discount, "money"),
     )
     details_columns = (
@@ -105,7 +103,7 @@ class PromoView(ImportableView, model=Promo):
             delete_promo,
             "The promo is deleted.",
             description="It disappears from the app.",
-            is_available=lambda promo: promo.redemption_count == 0,
+            condition=IS_UNUSED,
             is_destructive=True,
         ),
     )

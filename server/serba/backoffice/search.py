@@ -27,6 +27,7 @@ def match_user(user_id: InstrumentedAttribute[Any], term: str) -> ColumnElement[
 
 def match_short_id(record_id: InstrumentedAttribute[Any], term: str) -> ColumnElement[bool]:
     """Match the start of an id as a range, which the primary key's index serves."""
-    if not re.fullmatch(rf"[0-9a-fA-F]{{{SHORT_ID_LENGTH}}}", term):
+    prefix = term.replace("-", "")
+    if not re.fullmatch(rf"[0-9a-fA-F]{{{SHORT_ID_LENGTH},{UUID_HEX_LENGTH}}}", prefix):
         return false()
-    return record_id.between(UUID(term.ljust(UUID_HEX_LENGTH, "0")), UUID(term.ljust(UUID_HEX_LENGTH, "f")))
+    return record_id.between(UUID(prefix.ljust(UUID_HEX_LENGTH, "0")), UUID(prefix.ljust(UUID_HEX_LENGTH, "f")))

@@ -122,3 +122,9 @@ async def test_bill_is_found_by_reference_as_printed_on_receipt(operator, pendin
     page = await operator.get(f"/bills/list?search={reference[:4]}-{reference[4:8]}-{reference[8:]}")
 
     assert "PLN Prabayar" in page.visible_text
+
+
+async def test_withdrawal_is_found_by_reference_as_printed_on_receipt(operator, withdrawal_id):
+    page = await operator.get(f"/withdrawals/list?search={withdrawal_id[:4]}-{withdrawal_id[4:13]}")
+
+    assert "BCA" in page.visible_text

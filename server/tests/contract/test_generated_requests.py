@@ -39,6 +39,7 @@ def get_known_values(ids):
         "dropoff": DROPOFF.model_dump(),
         "lat": PICKUP.lat,
         "lng": PICKUP.lng,
+        "episodeNo": 1,
         "providerCode": "pln_postpaid",
         "customerNumber": "512345678901",
         "restaurantId": ids["restaurant_id"],

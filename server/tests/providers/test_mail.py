@@ -1,4 +1,5 @@
 import asyncio
+import socket
 from email import message_from_bytes
 
 import pytest
@@ -41,3 +42,11 @@ async def test_refused_mail_raises_provider_error(sender, handler):
 
     with pytest.raises(ProviderError, match="SMTPDataError"):
         await sender.send_mail(recipient="siti@example.com", subject="Halo", text="Isi")
+
+
+async def test_silent_server_hits_the_overall_timeout():
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        sender = SmtpMailSender(f"smtp://127.0.0.1:{listener.getsockname()[1]}", "halo@serba.test", timeout_seconds=0.1)
+
+        with pytest.raises(ProviderError, match="TimeoutError"):
+            await sender.send_mail(recipient="siti@serba.test", subject="Halo", text="Halo")

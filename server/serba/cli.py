@@ -1,4 +1,4 @@
-"""The `serba` command. A domain's `cli` module exports a named Typer group as `cli`."""
+"""The `serba` command. A domain's `cli` or `<topic>_cli` module exports a named Typer group as `cli`."""
 
 import json
 from pathlib import Path
@@ -12,7 +12,7 @@ from serba.infrastructure.openapi import build_openapi_document
 from serba.infrastructure.settings import Settings
 
 cli = typer.Typer(no_args_is_help=True, pretty_exceptions_show_locals=False)
-for module in import_modules("serba", "*/cli.py"):
+for module in import_modules("serba", "*/*cli.py"):
     cli.add_typer(module.cli)
 
 

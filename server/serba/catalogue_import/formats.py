@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from datetime import date, time
 from enum import StrEnum
+from functools import cached_property
 from typing import Any, NamedTuple
 
 from pydantic import BaseModel
@@ -42,8 +43,14 @@ class RecordType:
     # Optional in `input_model`, but an import cannot create the record without them.
     extra_required_fields: tuple[str, ...] = ()
 
-    def is_required(self, field_name: str) -> bool:
-        return self.input_model.model_fields[field_name].is_required() or field_name in self.extra_required_fields
+    @cached_property
+    def defaults(self) -> dict[str, object]:
+        return {name: field.default for name, field in self.input_model.model_fields.items() if not field.is_required()}
+
+    @cached_property
+    def required_fields(self) -> list[str]:
+        field_names = [column.field_name for column in self.columns]
+        return [name for name in field_names if name not in self.defaults or name in self.extra_required_fields]
 
     def get_header(self, field_name: str) -> str:
         return next(column.header for column in self.columns if column.field_name == field_name)

@@ -19,6 +19,12 @@ PHOTO_MAX_SIDE = 1200
 THUMBNAIL_MAX_SIDE = 400
 
 
+def build_search_values(restaurant_name: str, dish_names: list[str]) -> dict[str, object]:
+    """Return the restaurant's derived columns by name."""
+    search_text = build_search_text(restaurant_name, dish_names)
+    return {"dish_names": dish_names, "search_text": search_text, "word_pair_keys": list_pair_keys(search_text)}
+
+
 async def refresh_search_texts(session: AsyncSession, restaurants: Sequence[Restaurant]) -> None:
     """Call after a restaurant is renamed, or one of its dishes is added, renamed or deleted."""
     restaurant_ids = [restaurant.id for restaurant in restaurants]
@@ -28,9 +34,8 @@ async def refresh_search_texts(session: AsyncSession, restaurants: Sequence[Rest
     for restaurant_id, dish_name in await session.execute(statement.order_by(MenuItem.sort_order)):
         dish_names[restaurant_id].append(dish_name)
     for restaurant in restaurants:
-        restaurant.dish_names = dish_names[restaurant.id]
-        restaurant.search_text = build_search_text(restaurant.name, restaurant.dish_names)
-        restaurant.word_pair_keys = list_pair_keys(restaurant.search_text)
+        for column_name, value in build_search_values(restaurant.name, dish_names[restaurant.id]).items():
+            setattr(restaurant, column_name, value)
 
 
 async def upsert_restaurant(uow: UnitOfWork, restaurant_input: RestaurantInput) -> Restaurant:

@@ -6,12 +6,17 @@ import openpyxl
 import pytest
 from typer.testing import CliRunner
 
-from serba.catalogue_import.cli import cli
+from serba.backoffice.catalogue_cli import cli
+from serba.backoffice.models import AuditEntry
 from serba.dramas.models import Episode
 from serba.promos.models import Promo
 from serba.restaurants.models import MenuItem, Restaurant
 
 PROMO_HEADER = "code,valid_date,title,discount_pct,max_discount,services\n"
+WARUNG_FILE = (
+    "restaurant_code,restaurant_name,cuisine,address,latitude,longitude,dish_code,section,dish_name,price\n"
+    "R1,Warung,noodles,Jl. Sabang,-6.18,106.82,D1,Makanan,Mie Ayam,20000"
+)
 UNCHANGED_SUMMARY = "Restaurants: 0 created, 0 updated, 2 unchanged. Dishes: 0 created, 0 updated, 3 unchanged."
 
 
@@ -135,7 +140,7 @@ async def test_conflicting_rows_are_refused(list_problems):
     [
         pytest.param("a.csv", "", "No header row", id="empty"),
         pytest.param("a.csv", PROMO_HEADER, "no rows", id="header only"),
-        pytest.param("a.csv", "Kafé".encode("cp1252"), "CSV UTF-8", id="encoding"),
+        pytest.param("a.csv", b"Kaf\x81", "CSV UTF-8", id="encoding"),
         pytest.param("a.csv", f"{PROMO_HEADER}A,15/01/2027,Ok,20,1,000,ride", "no header", id="shifted row"),
         pytest.param("a.csv", f'{PROMO_HEADER}A,15/01/2027,"Ok,20,1000,ride', "quotation mark", id="open quote"),
         pytest.param("a.csv", PROMO_HEADER + "A\n" * 50_001, "more than 50,000 rows", id="rows"),
@@ -162,3 +167,31 @@ async def test_command_fails_on_rejected_file(run_command, sample_directory):
     result = await run_command("import", "promos", sample_directory / "titles.csv")
 
     assert (result.exit_code, "No header row names code and valid_date" in result.output) == (1, True)
+
+
+@pytest.mark.parametrize(("options", "expected_entries"), [((), [("promos", "import")]), (("--dry-run",), [])])
+async def test_command_is_audited_unless_dry_run(run_command, sample_directory, select_rows, options, expected_entries):
+    await run_command("import", "promos", sample_directory / "promos.csv", *options)
+
+    assert await select_rows(AuditEntry.view_slug, AuditEntry.action_name) == expected_entries
+
+
+@pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "utf-16", "cp1252"])
+async def test_each_excel_encoding_gives_the_same_text(import_content, select_rows, encoding):
+    await import_content("promos", f"{PROMO_HEADER}KAFE20,15/01/2027,Kafé “Hemat”,20,1000,food".encode(encoding))
+
+    assert await select_rows(Promo.title) == [("Kafé “Hemat”",)]
+
+
+async def test_new_restaurant_gets_search_text(import_content, select_rows):
+    await import_content("restaurants", WARUNG_FILE)
+
+    assert await select_rows(Restaurant.search_text, Restaurant.dish_names) == [(" warung\n mi ayam", ["Mie Ayam"])]
+
+
+async def test_renamed_dish_updates_search_text(import_content, select_rows):
+    await import_content("restaurants", WARUNG_FILE)
+
+    await import_content("restaurants", "restaurant_code,dish_code,dish_name\nR1,D1,Soto")
+
+    assert await select_rows(Restaurant.search_text, Restaurant.dish_names) == [(" warung\n soto", ["Soto"])]

@@ -33,7 +33,7 @@
         <tr>
           <td class="value-code">{{ column.header }}</td>
           <td class="value-code">{{ column.indonesian_header }}</td>
-          <td>{{ "Always" if column.field_name in record_type.key_fields else "For a new record" if record_type.is_required(column.field_name) else "Optional" }}</td>
+          <td>{{ "Always" if column.field_name in record_type.key_fields else "For a new record" if column.field_name in record_type.required_fields else "Optional" }}</td>
           <td>{{ column.example }}</td>
         </tr>
         {% endfor %}

@@ -5,6 +5,7 @@ from typing import Annotated
 import typer
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from serba.backoffice.models import AuditEntry
 from serba.catalogue_import.errors import ImportRejectedError
 from serba.catalogue_import.formats import ImportKind
 from serba.catalogue_import.service import import_catalogue
@@ -25,9 +26,9 @@ async def run_import(kind: ImportKind, file_name: str, content: bytes, *, is_dry
     engine = create_engine(ImportSettings().database_url, pool_size=1)
     try:
         async with AsyncSession(engine) as session:
-            summary = await import_catalogue(
-                session, kind, file_name=file_name, content=content, now=SystemClock().now()
-            )
+            now = SystemClock().now()
+            summary = await import_catalogue(session, kind, file_name=file_name, content=content, now=now)
+            session.add(AuditEntry(created_at=now, view_slug=kind, action_name="import", details={"file": file_name}))
             await (session.rollback() if is_dry_run else session.commit())
             return summary
     finally:

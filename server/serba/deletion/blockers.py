@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, literal, or_, select, union_all
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, exists, literal, or_, select, union_all
 
 from serba.bills.models import BillPayment, BillPaymentStatus
 from serba.deletion.models import DeletionRequest
@@ -11,7 +11,8 @@ from serba.deletion.schemas import BlockerType, DeletionBlocker
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.ledger.models import UserAccount
 from serba.orders.models import IS_ACTIVE_ORDER, Order
-from serba.wallet.models import TransactionStatus
+from serba.safety.models import SafetyAlert
+from serba.wallet.models import TransactionStatus, WalletSecurity
 from serba.wallet.topups.models import Topup
 from serba.wallet.withdrawals.models import Withdrawal
 
@@ -56,3 +57,15 @@ def match_blocked_requests(now: datetime) -> ColumnElement[bool]:
     """The condition for a DeletionRequest whose account has received money, before or after its erasure."""
     queries = build_blocker_queries(DeletionRequest.user_id, DeletionRequest.forfeit_amount, now)
     return or_(*(query.exists() for query in queries.values()))
+
+
+def match_investigated_user(user_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    """An open safety alert or an operator's freeze postpones erasure, which would destroy the evidence.
+
+    It does not block the request, so a driver does not learn of a customer's alert.
+    """
+    is_party = or_(SafetyAlert.user_id == user_id, SafetyAlert.driver_id == user_id)
+    return or_(
+        exists().where(is_party, SafetyAlert.resolved_at.is_(None)),
+        exists().where(WalletSecurity.user_id == user_id, WalletSecurity.is_frozen_by_operator),
+    )

@@ -6,7 +6,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import func, select
 
 from serba.auth.sessions import revoke_sessions
-from serba.deletion.blockers import list_blockers
+from serba.deletion.blockers import list_blockers, match_investigated_user
 from serba.deletion.erasure import erase_personal_data, lock_personal_data
 from serba.deletion.errors import DeletionBlockedError, ForfeitNotConfirmedError, PartialPayoutError
 from serba.deletion.models import DeletionRequest
@@ -121,12 +121,14 @@ async def record_final_payout(uow: UnitOfWork, user_id: UUID, *, amount: int) ->
 
 
 async def erase_account(uow: UnitOfWork, user_id: UUID) -> None:
-    """Do nothing if the request was cancelled, is not due, or is postponed by money that arrived since."""
+    """Do nothing if the request was cancelled, is not due, or is postponed by money or an investigation."""
     user = await lock_personal_data(uow, user_id)
     request = await lock_request(uow, user_id)
     if request is None or request.erased_at or request.due_at > uow.now:
         return
     if await list_blockers(uow, user_id, forfeit_amount=request.forfeit_amount):
+        return
+    if await uow.session.scalar(select(match_investigated_user(user_id))):
         return
 
     details = TransactionDetails(TransactionType.PAYMENT, TransactionSource.BALANCE_FORFEIT, ref_id=user_id)

@@ -19,7 +19,7 @@ from serba.bills.tasks import refresh_products
 from serba.infrastructure.errors import ApiError
 from serba.infrastructure.unit_of_work import open_unit_of_work
 from serba.wallet.service import get_wallet
-from tests.wallet import support_operations
+from tests.wallet import deletion_operations, support_operations
 from tests.wallet import wallet_operations as operations
 from tests.wallet.wallet_model import WalletModel
 
@@ -37,12 +37,14 @@ class WalletMachine(RuleBasedStateMachine):
     holds = Bundle("holds")
     withdrawals = Bundle("withdrawals")
     tickets = Bundle("tickets")
+    deletions = Bundle("deletions")
 
     def __init__(self, resources, loop):
         super().__init__()
         self.resources = resources
         self.loop = loop
         self.models = [WalletModel(balance) for balance in INITIAL_BALANCES]
+        self.deletion_models = {}
         self.user_ids = [
             self.run(operations.register_user, f"+62813{next(phone_suffixes):08}", balance)
             for balance in INITIAL_BALANCES
@@ -177,10 +179,34 @@ class WalletMachine(RuleBasedStateMachine):
                 ticket["refundable_amount"] -= amount
                 ticket["model"].balance += amount
 
+    @rule(target=deletions, balance=st.sampled_from([0, 7_500]), late_amount=st.sampled_from([0, 20_000]))
+    def request_deletion(self, balance, late_amount):
+        """A new user gives up `balance`, and then receives `late_amount`."""
+        user_id = self.run(operations.register_user, f"+62813{next(phone_suffixes):08}", balance)
+        self.run(deletion_operations.request_deletion, user_id, balance)
+        if late_amount:
+            self.run(operations.refund, user_id, late_amount)
+        model = self.deletion_models[user_id] = WalletModel(balance + late_amount)
+        return {"user_id": user_id, "model": model, "forfeit_amount": balance}
+
+    @rule(deletion=deletions, amount=st.sampled_from([7_500, 20_000, 27_500]))
+    def record_final_payout(self, deletion, amount):
+        refusal = None if amount == deletion["model"].balance else "partial_payout"
+        self.run(deletion_operations.record_final_payout, deletion["user_id"], amount, expected_refusal=refusal)
+        if not refusal:
+            deletion["model"].balance = deletion["forfeit_amount"] = 0
+
+    @rule(deletion=deletions)
+    def erase_account(self, deletion):
+        self.run(deletion_operations.erase_now, deletion["user_id"])
+        if deletion["model"].balance <= deletion["forfeit_amount"]:
+            deletion["model"].balance = deletion["forfeit_amount"] = 0
+
     @invariant()
     def check_totals(self):
-        wallets = [self.run(get_wallet, user_id) for user_id in self.user_ids]
-        expected_totals = [(model.balance, model.held_amount) for model in self.models]
+        wallets = [self.run(get_wallet, user_id) for user_id in [*self.user_ids, *self.deletion_models]]
+        models = [*self.models, *self.deletion_models.values()]
+        expected_totals = [(model.balance, model.held_amount) for model in models]
         assert [(wallet.balance, wallet.held_amount) for wallet in wallets] == expected_totals
 
 

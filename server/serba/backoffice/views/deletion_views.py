@@ -1,13 +1,13 @@
 from typing import Annotated
 
 from pydantic import Field
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, case, select
 
 from serba.backoffice.actions import Action
 from serba.backoffice.columns import Column, create_user_column
 from serba.backoffice.record_view import MenuSection, RecordView, Tab
 from serba.backoffice.search import match_user
-from serba.deletion.blockers import match_blocked_requests
+from serba.deletion.blockers import match_blocked_requests, match_investigated_user
 from serba.deletion.models import DeletionRequest
 from serba.deletion.service import end_grace_period, record_final_payout
 from serba.infrastructure.schemas import Amount, RequestModel, Text
@@ -15,6 +15,7 @@ from serba.ledger.models import UserAccount
 
 BALANCE = select(UserAccount.balance).where(UserAccount.user_id == DeletionRequest.user_id).scalar_subquery()
 IS_PENDING = DeletionRequest.erased_at.is_(None)
+IS_INVESTIGATED = IS_PENDING & match_investigated_user(DeletionRequest.user_id)
 
 
 class FinalPayoutForm(RequestModel):
@@ -39,6 +40,7 @@ class DeletionView(RecordView, model=DeletionRequest):
             dashboard_label="Money on accounts being deleted",
             is_urgent=True,
         ),
+        Tab("investigated", "Open alert or freeze", IS_INVESTIGATED, dashboard_label="Postponed erasures"),
         Tab("erased", "Erased", ~IS_PENDING),
     )
     list_columns = (
@@ -48,6 +50,9 @@ class DeletionView(RecordView, model=DeletionRequest):
         Column("Balance", BALANCE, "money"),
         Column("To be given up", DeletionRequest.forfeit_amount, "money"),
         Column("Erased", DeletionRequest.erased_at),
+    )
+    details_columns = (
+        Column("Postponed", case((IS_INVESTIGATED, "Until the safety alert is resolved and the wallet is not frozen"))),
     )
     record_actions = (
         Action(
@@ -59,7 +64,7 @@ class DeletionView(RecordView, model=DeletionRequest):
                 "The user's personal data is removed for good, and the user can no longer cancel. "
                 "For a driver, erasure waits until 24 hours after the last job, because a tip may still arrive."
             ),
-            condition=IS_PENDING & (DeletionRequest.forfeit_amount >= BALANCE),
+            condition=IS_PENDING & ~IS_INVESTIGATED & (DeletionRequest.forfeit_amount >= BALANCE),
             is_destructive=True,
         ),
         Action(
@@ -72,7 +77,7 @@ class DeletionView(RecordView, model=DeletionRequest):
                 "cancel the request to use it. Or transfer the balance to the user's bank account and record that here."
             ),
             form_model=FinalPayoutForm,
-            condition=DeletionRequest.forfeit_amount < BALANCE,
+            condition=~IS_INVESTIGATED & (DeletionRequest.forfeit_amount < BALANCE),
             refusals={"partial_payout": "The amount must be the whole balance of Rp{balance}."},
         ),
     )

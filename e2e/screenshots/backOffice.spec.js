@@ -33,12 +33,22 @@ test("back office", async ({ browser, api, createUser, capture, isExtreme }) => 
   await captureAfter("import-problems", importRestaurants(page, ["kode restoran;kode menu;harga", "R1;D1;25rb"]));
   await openMenuItem(page, "QR merchants");
   await captureAfter("merchant", followLink(page, "Warung Bu Tini"));
+  const signUrl = await page.getByRole("link", { name: "Open the printable sign" }).getAttribute("href");
+  await captureAfter("merchant-sign", page.goto(signUrl));
+  await page.goBack();
   await openMenuItem(page, "Promos");
   await followLink(page, "HEMAT20");
   await followLink(page, "Edit");
   await page.getByLabel("Discount (%)").fill("120");
   await captureAfter("promo-form-error", submitForm(page, "Save"));
   await captureAfter("empty-list", openMenuItem(page, "Withdrawals"));
+
+  const deletedUser = await createUser({ balance: 7_500 });
+  await deletedUser.api.post("/me/deletion-request", { forfeitAmount: 7_500 });
+  await user.api.post(`/orders/${ride.id}/safety-alerts`, {});
+  await captureAfter("deletions", openMenuItem(page, "Deletion requests"));
+  await captureAfter("deletion", page.goto(`/admin/deletions/details/${deletedUser.id}`));
+  await captureAfter("deletion-form", followLink(page, "Erase now"));
 
   await user.api.post(`/orders/${ride.id}/cancel`, {});
   await close();

@@ -64,6 +64,7 @@ def upgrade() -> None:
         ["account_type", "owner_id", "created_at"],
         unique=False,
     )
+    op.create_index(op.f("ix_ledger_entries_created_at"), "ledger_entries", ["created_at"], unique=False)
     op.create_table(
         "operators",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -150,6 +151,7 @@ def upgrade() -> None:
         sa.UniqueConstraint("code", name=op.f("uq_restaurants_code")),
     )
     op.create_index(op.f("ix_restaurants_cuisine"), "restaurants", ["cuisine"], unique=False)
+    op.create_index(op.f("ix_restaurants_name"), "restaurants", ["name"], unique=False)
     op.create_index(
         "ix_restaurants_position",
         "restaurants",
@@ -229,6 +231,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
     )
+    op.create_index(op.f("ix_users_created_at"), "users", ["created_at"], unique=False)
     op.create_table(
         "addresses",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -349,6 +352,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("has_conflicting_result"),
     )
+    op.create_index(op.f("ix_bill_payments_created_at"), "bill_payments", ["created_at"], unique=False)
     op.create_index(
         op.f("ix_bill_payments_customer_number_category_created_at"),
         "bill_payments",
@@ -930,6 +934,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_wallet_transactions_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_wallet_transactions")),
     )
+    op.create_index(op.f("ix_wallet_transactions_created_at"), "wallet_transactions", ["created_at"], unique=False)
     op.create_index(op.f("ix_wallet_transactions_ref_id"), "wallet_transactions", ["ref_id"], unique=False)
     op.create_index(
         op.f("ix_wallet_transactions_user_id_created_at_id"),
@@ -1139,6 +1144,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_safety_alerts_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_safety_alerts")),
     )
+    op.create_index(op.f("ix_safety_alerts_driver_id"), "safety_alerts", ["driver_id"], unique=False)
     op.create_index(
         "ix_safety_alerts_open",
         "safety_alerts",
@@ -1232,6 +1238,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("has_conflicting_result"),
     )
+    op.create_index(op.f("ix_withdrawals_created_at"), "withdrawals", ["created_at"], unique=False)
     op.create_index(
         op.f("ix_withdrawals_next_check_at"),
         "withdrawals",

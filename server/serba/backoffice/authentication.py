@@ -12,6 +12,7 @@ from serba.backoffice.urls import BASE_PATH, DASHBOARD_URL, SIGN_IN_URL
 from serba.infrastructure.errors import RateLimitedError
 from serba.infrastructure.hashing import compute_keyed_hash
 from serba.infrastructure.settings import Settings
+from serba.safety.alerts import count_open_alerts
 
 MAX_EMAIL_LENGTH = 254
 
@@ -61,6 +62,7 @@ class OperatorAuthentication(AuthenticationBackend):
         if session_id := request.session.get("session_id"):
             async with open_transaction(request) as uow:
                 request.state.operator = await operators.find_signed_in_operator(uow, UUID(session_id))
+                request.state.open_alert_count = await count_open_alerts(uow)
             if request.state.operator:
                 return True
         return RedirectResponse(SIGN_IN_URL, 303)

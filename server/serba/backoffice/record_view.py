@@ -8,7 +8,7 @@ from typing import Any, ClassVar, NamedTuple
 from uuid import UUID
 
 from sqladmin import ModelView, expose
-from sqlalchemy import ColumnElement, Select, String, Uuid, cast, select, true
+from sqlalchemy import ColumnElement, Select, String, Uuid, cast, func, select, true
 from sqlalchemy.orm import InstrumentedAttribute, class_mapper
 from starlette.exceptions import HTTPException
 from starlette.requests import Request
@@ -89,6 +89,8 @@ class RecordView(ModelView):
 
     can_create = can_edit = can_delete = can_export = False
     page_size = 25
+    # A full count would read the whole of a growing table. Later rows are reached by searching.
+    max_row_count = 10_000
     list_template = "list.html"
     details_template = "details.html"
 
@@ -125,6 +127,12 @@ class RecordView(ModelView):
         statement: Select[Any] = select(self.model).filter_by(**self.get_id_filters(request))
         tab = self.get_active_tab(request)
         return statement.where(tab.get_condition(get_resources(request))) if tab else statement
+
+    async def count(self, request: Request, stmt: Select[Any] | None = None) -> int:
+        rows = self.list_query(request)
+        if term := request.query_params.get("search"):
+            rows = self.search_query(rows, term)
+        return await super().count(request, select(func.count()).select_from(rows.limit(self.max_row_count).subquery()))
 
     def sort_query(self, stmt: Select[Any], request: Request) -> Select[Any]:
         return stmt.order_by(*self.get_ordering(), *self.pk_columns)

@@ -60,6 +60,7 @@ class BillInquiry(AccountColumns, PriceColumns, Entity):
 class BillPayment(AccountColumns, PriceColumns, Entity):
     __tablename__ = "bill_payments"
     __table_args__ = (
+        Index(None, "created_at"),
         Index(None, "user_id", "created_at", "id"),
         Index(None, "customer_number", "category", "created_at"),
         Index(None, "next_check_at", postgresql_where=text("status = 'pending'")),

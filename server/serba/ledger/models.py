@@ -42,7 +42,7 @@ class LedgerEntry(Base):
     """One line of a posting. The primary key makes a posting's reference unique; a trigger forbids changes."""
 
     __tablename__ = "ledger_entries"
-    __table_args__ = (Index(None, "account_type", "owner_id", "created_at"),)
+    __table_args__ = (Index(None, "account_type", "owner_id", "created_at"), Index(None, "created_at"))
 
     reference: Mapped[str] = mapped_column(primary_key=True)
     line_index: Mapped[int] = mapped_column(SmallInteger, primary_key=True)

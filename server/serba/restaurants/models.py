@@ -54,7 +54,7 @@ class Restaurant(PhotoMixin, Entity):
 
     # The operator's identifier, by which imports find the row.
     code: Mapped[str] = mapped_column(unique=True)
-    name: Mapped[str]
+    name: Mapped[str] = mapped_column(index=True)
     cuisine: Mapped[Cuisine] = mapped_column(index=True)
     address: Mapped[str]
     lat: Mapped[float]

@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from serba.drivers.positions import find_last_position
 from serba.geo.schemas import Coordinates
@@ -35,6 +35,10 @@ async def find_recent_alert(uow: UnitOfWork, order_id: UUID) -> SafetyAlert | No
             SafetyAlert.created_at > uow.now - REPEAT_INTERVAL,
         )
     )
+
+
+async def count_open_alerts(uow: UnitOfWork) -> int:
+    return await uow.session.scalar(select(func.count()).where(SafetyAlert.resolved_at.is_(None))) or 0
 
 
 async def build_alert(uow: UnitOfWork, order: Order, position: Coordinates | None) -> SafetyAlert:

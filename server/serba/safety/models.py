@@ -24,7 +24,7 @@ class SafetyAlert(Entity):
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     order_id: Mapped[UUID] = mapped_column(ForeignKey("orders.id"), index=True)
-    driver_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    driver_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
     driver_plate: Mapped[str | None]
     contact_name: Mapped[str | None]
     contact_phone: Mapped[str | None]

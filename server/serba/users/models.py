@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from serba.infrastructure.database import Entity
@@ -15,6 +15,7 @@ class Language(StrEnum):
 
 class User(Entity):
     __tablename__ = "users"
+    __table_args__ = (Index(None, "created_at"),)
 
     # E.164. Null after erasure, when only the anonymous id remains.
     phone: Mapped[str | None] = mapped_column(unique=True)

@@ -73,6 +73,7 @@ class WalletTransaction(Entity):
 
     __tablename__ = "wallet_transactions"
     __table_args__ = (
+        Index(None, "created_at"),
         Index(None, "user_id", "created_at", "id"),
         Index(None, "user_id", "type", "created_at", "id"),
         CheckConstraint("amount > 0", "positive_amount"),

@@ -47,3 +47,7 @@ async def test_operator_waives_code(operator, customer, locked_parcel):
     await operator.run_action("handover-codes", "waive", locked_parcel["id"], reason="Called the recipient")
 
     assert (await get_order(customer, locked_parcel))["handover"] is None
+
+
+async def test_open_alert_is_announced_on_other_pages(operator, alert):
+    assert "Open safety alerts: 1" in (await operator.get("/promos/list")).visible_text

@@ -24,6 +24,12 @@
     </form>
   </aside>
   <main>
+    {# The dashboard has no view, and lists the alerts themselves. #}
+    {% if model_view and request.state.open_alert_count %}
+    <a class="notice tone-error" href="{{ urls.get_list_url('safety-alerts') }}">
+      {{ render_icon("shield-exclamation") }} <strong>Open safety alerts: {{ request.state.open_alert_count }}</strong>
+    </a>
+    {% endif %}
     <header>
       <div>
         <div class="text-secondary">{% block pretitle %}{% endblock %}</div>

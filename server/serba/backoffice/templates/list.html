@@ -33,7 +33,7 @@
   {{ render_table(model_view, model_view.load_list_rows(request, pagination.rows)) }}
   {% set offset = (pagination.page - 1) * pagination.page_size %}
   <div class="card-footer toolbar">
-    <span class="text-secondary">{{ offset + 1 }}–{{ offset + pagination.rows | length }} of {{ pagination.count }}</span>
+    <span class="text-secondary">{{ offset + 1 }}–{{ offset + pagination.rows | length }} of {{ pagination.count }}{{ " or more" if pagination.count == model_view.max_row_count }}</span>
     <nav class="chips" aria-label="Pages">
       {% for control in pagination.page_controls if pagination.page_controls | length > 1 %}
       <a href="?{{ request.url.include_query_params(page=control.number).query }}" {% if control.number == pagination.page %}aria-current="true"{% endif %}>{{ control.number }}</a>

@@ -1,8 +1,15 @@
+import segno
+from sqladmin import expose
+from starlette.requests import Request
+from starlette.responses import Response
+
 from serba.backoffice.actions import Action
 from serba.backoffice.columns import Column, create_reference_column, create_user_column
 from serba.backoffice.forms import refuse_existing
 from serba.backoffice.payees import PAYEE_ACTIONS, select_owed_amount
 from serba.backoffice.record_view import MenuSection, RecordView, RelatedList, Tab
+from serba.backoffice.rendering import render_page
+from serba.backoffice.urls import BASE_PATH
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.ledger.models import AccountType
 from serba.wallet.qr.merchants import build_merchant_payload, upsert_merchant
@@ -16,6 +23,10 @@ MERCHANT_LABELS = {"nmid": "NMID", "is_active": "Accepts Serba"}
 async def add_merchant(uow: UnitOfWork, record: None, form: MerchantInput) -> QrMerchant:
     await refuse_existing(uow, "nmid", QrMerchant.nmid == form.nmid)
     return await upsert_merchant(uow, form)
+
+
+def get_sign_url(merchant: QrMerchant) -> str:
+    return f"{BASE_PATH}/merchants/sign/{merchant.id}"
 
 
 class QrPaymentView(RecordView, model=QrPayment):
@@ -53,7 +64,10 @@ class MerchantView(RecordView, model=QrMerchant):
         Column("Accepts Serba", QrMerchant.is_active),
         Column("Owed", OWED_AMOUNT, "money"),
     )
-    details_columns = (Column("QRIS payload", build_merchant_payload, "code"),)
+    details_columns = (
+        Column("QR code", lambda merchant: "Open the printable sign", "external_link", get_sign_url),
+        Column("QRIS payload", build_merchant_payload, "code"),
+    )
     related_lists = (RelatedList("Payments", QrPaymentView, QrPayment.merchant_id),)
     list_actions = (
         Action(
@@ -78,6 +92,13 @@ class MerchantView(RecordView, model=QrMerchant):
         ),
         *PAYEE_ACTIONS,
     )
+
+    @expose("/sign/{pk}")
+    async def render_sign(self, request: Request) -> Response:
+        merchant = await self.load_record(request)
+        code = segno.make_qr(build_merchant_payload(merchant), error="M", encoding="utf-8")
+        image_url = code.svg_data_uri(scale=10, light="white")
+        return await render_page(request, "merchant_sign.html", merchant=merchant, image_url=image_url)
 
 
 VIEWS = [MerchantView, QrPaymentView]

@@ -23,6 +23,7 @@ class Bank(StrEnum):
 class Withdrawal(Entity):
     __tablename__ = "withdrawals"
     __table_args__ = (
+        Index(None, "created_at"),
         Index(None, "user_id", "created_at"),
         Index(None, "next_check_at", postgresql_where=text("status = 'pending'")),
         Index("ix_withdrawals_conflicts", "created_at", postgresql_where=text("has_conflicting_result")),

@@ -23,12 +23,12 @@ ID_QUERIES_BY_KIND = {
 
 
 async def count_unfinished_rows(session):
-    statements = [
-        select(func.count(Order.id)).where(IS_ACTIVE_ORDER, Order.review_requested_at.is_(None)),
-        select(func.count(Topup.id)).filter_by(status=TransactionStatus.PENDING),
-        select(func.count(BillPayment.id)).filter_by(status=BillPaymentStatus.PENDING),
-    ]
-    return sum([await session.scalar(statement) for statement in statements])
+    statements = {
+        "orders": select(func.count(Order.id)).where(IS_ACTIVE_ORDER, Order.review_requested_at.is_(None)),
+        "topups": select(func.count(Topup.id)).filter_by(status=TransactionStatus.PENDING),
+        "bills": select(func.count(BillPayment.id)).filter_by(status=BillPaymentStatus.PENDING),
+    }
+    return {name: await session.scalar(statement) for name, statement in statements.items()}
 
 
 async def load_stored_ids(session):

@@ -100,10 +100,17 @@ async def run_under_faults(cluster, workload, drivers, random):
 
 
 async def wait_for_deadlines(resources):
+    """Advance the clock only while nothing finishes, because a jump ends the batch that a worker is processing."""
+    previous_counts = None
+
     async def is_finished():
-        resources.clock.advance(600)
+        nonlocal previous_counts
         async with resources.create_session() as session:
-            return await invariants.count_unfinished_rows(session) == 0
+            row_counts = await invariants.count_unfinished_rows(session)
+        if row_counts == previous_counts:
+            resources.clock.advance(600)
+        previous_counts = row_counts
+        return not any(row_counts.values())
 
     with suppress(TimeoutError):
         await wait_until(is_finished)
@@ -169,7 +176,7 @@ async def test_every_balance_matches_the_acknowledged_operations(session, worklo
 
 
 async def test_every_payment_and_order_ended_or_awaits_an_operator(session):
-    assert await invariants.count_unfinished_rows(session) == 0
+    assert await invariants.count_unfinished_rows(session) == {"orders": 0, "topups": 0, "bills": 0}
 
 
 async def test_only_orders_that_await_an_operator_hold_money(session, orders):

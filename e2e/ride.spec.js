@@ -149,6 +149,19 @@ test("dragging the sheet up reveals the note on a small phone", async ({ page, t
   expect((await handle.boundingBox()).y).toBeLessThan(initialY - 40);
 });
 
+test("dragging the payment sheet down closes it", async ({ page, t, createUser, openApp }) => {
+  await openApp(await createUser(), TRIP);
+  await page.getByRole("button", { name: t("checkout.paymentMethod") }).click();
+  const title = page.getByRole("heading", { name: t("checkout.paymentMethod") });
+
+  await title.hover();
+  await page.mouse.down();
+  await page.mouse.move(160, page.viewportSize().height - 10, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(title).toBeHidden();
+});
+
 test("with location denied, the pickup is chosen with a pin on the map", async ({ page, t, createUser, openApp }) => {
   await setDeviceLocation(page, { permission: "denied" });
   await openApp(await createUser(), { route: "RideBooking", params: { dropoff: GAMBIR_STATION } });

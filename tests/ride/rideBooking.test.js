@@ -87,6 +87,12 @@ test("shows the toll notice only for the vehicle whose route has a toll", async 
   expect(screen.getByText(/toll road/)).toBeOnTheScreen();
 });
 
+test("a vehicle's card says that tolls are extra", async () => {
+  await renderBooking();
+
+  expect(await screen.findByRole("radio", { name: "Plus tolls" })).toHaveTextContent(/Car/);
+});
+
 test("selects the other vehicle when the preferred one has no route", async () => {
   fakeApi.on("createRideQuote", { options: [CAR] });
 

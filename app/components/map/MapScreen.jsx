@@ -6,6 +6,7 @@ import { colors, radii, spacing } from "../../constants/theme";
 import { BackButton, MenuButton, OfflineBanner } from "../ui";
 import { MapInsetsContext } from "./MapInsetsContext";
 import MapSheet, { getSnapPoints, INITIAL_SNAP_INDEX } from "./MapSheet";
+import MountOnFocus from "./MountOnFocus";
 
 const ESTIMATED_CONTENT_HEIGHT = 280;
 
@@ -61,14 +62,16 @@ const MapScreen = ({
         </View>
         <OfflineBanner updatedAt={updatedAt} style={styles.banner} />
       </View>
-      <MapSheet
-        snapPoints={snapPoints}
-        bottomInset={footerHeight}
-        onSnap={(index) => setSnapIndex(Math.max(index, 0))}
-        onContentLayout={handleContentLayout}
-      >
-        {children}
-      </MapSheet>
+      <MountOnFocus>
+        <MapSheet
+          snapPoints={snapPoints}
+          bottomInset={footerHeight}
+          onSnap={(index) => setSnapIndex(Math.max(index, 0))}
+          onContentLayout={handleContentLayout}
+        >
+          {children}
+        </MapSheet>
+      </MountOnFocus>
       <View onLayout={handleFooterLayout} style={[styles.footer, { paddingBottom: safeArea.bottom + spacing.md }]}>
         {footer ? <View style={styles.footerContent}>{footer}</View> : null}
       </View>

@@ -62,6 +62,11 @@ const VehicleOptions = ({ options, selectedVehicle, onSelect }) => {
               {t(`ride.vehicles.${vehicle}`)}
             </Text>
             {option && <Estimate option={option} />}
+            {option?.hasToll && (
+              <Text variant="caption" weight="medium" color="pending">
+                {t("ride.plusTolls")}
+              </Text>
+            )}
             {!options && <EstimateSkeleton />}
             {isUnavailable && (
               <Text variant="caption" color="textSecondary">

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import DriverIntro from "../../components/driver/DriverIntro";
 import DriverStandby from "../../components/driver/DriverStandby";
 import ActiveJob from "../../components/driver/job/ActiveJob";
-import MountOnFocus from "../../components/driver/MountOnFocus";
 import { QueryView, Screen } from "../../components/ui";
 import { useDriver } from "../../hooks/driver/useDriver";
 
@@ -21,11 +20,7 @@ const DriverModeScreen = () => {
   }
   if (driver.vehicles.length === 0) return <DriverIntro />;
 
-  return (
-    <MountOnFocus key={driver.activeJob?.id}>
-      {driver.activeJob ? <ActiveJob query={query} /> : <DriverStandby query={query} />}
-    </MountOnFocus>
-  );
+  return driver.activeJob ? <ActiveJob key={driver.activeJob.id} query={query} /> : <DriverStandby query={query} />;
 };
 
 export default DriverModeScreen;

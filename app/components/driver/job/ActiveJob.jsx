@@ -18,6 +18,9 @@ import NoShowButton from "./NoShowButton";
 import ReportProblemButton from "./ReportProblemButton";
 import TurnBanner from "./TurnBanner";
 
+// A driver needs the map more than the rows below the contact and the chat.
+const INITIAL_SHEET_HEIGHT = 300;
+
 const ActiveJob = ({ query }) => {
   const { t } = useTranslation();
   const { data: driver, dataUpdatedAt } = query;
@@ -31,6 +34,7 @@ const ActiveJob = ({ query }) => {
       header={<TurnBanner order={order} />}
       footer={<JobStatusButton order={order} />}
       updatedAt={dataUpdatedAt}
+      maxInitialHeight={INITIAL_SHEET_HEIGHT}
     >
       <JobHeading order={order} />
       <StaleDataNotice query={query} />

@@ -25,6 +25,7 @@ module.exports = {
     // The query cache holds balances and addresses, which must not reach a cloud backup.
     allowBackup: false,
     blockedPermissions: [
+      "android.permission.ACCESS_WIFI_STATE",
       "android.permission.READ_MEDIA_IMAGES",
       "android.permission.RECORD_AUDIO",
       "android.permission.SYSTEM_ALERT_WINDOW",
@@ -32,6 +33,7 @@ module.exports = {
   },
   extra: { hasAndroidMapKey: Boolean(androidGoogleMapsApiKey) },
   plugins: [
+    "./plugins/withoutBackgroundFetch",
     "expo-asset",
     "expo-font",
     "expo-image",

@@ -4,6 +4,7 @@ export const CLIENT_ERROR_CODES = {
   timeout: "timeout",
   unknown: "unknown_error",
   outcomeUnknown: "outcome_unknown",
+  qrNotInImage: "qr_not_in_image",
 };
 
 export class ApiError extends Error {

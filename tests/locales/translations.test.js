@@ -1,11 +1,9 @@
-import fs from "node:fs";
-import path from "node:path";
-
 import { CLIENT_ERROR_CODES } from "../../app/api/ApiError";
 import { translations } from "../../app/locales";
+import { readAppSource } from "../support/appSource";
 import { schemas } from "../support/contract";
 
-const APP_DIRECTORY = path.join(__dirname, "../../app");
+const PLACEHOLDER_PATTERN = /\${[^}]+}/g;
 
 const flattenEntries = (value, prefix = "") =>
   typeof value === "string"
@@ -19,13 +17,18 @@ const hasKey = (key) => english.has(key) || english.has(`${key}_other`);
 
 const listVariables = (text) => [...new Set(text.match(/(?<={{)\w+/g))].filter((name) => name !== "count").sort();
 
-const listLiteralKeys = () =>
-  fs
-    .readdirSync(APP_DIRECTORY, { recursive: true })
-    .filter((file) => /\.jsx?$/.test(file))
-    .flatMap(
-      (file) => fs.readFileSync(path.join(APP_DIRECTORY, file), "utf8").match(/(?<=\bt\(\s*")[\w.]+(?=")/g) ?? [],
-    );
+const source = readAppSource();
+const errorCodes = [...schemas.ErrorCode.enum, ...Object.values(CLIENT_ERROR_CODES)];
+
+const listLiteralKeys = () => source.match(/(?<=\bt\(\s*")[\w.]+(?=")/g);
+
+/** Returns a pattern for each dotted string and template in the source. A placeholder matches one key segment. */
+const listKeyPatterns = () =>
+  [...new Set(source.match(/(?<=["`])(\w+|\${\w+})(\.(\w|\${[^}`]+})+)+(?=["`])/g))]
+    .filter((reference) => /[a-z]/.test(reference.replace(PLACEHOLDER_PATTERN, "")))
+    .map((reference) => reference.split(PLACEHOLDER_PATTERN).join("\\w+").replaceAll(".", "\\."))
+    // A key may continue with a plural or context suffix, or below a key prefix.
+    .map((pattern) => new RegExp(`^${pattern}($|[_.])`));
 
 test("every English key exists in Indonesian", () => {
   expect([...english.keys()].filter((key) => !indonesian.has(key))).toEqual([]);
@@ -51,10 +54,21 @@ test("every literal key in the source has a translation", () => {
   expect(keys.filter((key) => !hasKey(key))).toEqual([]);
 });
 
-test("every API error code has a message", () => {
-  const codes = [...schemas.ErrorCode.enum, ...Object.values(CLIENT_ERROR_CODES)];
+test("every translation key is referenced in the source", () => {
+  const patterns = listKeyPatterns();
+  const keys = [...english.keys()].filter((key) => !key.includes("errors."));
 
-  expect(codes.filter((code) => !hasKey(`errors.${code}`))).toEqual([]);
+  expect(keys.filter((key) => !patterns.some((pattern) => pattern.test(key)))).toEqual([]);
+});
+
+test("every API error code has a message", () => {
+  expect(errorCodes.filter((code) => !hasKey(`errors.${code}`))).toEqual([]);
+});
+
+test("every error message has an error code", () => {
+  const codes = Object.keys(translations.en.errors).map((key) => key.replace(/_(one|other)$/, ""));
+
+  expect(codes.filter((code) => !errorCodes.includes(code))).toEqual([]);
 });
 
 test.each(["id", "en"])("no error code has two messages in %s", (language) => {

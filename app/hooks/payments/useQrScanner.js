@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useRef, useState } from "react";
 
+import { CLIENT_ERROR_CODES } from "../../api/ApiError";
 import { createQrInquiry } from "../../api/generated/operations";
 import { triggerHaptic } from "../../utils/haptics";
 import { useIsOffline } from "../useIsOffline";
@@ -58,7 +59,7 @@ export const useQrScanner = ({ onPayable }) => {
   const scanGalleryImage = async () => {
     const image = await camera.scanGalleryImage().catch(() => ({ payload: null }));
     if (image?.payload) inquiry.mutate(image.payload);
-    else if (image) reportError({ code: "qr_not_in_image" });
+    else if (image) reportError({ code: CLIENT_ERROR_CODES.qrNotInImage });
   };
 
   const scanAgain = () => {

@@ -5,9 +5,9 @@ import { colors, messageStyles, radii, shadows, spacing } from "../../constants/
 import { closeDialog, useDialogStore } from "../../stores/dialogStore";
 import { useIsTopLayer } from "../../stores/sheetStore";
 import Button from "./Button";
+import CenteredMessage from "./CenteredMessage";
 import IconBox from "./IconBox";
 import SlideInView from "./SlideInView";
-import Text from "./Text";
 
 const DialogHost = ({ sheetId }) => {
   const { t } = useTranslation();
@@ -22,14 +22,7 @@ const DialogHost = ({ sheetId }) => {
       <ScrollView style={styles.scrim} contentContainerStyle={styles.scrollContent} keyboardShouldPersistTaps="handled">
         <SlideInView offsetY={24} role="alertdialog" style={styles.dialog}>
           <IconBox {...messageStyles[tone]} illustration={illustration} size={88} isRound style={styles.icon} />
-          <Text role="heading" variant="title" align="center">
-            {title}
-          </Text>
-          {message ? (
-            <Text color="textSecondary" align="center">
-              {message}
-            </Text>
-          ) : null}
+          <CenteredMessage title={title} message={message} />
           <View style={styles.actions}>
             <Button
               variant={isDestructive ? "danger" : "primary"}

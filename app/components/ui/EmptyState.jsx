@@ -2,8 +2,8 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { spacing } from "../../constants/theme";
 import Button from "./Button";
+import CenteredMessage from "./CenteredMessage";
 import IconBox from "./IconBox";
-import Text from "./Text";
 
 const SHORT_SCREEN_HEIGHT = 700;
 
@@ -19,14 +19,7 @@ const EmptyState = ({ illustration = "search", tone, title, message, actionTitle
         isRound
         style={styles.illustration}
       />
-      <Text role="heading" variant="title" align="center">
-        {title}
-      </Text>
-      {message ? (
-        <Text color="textSecondary" align="center">
-          {message}
-        </Text>
-      ) : null}
+      <CenteredMessage title={title} message={message} />
       {actionTitle ? (
         <Button variant="small" title={actionTitle} onPress={onActionPress} style={styles.action} />
       ) : null}

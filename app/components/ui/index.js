@@ -7,6 +7,7 @@ export { default as BarChart } from "./BarChart";
 export { default as BlockSkeleton } from "./BlockSkeleton";
 export { default as Button } from "./Button";
 export { default as Card } from "./Card";
+export { default as CenteredMessage } from "./CenteredMessage";
 export { default as Chip } from "./Chip";
 export { default as ChipRow } from "./ChipRow";
 export { default as CodeBoxes } from "./CodeBoxes";

@@ -81,7 +81,7 @@ test("a session revoked elsewhere signs the app out", async ({ page, t, openApp,
   await expect(page.getByLabel(t("auth.phone.label"))).toBeVisible();
 });
 
-test("the balance catches up after the network returns", async ({ page, t, api, openApp, createUser }) => {
+test("the balance is refetched after the network returns", async ({ page, t, api, openApp, createUser }) => {
   const user = await createUser();
   const topup = await user.api.post("/wallet/topups", { amount: 30_000, method: "virtual_account" });
   await openApp(user);

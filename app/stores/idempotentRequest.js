@@ -8,7 +8,7 @@ const LOOKUP_DELAYS_MS = [0, 1_000, 2_000];
 // After this long, the server cannot still be processing a request that it has no record of.
 const MAX_PROCESSING_MS = 5 * 60 * 1000;
 
-const wait = (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs));
+const waitForDelay = (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs));
 
 /** The stored `{ key, sentAt }` of the last request in `scope` whose outcome is unknown. It never holds the body. */
 const createKeyRecord = (scope) => {
@@ -30,11 +30,11 @@ const lookUpOutcome = async (key) => {
   }
 };
 
-// The lookup can overtake a slow request, so one "absent" is not final.
+// The lookup can arrive before a slow request commits, so one "absent" is not final.
 const pollOutcome = async (key) => {
   let outcome;
   for (const delayMs of LOOKUP_DELAYS_MS) {
-    await wait(delayMs);
+    await waitForDelay(delayMs);
     outcome = await lookUpOutcome(key);
     if (outcome.status === "succeeded") break;
   }

@@ -7,7 +7,7 @@ const DEFAULT_STATE = { permission: "granted", lat: -6.1767, lng: 106.8306, head
 const getState = () => ({ ...DEFAULT_STATE, ...globalThis.simulatedLocation });
 
 /** Merges any of `{permission, lat, lng, heading}` into the simulated state. */
-export const setSimulatedLocation = (changes) => {
+const setSimulatedLocation = (changes) => {
   globalThis.simulatedLocation = { ...globalThis.simulatedLocation, ...changes };
 };
 

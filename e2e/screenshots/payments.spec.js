@@ -67,19 +67,19 @@ scenario("transfer refusals", async ({ page, t, createUser, openApp, capture }) 
 
 scenario("QR Pay", async ({ page, t, api, user, openApp, capture }) => {
   const codes = await getSampleQrCodes(api);
-  const scan = (payload) => simulateDevice(page, "simulatedCamera", { payload, hasSampleCodes: false });
-  await scan(null);
+  const scanCode = (payload) => simulateDevice(page, "simulatedCamera", { payload, hasSampleCodes: false });
+  await scanCode(null);
   await openApp(user, { route: "QrPay" });
   await expectText(page, t("payments.qr.instruction"));
   await capture("qr-1-scan");
-  await scan(codes.unknown);
+  await scanCode(codes.unknown);
   await expectText(page, "Toko Sumber Rejeki");
   await capture("qr-2-unknown-merchant");
 
-  await scan(codes.tip);
+  await scanCode(codes.tip);
   await pressButton(page, "Rp5.000");
   await capture("qr-3-tip");
-  await scan(codes.fee);
+  await scanCode(codes.fee);
   await pressButton(page, t("common.back"));
   await expectText(page, "Rp350");
   await capture("qr-4-fee");

@@ -92,12 +92,12 @@ scenario("parcel", async ({ page, t, user, driver, openTracking, captureText }) 
 scenario("reconnecting and cancellation", async ({ page, t, user, driver, openTracking, captureText }) => {
   const order = await placeRide(user);
   await advanceOrder(order, driver, "accepted");
-  const ageLocation = (body) => ({
+  const backdateLocation = (body) => ({
     ...body,
     driverLocation: body.driverLocation && { ...body.driverLocation, ageSeconds: 40 },
   });
-  await rewriteResponses(page, `/orders/${order.id}`, ageLocation);
-  await rewriteResponses(page, "/orders", (body) => ({ ...body, items: body.items.map(ageLocation) }));
+  await rewriteResponses(page, `/orders/${order.id}`, backdateLocation);
+  await rewriteResponses(page, "/orders", (body) => ({ ...body, items: body.items.map(backdateLocation) }));
   await openTracking(order);
   await captureText("reconnecting", t("tracking.reconnecting"));
 

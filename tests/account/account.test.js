@@ -53,8 +53,8 @@ describe("profile", () => {
 
 test("denied notifications lead to the system settings", async () => {
   const openSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();
-  const deny = async () => "denied";
-  const push = { ...createFakeServices().push, getPermission: deny, requestPermission: deny };
+  const denyPermission = async () => "denied";
+  const push = { ...createFakeServices().push, getPermission: denyPermission, requestPermission: denyPermission };
   await renderScreen(AccountScreen, { services: { push } });
 
   await pressButton(/Off\. Open settings/);

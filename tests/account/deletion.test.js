@@ -50,7 +50,7 @@ test.each([
   expect([getCurrentRoute().name, getCurrentRoute().params]).toEqual([expectedName, expectedParams]);
 });
 
-test("a small balance must be given up before the request", async () => {
+test("a small balance must be forfeited before the request", async () => {
   await renderStatus({ forfeitAmount: 7_500 });
   expect(getSubmitButton()).toBeDisabled();
 

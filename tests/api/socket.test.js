@@ -55,7 +55,7 @@ test("ten background cycles leave one socket that delivers each event once", asy
   expect(handleTestEvent).toHaveBeenCalledTimes(1);
 });
 
-test("a socket that went silent in the background is replaced on return", async () => {
+test("a socket that became unresponsive in the background is replaced on return", async () => {
   await renderConnectedApp();
   await setAppState("background");
   fakeSocketServer.silenceConnections();

@@ -12,7 +12,7 @@ const buildOperator = (code, name, phonePrefixes) =>
     numberFormat: { type: "phone", minLength: 10, maxLength: 13 },
   });
 
-export const TOKEN_PROVIDER = buildProvider({
+const TOKEN_PROVIDER = buildProvider({
   code: "pln_prepaid",
   category: "electricity",
   isPrepaid: true,

@@ -94,7 +94,7 @@ test("a message is marked read only once the app is in the foreground", async ()
   await waitFor(() => expect(fakeApi.getRequests("markMessagesRead")).toHaveLength(1));
 });
 
-test("messages missed by a silent socket appear on return from the background", async () => {
+test("messages missed by an unresponsive socket appear on return from the background", async () => {
   await renderChat();
   await setAppState("background");
   fakeSocketServer.silenceConnections();

@@ -34,7 +34,7 @@ const finishLoading = async () => {
   await waitFor(() => expect(screen.getByLabelText("Playback position")).toBeOnTheScreen());
   await emitEvent("statusChange", { status: "readyToPlay" });
 };
-const playThrough = async (...positions) => {
+const emitPlaybackPositions = async (...positions) => {
   for (const currentTime of positions) await emitEvent("timeUpdate", { currentTime });
 };
 const getSavedPositions = () => fakeApi.getRequests("saveWatchProgress").map(({ body }) => body.positionS);
@@ -63,7 +63,7 @@ test("playback starts at the saved position", async () => {
 test("positions reported before the seek completes are not saved", async () => {
   await openPlayer();
 
-  await playThrough(0, 0.5);
+  await emitPlaybackPositions(0, 0.5);
   await pressButton("Back");
 
   expect(getSavedPositions()).toEqual([]);
@@ -72,7 +72,7 @@ test("positions reported before the seek completes are not saved", async () => {
 test("the position is saved every 10 s of playback and on closing", async () => {
   await openPlayer();
 
-  await playThrough(300, 305, 310, 314.6);
+  await emitPlaybackPositions(300, 305, 310, 314.6);
   await pressButton("Back");
 
   expect(getSavedPositions()).toEqual([310, 314]);
@@ -80,7 +80,7 @@ test("the position is saved every 10 s of playback and on closing", async () => 
 
 test("the position is saved when the app leaves the foreground", async () => {
   await openPlayer();
-  await playThrough(303);
+  await emitPlaybackPositions(303);
 
   await setAppState("background");
 
@@ -90,7 +90,7 @@ test("the position is saved when the app leaves the foreground", async () => {
 test("a position that failed to upload is used after a restart", async () => {
   fakeApi.on("saveWatchProgress", networkError());
   const { restartApp } = await openPlayer();
-  await playThrough(300, 420);
+  await emitPlaybackPositions(300, 420);
 
   await restartApp();
   await finishLoading();
@@ -101,7 +101,7 @@ test("a position that failed to upload is used after a restart", async () => {
 test("a position that failed to upload is sent again until it succeeds", async () => {
   fakeApi.on("saveWatchProgress", networkError());
   await openPlayer();
-  await playThrough(300, 420);
+  await emitPlaybackPositions(300, 420);
   fakeApi.on("saveWatchProgress", {});
 
   await act(uploadWatchPositions);
@@ -112,7 +112,7 @@ test("a position that failed to upload is sent again until it succeeds", async (
 
 test("a retry after a playback error continues where it stopped", async () => {
   await openPlayer();
-  await playThrough(304);
+  await emitPlaybackPositions(304);
   await emitEvent("statusChange", { status: "error" });
 
   await pressButton("Try again");

@@ -3,7 +3,7 @@ import { act } from "@testing-library/react-native";
 import { chooseDeliveryAddress, replaceCart } from "../../app/stores/cartStore";
 import { buildModel } from "../support";
 
-export const ADDRESS = { text: "Stasiun Gambir", lat: -6.17525, lng: 106.8307 };
+const ADDRESS = { text: "Stasiun Gambir", lat: -6.17525, lng: 106.8307 };
 export const RESTAURANT = buildModel("RestaurantResponse", {
   name: "Dapur Bu Sari",
   isOpen: true,

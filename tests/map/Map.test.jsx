@@ -117,7 +117,7 @@ describe.each([tileDriver, nativeDriver])("$name", ({ renderer, getMarkerPoint, 
     expect(screen.getByLabelText("Driver's last known position")).toBeOnTheScreen();
   });
 
-  test("the marker keeps up with positions that arrive every second", async () => {
+  test("the marker follows positions that arrive every second", async () => {
     await renderMap({ markers: MARKERS, driver: DRIVER });
     await moveDriver({ ...PICKUP, recordedAt: "2027-01-11T03:00:00Z" });
 

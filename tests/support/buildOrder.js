@@ -3,7 +3,7 @@ import { TEST_USER } from "./fakeApi";
 
 export const ORDER_ID = "0b1f6c7e-52a4-4f0d-8a31-6f3d9c2e7a10";
 export const DRIVER_ID = "c4d2a9e1-7b35-4c68-9f02-1e8a5b3d6c20";
-export const DRIVER = {
+const DRIVER = {
   name: "Budi Santoso",
   plate: "B 3821 KQZ",
   vehicle: "motorcycle",

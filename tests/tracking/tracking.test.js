@@ -69,7 +69,7 @@ describe("status", () => {
     });
   });
 
-  test("catches up on return from the background, after the socket went silent", async () => {
+  test("refetches on return from the background when the socket is unresponsive", async () => {
     await renderTracking(buildOrder("accepted"));
     await setAppState("background");
     fakeSocketServer.silenceConnections();

@@ -30,7 +30,7 @@ const SelectableCard = ({ isSelected, onSelect, style, children, ...touchablePro
 };
 
 const styles = StyleSheet.create({
-  // The padding makes up for the border's width, so that selecting a card does not move its content.
+  // The padding compensates for the border's width, so that selecting a card does not move its content.
   card: { flex: 1, padding: spacing.md + 1, borderWidth: 1, borderColor: colors.border, borderRadius: radii.xl },
   selectedCard: {
     padding: spacing.md,

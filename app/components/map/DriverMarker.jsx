@@ -17,7 +17,7 @@ const HEADING_POINTER_OUTLINE = "M32 2 40 14H24Z";
 const MAX_GLIDE_SECONDS = 4;
 const ROTATION_DURATION_MS = 600;
 
-// A glide must end before the next position arrives, or the marker cuts corners and Apple Maps drops the next move.
+// A glide must end before the next position arrives, or the marker skips positions and Apple Maps drops the next move.
 // Apple Maps takes whole seconds.
 const getGlideDurationMs = (intervalMs) => clampValue(Math.floor(intervalMs / 1000), 1, MAX_GLIDE_SECONDS) * 1000;
 

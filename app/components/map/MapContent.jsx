@@ -15,7 +15,7 @@ const ROUTE_STROKES = [
   { color: colors.page, width: 9 },
   { color: colors.brand, width: 5 },
 ];
-// Room for the pins, which extend above their location, and for the attribution.
+// Padding for the pins, which extend above their location, and for the attribution.
 const FIT_MARGINS = { top: PIN_SIZE.height + 4, right: 48, bottom: 28, left: 48 };
 // The driver marker also extends below its location, where the attribution and the recenter button are.
 const DRIVER_FIT_MARGINS = { ...FIT_MARGINS, bottom: 56 };

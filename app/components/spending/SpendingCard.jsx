@@ -14,7 +14,7 @@ const getCaption = (t, summary) => {
   return summary.services.map(({ service }) => t(`spending.services.${service}`)).join(" · ");
 };
 
-/** The current month at a glance. It has the same height in every state, so the history below it never moves. */
+/** The current month's spending summary. It has the same height in every state, so the history below it never moves. */
 const SpendingCard = ({ spendingQuery }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();

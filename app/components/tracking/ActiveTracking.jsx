@@ -17,7 +17,7 @@ import StatusHeading from "./StatusHeading";
 import TrackingMap from "./TrackingMap";
 import TrackingNotices from "./TrackingNotices";
 
-// Enough for the rows from the status to the cancel button.
+// The height of the rows from the status to the cancel button.
 const INITIAL_SHEET_HEIGHT = 400;
 
 const ActiveTracking = ({ query }) => {

@@ -19,7 +19,7 @@ const DramasScreen = () => {
   const highlightsQuery = useTitleHighlights();
   const cardWidth = Math.floor((width - 2 * spacing.lg - (COLUMN_COUNT - 1) * COLUMN_GAP) / COLUMN_COUNT);
   const hasHeader = titlesQuery.isPending || titlesQuery.data?.length > 0;
-  const refresh = () => Promise.all([titlesQuery.refetch(), highlightsQuery.refetch()]);
+  const refetchCatalogue = () => Promise.all([titlesQuery.refetch(), highlightsQuery.refetch()]);
 
   const skeleton = (
     <View accessible role="progressbar" aria-label={t("common.loading")} style={styles.skeleton}>
@@ -39,7 +39,7 @@ const DramasScreen = () => {
         header={hasHeader && <TitleHighlights query={highlightsQuery} />}
         renderItem={({ item }) => <TitleCard title={item} width={cardWidth} />}
         skeleton={skeleton}
-        onRefresh={refresh}
+        onRefresh={refetchCatalogue}
         emptyState={
           <EmptyState
             illustration="popcorn"
@@ -47,7 +47,7 @@ const DramasScreen = () => {
             title={t("dramas.empty.title")}
             message={t("dramas.empty.message")}
             actionTitle={t("common.retry")}
-            onActionPress={refresh}
+            onActionPress={refetchCatalogue}
           />
         }
       />

@@ -49,7 +49,7 @@ class DriverShift:
         headers = {"Authorization": f"Bearer {self.token}"}
         return await self.resources.api_client.request(method, path, json=body, headers=headers)
 
-    async def work_shift(self, vehicle: Vehicle, start: Coordinates) -> None:
+    async def run_shift(self, vehicle: Vehicle, start: Coordinates) -> None:
         """Resume the active job, or go online at `start` and do the first job offered."""
         self.position = start
         socket_url = f"{self.resources.settings.local_url.replace('http', 'ws', 1)}/ws"

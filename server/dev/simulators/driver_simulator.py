@@ -1,6 +1,6 @@
-"""Sends a simulated driver online near each order that has nobody to offer itself to.
+"""Sends a simulated driver online near each order that has no candidate driver.
 
-A person who is online in Driver mode gets the first offer, because that one goes out before this simulator looks.
+A person who is online in Driver mode gets the first offer, because that offer is sent before this simulator polls.
 """
 
 import asyncio
@@ -98,7 +98,7 @@ class Fleet:
 
         async def run_shift() -> None:
             try:
-                await shift.work_shift(driver.vehicle, start)
+                await shift.run_shift(driver.vehicle, start)
             except Exception:
                 logger.exception("The shift of driver_id=%s failed", driver.id)
             if self.shifts_by_order.get(order_id) is shift:

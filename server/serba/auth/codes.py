@@ -64,7 +64,7 @@ async def store_code(resources: Resources, *, phone: str, code: str, client_addr
 
 
 async def discard_code(resources: Resources, code_id: UUID) -> None:
-    """Give an unsent code back to the hourly limit. One that was guessed at stays, so that guesses remain limited."""
+    """Exclude an unsent code from the hourly limit. One with attempts is kept, so that attempts remain limited."""
     async with resources.create_session.begin() as session:
         await session.execute(delete(SmsCode).filter_by(id=code_id, failed_attempt_count=0, used_at=None))
 

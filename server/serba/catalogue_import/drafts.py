@@ -15,7 +15,7 @@ type Key = tuple[object, ...]
 
 @dataclass(slots=True)
 class Draft:
-    """What the file says about one record. An empty cell says nothing."""
+    """The file's values for one record. An empty cell sets no value."""
 
     row_number: int
     values: dict[str, Any] = field(default_factory=dict)
@@ -45,7 +45,7 @@ class RecordReader:
             if (index := table.indexes_by_header.get(column.header)) is not None
         ]
 
-    def report(self, message: str, row_number: int, field_name: str) -> None:
+    def add_problem(self, message: str, row_number: int, field_name: str) -> None:
         self.problems.append(Problem(message, row_number, self.record_type.get_header(field_name)))
 
     def parse_row(self, row_number: int, cells: Cells) -> Draft:
@@ -56,14 +56,14 @@ class RecordReader:
                 try:
                     draft.values[field_name] = parse(cells[index])
                 except ValueError as error:
-                    self.report(f"{error} (found “{cells[index]!s:.40}”)", row_number, field_name)
+                    self.add_problem(f"{error} (found “{cells[index]!s:.40}”)", row_number, field_name)
         return draft
 
     def merge_row(self, row: Draft, drafts: dict[Key, Draft]) -> Draft | None:
         """Return the draft of the row's record, or None if the row has no valid key."""
         for field_name in self.record_type.key_fields:
             if field_name not in row.row_numbers:
-                self.report("Every row needs this value", row.row_number, field_name)
+                self.add_problem("Every row needs this value", row.row_number, field_name)
             if field_name not in row.values:
                 return None
         draft = drafts.setdefault(tuple(row.values[name] for name in self.record_type.key_fields), row)
@@ -71,7 +71,7 @@ class RecordReader:
         for field_name, value in row.values.items():
             if draft.values.setdefault(field_name, value) != value:
                 message = f"Row {draft.row_numbers[field_name]} gives the same record another value"
-                self.report(message, row.row_number, field_name)
+                self.add_problem(message, row.row_number, field_name)
         return draft
 
 

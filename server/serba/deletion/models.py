@@ -19,7 +19,7 @@ class DeletionRequest(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
     created_at: Mapped[datetime]
     due_at: Mapped[datetime]
-    # The balance that the user agreed to give up. It stays in the wallet until erasure, so cancelling loses nothing.
+    # The balance that the user agreed to forfeit. It stays in the wallet until erasure, so cancelling keeps it.
     forfeit_amount: Mapped[int]
     erased_at: Mapped[datetime | None]
     # Set from erasure until the confirmation is sent or abandoned.

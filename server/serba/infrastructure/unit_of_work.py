@@ -40,7 +40,7 @@ class UnitOfWork:
         await self.session.commit()
 
     def run_after_commit(self, callback: CommitCallback) -> None:
-        """A callback runs at most once and may fail, so a periodic task or a refetch must make up for a lost one."""
+        """A callback runs at most once and may fail, so a periodic task or a refetch must recover from a lost one."""
         self.commit_callbacks.append(callback)
 
     def publish_event(self, user_id: UUID, event: Event) -> None:

@@ -36,7 +36,7 @@ class EventHub:
         self.confirmations: dict[str, asyncio.Event] = {}
 
     async def __aenter__(self) -> Self:
-        self.reader_task = asyncio.create_task(self.keep_reading())
+        self.reader_task = asyncio.create_task(self.run_read_loop())
         await self.is_ready.wait()
         return self
 
@@ -66,7 +66,7 @@ class EventHub:
                 with suppress(RedisError):
                     await self.pubsub.unsubscribe(channel)
 
-    async def keep_reading(self) -> None:
+    async def run_read_loop(self) -> None:
         while True:
             try:
                 async with self.redis.pubsub() as pubsub:

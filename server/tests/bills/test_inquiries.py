@@ -4,7 +4,7 @@ from dev.logins import TEST_PIN
 from serba.bills.tasks import delete_expired_inquiries
 
 
-def inquire(user, customer_number="512345678901", provider_code="pln_postpaid", **fields):
+def create_inquiry(user, customer_number="512345678901", provider_code="pln_postpaid", **fields):
     return user.post("/bills/inquiries", {"providerCode": provider_code, "customerNumber": customer_number, **fields})
 
 
@@ -26,7 +26,7 @@ def pay_inquiry(user, inquiry_response, **fields):
     ],
 )
 async def test_postpaid_bill_is_paid(bill_payer, get_bill_payment, category, provider_code, customer_number):
-    inquiry = await inquire(bill_payer, customer_number, provider_code)
+    inquiry = await create_inquiry(bill_payer, customer_number, provider_code)
 
     payment = await get_bill_payment(await pay_inquiry(bill_payer, inquiry, customerNumber=customer_number))
 
@@ -35,13 +35,13 @@ async def test_postpaid_bill_is_paid(bill_payer, get_bill_payment, category, pro
 
 
 async def test_insurance_inquiry_covers_the_month_count(bill_payer):
-    inquiry = (await inquire(bill_payer, "0001234567891", "bpjs", monthCount=2)).json()
+    inquiry = (await create_inquiry(bill_payer, "0001234567891", "bpjs", monthCount=2)).json()
 
     assert (inquiry["amount"], inquiry["adminFee"], len(inquiry["details"]["periods"])) == (210_000, 2_500, 2)
 
 
 async def test_receipt_keeps_the_periods_of_the_inquiry(bill_payer, get_bill_payment):
-    inquiry = await inquire(bill_payer)
+    inquiry = await create_inquiry(bill_payer)
 
     payment = await get_bill_payment(await pay_inquiry(bill_payer, inquiry))
 
@@ -50,7 +50,7 @@ async def test_receipt_keeps_the_periods_of_the_inquiry(bill_payer, get_bill_pay
 
 @pytest.mark.parametrize("typed_number", ["5123 4567 8901", "5123-4567-8901", "\u202a5123.4567\u20118901\u00a0\u202c"])
 async def test_separators_are_removed(bill_payer, typed_number):
-    assert (await inquire(bill_payer, typed_number)).json()["customerNumber"] == "512345678901"
+    assert (await create_inquiry(bill_payer, typed_number)).json()["customerNumber"] == "512345678901"
 
 
 @pytest.mark.parametrize(
@@ -65,20 +65,20 @@ async def test_separators_are_removed(bill_payer, typed_number):
     ],
 )
 async def test_each_refusal_has_its_own_code(bill_payer, customer_number, status_code, code):
-    response = await inquire(bill_payer, customer_number)
+    response = await create_inquiry(bill_payer, customer_number)
 
     assert (response.status_code, response.json()["code"]) == (status_code, code)
 
 
 async def test_inquiry_expires_after_15_minutes(bill_payer, clock):
-    inquiry = await inquire(bill_payer)
+    inquiry = await create_inquiry(bill_payer)
     clock.advance(minutes=15)
 
     assert (await pay_inquiry(bill_payer, inquiry)).json()["code"] == "bill_inquiry_expired"
 
 
 async def test_inquiry_is_deleted_a_day_after_expiry(bill_payer, clock, resources):
-    inquiry = await inquire(bill_payer)
+    inquiry = await create_inquiry(bill_payer)
     clock.advance(hours=25)
 
     await delete_expired_inquiries(resources)
@@ -87,7 +87,7 @@ async def test_inquiry_is_deleted_a_day_after_expiry(bill_payer, clock, resource
 
 
 async def test_inquiry_is_paid_at_most_once(bill_payer, clock):
-    inquiry = await inquire(bill_payer)
+    inquiry = await create_inquiry(bill_payer)
     await pay_inquiry(bill_payer, inquiry)
     clock.advance(minutes=3)
 
@@ -95,18 +95,18 @@ async def test_inquiry_is_paid_at_most_once(bill_payer, clock):
 
 
 async def test_bill_with_a_pending_payment_is_not_paid_again(bill_payer, clock):
-    await pay_inquiry(bill_payer, await inquire(bill_payer, "512345678888"))
+    await pay_inquiry(bill_payer, await create_inquiry(bill_payer, "512345678888"))
     clock.advance(hours=1)
 
-    response = await pay_inquiry(bill_payer, await inquire(bill_payer, "512345678888"))
+    response = await pay_inquiry(bill_payer, await create_inquiry(bill_payer, "512345678888"))
 
     assert response.json()["code"] == "bill_payment_in_progress"
 
 
 async def test_bill_paid_since_the_inquiry_is_not_paid_again(bill_payer, create_user, clock):
     relative = await create_user(balance=500_000, pin=TEST_PIN)
-    inquiry = await inquire(relative)
-    await pay_inquiry(bill_payer, await inquire(bill_payer))
+    inquiry = await create_inquiry(relative)
+    await pay_inquiry(bill_payer, await create_inquiry(bill_payer))
     clock.advance(minutes=3)
 
     assert (await pay_inquiry(relative, inquiry)).json()["code"] == "bill_inquiry_expired"
@@ -114,21 +114,21 @@ async def test_bill_paid_since_the_inquiry_is_not_paid_again(bill_payer, create_
 
 async def test_inquiry_made_after_a_payment_is_payable(bill_payer, create_user, clock):
     relative = await create_user(balance=500_000, pin=TEST_PIN)
-    await pay_inquiry(relative, await inquire(relative))
+    await pay_inquiry(relative, await create_inquiry(relative))
     clock.advance(minutes=3)
 
-    assert (await pay_inquiry(bill_payer, await inquire(bill_payer))).status_code == 201
+    assert (await pay_inquiry(bill_payer, await create_inquiry(bill_payer))).status_code == 201
 
 
 async def test_inquiry_of_another_user_returns_404(bill_payer, create_user):
-    inquiry = await inquire(await create_user())
+    inquiry = await create_inquiry(await create_user())
 
     assert (await pay_inquiry(bill_payer, inquiry)).status_code == 404
 
 
 @pytest.mark.parametrize("fields", [{"category": "water"}, {"customerNumber": "512345678902"}])
 async def test_payment_that_contradicts_its_inquiry_returns_422(bill_payer, fields):
-    assert (await pay_inquiry(bill_payer, await inquire(bill_payer), **fields)).status_code == 422
+    assert (await pay_inquiry(bill_payer, await create_inquiry(bill_payer), **fields)).status_code == 422
 
 
 async def test_prepaid_lookup_returns_the_account_holder(bill_payer):
@@ -140,6 +140,6 @@ async def test_prepaid_lookup_returns_the_account_holder(bill_payer):
 
 
 async def test_inquiries_are_rate_limited(bill_payer):
-    status_codes = [(await inquire(bill_payer)).status_code for _ in range(31)]
+    status_codes = [(await create_inquiry(bill_payer)).status_code for _ in range(31)]
 
     assert status_codes == [201] * 30 + [429]

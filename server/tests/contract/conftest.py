@@ -16,7 +16,7 @@ class Scenario:
 
 
 @pytest.fixture
-async def stranger(create_driver):
+async def unrelated_user(create_driver):
     """Has every role that a user can have, and no part in any order."""
     return await create_driver(name="Joko Susilo", location=TOLL_DROPOFF, balance=500_000, pin=TEST_PIN)
 
@@ -67,14 +67,14 @@ def create_orders(create_driver, create_ride, create_parcel, order_food, advance
 
 @pytest.fixture
 def create_scenario(
-    bill_payer, buy_electricity_token, stranger, create_user, create_restaurant, create_partner, create_orders
+    bill_payer, buy_electricity_token, unrelated_user, create_user, create_restaurant, create_partner, create_orders
 ):
     async def create_scenario():
         restaurant = await create_restaurant()
         drivers, order_ids = await create_orders(bill_payer, restaurant)
         actors = drivers | {
             "customer": bill_payer,
-            "stranger": stranger,
+            "unrelated_user": unrelated_user,
             "restaurant": await create_partner(restaurant),
             "other_restaurant": await create_partner(await create_restaurant()),
         }

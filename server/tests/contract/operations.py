@@ -47,7 +47,7 @@ class Operation:
             yield from iterate_schemas(content["schema"], self.id)
 
     @property
-    def takes_identifier(self):
+    def has_id_parameter(self):
         return "{" in self.path or any(schema.get("format") == "uuid" for _, schema in self.iterate_input_schemas())
 
     @property

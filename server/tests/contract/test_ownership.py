@@ -9,7 +9,7 @@ from tests.contract.operations import OPERATIONS, OPERATIONS_BY_ID
 from tests.contract.owned_requests import list_owned_requests
 
 ACTORS_BY_SCHEME = {
-    "SessionToken": ("customer", "driver", "offered_driver", "stranger"),
+    "SessionToken": ("customer", "driver", "offered_driver", "unrelated_user"),
     "PartnerKey": ("restaurant", "other_restaurant"),
 }
 # Their ids name catalogue rows, which every user may read.
@@ -27,7 +27,7 @@ def test_every_operation_that_takes_an_id_has_an_owned_request():
     operation_ids = {
         operation.id
         for operation in OPERATIONS
-        if operation.takes_identifier and operation.security_scheme in ACTORS_BY_SCHEME
+        if operation.has_id_parameter and operation.security_scheme in ACTORS_BY_SCHEME
     }
 
     assert operation_ids - CATALOGUE_OPERATION_IDS == list_owned_requests(defaultdict(str)).keys()
@@ -44,7 +44,7 @@ async def test_other_actors_get_404(scenario):
     assert {case: status for case, status in statuses.items() if status != 404} == {}
 
 
-async def test_owners_reach_the_business_rules(scenario):
+async def test_owner_does_not_get_404(scenario):
     """Shows that the 404s above come from the actor and not from a wrong id or body."""
     statuses = {
         (operation_id, actor_name): (await send_request(scenario, actor_name, operation_id, request)).status_code
@@ -55,7 +55,9 @@ async def test_owners_reach_the_business_rules(scenario):
     assert {case: status for case, status in statuses.items() if status not in (200, 201, 204, 409)} == {}
 
 
-@pytest.mark.parametrize(("scheme", "actor_name"), [("SessionToken", "stranger"), ("PartnerKey", "other_restaurant")])
+@pytest.mark.parametrize(
+    ("scheme", "actor_name"), [("SessionToken", "unrelated_user"), ("PartnerKey", "other_restaurant")]
+)
 async def test_no_list_shows_another_users_rows(scenario, scheme, actor_name):
     customer = scenario.actors["customer"]
     private_values = [*scenario.ids.values(), str(customer.id), customer.phone]

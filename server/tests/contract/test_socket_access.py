@@ -55,10 +55,12 @@ async def test_customer_cannot_report_a_location(open_socket, create_user):
     assert await socket.receive_event("error") == {"code": "driver_offline"}
 
 
-async def test_stranger_receives_no_event_of_other_users(open_socket, stranger, bill_payer, create_scenario):
-    stranger_socket, customer_socket = await open_socket(stranger), await open_socket(bill_payer)
+async def test_unrelated_user_receives_no_event_of_other_users(
+    open_socket, unrelated_user, bill_payer, create_scenario
+):
+    unrelated_user_socket, customer_socket = await open_socket(unrelated_user), await open_socket(bill_payer)
 
     await create_scenario()
 
     await customer_socket.receive_event("bill:update")
-    assert await list_event_types_until_pong(stranger_socket) == []
+    assert await list_event_types_until_pong(unrelated_user_socket) == []

@@ -4,8 +4,8 @@ from tests.fixtures.orders import get_refusal
 from tests.fixtures.personal_data import PERSONAL_TEXTS
 
 
-async def test_export_holds_the_records_of_every_feature(journey):
-    response = await journey.user.get("/me/export")
+async def test_export_holds_the_records_of_every_feature(user_scenario):
+    response = await user_scenario.user.get("/me/export")
 
     export = response.json()
     assert [text for text in PERSONAL_TEXTS if text not in response.text] == []
@@ -14,14 +14,14 @@ async def test_export_holds_the_records_of_every_feature(journey):
     assert [message["isSentByMe"] for message in export["chatMessages"]] == [True, False]
 
 
-async def test_export_holds_no_secret_and_no_other_users_phone_number(journey):
-    response = await journey.user.get("/me/export")
+async def test_export_holds_no_secret_and_no_other_users_phone_number(user_scenario):
+    response = await user_scenario.user.get("/me/export")
 
     assert re.findall(r"argon2|device-token|shareToken|handoverCode|licencePhoto", response.text) == []
-    assert journey.other_user.phone not in response.text
+    assert user_scenario.other_user.phone not in response.text
 
 
-async def test_export_of_a_new_user_holds_none_of_another_users_records(journey, create_user):
+async def test_export_of_a_new_user_holds_none_of_another_users_records(user_scenario, create_user):
     user = await create_user()
 
     export = (await user.get("/me/export")).json()

@@ -43,18 +43,18 @@ def list_uploads(resources):
 
 
 @pytest.fixture
-def erase_user(journey, resources, run_erasure):
+def erase_user(user_scenario, resources, run_erasure):
     """The push outbox stays unsent, so that erasure must clear it."""
 
     async def erase_user():
-        get_body(await journey.user.post("/me/deletion-request"))
+        get_body(await user_scenario.user.post("/me/deletion-request"))
         await send_sms_outbox(resources)
         await run_erasure(days=14)
 
     return erase_user
 
 
-async def test_erasure_leaves_no_personal_data(journey, erase_user, resources):
+async def test_erasure_leaves_no_personal_data(user_scenario, erase_user, resources):
     assert (await find_personal_rows(resources)).keys() >= {
         *("users", "addresses", "orders", "order_incidents", "chat_messages", "driver_profiles", "driver_vehicles"),
         *("wallet_transactions", "withdrawals", "bill_payments", "bill_inquiries", "saved_bills"),
@@ -67,12 +67,12 @@ async def test_erasure_leaves_no_personal_data(journey, erase_user, resources):
 
     assert await find_personal_rows(resources) == {}
     assert len(list_uploads(resources)) == upload_count - 1 == 1  # The other driver's licence stays.
-    assert await find_lasting_redis_keys(resources, journey.user) == []
+    assert await find_lasting_redis_keys(resources, user_scenario.user) == []
     async with resources.create_session() as session:
         assert await find_ledger_violations(session) == []
 
 
-async def test_erasure_leaves_no_routes_positions_or_watch_progress(journey, erase_user, resources):
+async def test_erasure_leaves_no_routes_positions_or_watch_progress(user_scenario, erase_user, resources):
     await erase_user()
 
     async with resources.create_session() as session:
@@ -83,16 +83,16 @@ async def test_erasure_leaves_no_routes_positions_or_watch_progress(journey, era
                 UNION SELECT 'position' FROM driver_last_positions WHERE driver_id = :id
                 UNION SELECT 'progress' FROM watch_progress WHERE user_id = :id
             """),
-            {"id": journey.user.id},
+            {"id": user_scenario.user.id},
         )
         assert list(remaining_rows) == []
 
 
-async def test_other_party_keeps_the_amounts_of_shared_history(journey, erase_user):
+async def test_other_party_keeps_the_amounts_of_shared_history(user_scenario, erase_user):
     async def list_amounts():
         paths = {"/wallet/transactions": "amount", "/driver/earnings/jobs": "earning", "/orders": "total"}
         return [
-            [item[field] for item in get_body(await journey.other_user.get(path))["items"]]
+            [item[field] for item in get_body(await user_scenario.other_user.get(path))["items"]]
             for path, field in paths.items()
         ]
 

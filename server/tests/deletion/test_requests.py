@@ -24,7 +24,7 @@ async def test_request_revokes_every_session(create_user):
     assert [(await device.get("/me")).status_code for device in (user, second_device)] == [401, 401]
 
 
-async def test_balance_that_can_be_transferred_cannot_be_given_up(create_user):
+async def test_transferable_balance_cannot_be_forfeited(create_user):
     user = await create_user(balance=10_000)
 
     response = await user.post(PATH, {"forfeitAmount": 10_000})
@@ -90,7 +90,7 @@ async def test_request_passes_a_drivers_open_offer_on(create_user, create_driver
     assert await next_driver.get_offer() is not None
 
 
-async def test_cancelling_keeps_the_balance_that_was_to_be_given_up(create_user, sign_in_again, run_erasure):
+async def test_cancelling_keeps_the_balance_marked_for_forfeit(create_user, sign_in_again, run_erasure):
     user = await create_user(balance=7_500)
     await user.post(PATH, {"forfeitAmount": 7_500})
     await sign_in_again(user)

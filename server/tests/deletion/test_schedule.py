@@ -20,7 +20,7 @@ async def test_erasure_runs_after_14_days(pending_user, run_erasure, is_erased):
     assert await is_erased(pending_user)
 
 
-async def test_erasure_books_the_balance_that_was_given_up(create_user, run_erasure, open_uow):
+async def test_erasure_books_the_forfeited_balance(create_user, run_erasure, open_uow):
     user = await create_user(balance=7_500)
     await user.post("/me/deletion-request", {"forfeitAmount": 7_500})
 

@@ -94,7 +94,7 @@ async def run_under_faults(cluster, workload, drivers, random):
         driver_tasks = [task_group.create_task(driver.run()) for driver in drivers]
         client_tasks = [task_group.create_task(run_client()) for _ in range(CLIENT_COUNT)]
         await asyncio.wait([*client_tasks, task_group.create_task(kill_processes(cluster, workload, random))])
-        # The drivers vanish in the middle of their jobs, which only the workers can then end.
+        # The drivers disconnect during their jobs, which only the workers can then end.
         for task in driver_tasks:
             task.cancel()
 

@@ -12,7 +12,7 @@ from tests.geo.grid_map import DROPOFF, PICKUP
 
 WEIGHTS_BY_KIND = {"transfer": 45, "topup": 20, "bill": 10, "ride": 15, "food": 10}
 CANCELLATION_RATE = 0.15
-# A webhook can be lost, repeated, or overtaken by the final one.
+# A webhook can be lost, repeated, or delivered after the final one.
 WEBHOOK_SEQUENCES = ([], ["final"], ["final"], ["final", "final"], ["final", "pending"], ["final", "failed"])
 
 

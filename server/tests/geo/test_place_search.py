@@ -13,7 +13,7 @@ def create_place(name, *, address="", aliases=(), east_meters=0, importance=0.3,
     return Place(category, name, list(aliases), address, location.lat, location.lng, importance)
 
 
-def search(places, query):
+def search_index(places, query):
     return PlaceIndex(places, []).search_places(query, PICKUP)
 
 
@@ -35,43 +35,43 @@ def search(places, query):
     ],
 )
 def test_query_as_typed_finds_place(query, name):
-    results = search([create_place("Jalan Pusat 12"), create_place(name)], query)
+    results = search_index([create_place("Jalan Pusat 12"), create_place(name)], query)
 
     assert [place.name for place in results] == [name]
 
 
 @pytest.mark.parametrize("query", ["", " , ", "%_\\", "🙂", "zzzzqq"])
 def test_query_without_matching_word_finds_nothing(query):
-    assert search([create_place("Stasiun Gambir")], query) == []
+    assert search_index([create_place("Stasiun Gambir")], query) == []
 
 
 def test_map_without_places_finds_nothing():
-    assert search([], "gambir") == []
+    assert search_index([], "gambir") == []
 
 
 def test_whole_alias_ranks_above_part_of_name():
     monument = create_place("Monumen Nasional", aliases=["Monas"])
 
-    assert search([create_place("Parkir Timur Monas"), monument], "monas")[0] == monument
+    assert search_index([create_place("Parkir Timur Monas"), monument], "monas")[0] == monument
 
 
 def test_nearer_branch_ranks_first():
     far_branch, near_branch = (create_place("Indomaret", east_meters=meters) for meters in (5000, 500))
 
-    assert search([far_branch, near_branch], "indomaret") == [near_branch, far_branch]
+    assert search_index([far_branch, near_branch], "indomaret") == [near_branch, far_branch]
 
 
 def test_landmark_ranks_above_slightly_nearer_shop():
     mall = create_place("Plaza Senayan", east_meters=2000, importance=0.9)
 
-    assert search([create_place("Apotek Senayan", east_meters=1000), mall], "senayan")[0] == mall
+    assert search_index([create_place("Apotek Senayan", east_meters=1000), mall], "senayan")[0] == mall
 
 
 @pytest.mark.parametrize("query", ["indomaret tebet", "indomaret, tebet"])
 def test_area_in_query_selects_branch(query):
     tebet_branch = create_place("Indomaret", address="Tebet", east_meters=2000)
 
-    assert search([create_place("Indomaret", address="Menteng"), tebet_branch], query)[0] == tebet_branch
+    assert search_index([create_place("Indomaret", address="Menteng"), tebet_branch], query)[0] == tebet_branch
 
 
 def test_long_street_is_listed_once_at_its_nearest_part():
@@ -79,7 +79,7 @@ def test_long_street_is_listed_once_at_its_nearest_part():
         create_place("Jalan Panjang", east_meters=meters, category=PlaceCategory.STREET) for meters in (3000, 1000)
     )
 
-    assert search([far_part, near_part], "panjang") == [near_part]
+    assert search_index([far_part, near_part], "panjang") == [near_part]
 
 
 def test_import_merges_neighbouring_places_with_one_name(import_document, map_settings):

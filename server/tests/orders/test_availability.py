@@ -12,12 +12,12 @@ def go_offline(driver):
 
 
 @pytest.fixture
-def suspend(open_uow, driver):
-    async def suspend():
+def suspend_test_driver(open_uow, driver):
+    async def suspend_test_driver():
         async with open_uow() as uow:
             await suspend_driver(uow, driver.id, reason="Laporan pelanggan")
 
-    return suspend
+    return suspend_test_driver
 
 
 @pytest.mark.parametrize("approval", ["pending", "rejected"])
@@ -89,17 +89,17 @@ async def test_driver_state_carries_active_job(driver, start_ride):
     assert (job["id"], job["job"]["nextStatus"]) == (order["id"], "delivered")
 
 
-async def test_suspended_driver_cannot_go_online(driver, suspend):
-    await suspend()
+async def test_suspended_driver_cannot_go_online(driver, suspend_test_driver):
+    await suspend_test_driver()
 
     assert get_refusal(await driver.go_online()) == (403, "driver_suspended")
 
 
 async def test_driver_suspended_during_job_finishes_it_and_gets_no_more_offers(
-    customer, driver, start_ride, suspend, advance_order, create_ride
+    customer, driver, start_ride, suspend_test_driver, advance_order, create_ride
 ):
     order = await start_ride("picked_up")
-    await suspend()
+    await suspend_test_driver()
     await advance_order(order, driver, "completed")
 
     await create_ride(customer)
@@ -107,8 +107,8 @@ async def test_driver_suspended_during_job_finishes_it_and_gets_no_more_offers(
     assert await driver.get_offer() is None
 
 
-async def test_reinstated_driver_can_go_online(driver, suspend, open_uow):
-    await suspend()
+async def test_reinstated_driver_can_go_online(driver, suspend_test_driver, open_uow):
+    await suspend_test_driver()
 
     async with open_uow() as uow:
         await reinstate_driver(uow, driver.id)

@@ -89,7 +89,9 @@ async def test_rejection_cancels_with_full_refund(customer, food):
 @pytest.mark.parametrize(
     ("elapsed_seconds", "expected"), [(299, (None, 42_000)), (300, ("restaurant_timeout", 100_000))]
 )
-async def test_5_minutes_of_silence_count_as_rejection(customer, food, advance_time, elapsed_seconds, expected):
+async def test_restaurant_timeout_of_5_minutes_counts_as_rejection(
+    customer, food, advance_time, elapsed_seconds, expected
+):
     order = await food.create_order()
 
     await advance_time(seconds=elapsed_seconds)

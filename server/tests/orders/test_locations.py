@@ -166,7 +166,7 @@ async def test_swapped_coordinates_are_refused(driver, open_socket, send_locatio
     assert messages == [{"type": "error", "data": {"code": "invalid_request"}}]
 
 
-async def test_silent_driver_is_saved_and_leaves_index(driver, resources, clock, open_uow):
+async def test_driver_without_reports_is_saved_and_leaves_index(driver, resources, clock, open_uow):
     clock.advance(minutes=11)
 
     await save_driver_positions(resources)

@@ -16,12 +16,12 @@ async def queued_order(driver, start_ride):
 
 
 @pytest.fixture
-def resolve(open_uow):
-    async def resolve(order, **decision):
+def resolve_review(open_uow):
+    async def resolve_review(order, **decision):
         async with open_uow() as uow:
             await resolve_order(uow, order["id"], **decision)
 
-    return resolve
+    return resolve_review
 
 
 @pytest.mark.parametrize(("silent_seconds", "expected_status"), [(299, "accepted"), (300, "searching")])
@@ -110,23 +110,23 @@ async def test_unpaid_cash_order_waits_for_operator(customer, driver, start_ride
     assert (await get_status(customer, order), await driver.get_balance()) == ("delivered", 10_000)
 
 
-async def test_operator_completes_queued_order(customer, driver, queued_order, resolve):
-    await resolve(queued_order, outcome="complete")
+async def test_operator_completes_queued_order(customer, driver, queued_order, resolve_review):
+    await resolve_review(queued_order, outcome="complete")
 
     assert (await get_status(customer, queued_order), await driver.get_balance()) == ("completed", 26_000)
 
 
-async def test_operator_cancels_queued_order_and_reimburses_driver(customer, driver, queued_order, resolve):
-    await resolve(queued_order, outcome="cancel", reimbursement=7_000)
+async def test_operator_cancels_queued_order_and_reimburses_driver(customer, driver, queued_order, resolve_review):
+    await resolve_review(queued_order, outcome="cancel", reimbursement=7_000)
 
     assert (await customer.get_balance(), await driver.get_balance()) == (100_000, 17_000)
 
 
-async def test_queued_order_is_resolved_once(queued_order, resolve):
-    await resolve(queued_order, outcome="cancel", reimbursement=7_000)
+async def test_queued_order_is_resolved_once(queued_order, resolve_review):
+    await resolve_review(queued_order, outcome="cancel", reimbursement=7_000)
 
     with pytest.raises(OrderNotUnderReviewError):
-        await resolve(queued_order, outcome="cancel", reimbursement=7_000)
+        await resolve_review(queued_order, outcome="cancel", reimbursement=7_000)
 
 
 async def test_operator_cancels_order_that_customer_cannot(customer, start_ride, open_uow):

@@ -4,7 +4,7 @@ from tests.fixtures.orders import get_order, place_order
 from tests.fixtures.partner import quote_food
 
 
-async def answer(partner, order, action, body=None):
+async def answer_order(partner, order, action, body=None):
     return await partner.post(f"/partner/orders/{order['id']}/{action}", body)
 
 
@@ -42,7 +42,7 @@ async def test_dispatch_starts_only_after_confirmation(
     await run_periodic_tasks()
     offer_before_confirmation = await driver.get_offer()
 
-    await answer(partner, order, "confirm")
+    await answer_order(partner, order, "confirm")
 
     assert (offer_before_confirmation, (await driver.get_offer())["orderId"]) == (None, order["id"])
 
@@ -50,7 +50,7 @@ async def test_dispatch_starts_only_after_confirmation(
 async def test_rejection_cancels_with_full_refund(partner, customer, restaurant, order_food):
     order = await order_food(customer, restaurant)
 
-    await answer(partner, order, "reject", {"reason": "Ayam habis"})
+    await answer_order(partner, order, "reject", {"reason": "Ayam habis"})
 
     order = await get_order(customer, order)
     assert (order["status"], order["cancelReason"]) == ("cancelled", "Ayam habis")
@@ -58,12 +58,12 @@ async def test_rejection_cancels_with_full_refund(partner, customer, restaurant,
 
 
 async def test_rejection_needs_reason(partner, customer, restaurant, order_food):
-    response = await answer(partner, await order_food(customer, restaurant), "reject", {"reason": " "})
+    response = await answer_order(partner, await order_food(customer, restaurant), "reject", {"reason": " "})
 
     assert response.status_code == 422
 
 
-async def test_five_minutes_of_silence_cancels_with_full_refund(
+async def test_response_timeout_of_5_minutes_cancels_with_full_refund(
     partner, customer, restaurant, order_food, clock, run_periodic_tasks
 ):
     order = await order_food(customer, restaurant)
@@ -76,7 +76,7 @@ async def test_five_minutes_of_silence_cancels_with_full_refund(
 
 
 async def test_ready_before_confirmation_returns_409(partner, customer, restaurant, order_food):
-    response = await answer(partner, await order_food(customer, restaurant), "ready")
+    response = await answer_order(partner, await order_food(customer, restaurant), "ready")
 
     assert response.json()["code"] == "invalid_status_transition"
 
@@ -85,14 +85,14 @@ async def test_confirmation_of_cancelled_order_returns_409(partner, customer, re
     order = await order_food(customer, restaurant)
     await customer.post(f"/orders/{order['id']}/cancel", {})
 
-    response = await answer(partner, order, "confirm")
+    response = await answer_order(partner, order, "confirm")
 
     assert response.json()["code"] == "invalid_status_transition"
 
 
 async def test_restaurant_sees_cancellation_and_is_owed_subtotal(partner, customer, restaurant, order_food):
     order = await order_food(customer, restaurant)
-    await answer(partner, order, "confirm")
+    await answer_order(partner, order, "confirm")
 
     await customer.post(f"/orders/{order['id']}/cancel", {})
 
@@ -105,7 +105,7 @@ async def test_restaurant_sees_no_driver_and_is_owed_subtotal(
     partner, customer, restaurant, order_food, clock, run_periodic_tasks
 ):
     order = await order_food(customer, restaurant)
-    await answer(partner, order, "confirm")
+    await answer_order(partner, order, "confirm")
 
     clock.advance(minutes=3)
     await run_periodic_tasks()
@@ -136,8 +136,8 @@ async def test_platform_funds_discount_of_delivered_order(
     driver = await create_driver()
     await create_promo()
     order = await order_food(customer, restaurant, payment_method=payment_method, promo_code="hemat20")
-    await answer(partner, order, "confirm")
-    await answer(partner, order, "ready")
+    await answer_order(partner, order, "confirm")
+    await answer_order(partner, order, "ready")
 
     await advance_order(order, driver, "completed")
 

@@ -11,10 +11,10 @@ from serba.users.models import User
 
 
 @pytest.fixture
-def redeem(open_uow):
+def redeem_code(open_uow):
     """Return the discount on a 20,000 ride, or the refusal's code."""
 
-    async def redeem(customer, order_id=None):
+    async def redeem_code(customer, order_id=None):
         try:
             async with open_uow() as uow:
                 user = await uow.session.get(User, customer.id)
@@ -24,78 +24,78 @@ def redeem(open_uow):
         except PromoError as error:
             return error.code
 
-    return redeem
+    return redeem_code
 
 
-async def test_parallel_redemptions_respect_per_user_limit(create_user, create_promo, redeem):
+async def test_parallel_redemptions_respect_per_user_limit(create_user, create_promo, redeem_code):
     customer = await create_user()
     await create_promo(per_user_limit=2)
 
-    results = await asyncio.gather(*[redeem(customer) for _ in range(6)])
+    results = await asyncio.gather(*[redeem_code(customer) for _ in range(6)])
 
     assert (results.count(4_000), results.count("promo_limit_reached")) == (2, 4)
 
 
-async def test_parallel_redemptions_respect_total_quota(create_user, create_promo, redeem):
+async def test_parallel_redemptions_respect_total_quota(create_user, create_promo, redeem_code):
     customers = [await create_user() for _ in range(6)]
     await create_promo(total_quota=2)
 
-    results = await asyncio.gather(*map(redeem, customers))
+    results = await asyncio.gather(*map(redeem_code, customers))
 
     assert (results.count(4_000), results.count("promo_sold_out")) == (2, 4)
 
 
-async def test_repeated_release_returns_one_use(create_user, create_promo, redeem, open_uow):
+async def test_repeated_release_returns_one_use(create_user, create_promo, redeem_code, open_uow):
     customer, order_id = await create_user(), uuid4()
     await create_promo(total_quota=1)
-    await redeem(customer, order_id)
+    await redeem_code(customer, order_id)
 
     async with open_uow() as uow:
         await release_promo(uow, order_id)
         await release_promo(uow, order_id)
 
-    assert [await redeem(customer), await redeem(await create_user())] == [4_000, "promo_sold_out"]
+    assert [await redeem_code(customer), await redeem_code(await create_user())] == [4_000, "promo_sold_out"]
 
 
-async def test_limit_survives_erasure_and_registration(create_user, create_promo, redeem, open_uow):
+async def test_limit_survives_erasure_and_registration(create_user, create_promo, redeem_code, open_uow):
     customer = await create_user()
     await create_promo()
-    await redeem(customer)
+    await redeem_code(customer)
     async with open_uow() as uow:
         (await uow.session.get(User, customer.id)).phone = None
 
-    result = await redeem(await create_user(phone=customer.phone))
+    result = await redeem_code(await create_user(phone=customer.phone))
 
     assert result == "promo_limit_reached"
 
 
-async def test_code_repeated_on_next_day_has_new_limit(create_user, create_promo, redeem, clock):
+async def test_code_repeated_on_next_day_has_new_limit(create_user, create_promo, redeem_code, clock):
     customer = await create_user()
     await create_promo()
-    await redeem(customer)
+    await redeem_code(customer)
 
     clock.advance(days=1)
     await create_promo()
 
-    assert await redeem(customer) == 4_000
+    assert await redeem_code(customer) == 4_000
 
 
-async def test_updating_promo_keeps_its_redemptions(create_user, create_promo, redeem):
+async def test_updating_promo_keeps_its_redemptions(create_user, create_promo, redeem_code):
     await create_promo(total_quota=1)
-    await redeem(await create_user())
+    await redeem_code(await create_user())
 
     await create_promo(total_quota=1, title="Judul baru")
 
-    assert await redeem(await create_user()) == "promo_sold_out"
+    assert await redeem_code(await create_user()) == "promo_sold_out"
 
 
-async def test_quota_added_later_counts_earlier_uses(create_user, create_promo, redeem):
+async def test_quota_added_later_counts_earlier_uses(create_user, create_promo, redeem_code):
     await create_promo()
-    await redeem(await create_user())
+    await redeem_code(await create_user())
 
     await create_promo(total_quota=1)
 
-    assert await redeem(await create_user()) == "promo_sold_out"
+    assert await redeem_code(await create_user()) == "promo_sold_out"
 
 
 async def test_promo_without_quota_does_not_wait_for_another_checkout(create_user, create_promo, open_uow):
@@ -115,11 +115,11 @@ async def test_promo_without_quota_does_not_wait_for_another_checkout(create_use
 
 @pytest.mark.parametrize(("total", "expected_discount"), [(30_000, 6_000), (19_500, 0)])
 async def test_discount_follows_new_total_after_midnight(
-    create_user, create_promo, redeem, open_uow, clock, total, expected_discount
+    create_user, create_promo, redeem_code, open_uow, clock, total, expected_discount
 ):
     order_id = uuid4()
     await create_promo(min_spend=20_000)
-    await redeem(await create_user(), order_id)
+    await redeem_code(await create_user(), order_id)
     clock.advance(days=1)
 
     async with open_uow() as uow:

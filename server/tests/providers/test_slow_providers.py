@@ -96,13 +96,13 @@ async def test_repeat_during_provider_call_has_one_effect(payer, intercept_call,
 async def test_slow_gateway_ends_the_batch_after_one_call(payer, resources, clock, intercept_call):
     call_times = []
 
-    async def take_eight_seconds():
+    async def advance_clock_by_8_seconds():
         call_times.append(clock.now())
         clock.advance(seconds=8)
 
     for _ in range(3):
         await payer.post("/wallet/topups", TOPUP)
-    intercept_call("payment_gateway", "get_charge_status", take_eight_seconds)
+    intercept_call("payment_gateway", "get_charge_status", advance_clock_by_8_seconds)
     clock.advance(minutes=5)
 
     await reconcile_topups(resources)

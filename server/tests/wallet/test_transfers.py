@@ -26,7 +26,7 @@ def request_deletion(open_uow):
 
 
 @pytest.fixture
-async def rich_payer(create_user, open_uow):
+async def high_balance_payer(create_user, open_uow):
     """Earnings and refunds can take a balance above the cap."""
     user = await create_user(pin=TEST_PIN)
     async with open_uow() as uow:
@@ -90,8 +90,8 @@ async def test_other_users_receipt_returns_404(payer, payee, send_transfer):
     ("amount", "code"),
     [(9_999, "amount_below_minimum"), (10_000, None), (10_000_000, None), (10_000_001, "amount_above_maximum")],
 )
-async def test_amount_limits(rich_payer, payee, send_transfer, amount, code):
-    assert (await send_transfer(rich_payer, payee, amount)).json().get("code") == code
+async def test_amount_limits(high_balance_payer, payee, send_transfer, amount, code):
+    assert (await send_transfer(high_balance_payer, payee, amount)).json().get("code") == code
 
 
 @pytest.mark.parametrize("amount", ["50.000", 50_000.5, -50_000, True])
@@ -136,13 +136,25 @@ async def test_recipient_cap_counts_pending_topup_and_discloses_no_amount(payer,
 
 
 @pytest.mark.parametrize(("minutes", "code"), [(59, "daily_limit_exceeded"), (60, None)])
-async def test_daily_limit_resets_at_midnight_in_jakarta(rich_payer, create_user, send_transfer, clock, minutes, code):
+async def test_daily_limit_resets_at_midnight_in_jakarta(
+    high_balance_payer, create_user, send_transfer, clock, minutes, code
+):
     for _ in range(2):
-        await send_transfer(rich_payer, await create_user(), 10_000_000)
+        await send_transfer(high_balance_payer, await create_user(), 10_000_000)
 
     clock.advance(hours=13, minutes=minutes)
 
-    assert (await send_transfer(rich_payer, await create_user())).json().get("code") == code
+    assert (await send_transfer(high_balance_payer, await create_user())).json().get("code") == code
+
+
+@pytest.mark.parametrize(("amount", "code"), [(10_000, None), (10_001, "daily_limit_exceeded")])
+async def test_daily_limit_is_20000000(high_balance_payer, create_user, send_transfer, amount, code):
+    for earlier_amount in (10_000_000, 9_990_000):
+        await send_transfer(high_balance_payer, await create_user(), earlier_amount)
+
+    response = await send_transfer(high_balance_payer, await create_user(), amount)
+
+    assert response.json().get("code") == code
 
 
 async def test_limits_report_remaining_amount(payer, payee, send_transfer):
@@ -186,8 +198,8 @@ async def test_parallel_transfers_do_not_overdraw(payer, create_user, send_paral
     assert count_outcomes(responses) == {"success": 2, "insufficient_balance": 6}
 
 
-async def test_parallel_transfers_do_not_pass_daily_limit(rich_payer, create_user, send_parallel_transfers):
-    responses = await send_parallel_transfers([(rich_payer, await create_user()) for _ in range(8)], 6_000_000)
+async def test_parallel_transfers_do_not_pass_daily_limit(high_balance_payer, create_user, send_parallel_transfers):
+    responses = await send_parallel_transfers([(high_balance_payer, await create_user()) for _ in range(8)], 6_000_000)
 
     assert count_outcomes(responses) == {"success": 3, "daily_limit_exceeded": 5}
 

@@ -30,12 +30,12 @@ async def get_totals(user):
     return wallet["balance"], wallet["heldAmount"]
 
 
-def inquire(user, account_number):
+def create_inquiry(user, account_number):
     return user.post("/wallet/bank-account-inquiries", {"bank": "bca", "accountNumber": account_number})
 
 
 async def test_inquiry_accepts_separators(payer):
-    assert (await inquire(payer, " 0123-456 7.895 ")).json() == {
+    assert (await create_inquiry(payer, " 0123-456 7.895 ")).json() == {
         "bank": "bca",
         "accountNumber": "01234567895",
         "holderName": "SARI WULANDARI",
@@ -44,11 +44,11 @@ async def test_inquiry_accepts_separators(payer):
 
 
 async def test_inquiry_reports_other_holder(payer):
-    assert (await inquire(payer, "1234567891")).json()["isOwnName"] is False
+    assert (await create_inquiry(payer, "1234567891")).json()["isOwnName"] is False
 
 
 async def test_unknown_account_is_refused(payer):
-    assert (await inquire(payer, "1234560000")).json()["code"] == "bank_account_not_found"
+    assert (await create_inquiry(payer, "1234560000")).json()["code"] == "bank_account_not_found"
 
 
 async def test_different_holder_name_is_refused(payer, request_withdrawal):

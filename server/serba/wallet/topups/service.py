@@ -55,7 +55,7 @@ async def get_topup(uow: UnitOfWork, *, user_id: UUID, topup_id: UUID) -> Topup:
 
 
 async def request_charge(uow: UnitOfWork, *, user_id: UUID, request: TopupRequest) -> Topup:
-    """Return an unsaved top-up. Nobody learns the payment code of one that is then refused or repeated."""
+    """Return an unsaved top-up. If the request is then refused or repeated, its payment code is never sent."""
     if request.amount < MIN_TOPUP_AMOUNT:
         raise TopupBelowMinimumError(amount=request.amount, min_amount=MIN_TOPUP_AMOUNT)
     now = uow.now

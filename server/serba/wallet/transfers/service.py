@@ -27,7 +27,7 @@ TRANSFER_RECEIVED = NotificationTemplate(
 
 async def lock_and_check_transfer(uow: UnitOfWork, sender: User, recipient: User | None, amount: int) -> User:
     await lock_accounts(uow, [sender.id, recipient.id] if recipient else [sender.id])
-    # The sender's checks come first, so that a transfer is no free way around the rate limit of the lookup.
+    # The sender's checks come first, so that a refused transfer cannot bypass the lookup's rate limit.
     await require_transfer_limits(uow, sender.id, amount)
     await require_spendable_amount(uow, sender.id, amount)
 

@@ -12,7 +12,7 @@ from serba.providers.biller import FailureReason
 
 
 class BillPaymentStatus(StrEnum):
-    """A failure and its refund commit together, so no payment rests in a failed status."""
+    """A failure and its refund commit together, so no payment is stored with a failed status."""
 
     PENDING = "pending"
     SUCCESS = "success"

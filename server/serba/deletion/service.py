@@ -17,7 +17,7 @@ from serba.infrastructure.errors import NotFoundError, UnauthorizedError
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.ledger.models import AccountType, UserAccount
 from serba.ledger.service import Line, lock_account
-from serba.orders.availability import stop_work
+from serba.orders.availability import set_driver_offline
 from serba.orders.models import JobEarning
 from serba.orders.queries import find_active_job
 from serba.orders.rules import FEEDBACK_PERIOD
@@ -53,7 +53,7 @@ async def take_driver_offline(uow: UnitOfWork, user_id: UUID) -> None:
     """The driver lock keeps an offer from being accepted meanwhile. An active job is refused later, as a blocker."""
     profile = await uow.session.scalar(with_row_lock(select(DriverProfile).where(DriverProfile.user_id == user_id)))
     if profile and await find_active_job(uow, user_id) is None:
-        await stop_work(uow, profile)
+        await set_driver_offline(uow, profile)
 
 
 async def request_deletion(uow: UnitOfWork, user_id: UUID, *, confirmed_forfeit_amount: int) -> None:

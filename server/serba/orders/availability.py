@@ -59,7 +59,7 @@ async def get_driver_state(uow: UnitOfWork, user_id: UUID) -> DriverResponse:
     )
 
 
-async def stop_work(uow: UnitOfWork, profile: DriverProfile) -> None:
+async def set_driver_offline(uow: UnitOfWork, profile: DriverProfile) -> None:
     """Take a locked driver offline, and pass the open offer on to the next driver."""
     if job := await find_active_job(uow, profile.user_id):
         raise DriverHasActiveJobError(order_id=job.id)
@@ -83,7 +83,7 @@ async def start_work(uow: UnitOfWork, profile: DriverProfile, request: Availabil
         raise errors.NoServiceSelectedError(vehicle=registration.vehicle)
 
     if profile.online and profile.vehicle != registration.vehicle:
-        await stop_work(uow, profile)
+        await set_driver_offline(uow, profile)
     profile.online, profile.vehicle, profile.services = True, registration.vehicle, services
     position = Position(lat=request.lat, lng=request.lng, received_at=uow.now)
     uow.run_after_commit(lambda: store_position(uow.resources, profile.user_id, registration.vehicle, position))
@@ -95,7 +95,7 @@ async def set_availability(uow: UnitOfWork, driver_id: UUID, request: Availabili
         await require_no_deletion_request(uow, driver_id)
         await start_work(uow, profile, request)
     else:
-        await stop_work(uow, profile)
+        await set_driver_offline(uow, profile)
     uow.publish_event(driver_id, DriverUpdateEvent())
 
 
@@ -104,7 +104,7 @@ async def suspend_driver(uow: UnitOfWork, driver_id: UUID, *, reason: str) -> No
     profile = await lock_driver(uow, driver_id)
     profile.suspension_reason = reason
     if await find_active_job(uow, driver_id) is None:
-        await stop_work(uow, profile)
+        await set_driver_offline(uow, profile)
     uow.publish_event(driver_id, DriverUpdateEvent())
 
 

@@ -17,7 +17,7 @@ class EmergencyContact(Base):
 
 
 class SafetyAlert(Entity):
-    """A customer's call for help. It copies the contact, driver and position, which can all change afterwards."""
+    """A customer's emergency alert. It copies the contact, driver and position, which can all change afterwards."""
 
     __tablename__ = "safety_alerts"
     __table_args__ = (Index("ix_safety_alerts_open", "created_at", postgresql_where=text("resolved_at IS NULL")),)

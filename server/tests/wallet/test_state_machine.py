@@ -85,11 +85,11 @@ class WalletMachine(RuleBasedStateMachine):
             topup["model"].balance += topup["amount"] if status == "success" else 0
 
     @rule(sender_index=user_indexes, recipient_index=user_indexes, amount=amounts)
-    def transfer(self, sender_index, recipient_index, amount):
+    def send_transfer(self, sender_index, recipient_index, amount):
         sender, recipient = self.models[sender_index], self.models[recipient_index]
         refusal = sender.find_transfer_refusal(recipient, amount)
         user_ids = self.user_ids[sender_index], self.user_ids[recipient_index]
-        self.run(operations.transfer, *user_ids, amount, expected_refusal=refusal)
+        self.run(operations.send_transfer, *user_ids, amount, expected_refusal=refusal)
         if not refusal:
             sender.balance -= amount
             sender.sent_today += amount
@@ -102,7 +102,7 @@ class WalletMachine(RuleBasedStateMachine):
         hold_id = self.run(operations.create_hold, self.user_ids[index], amount, expected_refusal=refusal)
         if refusal:
             return multiple()
-        model.hold(amount)
+        model.add_hold(amount)
         return {"id": hold_id, "model": model, "amount": amount}
 
     @rule(hold=consumes(holds))
@@ -113,17 +113,17 @@ class WalletMachine(RuleBasedStateMachine):
     @rule(hold=consumes(holds))
     def release_hold(self, hold):
         self.run(operations.release_hold, hold["id"])
-        hold["model"].hold(-hold["amount"])
+        hold["model"].add_hold(-hold["amount"])
 
     @rule(index=user_indexes, amount=amounts)
-    def refund(self, index, amount):
-        self.run(operations.refund, self.user_ids[index], amount)
+    def credit_refund(self, index, amount):
+        self.run(operations.credit_refund, self.user_ids[index], amount)
         self.models[index].balance += amount
 
     @rule(index=user_indexes, amount=st.integers(1_000, 100_000))
-    def tip(self, index, amount):
+    def send_tip(self, index, amount):
         refusal = self.models[index].find_spending_refusal(amount)
-        self.run(operations.tip, self.user_ids[index], self.user_ids[index - 1], amount, expected_refusal=refusal)
+        self.run(operations.send_tip, self.user_ids[index], self.user_ids[index - 1], amount, expected_refusal=refusal)
         if not refusal:
             self.models[index].balance -= amount
             self.models[index - 1].balance += amount
@@ -142,7 +142,7 @@ class WalletMachine(RuleBasedStateMachine):
         withdrawal_id = self.run(operations.create_withdrawal, self.user_ids[index], amount, expected_refusal=refusal)
         if refusal:
             return multiple()
-        model.hold(amount)
+        model.add_hold(amount)
         model.sent_today += amount
         return {"id": withdrawal_id, "model": model, "amount": amount, "is_pending": True}
 
@@ -153,7 +153,7 @@ class WalletMachine(RuleBasedStateMachine):
         if withdrawal["is_pending"] and status == "success":
             model.held_amount -= amount
         elif withdrawal["is_pending"]:
-            model.hold(-amount)
+            model.add_hold(-amount)
             model.sent_today -= amount
         withdrawal["is_pending"] = False
 
@@ -185,7 +185,7 @@ class WalletMachine(RuleBasedStateMachine):
         user_id = self.run(operations.register_user, f"+62813{next(phone_suffixes):08}", balance)
         self.run(deletion_operations.request_deletion, user_id, balance)
         if late_amount:
-            self.run(operations.refund, user_id, late_amount)
+            self.run(operations.credit_refund, user_id, late_amount)
         model = self.deletion_models[user_id] = WalletModel(balance + late_amount)
         return {"user_id": user_id, "model": model, "forfeit_amount": balance}
 

@@ -37,6 +37,6 @@ class WalletModel:
             return "self_transfer"
         return None if recipient.can_receive(amount) else "recipient_cap_exceeded"
 
-    def hold(self, amount):
+    def add_hold(self, amount):
         self.balance -= amount
         self.held_amount += amount

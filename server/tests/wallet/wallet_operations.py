@@ -40,7 +40,7 @@ async def finish_topup(uow, topup_id, amount, status):
     await topups.apply_charge_status(uow, ChargeStatus(reference=topup_id, status=status, amount=amount))
 
 
-async def transfer(uow, sender_id, recipient_id, amount):
+async def send_transfer(uow, sender_id, recipient_id, amount):
     sender, recipient = [await uow.session.get_one(User, user_id) for user_id in (sender_id, recipient_id)]
     await create_transfer(uow, sender=sender, recipient=recipient, amount=amount)
 
@@ -59,7 +59,7 @@ async def release_hold(uow, hold_id):
     await holds.release_hold(uow, await holds.get_open_hold(uow, hold_id))
 
 
-async def refund(uow, user_id, amount):
+async def credit_refund(uow, user_id, amount):
     await credit_wallet(
         uow,
         user_id=user_id,
@@ -70,7 +70,7 @@ async def refund(uow, user_id, amount):
     )
 
 
-async def tip(uow, customer_id, driver_id, amount):
+async def send_tip(uow, customer_id, driver_id, amount):
     details = create_details(TransactionType.TIP)
     await lock_accounts(uow, [customer_id, driver_id])
     lines = [Line(AccountType.BALANCE, amount, driver_id)]

@@ -18,7 +18,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from serba.catalogue_import.drafts import Draft, Key
 from serba.catalogue_import.errors import Problem
 from serba.catalogue_import.formats import ImportFormat, RecordType
-from serba.restaurants.catalogue import build_search_values, refresh_search_texts
+from serba.infrastructure.database import with_row_lock
+from serba.promos.models import Promo
+from serba.promos.service import recount_redemptions
+from serba.restaurants.catalogue import build_search_values
 from serba.restaurants.models import MenuItem, Restaurant
 
 BATCH_SIZE = 1000
@@ -45,8 +48,7 @@ class CatalogueWriter:
         self.problems: list[Problem] = []
         self.counts: Counter[tuple[str, str]] = Counter()
         self.inserts_by_model: dict[type, list[Row]] = defaultdict(list)
-        self.updates_by_model: dict[type, list[Row]] = defaultdict(list)
-        self.outdated_restaurant_ids: list[UUID] = []
+        self.updates_by_model: dict[type, dict[UUID, Row]] = defaultdict(dict)
 
     def stage_insert(self, record_type: RecordType, draft: Draft, extra_values: Row) -> Row:
         for field_name in record_type.required_fields:
@@ -58,14 +60,18 @@ class CatalogueWriter:
         self.counts[record_type.plural_name, "created"] += 1
         return row
 
-    def stage_update(self, record_type: RecordType, draft: Draft, stored_row: Row) -> Row:
+    def stage_changes(self, model: type, stored_row: Row, values: Row) -> Row:
         """Only differing columns are written, so a concurrent change of another column survives."""
-        changes = {name: value for name, value in get_column_values(draft).items() if stored_row[name] != value}
+        changes = {name: value for name, value in values.items() if stored_row[name] != value}
+        if changes:
+            self.updates_by_model[model].setdefault(stored_row["id"], {"id": stored_row["id"]}).update(changes)
+        return changes
+
+    def stage_update(self, record_type: RecordType, draft: Draft, stored_row: Row) -> Row:
+        changes = self.stage_changes(record_type.model, stored_row, get_column_values(draft))
         if "hls_url" in changes and stored_row["video_key"]:
             message = "This episode has an uploaded video. Replace it on the episode's page"
             self.problems.append(Problem(message, draft.row_number, record_type.get_header("hls_url")))
-        if changes:
-            self.updates_by_model[record_type.model].append({"id": stored_row["id"]} | changes)
         self.counts[record_type.plural_name, "updated" if changes else "unchanged"] += 1
         return stored_row | changes
 
@@ -93,12 +99,15 @@ class CatalogueWriter:
         derived_values = build_search_values(restaurant["name"], dish_names)
         if is_new:
             restaurant.update(derived_values)
-        elif any(restaurant[name] != value for name, value in derived_values.items()):
-            # Recomputed under the row lock, because an operator may edit the menu during the import.
-            self.outdated_restaurant_ids.append(restaurant["id"])
+        else:
+            self.stage_changes(Restaurant, restaurant, derived_values)
 
     async def load_rows(self, record_type: RecordType, *conditions: ColumnElement[bool]) -> list[Row]:
-        result = await self.session.execute(select(record_type.model.__table__).where(*conditions))
+        statement = select(record_type.model.__table__).where(*conditions)
+        if record_type.model is Restaurant:
+            # An operator's menu edit takes this lock too, so it recomputes the search text after the import.
+            statement = with_row_lock(statement)
+        result = await self.session.execute(statement)
         return [dict(row) for row in result.mappings()]
 
     async def load_parents(self, keys: Sequence[Key]) -> dict[Key, Row]:
@@ -127,16 +136,15 @@ class CatalogueWriter:
                 self.stage_search_text(parent, children, is_new=key not in stored_parents)
 
     async def write_changes(self) -> None:
+        for promo_ids in batched(self.updates_by_model[Promo], BATCH_SIZE):
+            await recount_redemptions(self.session, Promo.id.in_(promo_ids))
         for record_type in self.format.record_types:
             model = record_type.model
             for rows in batched(self.inserts_by_model[model], BATCH_SIZE):
                 await self.session.execute(insert(model.__table__), rows)
             # Consecutive rows with the same columns share one statement.
-            for rows in batched(sorted(self.updates_by_model[model], key=tuple), BATCH_SIZE):
+            for rows in batched(sorted(self.updates_by_model[model].values(), key=tuple), BATCH_SIZE):
                 await self.session.execute(update(model), list(rows))
-        for restaurant_ids in batched(self.outdated_restaurant_ids, BATCH_SIZE):
-            restaurants = await self.session.scalars(select(Restaurant).where(Restaurant.id.in_(restaurant_ids)))
-            await refresh_search_texts(self.session, restaurants.all())
 
     def describe_counts(self) -> list[str]:
         names = [record_type.plural_name for record_type in self.format.record_types]

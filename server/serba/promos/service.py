@@ -1,8 +1,9 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, delete, func, select
+from sqlalchemy import ColumnElement, bindparam, delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from serba.infrastructure.hashing import compute_keyed_hash
 from serba.infrastructure.pagination import MAX_PAGE_SIZE
@@ -53,26 +54,28 @@ async def list_promo_offers(uow: UnitOfWork, *, user: User, service: OrderKind, 
     return sorted(offers, key=lambda offer: (-offer.discount, offer.missing_amount is None, offer.missing_amount or 0))
 
 
-async def wait_for_redemptions(uow: UnitOfWork, *conditions: ColumnElement[bool]) -> None:
+async def wait_for_redemptions(session: AsyncSession, *conditions: ColumnElement[bool]) -> None:
     """FOR UPDATE waits for every redemption in progress, and holds back new ones until the transaction ends."""
-    await uow.session.execute(select(Promo.id).where(*conditions).with_for_update())
+    await session.execute(select(Promo.id).where(*conditions).with_for_update())
+
+
+async def recount_redemptions(session: AsyncSession, *conditions: ColumnElement[bool]) -> None:
+    """Call it in the transaction that sets a quota, because uses from before the quota count toward it."""
+    await wait_for_redemptions(session, *conditions)
+    await session.execute(update(Promo).where(*conditions).values(redemption_count=USE_TOTAL))
 
 
 async def upsert_promo(uow: UnitOfWork, promo_input: PromoInput) -> Promo:
-    await wait_for_redemptions(uow, Promo.code == promo_input.code, Promo.valid_date == promo_input.valid_date)
+    await recount_redemptions(uow.session, Promo.code == promo_input.code, Promo.valid_date == promo_input.valid_date)
     values = promo_input.model_dump(by_alias=False)
     statement = insert(Promo).values(created_at=uow.now, **values)
     statement = statement.on_conflict_do_update(index_elements=["code", "valid_date"], set_=values)
-    promo = (await uow.session.scalars(statement.returning(Promo).execution_options(populate_existing=True))).one()
-    if promo.total_quota is not None:
-        # Uses from before the quota count toward it.
-        promo.redemption_count = (await uow.session.scalars(select(USE_TOTAL).where(Promo.id == promo.id))).one()
-    return promo
+    return (await uow.session.scalars(statement.returning(Promo).execution_options(populate_existing=True))).one()
 
 
 async def delete_unused_promo(uow: UnitOfWork, promo_id: UUID) -> bool:
     """Return False, and delete nothing, if an order uses the promo."""
-    await wait_for_redemptions(uow, Promo.id == promo_id)
+    await wait_for_redemptions(uow.session, Promo.id == promo_id)
     statement = delete(Promo).where(Promo.id == promo_id, IS_UNUSED)
     return await uow.session.scalar(statement.returning(Promo.id)) is not None
 

@@ -4,6 +4,8 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import text
 
+from serba.catalogue_import.formats import ImportKind
+from serba.catalogue_import.service import import_catalogue
 from serba.pricing.schemas import OrderKind
 from serba.promos.errors import PromoError
 from serba.promos.redemptions import recalculate_discount, redeem_promo, release_promo
@@ -94,6 +96,17 @@ async def test_quota_added_later_counts_earlier_uses(create_user, create_promo, 
     await redeem_code(await create_user())
 
     await create_promo(total_quota=1)
+
+    assert await redeem_code(await create_user()) == "promo_sold_out"
+
+
+async def test_imported_quota_counts_earlier_uses(create_user, create_promo, redeem_code, open_uow):
+    promo = await create_promo()
+    await redeem_code(await create_user())
+    content = f"code,valid_date,total_quota\nHEMAT20,{promo.valid_date},1".encode()
+
+    async with open_uow() as uow:
+        await import_catalogue(uow.session, ImportKind.PROMOS, file_name="promos.csv", content=content, now=uow.now)
 
     assert await redeem_code(await create_user()) == "promo_sold_out"
 

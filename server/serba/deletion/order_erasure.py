@@ -66,5 +66,7 @@ async def erase_driver_data(uow: UnitOfWork, user_id: UUID) -> None:
     await uow.session.execute(
         update(DriverProfile).where(DriverProfile.user_id == user_id).values(suspension_reason=None)
     )
-    await uow.session.execute(update(SafetyAlert).where(SafetyAlert.driver_id == user_id).values(driver_plate=None))
+    await uow.session.execute(
+        update(SafetyAlert).where(SafetyAlert.driver_id == user_id).values(driver_plate=None, resolution_note=None)
+    )
     uow.run_after_commit(lambda: remove_positions(uow.resources, [user_id]))

@@ -7,6 +7,7 @@ import {
   setDeviceLocation,
   waitForMap,
 } from "./support/location";
+import { advanceOrder, createDriver, placeRide } from "./support/orders";
 
 const TRIP = { route: "RideBooking", params: { pickup: GAMBIR_STATION, dropoff: GRAND_INDONESIA } };
 
@@ -172,6 +173,18 @@ test("with location denied, the pickup is chosen with a pin on the map", async (
   await waitForMap(page);
   await dragMap(page, 80);
   await page.getByRole("button", { name: t("places.confirmPin") }).click();
+
+  await expect(getConfirmButton(page, t)).toBeEnabled();
+});
+
+test("a past destination is priced in one tap from Home", async ({ page, t, createUser, openApp }) => {
+  const user = await createUser({ balance: 100_000 });
+  const ride = await placeRide(user);
+  await advanceOrder(ride, await createDriver(), "completed");
+  await setDeviceLocation(page, { permission: "granted", lat: GAMBIR_STATION.lat, lng: GAMBIR_STATION.lng });
+  await openApp(user);
+
+  await page.getByRole("button", { name: t("ride.rideTo", { destination: ride.dropoff.text }) }).click();
 
   await expect(getConfirmButton(page, t)).toBeEnabled();
 });

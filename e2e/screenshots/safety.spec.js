@@ -98,3 +98,18 @@ scenario("public page", async ({ page, user, driver, capture, isExtreme }) => {
   await page.goto(`${url}x`);
   await capture("15-page-unknown");
 });
+
+scenario("public page of an interrupted trip", async ({ page, api, user, driver, capture, isExtreme }) => {
+  const order = await (isExtreme ? placeParcel : placeRide)(user);
+  const { url } = await user.api.put(`/orders/${order.id}/share-link`);
+  await advanceOrder(order, driver, "picked_up");
+  await sendDriverLocation(driver, MIDWAY_POSITION);
+
+  await api.post("/dev/clock", { advanceSeconds: 31 });
+  await page.goto(url);
+  await capture("16-page-stale");
+  await driver.api.post(`/driver/orders/${order.id}/problem`, { problem: "breakdown" });
+  await page.goto(url);
+  await capture("17-page-under-review");
+  await driver.api.put("/driver/availability", { online: false });
+});

@@ -9,6 +9,9 @@ import CenteredMessage from "./CenteredMessage";
 import IconBox from "./IconBox";
 import SlideInView from "./SlideInView";
 
+// The default is portrait only, and iOS throws if such a modal opens above the landscape-locked video player.
+const SUPPORTED_ORIENTATIONS = ["portrait", "landscape"];
+
 const DialogHost = ({ sheetId }) => {
   const { t } = useTranslation();
   const dialog = useDialogStore((state) => state.dialogs[0]);
@@ -18,7 +21,13 @@ const DialogHost = ({ sheetId }) => {
   const { tone = "info", illustration, title, message, confirmTitle, cancelTitle, isDestructive } = dialog;
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={() => closeDialog(dialog, false)}>
+    <Modal
+      supportedOrientations={SUPPORTED_ORIENTATIONS}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={() => closeDialog(dialog, false)}
+    >
       <ScrollView style={styles.scrim} contentContainerStyle={styles.scrollContent} keyboardShouldPersistTaps="handled">
         <SlideInView offsetY={24} role="alertdialog" style={styles.dialog}>
           <IconBox {...messageStyles[tone]} illustration={illustration} size={88} isRound style={styles.icon} />

@@ -1,9 +1,7 @@
 """Finds the table in a CSV or XLSX file."""
 
 import csv
-from codecs import BOM_UTF8, BOM_UTF16_BE, BOM_UTF16_LE
 from collections.abc import Iterable, Iterator, Sequence
-from contextlib import suppress
 from io import BytesIO, StringIO
 from itertools import islice
 from pathlib import PurePath
@@ -51,24 +49,11 @@ def read_csv_rows(text: str, delimiter: str) -> NumberedRows:
         raise ImportRejectedError(Problem("A quotation mark is misplaced or not closed", row_number + 1)) from error
 
 
-def list_encodings(content: bytes) -> list[str]:
-    if content.startswith(BOM_UTF8):
-        return ["utf-8-sig"]
-    if content.startswith((BOM_UTF16_LE, BOM_UTF16_BE)):
-        return ["utf-16"]
-    # Excel's plain "CSV" uses the system's code page, which is 1252 on Indonesian Windows.
-    return ["utf-8", "cp1252"]
-
-
-def decode_text(content: bytes) -> str:
-    for encoding in list_encodings(content):
-        with suppress(UnicodeDecodeError):
-            return content.decode(encoding)
-    raise ImportRejectedError(Problem("The text's encoding is unknown. Save the file as XLSX or as CSV UTF-8"))
-
-
 def list_csv_candidates(content: bytes) -> Iterable[NumberedRows]:
-    text = decode_text(content)
+    try:
+        text = content.decode("utf-8-sig")
+    except UnicodeDecodeError as error:
+        raise ImportRejectedError(Problem("The text is not UTF-8. Save the file as XLSX or as CSV UTF-8")) from error
     return [read_csv_rows(text, delimiter) for delimiter in CSV_DELIMITERS]
 
 

@@ -140,7 +140,7 @@ async def test_conflicting_rows_are_refused(list_problems):
     [
         pytest.param("a.csv", "", "No header row", id="empty"),
         pytest.param("a.csv", PROMO_HEADER, "no rows", id="header only"),
-        pytest.param("a.csv", b"Kaf\x81", "CSV UTF-8", id="encoding"),
+        pytest.param("a.csv", "Kafé".encode("cp1252"), "CSV UTF-8", id="encoding"),
         pytest.param("a.csv", f"{PROMO_HEADER}A,15/01/2027,Ok,20,1,000,ride", "no header", id="shifted row"),
         pytest.param("a.csv", f'{PROMO_HEADER}A,15/01/2027,"Ok,20,1000,ride', "quotation mark", id="open quote"),
         pytest.param("a.csv", PROMO_HEADER + "A\n" * 50_001, "more than 50,000 rows", id="rows"),
@@ -176,8 +176,8 @@ async def test_command_is_audited_unless_dry_run(run_command, sample_directory, 
     assert await select_rows(AuditEntry.view_slug, AuditEntry.action_name) == expected_entries
 
 
-@pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "utf-16", "cp1252"])
-async def test_each_excel_encoding_gives_the_same_text(import_content, select_rows, encoding):
+@pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig"])
+async def test_byte_order_mark_is_optional(import_content, select_rows, encoding):
     await import_content("promos", f"{PROMO_HEADER}KAFE20,15/01/2027,Kafé “Hemat”,20,1000,food".encode(encoding))
 
     assert await select_rows(Promo.title) == [("Kafé “Hemat”",)]

@@ -64,7 +64,7 @@ export const alignCamera = ({ worldPoint, screenPoint, zoom, viewport }) => {
 };
 
 /** Returns the screen point at the center of the area that `padding` leaves uncovered. */
-export const getPaddedCenter = (viewport, { top, right, bottom, left }) => ({
+const getPaddedCenter = (viewport, { top, right, bottom, left }) => ({
   x: (left + viewport.width - right) / 2,
   y: (top + viewport.height - bottom) / 2,
 });

@@ -92,6 +92,12 @@ async def test_other_user_cannot_send(create_user, customer, send_message, get_m
     assert (response.status_code, (await get_messages(customer))["items"]) == (404, [])
 
 
+async def test_31st_message_in_a_minute_returns_429(customer, send_message):
+    status_codes = [(await send_message(customer)).status_code for _ in range(31)]
+
+    assert status_codes.index(429) == 30
+
+
 async def test_completed_order_refuses_messages(customer, driver, order, advance_order, send_message):
     await advance_order(order, driver, "completed")
 

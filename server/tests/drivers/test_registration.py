@@ -114,6 +114,14 @@ async def test_licence_photo_is_not_public(client, create_user, get_registration
     assert (await client.get(f"/media/{file_name}")).status_code == 404
 
 
+async def test_21st_registration_in_an_hour_returns_429(create_user):
+    user = await create_user()
+
+    status_codes = [(await register_vehicle(user)).status_code for _ in range(21)]
+
+    assert status_codes.index(429) == 20
+
+
 async def test_second_motorcycle_is_refused(create_user):
     user = await create_user()
     await register_vehicle(user)

@@ -86,6 +86,12 @@ async def test_second_report_continues_ticket(customer, ride, ticket):
     assert (second_ticket["id"], len(second_ticket["messages"])) == (ticket["id"], 2)
 
 
+async def test_31st_message_in_an_hour_returns_429(customer, ride):
+    status_codes = [(await report_problem(customer, ride)).status_code for _ in range(31)]
+
+    assert status_codes.index(429) == 30
+
+
 async def test_repeated_request_adds_one_message(customer, ride):
     await report_problem(customer, ride, "key")
 

@@ -3,8 +3,10 @@ import asyncio
 import pytest
 
 from dev.logins import TEST_PIN
+from serba.ledger.models import AccountType
+from serba.ledger.service import calculate_balance
 from serba.wallet.qr.emv import decode_payload, encode_payload
-from serba.wallet.qr.merchants import build_merchant_payload, calculate_merchant_balance
+from serba.wallet.qr.merchants import build_merchant_payload
 from tests.fixtures.payments import QRIS_SAMPLES
 
 PAYLOADS = {sample_id: sample["payload"] for sample_id, sample in QRIS_SAMPLES.items()}
@@ -33,7 +35,7 @@ async def test_sample_moves_its_total_to_merchant(payer, register_merchant, open
 
     assert await payer.get_balance() == 500_000 - total
     async with open_uow() as uow:
-        assert await calculate_merchant_balance(uow, merchant.id) == total
+        assert await calculate_balance(uow, AccountType.MERCHANT, merchant.id) == total
 
 
 async def test_static_code_can_be_paid_repeatedly(payer, register_merchant):

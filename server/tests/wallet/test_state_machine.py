@@ -181,7 +181,7 @@ class WalletMachine(RuleBasedStateMachine):
 
     @rule(target=deletions, balance=st.sampled_from([0, 7_500]), late_amount=st.sampled_from([0, 20_000]))
     def request_deletion(self, balance, late_amount):
-        """A new user gives up `balance`, and then receives `late_amount`."""
+        """A new user forfeits `balance`, and then receives `late_amount`."""
         user_id = self.run(operations.register_user, f"+62813{next(phone_suffixes):08}", balance)
         self.run(deletion_operations.request_deletion, user_id, balance)
         if late_amount:

@@ -43,6 +43,12 @@ async def test_inquiry_accepts_separators(payer):
     }
 
 
+async def test_21st_inquiry_in_an_hour_returns_429(payer):
+    status_codes = [(await create_inquiry(payer, "1234567891")).status_code for _ in range(21)]
+
+    assert status_codes.index(429) == 20
+
+
 async def test_inquiry_reports_other_holder(payer):
     assert (await create_inquiry(payer, "1234567891")).json()["isOwnName"] is False
 

@@ -1,12 +1,8 @@
 """What an operator does with QR merchants."""
 
-from uuid import UUID
-
 from sqlalchemy import select
 
 from serba.infrastructure.unit_of_work import UnitOfWork
-from serba.ledger.models import AccountType
-from serba.ledger.service import calculate_balance
 from serba.wallet.qr.emv import encode_payload
 from serba.wallet.qr.models import QrMerchant
 from serba.wallet.qr.qris import NATIONAL_NETWORK, build_static_fields
@@ -30,7 +26,3 @@ def build_merchant_payload(merchant: QrMerchant, extra_fields: dict[str, str] | 
         network=NATIONAL_NETWORK, account_id=merchant.nmid, name=merchant.name, city=merchant.city
     )
     return encode_payload(fields | (extra_fields or {}))
-
-
-async def calculate_merchant_balance(uow: UnitOfWork, merchant_id: UUID) -> int:
-    return await calculate_balance(uow, AccountType.MERCHANT, merchant_id)

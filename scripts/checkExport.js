@@ -22,6 +22,12 @@ const checkBundle = (platform, bundlePath) => {
   console.log(`${platform}: ${megabytes} MB of bytecode, ${sources.length} modules, none from dev/`);
 };
 
+const describeAssets = (platform, assets) => {
+  const extensions = [...new Set(assets.map(({ ext }) => ext))];
+  const counts = extensions.map((extension) => `${assets.filter(({ ext }) => ext === extension).length} ${extension}`);
+  return `${platform}: assets are ${counts.join(", ")}`;
+};
+
 const platformOptions = PLATFORMS.map((platform) => `--platform ${platform}`).join(" ");
 execSync(`npx expo export ${platformOptions} --source-maps`, {
   cwd: REPOSITORY_ROOT,
@@ -30,4 +36,8 @@ execSync(`npx expo export ${platformOptions} --source-maps`, {
 });
 
 const { fileMetadata } = readJson(path.join(OUTPUT_DIRECTORY, "metadata.json"));
-PLATFORMS.forEach((platform) => checkBundle(platform, path.join(OUTPUT_DIRECTORY, fileMetadata[platform].bundle)));
+PLATFORMS.forEach((platform) => {
+  const { bundle, assets } = fileMetadata[platform];
+  checkBundle(platform, path.join(OUTPUT_DIRECTORY, bundle));
+  console.log(describeAssets(platform, assets));
+});

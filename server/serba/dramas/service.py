@@ -2,7 +2,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import and_, func, select
+from sqlalchemy import and_, bindparam, func, select
 
 from serba.dramas.models import Episode, Title, WatchProgress
 from serba.dramas.schemas import EpisodeResponse, ProgressResponse, TitleHighlights, TitleResponse
@@ -12,16 +12,30 @@ from serba.infrastructure.unit_of_work import UnitOfWork
 
 MAX_RECENT_TITLE_COUNT = 20
 VISIBLE_TITLES = select(Title).where(Title.is_published, Title.episodes.any())
+TITLE_BY_ID = VISIBLE_TITLES.where(Title.id == bindparam("id"))
+FEATURED_TITLE = VISIBLE_TITLES.order_by(Title.is_featured.desc(), Title.created_at.desc()).limit(1)
+RECENT_TITLES = (
+    VISIBLE_TITLES.join(WatchProgress, WatchProgress.title_id == Title.id)
+    .where(WatchProgress.user_id == bindparam("user_id"))
+    .group_by(Title.id)
+    .order_by(func.max(WatchProgress.watched_at).desc())
+    .limit(MAX_RECENT_TITLE_COUNT)
+)
+IS_OWN_PROGRESS = and_(
+    WatchProgress.user_id == bindparam("user_id"),
+    WatchProgress.title_id == Episode.title_id,
+    WatchProgress.episode_no == Episode.no,
+)
+EPISODES_WITH_PROGRESS = (
+    select(Episode, WatchProgress)
+    .outerjoin(WatchProgress, IS_OWN_PROGRESS)
+    .where(Episode.title_id.in_(bindparam("title_ids")))
+    .order_by(Episode.no)
+)
 
 
 async def load_episodes(uow: UnitOfWork, user_id: UUID, title_ids: list[UUID]) -> dict[UUID, list[EpisodeResponse]]:
-    is_own_progress = and_(
-        WatchProgress.user_id == user_id,
-        WatchProgress.title_id == Episode.title_id,
-        WatchProgress.episode_no == Episode.no,
-    )
-    statement = select(Episode, WatchProgress).outerjoin(WatchProgress, is_own_progress)
-    rows = await uow.session.execute(statement.where(Episode.title_id.in_(title_ids)).order_by(Episode.no))
+    rows = await uow.session.execute(EPISODES_WITH_PROGRESS, {"user_id": user_id, "title_ids": title_ids})
     episodes_by_title: dict[UUID, list[EpisodeResponse]] = defaultdict(list)
     for episode, progress in rows:
         response = EpisodeResponse.model_validate(episode)
@@ -55,7 +69,7 @@ async def list_titles(uow: UnitOfWork, *, user_id: UUID, page: PageRequest) -> P
 
 
 async def get_title(uow: UnitOfWork, *, user_id: UUID, title_id: UUID) -> TitleResponse:
-    title = await uow.session.scalar(VISIBLE_TITLES.where(Title.id == title_id))
+    title = await uow.session.scalar(TITLE_BY_ID, {"id": title_id})
     if title is None:
         raise NotFoundError(resource="title")
     return (await serialize_titles(uow, user_id, [title]))[0]
@@ -63,17 +77,9 @@ async def get_title(uow: UnitOfWork, *, user_id: UUID, title_id: UUID) -> TitleR
 
 async def get_highlights(uow: UnitOfWork, user_id: UUID) -> TitleHighlights:
     """Return the newest featured title (the newest title, if none is featured) and those that the user watched last."""
-    featured = await uow.session.scalar(
-        VISIBLE_TITLES.order_by(Title.is_featured.desc(), Title.created_at.desc()).limit(1)
-    )
+    featured = await uow.session.scalar(FEATURED_TITLE)
     if featured is None:
         return TitleHighlights(featured=None, recently_watched=[])
-    recent_titles = await uow.session.scalars(
-        VISIBLE_TITLES.join(WatchProgress, WatchProgress.title_id == Title.id)
-        .where(WatchProgress.user_id == user_id)
-        .group_by(Title.id)
-        .order_by(func.max(WatchProgress.watched_at).desc())
-        .limit(MAX_RECENT_TITLE_COUNT)
-    )
+    recent_titles = await uow.session.scalars(RECENT_TITLES, {"user_id": user_id})
     responses = await serialize_titles(uow, user_id, [featured, *recent_titles])
     return TitleHighlights(featured=responses[0], recently_watched=responses[1:])

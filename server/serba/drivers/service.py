@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
 from serba.drivers.errors import DriverNotApprovedError, VehicleAlreadyRegisteredError, VehicleInUseError
@@ -36,17 +36,23 @@ REJECTION_NOTIFICATION = NotificationTemplate(
     english=("Your registration of {plate} needs a fix", "{reason}"),
 )
 
+LOCK_DRIVER = with_row_lock(select(DriverProfile).where(DriverProfile.user_id == bindparam("id")))
+DRIVER_VEHICLE = (
+    select(DriverVehicle)
+    .where(DriverVehicle.driver_id == bindparam("driver_id"), DriverVehicle.vehicle == bindparam("vehicle"))
+    .execution_options(populate_existing=True)
+)
+
 
 async def lock_driver(uow: UnitOfWork, driver_id: UUID) -> DriverProfile:
-    profile = await uow.session.scalar(with_row_lock(select(DriverProfile).where(DriverProfile.user_id == driver_id)))
+    profile = await uow.session.scalar(LOCK_DRIVER, {"id": driver_id})
     if profile is None:
         raise DriverNotApprovedError()
     return profile
 
 
 async def find_vehicle(uow: UnitOfWork, driver_id: UUID, vehicle: Vehicle | None) -> DriverVehicle | None:
-    statement = select(DriverVehicle).where(DriverVehicle.driver_id == driver_id, DriverVehicle.vehicle == vehicle)
-    return await uow.session.scalar(statement.execution_options(populate_existing=True))
+    return await uow.session.scalar(DRIVER_VEHICLE, {"driver_id": driver_id, "vehicle": vehicle})
 
 
 async def register_vehicle(uow: UnitOfWork, user: User, request: VehicleRegistration) -> DriverVehicle:

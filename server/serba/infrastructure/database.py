@@ -3,6 +3,7 @@ from enum import StrEnum
 from typing import Any, ClassVar
 from uuid import UUID, uuid4
 
+from pydantic_core import from_json
 from sqlalchemy import BigInteger, DateTime, Enum, MetaData, Select, Text, event
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.engine import AdaptedConnection
@@ -62,6 +63,7 @@ def create_engine(database_url: str, *, pool_size: int, pool_timeout_seconds: fl
         # The connection that was used last has the most statements prepared.
         pool_use_lifo=True,
         hide_parameters=True,
+        json_deserializer=from_json,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "tcp_user_timeout": TCP_USER_TIMEOUT_MILLISECONDS},
     )
     event.listen(engine.sync_engine, "connect", configure_prepared_statements)

@@ -12,6 +12,8 @@ from serba.infrastructure.unit_of_work import UnitOfWork
 
 SECRET_FIELDS = {"pin", "biometric_credential"}
 
+INSERT_KEY = insert(IdempotencyKey).on_conflict_do_nothing().returning(IdempotencyKey)
+
 
 class IdempotencyKeyReusedError(ConflictError):
     code = "idempotency_key_reused"
@@ -51,18 +53,14 @@ class Idempotency:
 
     async def claim_key(self, body: BaseModel) -> None:
         # The insert waits for a concurrent transaction with the same key to commit or roll back.
-        record = await self.uow.session.scalar(
-            insert(IdempotencyKey)
-            .values(
-                user_id=self.user_id,
-                key=self.key,
-                created_at=self.uow.now,
-                request_fingerprint=self.compute_fingerprint(body),
-                status_code=self.status_code,
-            )
-            .on_conflict_do_nothing()
-            .returning(IdempotencyKey)
-        )
+        values = {
+            "user_id": self.user_id,
+            "key": self.key,
+            "created_at": self.uow.now,
+            "request_fingerprint": self.compute_fingerprint(body),
+            "status_code": self.status_code,
+        }
+        record = await self.uow.session.scalar(INSERT_KEY, values)
         if record is None:
             await self.replay_if_repeated(body)
             # The first record expired between the two statements.

@@ -2,13 +2,18 @@ from collections.abc import Iterable
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from serba.infrastructure.database import with_row_lock
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.ledger.models import AccountType, LedgerEntry, UserAccount
 
 USER_ACCOUNT_TYPES = {AccountType.BALANCE, AccountType.HOLD, AccountType.COMMISSION_DEBT}
+
+# Lock in user_id order to prevent deadlocks.
+LOCK_ACCOUNTS = with_row_lock(
+    select(UserAccount).where(UserAccount.user_id.in_(bindparam("user_ids"))).order_by(UserAccount.user_id)
+)
 
 
 class Line(NamedTuple):
@@ -28,9 +33,8 @@ async def lock_accounts(uow: UnitOfWork, user_ids: Iterable[UUID]) -> dict[UUID,
     required_ids = set(user_ids)
     locked_accounts: dict[UUID, UserAccount] = uow.session.info.setdefault("locked_accounts", {})
     if missing_ids := required_ids - locked_accounts.keys():
-        # Lock in user_id order to prevent deadlocks.
-        statement = select(UserAccount).where(UserAccount.user_id.in_(missing_ids)).order_by(UserAccount.user_id)
-        locked_accounts |= {account.user_id: account for account in await uow.session.scalars(with_row_lock(statement))}
+        accounts = await uow.session.scalars(LOCK_ACCOUNTS, {"user_ids": list(missing_ids)})
+        locked_accounts |= {account.user_id: account for account in accounts}
     return {user_id: locked_accounts[user_id] for user_id in required_ids}
 
 

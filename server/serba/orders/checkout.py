@@ -2,7 +2,7 @@
 
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from serba.infrastructure.errors import InvalidRequestError
 from serba.infrastructure.unit_of_work import UnitOfWork
@@ -22,6 +22,11 @@ from serba.restaurants.cart import verify_cart
 from serba.users.models import User
 from serba.users.phone_numbers import normalize_phone_number
 from serba.wallet.freeze import require_no_deletion_request
+
+ORDER_ID_BY_QUOTE = select(Order.id).where(Order.quote_id == bindparam("quote_id"))
+ACTIVE_ORDERS = select(Order.id, Order.kind, Order.review_requested_at).where(
+    Order.user_id == bindparam("user_id"), IS_ACTIVE_ORDER
+)
 
 
 def build_courier_detail(quote: Quote, contacts: CourierContacts | None) -> CourierDetail | None:
@@ -90,13 +95,12 @@ def build_order(uow: UnitOfWork, customer: User, quote: Quote, request: OrderReq
 
 
 async def require_unused_quote(uow: UnitOfWork, quote_id: UUID) -> None:
-    if order_id := await uow.session.scalar(select(Order.id).where(Order.quote_id == quote_id)):
+    if order_id := await uow.session.scalar(ORDER_ID_BY_QUOTE, {"quote_id": quote_id}):
         raise errors.QuoteAlreadyUsedError(order_id=order_id)
 
 
 async def require_order_capacity(uow: UnitOfWork, customer_id: UUID, kind: OrderKind) -> None:
-    statement = select(Order.id, Order.kind, Order.review_requested_at).where(Order.user_id == customer_id)
-    active_orders = (await uow.session.execute(statement.where(IS_ACTIVE_ORDER))).all()
+    active_orders = (await uow.session.execute(ACTIVE_ORDERS, {"user_id": customer_id})).all()
     for order_id, active_kind, review_requested_at in active_orders:
         # After a breakdown the customer needs another ride before an operator has closed the first.
         if kind == active_kind == OrderKind.RIDE and review_requested_at is None:

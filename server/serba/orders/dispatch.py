@@ -17,23 +17,25 @@ from serba.orders.rules import OFFER_TIMEOUT, SEARCH_RETRY_INTERVAL, SEARCH_TIME
 from serba.orders.tracking import find_route
 from serba.orders.values import OfferStatus, OrderStatus
 
+INSERT_OFFER = insert(Offer).on_conflict_do_nothing().returning(Offer)
+
 
 async def insert_offer(uow: UnitOfWork, order: Order, driver_id: UUID, pickup_route: Route) -> Offer | None:
     """Return None when a concurrent dispatch has just given the driver another offer."""
     now = uow.now
-    statement = insert(Offer).values(
-        order_id=order.id,
-        driver_id=driver_id,
-        customer_id=order.user_id,
-        is_discounted=order.discount > 0,
-        status=OfferStatus.OPEN,
-        created_at=now,
-        expires_at=now + OFFER_TIMEOUT,
-        pickup_distance_meters=pickup_route.distance_meters,
-        pickup_duration_seconds=pickup_route.duration_seconds,
-        pickup_polyline=pickup_route.polyline,
-    )
-    return await uow.session.scalar(statement.on_conflict_do_nothing().returning(Offer))
+    values = {
+        "order_id": order.id,
+        "driver_id": driver_id,
+        "customer_id": order.user_id,
+        "is_discounted": order.discount > 0,
+        "status": OfferStatus.OPEN,
+        "created_at": now,
+        "expires_at": now + OFFER_TIMEOUT,
+        "pickup_distance_meters": pickup_route.distance_meters,
+        "pickup_duration_seconds": pickup_route.duration_seconds,
+        "pickup_polyline": pickup_route.polyline,
+    }
+    return await uow.session.scalar(INSERT_OFFER, values)
 
 
 async def offer_to_nearest_driver(uow: UnitOfWork, order: Order) -> Offer | None:

@@ -14,9 +14,24 @@ from serba.infrastructure.pagination import Page, PageRequest, fetch_newest_firs
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.ledger.models import UserAccount
 from serba.orders.driver_schemas import DailyEarnings, EarningsResponse, EarningTotals, JobEarningResponse
-from serba.orders.models import JobEarning
+from serba.orders.models import JobEarning, Order
 
 DAYS_PER_WEEK = 7
+
+JOBS_WITH_ORDERS = select(JobEarning).options(
+    joinedload(JobEarning.order, innerjoin=True).load_only(
+        Order.kind,
+        Order.vehicle,
+        Order.payment_method,
+        Order.pickup_json,
+        Order.dropoff_json,
+        Order.distance_meters,
+        Order.subtotal,
+        Order.fare,
+        Order.discount,
+        raiseload=True,
+    )
+)
 
 
 class JobAmounts(NamedTuple):
@@ -95,7 +110,6 @@ def serialize_job_earning(job: JobEarning) -> JobEarningResponse:
 
 
 async def list_job_earnings(uow: UnitOfWork, driver_id: UUID, page: PageRequest) -> Page[JobEarningResponse]:
-    statement = select(JobEarning).where(JobEarning.driver_id == driver_id)
-    statement = statement.options(joinedload(JobEarning.order, innerjoin=True))
+    statement = JOBS_WITH_ORDERS.where(JobEarning.driver_id == driver_id)
     jobs, next_cursor = await fetch_newest_first(uow.session, statement, JobEarning, page)
     return Page(items=[serialize_job_earning(job) for job in jobs], next_cursor=next_cursor)

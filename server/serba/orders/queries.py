@@ -29,6 +29,13 @@ PARTY_ORDER_BY_ID = ORDER_BY_ID.where(
 )
 ACTIVE_JOB_BY_DRIVER = ORDERS_WITH_PARTIES.where(Order.driver_id == bindparam("driver_id"), IS_ACTIVE_JOB)
 
+RECENT_DROPOFFS = (
+    select(Order.dropoff_json)
+    .where(Order.user_id == bindparam("user_id"), Order.kind == OrderKind.RIDE, Order.status == OrderStatus.COMPLETED)
+    .order_by(Order.created_at.desc())
+    .limit(RECENT_RIDE_COUNT)
+)
+
 
 def get_role(order: Order, user_id: UUID) -> OrderRole:
     return OrderRole.CUSTOMER if order.user_id == user_id else OrderRole.DRIVER
@@ -81,12 +88,7 @@ async def list_orders(
 
 async def list_frequent_destinations(uow: UnitOfWork, customer_id: UUID) -> list[FrequentDestination]:
     """Rank the drop-offs of recent completed rides by count, then by recency."""
-    dropoffs = await uow.session.scalars(
-        select(Order.dropoff_json)
-        .where(Order.user_id == customer_id, Order.kind == OrderKind.RIDE, Order.status == OrderStatus.COMPLETED)
-        .order_by(Order.created_at.desc())
-        .limit(RECENT_RIDE_COUNT)
-    )
+    dropoffs = await uow.session.scalars(RECENT_DROPOFFS, {"user_id": customer_id})
     order_counts: Counter[tuple[float, float]] = Counter()
     latest_dropoffs = {}
     for dropoff in map(Location.model_validate, dropoffs):

@@ -160,7 +160,7 @@ class OrderResponse(OrderFields):
     can_change_dropoff: bool = False
     can_rate: bool = False
     can_tip: bool = False
-    tip_options: TipOptions = TipOptions()
+    tip_options: TipOptions
     job: Job | None = None
 
 

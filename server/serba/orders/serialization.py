@@ -6,9 +6,12 @@ from serba.infrastructure.clock import get_remaining_seconds
 from serba.infrastructure.resources import Resources
 from serba.orders import rules
 from serba.orders.models import Order
-from serba.orders.schemas import FoodDetail, Handover, Job, OrderDriver, OrderFields, OrderResponse
+from serba.orders.schemas import FoodDetail, Handover, Job, OrderDriver, OrderFields, OrderResponse, TipOptions
 from serba.orders.tracking import get_driver_locations
 from serba.orders.values import OrderRole, OrderStatus, RestaurantStatus
+
+# Shared, because Pydantic would deep-copy a default value for every order.
+TIP_OPTIONS = TipOptions()
 
 
 def serialize_driver(order: Order) -> OrderDriver | None:
@@ -67,6 +70,7 @@ def serialize_order(order: Order, role: OrderRole, now: datetime) -> OrderRespon
     response = OrderResponse(
         **{name: getattr(order, name) for name in OrderFields.model_fields},
         role=role,
+        tip_options=TIP_OPTIONS,
         customer_name=order.customer.name,
         food=FoodDetail(restaurant_id=order.restaurant_id, items=order.items) if order.restaurant_id else None,
         driver=serialize_driver(order),

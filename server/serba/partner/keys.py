@@ -1,7 +1,7 @@
 import secrets
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from serba.infrastructure.errors import UnauthorizedError
@@ -13,6 +13,12 @@ from serba.restaurants.models import Restaurant
 KEY_PREFIX = "serba_partner_"
 KEY_BYTES = 32
 KEY_HINT_LENGTH = 4
+
+RESTAURANT_BY_KEY = (
+    select(Restaurant)
+    .join(PartnerKey)
+    .where(PartnerKey.key_hash == bindparam("key_hash"), PartnerKey.revoked_at.is_(None))
+)
 
 
 async def store_partner_key(uow: UnitOfWork, restaurant_id: UUID, key: str) -> None:
@@ -39,11 +45,7 @@ async def revoke_partner_keys(uow: UnitOfWork, restaurant_id: UUID) -> int:
 
 
 async def authenticate_partner(uow: UnitOfWork, key: str) -> Restaurant:
-    restaurant = await uow.session.scalar(
-        select(Restaurant)
-        .join(PartnerKey)
-        .where(PartnerKey.key_hash == compute_keyed_hash(uow.settings, key), PartnerKey.revoked_at.is_(None))
-    )
+    restaurant = await uow.session.scalar(RESTAURANT_BY_KEY, {"key_hash": compute_keyed_hash(uow.settings, key)})
     if restaurant is None:
         raise UnauthorizedError()
     return restaurant

@@ -6,7 +6,19 @@ A payment counts in the month in which it was made, and its later tip or refund 
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, Subquery, Text, cast, func, literal, select, union_all
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    Subquery,
+    Text,
+    bindparam,
+    cast,
+    func,
+    literal,
+    select,
+    union_all,
+)
 
 from serba.bills.models import BillPayment, BillPaymentStatus
 from serba.infrastructure.clock import get_day_start
@@ -19,7 +31,7 @@ from serba.wallet.models import TransactionType, WalletTransaction
 from serba.wallet.qr.models import QrPayment
 
 
-def sum_refunds(user_id: UUID, ref_id: SQLColumnExpression[UUID]) -> ColumnElement[int]:
+def sum_refunds(user_id: ColumnElement[UUID], ref_id: SQLColumnExpression[UUID]) -> ColumnElement[int]:
     refunds = select(func.coalesce(func.sum(WalletTransaction.amount), 0)).where(
         WalletTransaction.ref_id == ref_id,
         WalletTransaction.user_id == user_id,
@@ -28,7 +40,7 @@ def sum_refunds(user_id: UUID, ref_id: SQLColumnExpression[UUID]) -> ColumnEleme
     return refunds.scalar_subquery()
 
 
-def select_payments(user_id: UUID) -> Subquery:
+def select_payments(user_id: ColumnElement[UUID]) -> Subquery:
     order_amount = Order.subtotal + Order.fare - Order.discount + func.coalesce(Order.tip, 0)
     orders = select(
         cast(Order.kind, Text).label("service"),
@@ -51,26 +63,32 @@ def select_payments(user_id: UUID) -> Subquery:
     return union_all(orders, bills, qr_payments).subquery()
 
 
-async def summarize_spending(uow: UnitOfWork, user: User, month: str | None) -> SpendingSummary:
-    timezone = uow.settings.timezone
-    first_day = date.fromisoformat(f"{month}-01") if month else uow.today.replace(day=1)
-    next_first_day = (first_day + timedelta(days=31)).replace(day=1)
-    start, end = get_day_start(first_day, timezone), get_day_start(next_first_day, timezone)
-
-    payments = select_payments(user.id)
+def select_totals_by_service() -> Select[str, int, int, int]:
+    payments = select_payments(bindparam("user_id"))
     amount = func.sum(payments.c.amount).label("amount")
-    result = await uow.session.execute(
+    return (
         select(
             payments.c.service,
             amount,
             func.count().label("payment_count"),
             func.sum(payments.c.discount).label("discount"),
         )
-        .where(payments.c.created_at >= start, payments.c.created_at < end)
+        .where(payments.c.created_at >= bindparam("start"), payments.c.created_at < bindparam("end"))
         .group_by(payments.c.service)
         .order_by(amount.desc(), payments.c.service)
     )
-    rows = result.all()
+
+
+TOTALS_BY_SERVICE = select_totals_by_service()
+
+
+async def summarize_spending(uow: UnitOfWork, user: User, month: str | None) -> SpendingSummary:
+    timezone = uow.settings.timezone
+    first_day = date.fromisoformat(f"{month}-01") if month else uow.today.replace(day=1)
+    next_first_day = (first_day + timedelta(days=31)).replace(day=1)
+    start, end = get_day_start(first_day, timezone), get_day_start(next_first_day, timezone)
+
+    rows = (await uow.session.execute(TOTALS_BY_SERVICE, {"user_id": user.id, "start": start, "end": end})).all()
 
     return SpendingSummary(
         month=f"{first_day:%Y-%m}",

@@ -1,4 +1,4 @@
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.ledger.models import UserAccount
@@ -7,12 +7,14 @@ from serba.wallet.topups.models import Topup
 
 BALANCE_CAP = 20_000_000
 
+PENDING_TOPUP_AMOUNT = select(func.sum(Topup.amount)).where(
+    Topup.user_id == bindparam("user_id"),
+    Topup.status == TransactionStatus.PENDING,
+    Topup.expires_at > bindparam("now"),
+)
+
 
 async def calculate_receivable_amount(uow: UnitOfWork, account: UserAccount) -> int:
     """Return how much a top-up or an incoming transfer may add. Lock `account` first to enforce the result."""
-    pending_amount = await uow.session.scalar(
-        select(func.sum(Topup.amount)).where(
-            Topup.user_id == account.user_id, Topup.status == TransactionStatus.PENDING, Topup.expires_at > uow.now
-        )
-    )
+    pending_amount = await uow.session.scalar(PENDING_TOPUP_AMOUNT, {"user_id": account.user_id, "now": uow.now})
     return max(0, BALANCE_CAP - account.balance - account.held_amount - int(pending_amount or 0))

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -13,12 +13,24 @@ from serba.wallet.errors import DeletionPendingError, WalletFrozenError, WalletS
 from serba.wallet.models import WalletSecurity
 from serba.wallet.schemas import WalletTotals, WalletUpdateEvent
 
+LOCK_SECURITY = (
+    insert(WalletSecurity)
+    .values(user_id=bindparam("id"))
+    .on_conflict_do_update(index_elements=["user_id"], set_={"user_id": bindparam("id")})
+    .returning(WalletSecurity)
+    .execution_options(populate_existing=True, dml_strategy="orm")
+)
+DELETION_REQUEST_TIME = select(User.deletion_requested_at).where(User.id == bindparam("id"))
+WALLET_STATE = (
+    DELETION_REQUEST_TIME.add_columns(WalletSecurity)
+    .outerjoin(WalletSecurity, WalletSecurity.user_id == User.id)
+    .execution_options(populate_existing=True)
+)
+
 
 async def lock_wallet_security(session: AsyncSession, user_id: UUID) -> WalletSecurity:
     """Create the row if it is absent; the no-op update locks an existing one."""
-    statement = insert(WalletSecurity).values(user_id=user_id)
-    statement = statement.on_conflict_do_update(index_elements=["user_id"], set_={"user_id": user_id})
-    return (await session.scalars(statement.returning(WalletSecurity).execution_options(populate_existing=True))).one()
+    return (await session.scalars(LOCK_SECURITY, {"id": user_id})).one()
 
 
 def get_frozen_seconds(security: WalletSecurity | None, now: datetime) -> int:
@@ -35,18 +47,12 @@ def check_wallet_active(security: WalletSecurity | None, now: datetime) -> None:
 
 async def require_no_deletion_request(uow: UnitOfWork, user_id: UUID) -> None:
     """Call it under the wallet or driver lock, because a request may have committed during the wait for it."""
-    if await uow.session.scalar(select(User.deletion_requested_at).where(User.id == user_id)):
+    if await uow.session.scalar(DELETION_REQUEST_TIME, {"id": user_id}):
         raise DeletionPendingError()
 
 
 async def require_active_wallet(uow: UnitOfWork, user_id: UUID) -> None:
-    statement = (
-        select(User.deletion_requested_at, WalletSecurity)
-        .outerjoin(WalletSecurity, WalletSecurity.user_id == User.id)
-        .where(User.id == user_id)
-    )
-    result = await uow.session.execute(statement.execution_options(populate_existing=True))
-    deletion_requested_at, security = result.one()
+    deletion_requested_at, security = (await uow.session.execute(WALLET_STATE, {"id": user_id})).one()
     if deletion_requested_at:
         raise DeletionPendingError()
     check_wallet_active(security, uow.now)

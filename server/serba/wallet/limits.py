@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from serba.infrastructure.clock import get_day_start
 from serba.infrastructure.unit_of_work import UnitOfWork
@@ -15,15 +15,17 @@ MIN_TRANSFER_AMOUNT = 10_000
 MAX_TRANSFER_AMOUNT = 10_000_000
 DAILY_TRANSFER_LIMIT = 20_000_000
 
+SENT_AMOUNT = select(func.sum(WalletTransaction.amount)).where(
+    WalletTransaction.user_id == bindparam("user_id"),
+    WalletTransaction.type.in_([TransactionType.TRANSFER_OUT, TransactionType.WITHDRAWAL]),
+    WalletTransaction.created_at >= bindparam("start"),
+    WalletTransaction.status != TransactionStatus.FAILED,
+)
+
 
 async def calculate_remaining_daily_amount(uow: UnitOfWork, user_id: UUID) -> int:
-    statement = select(func.sum(WalletTransaction.amount)).where(
-        WalletTransaction.user_id == user_id,
-        WalletTransaction.type.in_([TransactionType.TRANSFER_OUT, TransactionType.WITHDRAWAL]),
-        WalletTransaction.created_at >= get_day_start(uow.today, uow.settings.timezone),
-        WalletTransaction.status != TransactionStatus.FAILED,
-    )
-    return DAILY_TRANSFER_LIMIT - int(await uow.session.scalar(statement) or 0)
+    parameters = {"user_id": user_id, "start": get_day_start(uow.today, uow.settings.timezone)}
+    return DAILY_TRANSFER_LIMIT - int(await uow.session.scalar(SENT_AMOUNT, parameters) or 0)
 
 
 async def get_transfer_limits(uow: UnitOfWork, user_id: UUID) -> TransferLimits:

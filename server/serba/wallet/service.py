@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
 
 from serba.infrastructure.errors import NotFoundError
@@ -11,14 +11,19 @@ from serba.wallet.freeze import get_frozen_seconds
 from serba.wallet.models import QR_TRANSFER_VARIANT, TransactionType, WalletSecurity, WalletTransaction
 from serba.wallet.schemas import TransactionResponse, WalletResponse, WalletTotals
 
+WALLET_BY_USER = (
+    select(UserAccount, WalletSecurity)
+    .outerjoin(WalletSecurity, WalletSecurity.user_id == UserAccount.user_id)
+    .where(UserAccount.user_id == bindparam("user_id"))
+)
+TRANSACTIONS = select(WalletTransaction).options(joinedload(WalletTransaction.counterparty))
+OWN_TRANSACTION = TRANSACTIONS.where(
+    WalletTransaction.id == bindparam("id"), WalletTransaction.user_id == bindparam("user_id")
+)
+
 
 async def get_wallet(uow: UnitOfWork, user_id: UUID) -> WalletResponse:
-    statement = (
-        select(UserAccount, WalletSecurity)
-        .outerjoin(WalletSecurity, WalletSecurity.user_id == UserAccount.user_id)
-        .where(UserAccount.user_id == user_id)
-    )
-    account, security = (await uow.session.execute(statement)).one()
+    account, security = (await uow.session.execute(WALLET_BY_USER, {"user_id": user_id})).one()
     is_frozen_by_operator = security is not None and security.is_frozen_by_operator
     frozen_seconds = get_frozen_seconds(security, uow.now)
     return WalletResponse(
@@ -26,11 +31,6 @@ async def get_wallet(uow: UnitOfWork, user_id: UUID) -> WalletResponse:
         status="frozen" if is_frozen_by_operator or frozen_seconds else "active",
         frozen_for_seconds=None if is_frozen_by_operator else frozen_seconds or None,
     )
-
-
-def select_transactions(user_id: UUID) -> Select[WalletTransaction]:
-    statement = select(WalletTransaction).where(WalletTransaction.user_id == user_id)
-    return statement.options(joinedload(WalletTransaction.counterparty))
 
 
 def serialize_transaction(transaction: WalletTransaction) -> TransactionResponse:
@@ -45,7 +45,7 @@ def serialize_transaction(transaction: WalletTransaction) -> TransactionResponse
 async def list_transactions(
     uow: UnitOfWork, *, user_id: UUID, types: list[TransactionType] | None, page: PageRequest
 ) -> Page[TransactionResponse]:
-    statement = select_transactions(user_id)
+    statement = TRANSACTIONS.where(WalletTransaction.user_id == user_id)
     if types:
         statement = statement.where(WalletTransaction.type.in_(types))
     transactions, next_cursor = await fetch_newest_first(uow.session, statement, WalletTransaction, page)
@@ -53,7 +53,7 @@ async def list_transactions(
 
 
 async def get_transaction(uow: UnitOfWork, *, user_id: UUID, transaction_id: UUID) -> WalletTransaction:
-    transaction = await uow.session.scalar(select_transactions(user_id).where(WalletTransaction.id == transaction_id))
+    transaction = await uow.session.scalar(OWN_TRANSACTION, {"id": transaction_id, "user_id": user_id})
     if transaction is None:
         raise NotFoundError(resource="transaction")
     return transaction

@@ -6,6 +6,7 @@ from dataclasses import astuple, dataclass
 from pathlib import Path
 
 import shapely
+from pydantic_core import from_json
 
 from serba.geo.places.areas import NamedArea
 from serba.geo.schemas import Coordinates, PlaceCategory
@@ -35,6 +36,7 @@ def write_places_file(path: Path, places: Sequence[Place], areas: Sequence[Named
 
 
 def read_places_file(path: Path) -> tuple[list[Place], list[NamedArea]]:
-    content = json.loads(path.read_bytes())
+    # Repeated categories and addresses become one string each.
+    content = from_json(path.read_bytes(), cache_strings=True)
     places = [Place(PlaceCategory(category), *fields) for category, *fields in content["places"]]
     return places, [NamedArea(name, shapely.from_wkt(wkt)) for name, wkt in content["areas"]]

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, exists, literal, or_, select, union_all
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, bindparam, exists, literal, or_, select, union_all
 
 from serba.bills.models import BillPayment, BillPaymentStatus
 from serba.deletion.models import DeletionRequest
@@ -18,7 +18,9 @@ from serba.wallet.withdrawals.models import Withdrawal
 
 
 def build_blocker_queries(
-    user_id: UUID | SQLColumnExpression[UUID], forfeit_amount: int | SQLColumnExpression[int], now: datetime
+    user_id: SQLColumnExpression[UUID],
+    forfeit_amount: SQLColumnExpression[int],
+    now: datetime | SQLColumnExpression[datetime],
 ) -> dict[BlockerType, Select[UUID, int]]:
     """Each query selects the id and the amount of its blockers."""
     orders = select(Order.id, Order.subtotal + Order.fare - Order.discount).where(IS_ACTIVE_ORDER)
@@ -44,12 +46,15 @@ def build_blocker_queries(
     }
 
 
+BLOCKER_QUERIES = build_blocker_queries(bindparam("user_id"), bindparam("forfeit_amount"), bindparam("now"))
+BLOCKERS = union_all(
+    *(query.add_columns(literal(blocker_type.value)) for blocker_type, query in BLOCKER_QUERIES.items())
+)
+
+
 async def list_blockers(uow: UnitOfWork, user_id: UUID, *, forfeit_amount: int) -> list[DeletionBlocker]:
     """One statement, so that money moving between a blocker and the balance is seen in one of them."""
-    queries = build_blocker_queries(user_id, forfeit_amount, uow.now)
-    rows = await uow.session.execute(
-        union_all(*(query.add_columns(literal(blocker_type.value)) for blocker_type, query in queries.items()))
-    )
+    rows = await uow.session.execute(BLOCKERS, {"user_id": user_id, "forfeit_amount": forfeit_amount, "now": uow.now})
     return [DeletionBlocker(type=blocker_type, amount=amount, ref_id=ref_id) for ref_id, amount, blocker_type in rows]
 
 

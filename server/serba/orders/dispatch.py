@@ -49,7 +49,7 @@ async def offer_to_nearest_driver(uow: UnitOfWork, order: Order) -> Offer | None
 
 
 async def continue_search(uow: UnitOfWork, order: Order) -> None:
-    """Take the next step of a locked order's search: wait for the open offer, make a new one or give up."""
+    """Take the next step of a locked order's search: wait for the open offer, make a new one or end the search."""
     if order.status != OrderStatus.SEARCHING or order.search_deadline is None:
         return
     if offer := await lock_open_offer(uow, Offer.order_id == order.id):

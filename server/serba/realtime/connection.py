@@ -55,6 +55,7 @@ class Connection:
     def __init__(self, websocket: WebSocket, hub: EventHub, resources: Resources, user_session: UserSession) -> None:
         self.websocket = websocket
         self.hub = hub
+        self.resources = resources
         self.user_id = user_session.user_id
         self.session_id = user_session.id
         self.location_handler = LocationHandler(resources, self.user_id)
@@ -74,6 +75,7 @@ class Connection:
         OPEN_SOCKETS.inc()
         try:
             await self.hub.subscribe(channel, self)
+            await self.check_session()
             await self.websocket.send_text(AuthOkEvent().model_dump_json())
             async with asyncio.TaskGroup() as task_group:
                 task_group.create_task(self.forward_events())
@@ -81,6 +83,12 @@ class Connection:
         finally:
             OPEN_SOCKETS.dec()
             await self.hub.unsubscribe(channel, self)
+
+    async def check_session(self) -> None:
+        """Detect a revocation whose event was published between authentication and the subscription."""
+        async with self.resources.create_session() as session:
+            if await session.get(UserSession, self.session_id) is None:
+                raise SocketClosedError(CLOSE_UNAUTHORIZED)
 
     async def forward_events(self) -> None:
         while (message := await self.outgoing_events.get()) is not None:

@@ -51,3 +51,19 @@ async def test_socket_message_above_8_kilobytes_closes(create_user, open_socket)
     await socket.send_message("ping", {"padding": "x" * 8192})
 
     assert await socket.wait_for_close_code() == 1009
+
+
+async def test_sign_out_during_socket_authentication_closes_socket(create_user, open_socket, session_app, monkeypatch):
+    user = await create_user()
+    subscribe = session_app.state.event_hub.subscribe
+
+    async def sign_out_then_subscribe(*arguments):
+        await user.post("/auth/logout")
+        await subscribe(*arguments)
+
+    monkeypatch.setattr(session_app.state.event_hub, "subscribe", sign_out_then_subscribe)
+    socket = await open_socket()
+
+    await socket.send_message("auth", {"token": user.token})
+
+    assert await socket.wait_for_close_code() == 4401

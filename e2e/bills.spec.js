@@ -103,7 +103,7 @@ test("a receipt that the phone never opened opens from the history offline", asy
   );
   await openApp(user, { route: "Wallet" });
   await (await receiptResponse).finished();
-  await pressButton(page, /Rp102\.500/);
+  await pressButton(page, /−Rp102\.500/);
 
   await setOffline(page);
   await pressButton(page, t("wallet.detail.openReceipt"));

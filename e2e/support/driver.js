@@ -10,7 +10,7 @@ export const getOnlineSwitch = (page, t) => page.getByRole("switch", { name: t("
 
 export const goOnline = async (page, t) => {
   await getOnlineSwitch(page, t).click();
-  await expect(page.getByText(t("driver.standby.online.title"))).toBeVisible();
+  await expect(getOnlineSwitch(page, t).last()).toBeChecked();
 };
 
 /** An online driver would take the next test's offers until the last location is 30 s old. */

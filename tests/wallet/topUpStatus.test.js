@@ -22,7 +22,6 @@ const renderTopup = async (fields) => {
 
 beforeEach(() => jest.useFakeTimers());
 
-
 test("copies the payment code without spaces", async () => {
   await renderTopup();
 

@@ -6,10 +6,12 @@ import i18n from "../../app/locales";
 import { createApiClient } from "./apiClient";
 import { loadApp } from "./appPage";
 import { writeContactSheets } from "./contactSheets";
+import { emulateFontScale } from "./fontScale";
 import { collectErrors, expectNamedControls } from "./pageChecks";
 import { LONG_NAME, registerUser } from "./users";
 
 const SCREENSHOT_DIRECTORY = path.join(__dirname, "../../screenshots");
+const EXTREME_FONT_SCALE = 1.3;
 
 const checkPage = async (page, errors) => {
   if (!page.isClosed()) {
@@ -25,7 +27,7 @@ const waitForRender = (page) =>
   );
 
 export const test = base.extend({
-  /** True in the small-phone project, whose scenarios use long names and large amounts. */
+  /** True in the small-phone project, whose scenarios use long names, large amounts and large text. */
   isExtreme: [false, { option: true }],
 
   /** A client without a session. Each test starts with the simulated drivers, restaurants and gateway stopped. */
@@ -38,7 +40,8 @@ export const test = base.extend({
     { auto: true },
   ],
 
-  page: async ({ page }, use) => {
+  page: async ({ page, isExtreme }, use) => {
+    if (isExtreme) await page.addInitScript(emulateFontScale, EXTREME_FONT_SCALE);
     const errors = collectErrors(page);
     await use(page);
     await checkPage(page, errors);
@@ -53,8 +56,9 @@ export const test = base.extend({
   openApp: ({ page }, use) => use((user, options) => loadApp(page, user, options)),
 
   /** Like openApp, on a second device. Resolves to that device's page. */
-  openSecondApp: async ({ browser }, use) => {
+  openSecondApp: async ({ browser, isExtreme }, use) => {
     const context = await browser.newContext();
+    if (isExtreme) await context.addInitScript(emulateFontScale, EXTREME_FONT_SCALE);
     const page = await context.newPage();
     const errors = collectErrors(page);
     await use((user, options) => loadApp(page, user, options));

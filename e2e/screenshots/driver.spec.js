@@ -73,6 +73,11 @@ test("standby and offers", async ({ page, t, api, createUser, openApp, capture }
   await goOnline(page, t);
   await captureMap({ page, capture }, "09-online");
 
+  await navigate(page, "Home");
+  await expect(page.getByText(t("home.driverOnline"))).toBeVisible();
+  await capture("09-online-home");
+  await page.getByText(t("home.driverOnline")).click();
+
   const ride = await placeRide(customer);
   await waitForOffer(driver, customer);
   await expect(page.getByTestId("offer-card")).toBeVisible();
@@ -181,6 +186,7 @@ test("earnings", async ({ page, t, createUser, openApp, capture, isExtreme }) =>
 test("loading and failure", async ({ page, t, openApp, capture }) => {
   const releaseRequests = await holdRequests(page, /^\/driver/);
   await openApp(await createDriver(), { route: "DriverMode" });
+  await waitForMap(page);
   await capture("26-loading");
   await navigate(page, "Earnings");
   await capture("27-earnings-loading");

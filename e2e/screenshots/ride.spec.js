@@ -75,7 +75,7 @@ test("note and unknown outcome", async ({ page, t, createUser, openApp, capture 
   await page.getByLabel(t("places.note.label")).fill("Pintu selatan, jaket biru");
   await captureMap(page, capture, "note");
 
-  await page.getByRole("button", { name: t("common.done") }).click();
+  await page.getByRole("button", { name: t("common.done"), exact: true }).click();
   await dropResponses(page, "/orders");
   await holdRequests(page, /^\/idempotency-keys\//);
   await getConfirmButton(page, t).click();

@@ -5,7 +5,7 @@ import { useCartStore } from "../../app/stores/cartStore";
 import { advanceTime, enterText, fakeApi, pressButton, renderScreen } from "../support";
 import { fillCart, RESTAURANT } from "./foodModels";
 
-const SEARCH_LABEL = "Search restaurants or dishes";
+const SEARCH_LABEL = "Restaurant or dish";
 
 const renderList = async (params) => {
   fakeApi.on("listRestaurants", { items: [{ ...RESTAURANT, distanceKm: 1.2, matchedDishNames: [] }] });

@@ -2,9 +2,11 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { colors, radii, spacing } from "../../constants/theme";
-import { IconBox, Text } from "../ui";
+import { BoundedText, IconBox, Text } from "../ui";
 
 const MAX_ARTWORK_SIZE = 320;
+// The header, the texts at a large font scale and the footer.
+const RESERVED_HEIGHT = 410;
 const TILE_LAYOUTS = [
   { scale: 0.42, position: { top: "6%", left: "4%", transform: [{ rotate: "-8deg" }] } },
   { scale: 0.36, position: { top: "22%", right: "0%", transform: [{ rotate: "9deg" }] } },
@@ -14,7 +16,7 @@ const TILE_LAYOUTS = [
 const WelcomePage = ({ page, isCurrent }) => {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
-  const artworkSize = Math.min(MAX_ARTWORK_SIZE, width * 0.8, height * 0.36);
+  const artworkSize = Math.min(MAX_ARTWORK_SIZE, width * 0.8, height * 0.36, height - RESERVED_HEIGHT);
 
   return (
     <View aria-hidden={!isCurrent} style={[styles.page, { width }]}>
@@ -29,9 +31,9 @@ const WelcomePage = ({ page, isCurrent }) => {
             />
           ))}
         </View>
-        <Text role="heading" variant="heading" align="center">
+        <BoundedText role="heading" variant="heading" align="center">
           {t(`auth.welcome.${page.name}.title`)}
-        </Text>
+        </BoundedText>
         <Text color="textSecondary" align="center">
           {t(`auth.welcome.${page.name}.message`)}
         </Text>

@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { colors, radii, spacing } from "../../constants/theme";
 import { useBillProducts } from "../../hooks/bills/useBillCatalogue";
 import { formatRupiah } from "../../utils/money";
-import { Card, EmptyState, QueryView, SectionHeader, Skeleton, Text } from "../ui";
+import { BoundedText, Card, EmptyState, QueryView, SectionHeader, Skeleton } from "../ui";
 
 const CARD_HEIGHT = 76;
 const SKELETON_CARD_COUNT = 6;
@@ -21,13 +21,13 @@ const ProductCard = ({ product, isLoading, isDisabled, onPress }) => {
       onPress={onPress}
       style={[styles.cell, styles.card, isLoading && styles.selectedCard, isDisabled && styles.disabledCard]}
     >
-      <Text variant="subtitle">{product.name}</Text>
+      <BoundedText variant="subtitle">{product.name}</BoundedText>
       {isLoading ? (
         <ActivityIndicator color={colors.brand} style={styles.spinner} />
       ) : (
-        <Text variant="caption" weight="medium" color="brandText">
+        <BoundedText variant="caption" weight="medium" color="brandText">
           {priceText}
-        </Text>
+        </BoundedText>
       )}
     </Card>
   );

@@ -6,11 +6,11 @@ import { formatRupiah, formatSignedRupiah } from "../../utils/money";
 import { Card, DetailRow, Divider } from "../ui";
 
 /** Lists `rows` (`{label, amount}`), then the discount and the total of the quote `option`. */
-const PriceBreakdown = ({ rows, option }) => {
+const PriceBreakdown = ({ rows, option, variant = "filled", style }) => {
   const { t } = useTranslation();
 
   return (
-    <Card variant="filled">
+    <Card variant={variant} style={style}>
       {rows.map(({ label, amount }) => (
         <DetailRow key={label} label={label} value={formatRupiah(amount)} />
       ))}

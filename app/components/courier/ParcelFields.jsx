@@ -5,7 +5,7 @@ import { spacing } from "../../constants/theme";
 import { MAX_WEIGHT_KG, MIN_WEIGHT_KG } from "../../utils/parcelForm";
 import SelectableCard from "../checkout/SelectableCard";
 import DriverNoteField from "../places/DriverNoteField";
-import { Illustration, SectionHeader, Text, TextField } from "../ui";
+import { BoundedText, Illustration, SectionHeader, TextField } from "../ui";
 
 const SIZE_ILLUSTRATIONS = { S: "envelope", M: "shoppingBags", L: "parcel" };
 const WEIGHT_LIMITS = { min: MIN_WEIGHT_KG, max: MAX_WEIGHT_KG };
@@ -24,10 +24,10 @@ const ParcelFields = ({ form }) => {
             onSelect={() => form.setValue("size", size)}
           >
             <Illustration name={illustration} size={40} style={styles.illustration} />
-            <Text variant="bodyStrong">{t(`courier.sizes.${size}.name`)}</Text>
-            <Text variant="caption" color="textSecondary">
+            <BoundedText variant="bodyStrong">{t(`courier.sizes.${size}.name`)}</BoundedText>
+            <BoundedText variant="caption" color="textSecondary">
               {t(`courier.sizes.${size}.examples`)}
-            </Text>
+            </BoundedText>
           </SelectableCard>
         ))}
       </View>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { colors, radii, shadows, spacing } from "../../constants/theme";
 import { formatRupiah } from "../../utils/money";
-import { Gradient, Text, Touchable } from "../ui";
+import { BoundedText, Gradient, Touchable } from "../ui";
 
 /** Opens Checkout. The prices of `dishes`, where given, replace those stored in `lines`. */
 const CartBar = ({ lines, dishes = [], restaurantName }) => {
@@ -22,16 +22,16 @@ const CartBar = ({ lines, dishes = [], restaurantName }) => {
     >
       <Gradient style={styles.content}>
         <View style={styles.count}>
-          <Text variant="label" weight="bold" color="brandText">
+          <BoundedText variant="label" weight="bold" color="brandText">
             {itemCount}
-          </Text>
+          </BoundedText>
         </View>
-        <Text variant="subtitle" weight="bold" color="textInverse" numberOfLines={1} style={styles.title}>
+        <BoundedText variant="subtitle" weight="bold" color="textInverse" numberOfLines={1} style={styles.title}>
           {restaurantName ?? t("food.cart.view")}
-        </Text>
-        <Text variant="subtitle" weight="bold" color="textInverse">
+        </BoundedText>
+        <BoundedText variant="subtitle" weight="bold" color="textInverse">
           {subtotal}
-        </Text>
+        </BoundedText>
       </Gradient>
     </Touchable>
   );

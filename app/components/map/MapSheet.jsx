@@ -11,7 +11,7 @@ const COLLAPSED_HEIGHT = 88;
 const MAX_INITIAL_COVERAGE = 0.6;
 // On a short screen the sheet opens lower, down to MIN_INITIAL_HEIGHT, so that a route stays readable.
 const MIN_INITIAL_MAP_HEIGHT = 210;
-const MIN_INITIAL_HEIGHT = 184;
+const MIN_INITIAL_HEIGHT = 208;
 const MIN_VISIBLE_MAP_HEIGHT = 64;
 export const INITIAL_SNAP_INDEX = 1;
 

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { formatRupiah } from "../../utils/money";
 import { formatDistance } from "../../utils/units";
@@ -13,12 +14,21 @@ const OrderPayment = ({ order }) => {
 
   return (
     <OrderSection title={t("orders.detail.payment")}>
-      <PriceBreakdown rows={[...subtotalRows, { label: fareLabel, amount: order.fare }]} option={order} />
+      <PriceBreakdown
+        rows={[...subtotalRows, { label: fareLabel, amount: order.fare }]}
+        option={order}
+        variant="plain"
+        style={styles.breakdown}
+      />
       <DetailRow label={t("checkout.paymentMethod")} value={t(`checkout.${order.paymentMethod}`)} />
       {order.promoCode && <DetailRow label={t("orders.detail.promo")} value={order.promoCode} />}
       {order.tip > 0 && <DetailRow label={t("orders.detail.tip")} value={formatRupiah(order.tip)} />}
     </OrderSection>
   );
 };
+
+const styles = StyleSheet.create({
+  breakdown: { padding: 0 },
+});
 
 export default OrderPayment;

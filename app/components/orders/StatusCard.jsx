@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { colors, radii, spacing } from "../../constants/theme";
-import { Icon, IconBox, IconButton, Text, Touchable } from "../ui";
+import { BoundedText, Icon, IconBox, IconButton, Touchable } from "../ui";
 
 /** A link to something in progress. With `onDismiss` a close button replaces the chevron. */
 const StatusCard = ({ illustration, title, details, onPress, onDismiss, style }) => {
@@ -13,12 +13,12 @@ const StatusCard = ({ illustration, title, details, onPress, onDismiss, style })
       <Touchable onPress={onPress} style={styles.content}>
         <IconBox illustration={illustration} size={42} isRound />
         <View style={styles.texts}>
-          <Text variant="bodyStrong" numberOfLines={2}>
+          <BoundedText variant="bodyStrong" numberOfLines={2}>
             {title}
-          </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          </BoundedText>
+          <BoundedText variant="caption" color="textSecondary" numberOfLines={1}>
             {details}
-          </Text>
+          </BoundedText>
         </View>
         {!onDismiss && <Icon name="chevron-forward" size={20} color="brand" />}
       </Touchable>

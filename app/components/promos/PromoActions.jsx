@@ -28,7 +28,7 @@ const PromoActions = ({ promo, onUse }) => {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  action: { flexGrow: 1, flexBasis: "45%" },
+  action: { flexGrow: 1, minWidth: "45%" },
 });
 
 export default PromoActions;

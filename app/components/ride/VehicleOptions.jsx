@@ -5,7 +5,7 @@ import { spacing } from "../../constants/theme";
 import { formatRupiah } from "../../utils/money";
 import { formatDistance, formatDuration } from "../../utils/units";
 import SelectableCard from "../checkout/SelectableCard";
-import { Illustration, Skeleton, Text } from "../ui";
+import { BoundedText, Illustration, Skeleton } from "../ui";
 
 const VEHICLES = ["motorcycle", "car"];
 // Below this window height the cards leave out their pictures, to make room for the map and the payment method.
@@ -13,17 +13,17 @@ const MIN_ILLUSTRATED_HEIGHT = 640;
 
 const Estimate = ({ option }) => (
   <>
-    <Text variant="caption" color="textSecondary">
+    <BoundedText variant="caption" color="textSecondary">
       {formatDistance(option.distanceKm)} · {formatDuration(option.durationSeconds)}
-    </Text>
+    </BoundedText>
     <View style={styles.prices}>
-      <Text variant="subtitle" weight="bold">
+      <BoundedText variant="subtitle" weight="bold">
         {formatRupiah(option.total)}
-      </Text>
+      </BoundedText>
       {option.discount > 0 && (
-        <Text aria-hidden variant="caption" color="textSecondary" style={styles.originalFare}>
+        <BoundedText aria-hidden variant="caption" color="textSecondary" style={styles.originalFare}>
           {formatRupiah(option.fare)}
-        </Text>
+        </BoundedText>
       )}
     </View>
   </>
@@ -54,24 +54,24 @@ const VehicleOptions = ({ options, selectedVehicle, onSelect }) => {
             onSelect={() => onSelect(vehicle)}
           >
             {!isCompact && <Illustration name={vehicle} size={52} style={styles.illustration} />}
-            <Text
+            <BoundedText
               variant={isCompact ? "bodyStrong" : "subtitle"}
               numberOfLines={1}
               style={isCompact && styles.compactTitle}
             >
               {t(`ride.vehicles.${vehicle}`)}
-            </Text>
+            </BoundedText>
             {option && <Estimate option={option} />}
             {option?.hasToll && (
-              <Text variant="caption" weight="medium" color="pending">
+              <BoundedText variant="caption" weight="medium" color="pending">
                 {t("ride.plusTolls")}
-              </Text>
+              </BoundedText>
             )}
             {!options && <EstimateSkeleton />}
             {isUnavailable && (
-              <Text variant="caption" color="textSecondary">
+              <BoundedText variant="caption" color="textSecondary">
                 {t("ride.vehicleUnavailable")}
-              </Text>
+              </BoundedText>
             )}
           </SelectableCard>
         );

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../constants/theme";
 import { formatRupiah } from "../../utils/money";
-import { Card, Icon, Skeleton, Text } from "../ui";
+import { BoundedText, Card, Icon, Skeleton } from "../ui";
 import SpendingBar from "./SpendingBar";
 
 const getCaption = (t, summary) => {
@@ -23,17 +23,17 @@ const SpendingCard = ({ spendingQuery }) => {
   return (
     <Card onPress={() => navigation.navigate("Spending")} style={styles.card}>
       <View style={styles.heading}>
-        <Text variant="bodyStrong" numberOfLines={1} style={styles.title}>
+        <BoundedText variant="bodyStrong" numberOfLines={1} adjustsFontSizeToFit style={styles.title}>
           {t("spending.thisMonth")}
-        </Text>
+        </BoundedText>
         {spendingQuery.isPending && <Skeleton width={72} height={14} />}
-        {summary?.total > 0 && <Text variant="bodyStrong">{formatRupiah(summary.total)}</Text>}
+        {summary?.total > 0 && <BoundedText variant="bodyStrong">{formatRupiah(summary.total)}</BoundedText>}
         <Icon name="chevron-forward" size={18} color="textSecondary" />
       </View>
       <SpendingBar services={summary?.services ?? []} total={summary?.total} />
-      <Text variant="caption" color={summary?.promoSavings ? "success" : "textSecondary"} numberOfLines={1}>
+      <BoundedText variant="caption" color={summary?.promoSavings ? "success" : "textSecondary"} numberOfLines={1}>
         {getCaption(t, summary)}
-      </Text>
+      </BoundedText>
     </Card>
   );
 };

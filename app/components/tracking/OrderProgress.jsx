@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { colors, radii, spacing } from "../../constants/theme";
 import { isFoodAtRestaurant } from "../../utils/orders";
-import { Text } from "../ui";
+import { BoundedText } from "../ui";
 
 const LATER_STEPS = ["pickup", "transit", "arrived"];
 // The number of finished steps; a half is a step in progress.
@@ -36,7 +36,7 @@ const OrderProgress = ({ order }) => {
             <View style={[styles.track, fraction > 0 && styles.startedTrack]}>
               <View style={[styles.fill, { width: `${fraction * 100}%` }]} />
             </View>
-            <Text
+            <BoundedText
               variant="caption"
               weight={fraction > 0 ? "medium" : "regular"}
               color={fraction > 0 ? "text" : "textSecondary"}
@@ -44,7 +44,7 @@ const OrderProgress = ({ order }) => {
               adjustsFontSizeToFit
             >
               {label}
-            </Text>
+            </BoundedText>
           </View>
         );
       })}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { colors, radii, spacing } from "../../constants/theme";
-import Text from "./Text";
+import BoundedText from "./BoundedText";
 
 const MAX_BAR_HEIGHT = 104;
 const MIN_BAR_HEIGHT = 4;
@@ -22,14 +22,14 @@ const BarChart = ({ bars, formatValue = String, style }) => {
               ]}
             />
           </View>
-          <Text
+          <BoundedText
             variant="caption"
             weight={isHighlighted ? "semibold" : "regular"}
             color={isHighlighted ? "brandText" : "textSecondary"}
             numberOfLines={1}
           >
             {label}
-          </Text>
+          </BoundedText>
         </View>
       ))}
     </View>

@@ -2,6 +2,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { colors, radii, shadows, spacing, TOUCH_TARGET } from "../../constants/theme";
 import { formatRupiah } from "../../utils/money";
+import BoundedText from "./BoundedText";
 import Gradient from "./Gradient";
 import Icon from "./Icon";
 import Text from "./Text";
@@ -41,14 +42,18 @@ const Button = ({
       {isPrimary && <Gradient style={styles.gradient} />}
       <View style={[styles.content, isLoading && styles.hidden]}>
         {icon && <Icon name={icon} size={18} color={labelStyle.color} />}
-        <Text
-          {...labelStyle}
-          align={priceText ? "left" : "center"}
-          style={priceText ? styles.pricedTitle : styles.title}
-        >
-          {title}
-        </Text>
-        {priceText && <Text {...labelStyle}>{priceText}</Text>}
+        {priceText ? (
+          <>
+            <BoundedText {...labelStyle} style={styles.pricedTitle}>
+              {title}
+            </BoundedText>
+            <BoundedText {...labelStyle}>{priceText}</BoundedText>
+          </>
+        ) : (
+          <Text {...labelStyle} align="center" style={styles.title}>
+            {title}
+          </Text>
+        )}
       </View>
       {isLoading && <ActivityIndicator color={colors[labelStyle.color]} style={StyleSheet.absoluteFill} />}
     </Touchable>

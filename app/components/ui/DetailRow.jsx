@@ -5,7 +5,7 @@ import Text from "./Text";
 
 const DetailRow = ({ label, value, valueColor, isStrong = false, style }) => (
   <View accessible style={[styles.row, style]}>
-    <Text variant={isStrong ? "subtitle" : "body"} color={isStrong ? "text" : "textSecondary"} style={styles.label}>
+    <Text variant={isStrong ? "subtitle" : "body"} color={isStrong ? "text" : "textSecondary"}>
       {label}
     </Text>
     <Text
@@ -21,9 +21,9 @@ const DetailRow = ({ label, value, valueColor, isStrong = false, style }) => (
 );
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: spacing.md, paddingVertical: 6 },
-  label: { maxWidth: "55%" },
-  value: { flex: 1, minWidth: 0 },
+  // A value that does not fit beside its label moves below it, so that an amount never breaks between digits.
+  row: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.md, paddingVertical: 6 },
+  value: { flexGrow: 1, flexShrink: 1 },
 });
 
 export default DetailRow;

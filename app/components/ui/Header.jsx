@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { spacing, TOUCH_TARGET } from "../../constants/theme";
 import BackButton from "./BackButton";
 import MenuButton from "./MenuButton";
-import Text from "./Text";
+import BoundedText from "./BoundedText";
 import Wordmark from "./Wordmark";
 
 const getDefaultLeading = (navigation) => {
@@ -23,9 +23,16 @@ const Header = ({ title, leading, onBack, trailing }) => {
         {leadingType === "back" && <BackButton onPress={onBack} />}
       </View>
       {title ? (
-        <Text role="heading" variant="title" weight="semibold" align="center" numberOfLines={1} style={styles.title}>
+        <BoundedText
+          role="heading"
+          variant="title"
+          weight="semibold"
+          align="center"
+          numberOfLines={1}
+          style={styles.title}
+        >
           {title}
-        </Text>
+        </BoundedText>
       ) : (
         <Wordmark />
       )}

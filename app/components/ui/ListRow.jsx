@@ -29,11 +29,11 @@ const ListRow = ({
       {leading}
       {(icon || illustration) && <IconBox icon={icon} illustration={illustration} tone={tone} />}
       <View style={styles.texts}>
-        <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
+        <Text variant="bodyStrong" color={titleColor} numberOfLines={3}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color={subtitleColor} numberOfLines={3}>
+          <Text variant="caption" color={subtitleColor} numberOfLines={4}>
             {subtitle}
           </Text>
         ) : null}

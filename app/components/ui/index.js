@@ -5,6 +5,7 @@ export { default as BackButton } from "./BackButton";
 export { default as Badge } from "./Badge";
 export { default as BarChart } from "./BarChart";
 export { default as BlockSkeleton } from "./BlockSkeleton";
+export { default as BoundedText } from "./BoundedText";
 export { default as Button } from "./Button";
 export { default as Card } from "./Card";
 export { default as CenteredMessage } from "./CenteredMessage";

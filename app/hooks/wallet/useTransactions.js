@@ -10,7 +10,8 @@ export const TRANSACTION_TYPES_BY_FILTER = {
   payments: ["payment"],
   refunds: ["refund"],
   tips: ["tip"],
-  earnings: ["earning", "commission", "withdrawal"],
+  earnings: ["earning", "commission"],
+  withdrawals: ["withdrawal"],
 };
 
 export const useTransactions = (filter) => {

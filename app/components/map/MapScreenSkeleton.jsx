@@ -1,10 +1,10 @@
 import { radii } from "../../constants/theme";
-import Map from "../map/Map";
-import MapScreen from "../map/MapScreen";
 import { Skeleton } from "../ui";
+import Map from "./Map";
+import MapScreen from "./MapScreen";
 
-const TrackingSkeleton = () => (
-  <MapScreen map={<Map />}>
+const MapScreenSkeleton = ({ leading }) => (
+  <MapScreen leading={leading} map={<Map />}>
     <Skeleton width="70%" height={26} />
     <Skeleton width="50%" height={18} />
     <Skeleton height={27} />
@@ -14,4 +14,4 @@ const TrackingSkeleton = () => (
   </MapScreen>
 );
 
-export default TrackingSkeleton;
+export default MapScreenSkeleton;

@@ -102,7 +102,6 @@ test("a PIN reset blocks transfers for 24 hours", async ({ page, t, createUser, 
   await expectText(page, t("auth.code.notReceived"));
   await page.getByLabel(t("auth.code.label")).fill(await getSmsCode(sender.phone));
   await pressButton(page, t("common.done"));
-  await confirmPayment(page, t("payments.transfer.send"), NEW_PIN);
 
   await expectText(page, t("errors.payouts_blocked", { remainingSeconds: 24 * 3600 }));
 });

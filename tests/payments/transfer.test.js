@@ -121,6 +121,15 @@ test("a frozen wallet shows the remaining time in place of the keypad", async ()
   expect(screen.queryByRole("button", { name: "1" })).toBeNull();
 });
 
+test("a payout block is reported before the PIN is asked", async () => {
+  fakeApi.on("getWallet", { balance: 200_000, status: "active", payoutsBlockedForSeconds: 7200 });
+
+  await submitAmount("50.000");
+
+  expect(await screen.findByText(/try again in 2 h/)).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Send, Rp50.000" })).toBeDisabled();
+});
+
 test("a user without a PIN creates one and the transfer continues", async () => {
   fakeApi.on("getProfile", { ...TEST_USER, hasPin: false });
   fakeApi.on("setPin");

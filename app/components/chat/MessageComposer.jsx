@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { colors, radii, spacing } from "../../constants/theme";
-import { ChipRow, IconButton, Input } from "../ui";
+import { ChipRow, Input } from "../ui";
+import SendButton from "./SendButton";
 
 const MAX_MESSAGE_LENGTH = 500;
 const QUICK_REPLIES = {
@@ -48,15 +49,7 @@ const MessageComposer = ({ order, onSend }) => {
           maxLength={MAX_MESSAGE_LENGTH}
           style={styles.input}
         />
-        <IconButton
-          icon="send"
-          size={18}
-          label={t("chat.send")}
-          color="textInverse"
-          isDisabled={!text}
-          onPress={sendDraft}
-          style={text ? styles.enabledButton : styles.disabledButton}
-        />
+        <SendButton label={t("chat.send")} isDisabled={!text} onPress={sendDraft} />
       </View>
     </>
   );
@@ -72,8 +65,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     backgroundColor: colors.fill,
   },
-  enabledButton: { backgroundColor: colors.brand },
-  disabledButton: { backgroundColor: colors.inputBorder },
 });
 
 export default MessageComposer;

@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { colors, spacing, TOUCH_TARGET } from "../../constants/theme";
 import { useIsOffline } from "../../hooks/useIsOffline";
-import { IconButton } from "../ui";
+import SendButton from "../chat/SendButton";
 import MessageField from "./MessageField";
 import SubmissionNotice from "./SubmissionNotice";
 
@@ -25,14 +25,7 @@ const ReplyComposer = ({ reply }) => {
         {reply.submission.isPending ? (
           <ActivityIndicator aria-label={t("common.loading")} color={colors.brand} style={styles.spinner} />
         ) : (
-          <IconButton
-            variant="tinted"
-            icon="send"
-            size={18}
-            label={t("help.send")}
-            isDisabled={!reply.hasText || isOffline}
-            onPress={reply.send}
-          />
+          <SendButton label={t("help.send")} isDisabled={!reply.hasText || isOffline} onPress={reply.send} />
         )}
       </View>
     </>

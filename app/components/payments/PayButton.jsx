@@ -3,24 +3,27 @@ import { useWallet } from "../../hooks/wallet/useWallet";
 import { Button } from "../ui";
 import PaymentNotice from "./PaymentNotice";
 
-/** The button of a review, under the notice of `payment`. A balance below `total` is reported before the PIN is asked. */
+const getWalletError = ({ balance, payoutsBlockedForSeconds }, total) => {
+  if (payoutsBlockedForSeconds)
+    return { code: "payouts_blocked", details: { remainingSeconds: payoutsBlockedForSeconds } };
+  return balance < total ? { code: "insufficient_balance", details: { missingAmount: total - balance } } : null;
+};
+
+/** The button of a review, under the notice of `payment`. A payout block or a low balance is reported before the PIN. */
 const PayButton = ({ title, total, payment, onPress, onNavigate }) => {
   const isOffline = useIsOffline();
-  const balance = useWallet().data?.balance;
+  const wallet = useWallet().data;
   // The payment's own debit can arrive on the socket before its response.
-  const balanceError =
-    balance < total && !payment.isPending
-      ? { code: "insufficient_balance", details: { missingAmount: total - balance } }
-      : null;
+  const walletError = wallet && !payment.isPending ? getWalletError(wallet, total) : null;
 
   return (
     <>
-      <PaymentNotice payment={{ ...payment, error: payment.error ?? balanceError }} onNavigate={onNavigate} />
+      <PaymentNotice payment={{ ...payment, error: payment.error ?? walletError }} onNavigate={onNavigate} />
       <Button
         title={title}
         price={total}
         isLoading={payment.isPending}
-        isDisabled={isOffline || balanceError !== null}
+        isDisabled={isOffline || walletError !== null}
         onPress={onPress}
       />
     </>

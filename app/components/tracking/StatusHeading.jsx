@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../constants/theme";
 import { formatOrderHint, formatOrderStatus, getOrderIllustration } from "../../utils/orders";
-import { Text } from "../ui";
+import { BoundedText } from "../ui";
 import ArrivalTime from "./ArrivalTime";
 import SearchIndicator from "./SearchIndicator";
 
@@ -13,12 +13,12 @@ const StatusHeading = ({ order, updatedAt }) => {
   return (
     <View style={styles.row}>
       <View style={styles.texts}>
-        <Text role="heading" variant="title">
+        <BoundedText role="heading" variant="title">
           {formatOrderStatus(order)}
-        </Text>
-        <Text variant="label" weight="regular" color="textSecondary" numberOfLines={2}>
+        </BoundedText>
+        <BoundedText variant="label" weight="regular" color="textSecondary" numberOfLines={2}>
           {formatOrderHint(order)}
-        </Text>
+        </BoundedText>
       </View>
       {order.status === "searching" ? (
         <SearchIndicator illustration={getOrderIllustration(order)} deadlineMs={updatedAt + remainingSeconds * 1000} />

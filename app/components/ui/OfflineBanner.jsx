@@ -5,7 +5,7 @@ import { colors, spacing } from "../../constants/theme";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { formatUpdatedAt } from "../../utils/dates";
 import Icon from "./Icon";
-import Text from "./Text";
+import BoundedText from "./BoundedText";
 
 /** Renders nothing while the device is online. */
 const OfflineBanner = ({ updatedAt, style }) => {
@@ -16,12 +16,12 @@ const OfflineBanner = ({ updatedAt, style }) => {
   return (
     <View accessible role="alert" aria-live="polite" style={[styles.banner, style]}>
       <Icon name="cloud-offline-outline" color="textInverse" />
-      <Text variant="label" weight="regular" color="textInverse" style={styles.message}>
-        <Text variant="label" weight="semibold" color="textInverse">
+      <BoundedText variant="label" weight="regular" color="textInverse" style={styles.message}>
+        <BoundedText variant="label" weight="semibold" color="textInverse">
           {t("common.offline")}
-        </Text>
+        </BoundedText>
         {updatedAt ? ` ${formatUpdatedAt(updatedAt)}` : null}
-      </Text>
+      </BoundedText>
     </View>
   );
 };

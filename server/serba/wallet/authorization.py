@@ -1,9 +1,8 @@
-from serba.infrastructure.clock import get_remaining_seconds
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.users.models import User
 from serba.wallet.biometrics import verify_credential
 from serba.wallet.errors import DeletionPendingError, PayoutsBlockedError
-from serba.wallet.freeze import check_wallet_active
+from serba.wallet.freeze import check_wallet_active, get_payout_block_seconds
 from serba.wallet.models import WalletSecurity
 from serba.wallet.pins import verify_pin
 
@@ -16,8 +15,8 @@ async def authorize_payout(
         raise DeletionPendingError()
     security = await uow.session.get(WalletSecurity, user.id)
     check_wallet_active(security, uow.now)
-    if security and security.payouts_blocked_until and security.payouts_blocked_until > uow.now:
-        raise PayoutsBlockedError(remaining_seconds=get_remaining_seconds(security.payouts_blocked_until, uow.now))
+    if remaining_seconds := get_payout_block_seconds(security, uow.now):
+        raise PayoutsBlockedError(remaining_seconds=remaining_seconds)
 
     if pin is not None:
         await verify_pin(uow, user, pin)

@@ -38,6 +38,12 @@ def get_frozen_seconds(security: WalletSecurity | None, now: datetime) -> int:
     return get_remaining_seconds(security.frozen_until, now) if security and security.frozen_until else 0
 
 
+def get_payout_block_seconds(security: WalletSecurity | None, now: datetime) -> int:
+    """Return the time left of the payout block after a PIN reset, or 0."""
+    blocked_until = security.payouts_blocked_until if security else None
+    return get_remaining_seconds(blocked_until, now) if blocked_until else 0
+
+
 def check_wallet_active(security: WalletSecurity | None, now: datetime) -> None:
     if security and security.is_frozen_by_operator:
         raise WalletSuspendedError()

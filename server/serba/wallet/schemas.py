@@ -20,6 +20,8 @@ class WalletResponse(WalletTotals):
     status: Literal["active", "frozen"]
     # Null while the wallet is active, and for an operator's freeze, which has no end time.
     frozen_for_seconds: int | None
+    # The time left of the payout block after a PIN reset; null without one.
+    payouts_blocked_for_seconds: int | None
 
 
 class WalletUpdateEvent(Event):

@@ -7,7 +7,7 @@ from serba.infrastructure.errors import NotFoundError
 from serba.infrastructure.pagination import Page, PageRequest, fetch_newest_first
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.ledger.models import UserAccount
-from serba.wallet.freeze import get_frozen_seconds
+from serba.wallet.freeze import get_frozen_seconds, get_payout_block_seconds
 from serba.wallet.models import QR_TRANSFER_VARIANT, TransactionType, WalletSecurity, WalletTransaction
 from serba.wallet.schemas import TransactionResponse, WalletResponse, WalletTotals
 
@@ -30,6 +30,7 @@ async def get_wallet(uow: UnitOfWork, user_id: UUID) -> WalletResponse:
         **dict(WalletTotals.model_validate(account)),
         status="frozen" if is_frozen_by_operator or frozen_seconds else "active",
         frozen_for_seconds=None if is_frozen_by_operator else frozen_seconds or None,
+        payouts_blocked_for_seconds=get_payout_block_seconds(security, uow.now) or None,
     )
 
 

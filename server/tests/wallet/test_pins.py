@@ -177,6 +177,14 @@ async def test_reset_blocks_every_payout(payer, payee, send_transfer, request_wi
     assert {response.json()["code"] for response in responses} == {"payouts_blocked"}
 
 
+async def test_wallet_reports_remaining_payout_block(payer, reset_pin, clock):
+    await reset_pin(payer)
+
+    clock.advance(hours=23)
+
+    assert (await payer.get_wallet())["payoutsBlockedForSeconds"] == 3600
+
+
 async def test_payout_block_ends_after_24_hours(payer, payee, send_transfer, reset_pin, clock):
     await reset_pin(payer)
 

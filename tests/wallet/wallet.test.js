@@ -133,12 +133,16 @@ describe("history", () => {
     expect(await screen.findAllByRole("heading", { name: /Today|Yesterday/ })).toHaveLength(2);
   });
 
-  test("the Transfers filter requests both directions", async () => {
+  test("the Transfers filter requests both directions and withdrawals", async () => {
     await renderHistory();
 
     await pressButton("Transfers");
 
-    expect(fakeApi.getRequests("listTransactions").at(-1).query.type).toEqual(["transfer_in", "transfer_out"]);
+    expect(fakeApi.getRequests("listTransactions").at(-1).query.type).toEqual([
+      "transfer_in",
+      "transfer_out",
+      "withdrawal",
+    ]);
   });
 
   test("loads the next page at the end of the list", async () => {

@@ -6,7 +6,7 @@ import { BILL_CATEGORIES } from "../../constants/billCategories";
 import { formatCustomerNumber } from "../../utils/customerNumbers";
 import { formatDayLabel } from "../../utils/dates";
 import { formatRupiah } from "../../utils/money";
-import { ListRow, Text } from "../ui";
+import { BoundedText, ListRow } from "../ui";
 import { getBillTitle } from "./describeBill";
 
 const STATUS_COLORS = { pending: "pending", success: "success", refunded: "textSecondary" };
@@ -25,12 +25,12 @@ const BillPaymentRow = ({ payment }) => {
       onPress={() => navigation.navigate("BillReceipt", { paymentId: payment.id })}
       trailing={
         <View>
-          <Text variant="bodyStrong" align="right">
+          <BoundedText variant="bodyStrong" align="right">
             {formatRupiah(payment.total)}
-          </Text>
-          <Text variant="caption" color={STATUS_COLORS[payment.status]} align="right">
+          </BoundedText>
+          <BoundedText variant="caption" color={STATUS_COLORS[payment.status]} align="right">
             {t(`bills.statuses.${payment.status}`)}
-          </Text>
+          </BoundedText>
         </View>
       }
     />

@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { spacing, TOUCH_TARGET } from "../../constants/theme";
 import BackButton from "./BackButton";
-import MenuButton from "./MenuButton";
 import BoundedText from "./BoundedText";
+import MenuButton from "./MenuButton";
 import Wordmark from "./Wordmark";
 
 const getDefaultLeading = (navigation) => {

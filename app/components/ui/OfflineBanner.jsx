@@ -4,8 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { colors, spacing } from "../../constants/theme";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { formatUpdatedAt } from "../../utils/dates";
-import Icon from "./Icon";
 import BoundedText from "./BoundedText";
+import Icon from "./Icon";
 
 /** Renders nothing while the device is online. */
 const OfflineBanner = ({ updatedAt, style }) => {

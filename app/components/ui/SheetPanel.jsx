@@ -5,9 +5,9 @@ import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, radii, spacing } from "../../constants/theme";
+import BoundedText from "./BoundedText";
 import IconButton from "./IconButton";
 import SheetGrabber from "./SheetGrabber";
-import BoundedText from "./BoundedText";
 import { useSheetDrag } from "./useSheetDrag";
 
 /** The surface of a ModalSheet. Dragging its header down closes it. */

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { tones } from "../../constants/theme";
 import { formatTime } from "../../utils/dates";
-import { ListRow, Text } from "../ui";
+import { BoundedText, ListRow } from "../ui";
 import { describeTransaction } from "./describeTransaction";
 
 const TransactionRow = ({ transaction, onSelect }) => {
@@ -27,13 +27,17 @@ const TransactionRow = ({ transaction, onSelect }) => {
       onPress={() => onSelect(transaction.id)}
       trailing={
         <View style={styles.amount}>
-          <Text variant="bodyStrong" color={amountColor} style={transaction.status === "failed" && styles.voidAmount}>
+          <BoundedText
+            variant="bodyStrong"
+            color={amountColor}
+            style={transaction.status === "failed" && styles.voidAmount}
+          >
             {amountText}
-          </Text>
+          </BoundedText>
           {!isSuccessful && (
-            <Text variant="caption" color={tones[statusTone].foreground}>
+            <BoundedText variant="caption" color={tones[statusTone].foreground}>
               {statusText}
-            </Text>
+            </BoundedText>
           )}
         </View>
       }

@@ -6,12 +6,11 @@ import { WALLET_KEY } from "./useWallet";
 export const TRANSACTION_TYPES_BY_FILTER = {
   all: undefined,
   topups: ["topup"],
-  transfers: ["transfer_in", "transfer_out"],
+  transfers: ["transfer_in", "transfer_out", "withdrawal"],
   payments: ["payment"],
   refunds: ["refund"],
   tips: ["tip"],
   earnings: ["earning", "commission"],
-  withdrawals: ["withdrawal"],
 };
 
 export const useTransactions = (filter) => {

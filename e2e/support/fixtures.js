@@ -8,7 +8,7 @@ import { loadApp } from "./appPage";
 import { writeContactSheets } from "./contactSheets";
 import { emulateFontScale } from "./fontScale";
 import { collectErrors, expectNamedControls } from "./pageChecks";
-import { LONG_NAME, registerUser } from "./users";
+import { cancelRemainingOrders, LONG_NAME, registerUser } from "./users";
 
 const SCREENSHOT_DIRECTORY = path.join(__dirname, "../../screenshots");
 const EXTREME_FONT_SCALE = 1.3;
@@ -36,6 +36,7 @@ export const test = base.extend({
       const api = createApiClient();
       await api.put("/dev/simulation", { isEnabled: false });
       await use(api);
+      await cancelRemainingOrders();
     },
     { auto: true },
   ],

@@ -6,6 +6,7 @@ export const TEST_PIN = "147258";
 export const LONG_NAME = "Raden Ayu Kusumawardhani Prameswari Notonegoro";
 
 const anonymousApi = createApiClient();
+const registeredApis = [];
 
 export const createPhoneNumber = () => `+62812${randomInt(10_000_000, 100_000_000)}`;
 
@@ -14,5 +15,16 @@ export const getSmsCode = async (phone) => (await anonymousApi.get(`/dev/sms?pho
 /** Registers a user and opens a session. `pin: null` sets no PIN. An existing `phone` only gets a new session. */
 export const registerUser = async ({ name, phone = createPhoneNumber(), balance = 0, pin = TEST_PIN }) => {
   const { token, user } = await anonymousApi.post("/dev/users", { phone, name, balance, pin });
-  return { ...user, token, pin, api: createApiClient(token) };
+  const api = createApiClient(token);
+  registeredApis.push(api);
+  return { ...user, token, pin, api };
+};
+
+/** Cancels what it can of the registered users' orders, which would otherwise be offered to the next test's driver. */
+export const cancelRemainingOrders = async () => {
+  for (const api of registeredApis.splice(0)) {
+    const { status, body } = await api.send("GET", "/orders?state=active");
+    const orders = status === 200 ? body.items : [];
+    for (const order of orders) await api.send("POST", `/orders/${order.id}/cancel`, {});
+  }
 };

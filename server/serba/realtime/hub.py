@@ -47,6 +47,7 @@ class EventHub:
 
     async def subscribe(self, channel_name: str, subscriber: Subscriber) -> None:
         """Return once Redis has confirmed the subscription, so that no later event is missed."""
+        await asyncio.wait_for(self.is_ready.wait(), SUBSCRIBE_TIMEOUT_SECONDS)
         if self.pubsub is None:
             raise RedisError("The hub has no subscription connection")
         channel = self.get_redis_key(channel_name)
@@ -91,6 +92,7 @@ class EventHub:
                     self.dispatch_message(message["type"], message["channel"], message["data"])
         finally:
             self.pubsub = None
+            self.is_ready.clear()
             self.report_event_loss()
 
     def report_event_loss(self) -> None:

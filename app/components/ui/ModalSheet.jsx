@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
   sheet: { flexShrink: 1 },
   body: { flexGrow: 0, flexShrink: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
 });
 
 export default ModalSheet;

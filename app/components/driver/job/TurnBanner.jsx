@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { colors, radii, shadows, spacing } from "../../../constants/theme";
 import { useOrderRoute } from "../../../hooks/orders/useOrderRoute";
 import { formatDuration } from "../../../utils/units";
-import { Icon, ListRow, ModalSheet, Text, Touchable } from "../../ui";
+import { BoundedText, Icon, ListRow, ModalSheet, Text, Touchable } from "../../ui";
 import { describeRouteStep, formatMeters } from "./describeRouteStep";
 
 const RouteStepsSheet = ({ route, onClose }) => {
@@ -45,12 +45,12 @@ const TurnBanner = ({ order }) => {
       >
         <Icon name={icon} size={28} color="textInverse" />
         <View style={styles.texts}>
-          <Text variant="subtitle" weight="bold" color="textInverse">
+          <BoundedText variant="subtitle" weight="bold" color="textInverse">
             {distance}
-          </Text>
-          <Text variant="label" color="textInverse" numberOfLines={2}>
+          </BoundedText>
+          <BoundedText variant="label" color="textInverse" numberOfLines={3}>
             {instruction}
-          </Text>
+          </BoundedText>
         </View>
         <Icon name="list" color="textInverse" />
       </Touchable>

@@ -1,7 +1,5 @@
-import { expect, getSmsCode, test } from "./support";
+import { expect, getSmsCode, pressButton, test } from "./support";
 import { advanceOrder, createDriver, placeRide } from "./support/orders";
-
-const pressButton = (page, name) => page.getByRole("button", { name }).last().click();
 
 test("a deletion request signs out, and signing in again cancels it", async ({ page, t, createUser, openApp }) => {
   const user = await createUser({ balance: 7_500 });

@@ -1,7 +1,6 @@
-import { dropResponses, enterPin, expect, setOffline, test } from "./support";
+import { dropResponses, enterPin, expect, pressButton, setOffline, test } from "./support";
 import { buyElectricityToken, createCustomerNumber } from "./support/bills";
 
-const pressButton = (page, name) => page.getByRole("button", { name }).click();
 const getBalance = async (user) => (await user.api.get("/wallet")).balance;
 
 const payReviewedBill = async (page, t) => {

@@ -1,7 +1,6 @@
-import { expect, test } from "./support";
+import { expect, pressButton, test } from "./support";
 import { getFeaturedTitle, getVideoPosition, pausePlayback, savePosition, waitForPlaybackPast } from "./support/dramas";
 
-const pressButton = (page, name) => page.getByRole("button", { name }).click();
 const closePlayer = (page, t) => page.getByRole("button", { name: t("common.back"), exact: true }).click();
 
 const openFirstEpisode = async (page, t) => {

@@ -1,7 +1,6 @@
-import { expect, navigate, test } from "./support";
+import { expect, getButton, navigate, test } from "./support";
 import {
   chooseLicencePhoto,
-  getButton,
   getOnlineSwitch,
   goOffline,
   goOnline,

@@ -1,5 +1,4 @@
-import { expect, navigate, test } from "./support";
-import { getButton } from "./support/driver";
+import { expect, getButton, navigate, test } from "./support";
 import { runAsOperator, runRecordAction } from "./support/operator";
 import { advanceOrder, createDriver, placeRide } from "./support/orders";
 

@@ -1,12 +1,10 @@
-import { dropResponses, enterPin, expect, getSmsCode, test, TEST_PIN } from "./support";
+import { dropResponses, enterPin, expect, expectText, getSmsCode, pressButton, test, TEST_PIN } from "./support";
 import {
   confirmPayment,
   enableBiometrics,
-  expectText,
   fillTransfer,
   fillWithdrawal,
   getSampleQrCodes,
-  pressButton,
   simulateDevice,
   WRONG_PIN,
 } from "./support/payments";

@@ -1,5 +1,5 @@
-import { createPhoneNumber, expect, navigate, test } from "./support";
-import { getButton, goOffline } from "./support/driver";
+import { createPhoneNumber, expect, getButton, navigate, test } from "./support";
+import { goOffline } from "./support/driver";
 import { GAMBIR_STATION, GRAND_INDONESIA } from "./support/location";
 import { runAsOperator } from "./support/operator";
 import { advanceOrder, createDriver, placeRide, sendDriverLocation } from "./support/orders";

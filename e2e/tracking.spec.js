@@ -1,11 +1,10 @@
-import { dropResponses, expect, setOffline, test } from "./support";
+import { dropResponses, expect, getButton, setOffline, test } from "./support";
 import { choosePlace, GAMBIR_STATION, GRAND_INDONESIA } from "./support/location";
 import { advanceOrder, createDriver, placeFoodOrder, placeParcel, placeRide, sendChatMessage } from "./support/orders";
 import { API_URL } from "./support/servers";
 
 const SIMULATED_LEG = { timeout: 90_000 };
 
-const getButton = (page, name) => page.getByRole("button", { name });
 const getHeading = (page, name) => page.getByRole("heading", { name });
 const getOrderRoute = (route, order) => ({ route, params: { orderId: order.id } });
 

@@ -1,6 +1,4 @@
-import { dropResponses, expect, setOffline, test } from "./support";
-
-const pressButton = (page, name) => page.getByRole("button", { name }).click();
+import { dropResponses, expect, pressButton, setOffline, test } from "./support";
 
 const submitTopup = async (page, amountText) => {
   await page.getByLabel("Amount").fill(amountText);

@@ -1,23 +1,30 @@
 import { randomUUID } from "node:crypto";
 
-import { expect, failRequests, holdRequests, navigate, rewriteResponses, setOffline, test } from "../support";
+import {
+  expect,
+  expectText,
+  failRequests,
+  holdRequests,
+  navigate,
+  pressButton,
+  rewriteResponses,
+  setOffline,
+  test,
+} from "../support";
 
 const STATUS_PATH = "/me/deletion-request";
 const SPENDING_PATH = "/wallet/spending";
 
-const waitForText = (page, text) => expect(page.getByText(text).last()).toBeVisible();
-const pressButton = (page, name) => page.getByRole("button", { name }).last().click();
-
 test("account", async ({ page, t, createUser, openApp, capture }) => {
   const user = await createUser({ balance: 7_500 });
   await openApp(user, { route: "Account" });
-  await waitForText(page, t("account.profile.addEmail"));
+  await expectText(page, t("account.profile.addEmail"));
   await capture("account");
 
   await pressButton(page, t("account.profile.edit"));
   await page.getByLabel(t("auth.profile.email")).fill("sari@");
   await pressButton(page, t("common.save"));
-  await waitForText(page, t("auth.profile.emailInvalid"));
+  await expectText(page, t("auth.profile.emailInvalid"));
   await capture("edit-profile");
   await pressButton(page, t("common.back"));
   await pressButton(page, t("account.profile.discard.confirm"));
@@ -26,14 +33,14 @@ test("account", async ({ page, t, createUser, openApp, capture }) => {
   await pressButton(page, t("account.export.title"));
   await page.getByRole("button", { name: t("account.deletion.title") }).scrollIntoViewIfNeeded();
   await page.mouse.wheel(0, 2000);
-  await waitForText(page, t("account.export.preparing"));
+  await expectText(page, t("account.export.preparing"));
   await capture("account-exporting");
 
   await pressButton(page, t("account.deletion.title"));
   await page.getByRole("switch", { name: t("account.deletion.forfeit.title", { amount: 7_500 }) }).click();
   await capture("deletion-forfeit");
   await pressButton(page, t("account.deletion.submit"));
-  await waitForText(page, t("account.deletion.confirm.title"));
+  await expectText(page, t("account.deletion.confirm.title"));
   await capture("deletion-confirmation");
 });
 
@@ -43,7 +50,7 @@ test("deletion blocked", async ({ page, t, isExtreme, createUser, openApp, captu
     blockers: [...status.blockers, { type: "active_order", amount: 20_000, refId: randomUUID() }],
   }));
   await openApp(await createUser({ balance: isExtreme ? 20_000_000 : 248_500 }), { route: "DeleteAccount" });
-  await waitForText(page, t("account.deletion.blockers.title"));
+  await expectText(page, t("account.deletion.blockers.title"));
   await capture("deletion-blocked");
 });
 
@@ -51,7 +58,7 @@ test("deletion pending", async ({ page, t, createUser, openApp, capture }) => {
   const user = await createUser();
   await user.api.post(STATUS_PATH, {});
   await openApp(await createUser({ phone: user.phone }));
-  await waitForText(page, t("account.deletion.pending.titleWithDate", { date: "" }));
+  await expectText(page, t("account.deletion.pending.titleWithDate", { date: "" }));
   await capture("deletion-pending");
 });
 
@@ -70,28 +77,28 @@ test("spending", async ({ page, t, isExtreme, createUser, openApp, capture }) =>
     })),
   }));
   await openApp(await createUser({ balance: 248_500 }), { route: "Wallet" });
-  await waitForText(page, t("spending.saved", { amount: 47_500 * factor }));
+  await expectText(page, t("spending.saved", { amount: 47_500 * factor }));
   await capture("spending-card");
 
   await pressButton(page, t("spending.thisMonth"));
-  await waitForText(page, t("spending.total"));
+  await expectText(page, t("spending.total"));
   await capture("spending");
 
   await setOffline(page);
-  await waitForText(page, t("common.offline"));
+  await expectText(page, t("common.offline"));
   await page.getByText(t("spending.definition")).scrollIntoViewIfNeeded();
   await capture("spending-offline");
 });
 
 test("empty, loading and failed", async ({ page, t, createUser, openApp, capture }) => {
   await openApp(await createUser(), { route: "Spending" });
-  await waitForText(page, t("spending.none"));
+  await expectText(page, t("spending.none"));
   await capture("spending-empty");
 
   await failRequests(page, STATUS_PATH);
   await navigate(page, "DeleteAccount");
   await expect(page.getByRole("progressbar").last()).toBeVisible();
   await capture("deletion-loading");
-  await waitForText(page, t("common.loadFailed"));
+  await expectText(page, t("common.loadFailed"));
   await capture("deletion-failed");
 });

@@ -5,12 +5,11 @@ import {
   getSmsCode,
   holdRequests,
   LONG_NAME,
+  pressButton,
   setOffline,
   test,
   TEST_PIN,
 } from "../support";
-
-const pressButton = (page, name) => page.getByRole("button", { name, exact: true }).click();
 
 const captureAfterText = async (page, capture, text, name) => {
   await expect(page.getByText(text).first()).toBeVisible();
@@ -19,9 +18,9 @@ const captureAfterText = async (page, capture, text, name) => {
 
 const requestCode = async (page, t) => {
   const phone = createPhoneNumber();
-  await pressButton(page, t("auth.welcome.skip"));
+  await pressButton(page, t("auth.welcome.skip"), { exact: true });
   await page.getByLabel(t("auth.phone.label")).fill(phone.slice(3));
-  await pressButton(page, t("auth.phone.submit"));
+  await pressButton(page, t("auth.phone.submit"), { exact: true });
   await expect(page.getByLabel(t("auth.code.label"))).toBeVisible();
   return getSmsCode(phone);
 };
@@ -31,17 +30,17 @@ test("welcome", async ({ page, t, openApp, capture }) => {
   for (const name of ["rides", "deliveries", "wallet"]) {
     await expect(page.getByRole("heading", { name: t(`auth.welcome.${name}.title`) })).toBeInViewport({ ratio: 1 });
     await capture(`welcome-${name}`);
-    await pressButton(page, t(name === "wallet" ? "auth.welcome.start" : "common.continue"));
+    await pressButton(page, t(name === "wallet" ? "auth.welcome.start" : "common.continue"), { exact: true });
   }
 });
 
 test("phone entry", async ({ page, t, openApp, capture }) => {
   await openApp();
-  await pressButton(page, t("auth.welcome.skip"));
+  await pressButton(page, t("auth.welcome.skip"), { exact: true });
   await captureAfterText(page, capture, t("auth.phone.title"), "phone");
 
   await page.getByLabel(t("auth.phone.label")).fill("812");
-  await pressButton(page, t("auth.phone.submit"));
+  await pressButton(page, t("auth.phone.submit"), { exact: true });
   await captureAfterText(page, capture, t("errors.invalid_phone_number"), "phone-invalid");
 
   await page.getByLabel(t("auth.phone.label")).fill("0895 3450 01234");
@@ -50,10 +49,10 @@ test("phone entry", async ({ page, t, openApp, capture }) => {
 
   await setOffline(page, false);
   await holdRequests(page, "/auth/code");
-  await pressButton(page, t("auth.phone.submit"));
+  await pressButton(page, t("auth.phone.submit"), { exact: true });
   await capture("phone-submitting");
 
-  await pressButton(page, t("auth.privacy.title"));
+  await pressButton(page, t("auth.privacy.title"), { exact: true });
   await captureAfterText(page, capture, t("auth.privacy.message"), "privacy");
 });
 
@@ -81,11 +80,11 @@ test("profile setup", async ({ page, t, openApp, capture, isExtreme }) => {
 
   await page.getByLabel(t("auth.profile.name")).fill(isExtreme ? LONG_NAME : "Sari Wulandari");
   await page.getByLabel(t("auth.profile.email")).fill("sari@contoh");
-  await pressButton(page, t("common.continue"));
+  await pressButton(page, t("common.continue"), { exact: true });
   await captureAfterText(page, capture, t("auth.profile.emailInvalid"), "profile-invalid");
 
   await page.getByLabel(t("auth.profile.email")).fill("");
-  await pressButton(page, t("common.continue"));
+  await pressButton(page, t("common.continue"), { exact: true });
   await enterPin(page, TEST_PIN.slice(0, 3));
   await capture("pin");
 

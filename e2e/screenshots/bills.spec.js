@@ -1,13 +1,10 @@
-import { enterPin, expect, failRequests, holdRequests, navigate, setOffline, test } from "../support";
+import { enterPin, expectText, failRequests, holdRequests, navigate, pressButton, setOffline, test } from "../support";
 import { buyElectricityToken, createCustomerNumber } from "../support/bills";
-
-const pressButton = (page, name) => page.getByRole("button", { name }).click();
-const waitForText = (page, text) => expect(page.getByText(text).last()).toBeVisible({ timeout: 30_000 });
 
 test("overview", async ({ page, t, isExtreme, createUser, openApp, capture }) => {
   const user = await createUser({ balance: 5_000_000 });
   await openApp(user, { route: "Bills" });
-  await waitForText(page, t("bills.saved.empty"));
+  await expectText(page, t("bills.saved.empty"));
   await capture("overview-empty");
 
   const nickname = isExtreme ? "Listrik kontrakan Bu Kusumawar" : "Listrik rumah";
@@ -20,19 +17,19 @@ test("overview", async ({ page, t, isExtreme, createUser, openApp, capture }) =>
   await capture("overview");
 
   await pressButton(page, t("bills.saved.edit", { nickname }));
-  await waitForText(page, t("bills.saved.editTitle"));
+  await expectText(page, t("bills.saved.editTitle"));
   await capture("saved-edit");
 });
 
 test("prepaid", async ({ page, t, createUser, openApp, capture }) => {
   await openApp(await createUser({ balance: 248_500 }), { route: "BillForm", params: { category: "mobile_credit" } });
-  await waitForText(page, t("bills.form.useOwnNumber"));
+  await expectText(page, t("bills.form.useOwnNumber"));
   await capture("credit-empty");
   await pressButton(page, t("bills.form.useOwnNumber"));
-  await waitForText(page, "Rp100.000");
+  await expectText(page, "Rp100.000");
   await capture("credit");
   await setOffline(page);
-  await waitForText(page, t("common.offline"));
+  await expectText(page, t("common.offline"));
   await capture("credit-offline");
   await setOffline(page, false);
   await pressButton(page, t("common.back"));
@@ -40,11 +37,11 @@ test("prepaid", async ({ page, t, createUser, openApp, capture }) => {
   await navigate(page, "BillForm", { category: "electricity" });
   await page.getByRole("textbox").fill(createCustomerNumber(11, "0000"));
   await pressButton(page, /^Rp20\.000/);
-  await waitForText(page, t("errors.customer_number_unknown"));
+  await expectText(page, t("errors.customer_number_unknown"));
   await capture("token-unknown");
   await page.getByRole("textbox").fill(createCustomerNumber(11));
   await pressButton(page, /^Rp1\.000\.000/);
-  await waitForText(page, t("bills.review.title"));
+  await expectText(page, t("bills.review.title"));
   await capture("token-insufficient");
 });
 
@@ -64,18 +61,18 @@ test("postpaid", async ({ page, t, createUser, openApp, capture }) => {
   ]) {
     await page.getByRole("textbox").fill(createCustomerNumber(13, suffix));
     await pressButton(page, t("bills.form.checkBill"));
-    await waitForText(page, t(`errors.${errorCode}`));
+    await expectText(page, t(`errors.${errorCode}`));
     await capture(`postpaid-${errorCode}`);
   }
 
   await page.getByRole("textbox").fill(createCustomerNumber(13));
   await pressButton(page, t("common.increase", { label: t("bills.form.monthCount") }));
   await pressButton(page, t("bills.form.checkBill"));
-  await waitForText(page, t("bills.review.title"));
+  await expectText(page, t("bills.review.title"));
   await capture("postpaid-review");
   await pressButton(page, `${t("bills.review.pay")}, `);
   await enterPin(page);
-  await waitForText(page, t("bills.saved.add"));
+  await expectText(page, t("bills.saved.add"));
   await capture("receipt-postpaid");
 });
 
@@ -83,7 +80,7 @@ test("submitting and checking", async ({ page, t, createUser, openApp, capture }
   await openApp(await createUser({ balance: 248_500 }), { route: "BillForm", params: { category: "electricity" } });
   await page.getByRole("textbox").fill(createCustomerNumber(11));
   await pressButton(page, /^Rp100\.000/);
-  await waitForText(page, t("bills.review.title"));
+  await expectText(page, t("bills.review.title"));
   await capture("token-review");
 
   await holdRequests(page, "/bills/payments");
@@ -91,7 +88,7 @@ test("submitting and checking", async ({ page, t, createUser, openApp, capture }
   await pressButton(page, `${t("bills.review.pay")}, `);
   await enterPin(page);
   await capture("payment-submitting");
-  await waitForText(page, t("payments.checking"));
+  await expectText(page, t("payments.checking"), { timeout: 30_000 });
   await capture("payment-checking");
 });
 
@@ -107,7 +104,7 @@ for (const [status, suffix] of [
       productCode: isExtreme ? "pln_prepaid_1000" : "pln_prepaid_100",
     });
     await openApp(user, { route: "BillReceipt", params: { paymentId: payment.id } });
-    await waitForText(page, t(`bills.receipt.titles.${status}`));
+    await expectText(page, t(`bills.receipt.titles.${status}`));
     await capture(`receipt-${status}`);
   });
 }
@@ -119,6 +116,6 @@ test("loading and failed reads", async ({ page, t, createUser, openApp, capture 
   await page.getByText(t("common.loadFailed")).scrollIntoViewIfNeeded();
   await capture("overview-failed");
   await pressButton(page, t("wallet.variants.emoney"));
-  await waitForText(page, t("bills.form.chooseProduct"));
+  await expectText(page, t("bills.form.chooseProduct"));
   await capture("products-loading");
 });

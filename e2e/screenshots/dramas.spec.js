@@ -1,8 +1,15 @@
-import { expect, failRequests, holdRequests, LONG_NAME, rewriteResponses, setOffline, test } from "../support";
+import {
+  expect,
+  expectText,
+  failRequests,
+  holdRequests,
+  LONG_NAME,
+  pressButton,
+  rewriteResponses,
+  setOffline,
+  test,
+} from "../support";
 import { getFeaturedTitle, pausePlayback, savePosition, waitForPlaybackPast } from "../support/dramas";
-
-const pressButton = (page, name) => page.getByRole("button", { name }).click();
-const waitForText = (page, text) => expect(page.getByText(text).last()).toBeVisible();
 
 const rotateToLandscape = (page) => {
   const { width, height } = page.viewportSize();
@@ -18,37 +25,37 @@ test("catalogue and detail", async ({ page, t, isExtreme, createUser, openApp, c
   if (isExtreme)
     await rewriteResponses(page, `/titles/${series.id}`, (title) => ({ ...title, name: LONG_NAME, posterUrl: null }));
   await openApp(user, { route: "Dramas" });
-  await waitForText(page, t("dramas.continueWatching"));
+  await expectText(page, t("dramas.continueWatching"));
   await capture("catalogue");
   await page.getByText("Orbit Khatulistiwa").scrollIntoViewIfNeeded();
   await capture("catalogue-grid");
 
   await pressButton(page, t("dramas.featured"));
-  await waitForText(page, t("dramas.watched"));
+  await expectText(page, t("dramas.watched"));
   await capture("detail");
   await setOffline(page);
-  await waitForText(page, t("common.offline"));
+  await expectText(page, t("common.offline"));
   await capture("detail-offline");
 });
 
 test("catalogue states", async ({ page, t, createUser, openApp, capture }) => {
   const endFailure = await failRequests(page, /^\/titles/);
   await openApp(await createUser(), { route: "Dramas" });
-  await waitForText(page, t("common.loadFailed"));
+  await expectText(page, t("common.loadFailed"));
   await capture("catalogue-failed");
 
   await endFailure();
   const endHold = await holdRequests(page, /^\/titles/);
   await pressButton(page, t("common.back"));
   await pressButton(page, t("home.services.dramas"));
-  await waitForText(page, t("dramas.allTitles"));
+  await expectText(page, t("dramas.allTitles"));
   await capture("catalogue-loading");
 
   await pressButton(page, t("common.back"));
   await endHold();
   await rewriteResponses(page, "/titles", (list) => ({ ...list, items: [] }));
   await pressButton(page, t("home.services.dramas"));
-  await waitForText(page, t("dramas.empty.title"));
+  await expectText(page, t("dramas.empty.title"));
   await capture("catalogue-empty");
 });
 
@@ -59,13 +66,13 @@ test("player", async ({ page, t, createUser, openApp, capture }) => {
   await rotateToLandscape(page);
   const endFailure = await failRequests(page, /\.mp4$/);
   await openApp(user, { route: "DramaPlayer", params: { titleId: title.id, episodeNo: 1 } });
-  await waitForText(page, t("dramas.player.failed"));
+  await expectText(page, t("dramas.player.failed"));
   await capture("player-failed");
 
   await endFailure();
   const videoRoute = new Promise((resolve) => page.route(/\.mp4$/, resolve, { times: 1 }));
   await pressButton(page, t("common.retry"));
-  await waitForText(page, "6:10");
+  await expectText(page, "6:10");
   await capture("player-buffering");
 
   await (await videoRoute).continue();
@@ -77,6 +84,6 @@ test("player", async ({ page, t, createUser, openApp, capture }) => {
 
   await pressButton(page, t("dramas.player.forward", { seconds: 10 }));
   await page.getByRole("button", { name: t("dramas.player.play"), exact: true }).click();
-  await waitForText(page, t("dramas.player.playNow"));
+  await expectText(page, t("dramas.player.playNow"));
   await capture("player-ended");
 });

@@ -1,5 +1,14 @@
-import { expect, failRequests, holdRequests, navigate, rewriteResponses, setOffline, test } from "../support";
-import { chooseLicencePhoto, getButton, getOnlineSwitch, goOffline, goOnline, waitForOffer } from "../support/driver";
+import {
+  expect,
+  failRequests,
+  getButton,
+  holdRequests,
+  navigate,
+  rewriteResponses,
+  setOffline,
+  test,
+} from "../support";
+import { chooseLicencePhoto, getOnlineSwitch, goOffline, goOnline, waitForOffer } from "../support/driver";
 import { setDeviceLocation, waitForMap } from "../support/location";
 import { advanceOrder, createDriver, placeFoodOrder, placeParcel, placeRide } from "../support/orders";
 

@@ -1,4 +1,14 @@
-import { expect, failRequests, holdRequests, navigate, rewriteResponses, setOffline, test } from "../support";
+import {
+  expect,
+  expectText,
+  failRequests,
+  holdRequests,
+  navigate,
+  pressButton,
+  rewriteResponses,
+  setOffline,
+  test,
+} from "../support";
 import { addDish, getOrderButton, getSampleMenu, openCart, openPricedCart, withChangedDish } from "../support/food";
 import { setDeviceLocation } from "../support/location";
 
@@ -13,8 +23,6 @@ const LONG_DISH = {
   thumbnailUrl: null,
 };
 
-const waitForText = (page, text) => expect(page.getByText(text).last()).toBeVisible();
-const pressButton = (page, name) => page.getByRole("button", { name }).last().click();
 const waitForSkeleton = (page) => expect(page.getByRole("progressbar").last()).toBeVisible();
 
 const lengthenMenu = (page) =>
@@ -46,39 +54,39 @@ test("restaurant list", async ({ page, t, isExtreme, createUser, openApp, captur
     return list;
   });
   await page.getByRole("searchbox").fill("nasi goreng");
-  await waitForText(page, DISH_NAME);
+  await expectText(page, DISH_NAME);
   await capture("list-search");
 
   await page.getByRole("searchbox").fill("kaviar");
-  await waitForText(page, t("food.noMatches.title"));
+  await expectText(page, t("food.noMatches.title"));
   await capture("list-no-matches");
 
   await pressButton(page, t("food.noMatches.action"));
-  await waitForText(page, "RM Padang Uni Lis");
+  await expectText(page, "RM Padang Uni Lis");
   await capture("list");
 
   await setOffline(page);
-  await waitForText(page, t("common.offline"));
+  await expectText(page, t("common.offline"));
   await capture("list-offline");
 });
 
 test("restaurant list without results", async ({ page, t, createUser, openApp, capture }) => {
   const stopFailing = await failRequests(page, "/restaurants");
   await openApp(await createUser(), { route: "RestaurantList" });
-  await waitForText(page, t("common.loadFailed"));
+  await expectText(page, t("common.loadFailed"));
   await capture("list-failed");
 
   await stopFailing();
   await rewriteResponses(page, "/restaurants", () => ({ items: [], nextCursor: null }));
   await pressButton(page, t("common.retry"));
-  await waitForText(page, t("food.noRestaurants.title"));
+  await expectText(page, t("food.noRestaurants.title"));
   await capture("list-empty");
 });
 
 test("restaurant list without location", async ({ page, t, createUser, openApp, capture }) => {
   await setDeviceLocation(page, { permission: "denied" });
   await openApp(await createUser(), { route: "RestaurantList" });
-  await waitForText(page, t("food.address.missing"));
+  await expectText(page, t("food.address.missing"));
   await capture("list-location-denied");
 });
 
@@ -98,7 +106,7 @@ test("menu", async ({ page, t, isExtreme, createUser, openApp, capture }) => {
   const { restaurant } = await getSampleMenu(user, "RM Padang Uni Lis");
   await navigate(page, "Menu", { restaurantId: restaurant.id });
   await addDish(page, t, "Nasi Rendang");
-  await waitForText(page, t("food.cart.replaceTitle"));
+  await expectText(page, t("food.cart.replaceTitle"));
   await capture("menu-replace-cart");
 });
 
@@ -112,18 +120,18 @@ test("menu states", async ({ page, t, createUser, openApp, capture }) => {
   const stopFailing = await failRequests(page, MENU_PATH);
   await page.reload();
   await navigate(page, "Menu", { restaurantId: menu.restaurant.id });
-  await waitForText(page, t("common.loadFailed"));
+  await expectText(page, t("common.loadFailed"));
   await capture("menu-failed");
 
   await stopFailing();
   const hours = { isOpen: false, opensAt: "17:00", closesAt: "02:00" };
   await rewriteResponses(page, MENU_PATH, (body) => ({ ...body, restaurant: { ...body.restaurant, ...hours } }));
   await pressButton(page, t("common.retry"));
-  await waitForText(page, t("food.closedNotice"));
+  await expectText(page, t("food.closedNotice"));
   await capture("menu-closed");
 
   await setOffline(page);
-  await waitForText(page, t("common.offline"));
+  await expectText(page, t("common.offline"));
   await capture("menu-offline");
 });
 
@@ -137,7 +145,7 @@ test("checkout", async ({ page, t, isExtreme, createUser, openApp, capture }) =>
   await pressButton(page, t("promos.choose"));
   await page.getByLabel(t("promos.codeLabel")).fill("diskon99");
   await page.getByRole("button", { name: t("promos.apply"), exact: true }).click();
-  await waitForText(page, t("errors.promo_unknown"));
+  await expectText(page, t("errors.promo_unknown"));
   await capture("checkout-promo-picker");
 
   await page.getByRole("radio", { name: "KENYANG30" }).click();
@@ -163,7 +171,7 @@ test("checkout with an unusable promo", async ({ page, t, createUser, openApp, c
   await page.getByText("Dapur Bu Sari").click();
   await addDish(page, t, DISH_NAME);
   await openPricedCart(page, t);
-  await waitForText(page, t("checkout.promoOmitted", { code: "KENYANG30" }));
+  await expectText(page, t("checkout.promoOmitted", { code: "KENYANG30" }));
   await capture("checkout-promo-omitted");
 });
 
@@ -174,7 +182,7 @@ test("checkout with an unknown outcome", async ({ page, t, createUser, openApp, 
   await failRequests(page, "/orders");
   await holdRequests(page, /^\/idempotency-keys/);
   await getOrderButton(page, t).click();
-  await waitForText(page, t("checkout.checking"));
+  await expectText(page, t("checkout.checking"));
   await capture("checkout-checking");
 });
 
@@ -186,7 +194,7 @@ test("checkout problems", async ({ page, t, api, createUser, openApp, capture })
   await withChangedDish(api, menu.items[0], { price: 30_000 }, () =>
     withChangedDish(api, menu.items[1], { available: false }, async () => {
       await openCart(page, t);
-      await waitForText(page, t("errors.dish_unavailable"));
+      await expectText(page, t("errors.dish_unavailable"));
       await page.getByText(t("food.checkout.lineSoldOut"), { exact: true }).last().scrollIntoViewIfNeeded();
       await capture("checkout-changed-dishes");
     }),
@@ -195,13 +203,13 @@ test("checkout problems", async ({ page, t, api, createUser, openApp, capture })
   await api.patch(`/dev/restaurants/${menu.restaurant.id}`, { isAcceptingOrders: false });
   try {
     await pressButton(page, t("food.removeDish", { name: menu.items[1].name }));
-    await waitForText(page, t("food.checkout.closed"));
+    await expectText(page, t("food.checkout.closed"));
     await capture("checkout-closed");
   } finally {
     await api.patch(`/dev/restaurants/${menu.restaurant.id}`, { isAcceptingOrders: true });
   }
 
   await pressButton(page, t("common.decrease", { label: DISH_NAME }));
-  await waitForText(page, t("food.cart.emptyTitle"));
+  await expectText(page, t("food.cart.emptyTitle"));
   await capture("checkout-empty");
 });

@@ -1,5 +1,4 @@
-import { expect, failRequests, holdRequests, navigate, setOffline, test } from "../support";
-import { getButton } from "../support/driver";
+import { expect, failRequests, getButton, holdRequests, navigate, setOffline, test } from "../support";
 import { runAsOperator, runRecordAction } from "../support/operator";
 import { advanceOrder, createDriver, placeRide } from "../support/orders";
 

@@ -2,7 +2,7 @@ import { expect, failRequests, holdRequests, LONG_NAME, navigate, setOffline, te
 import { waitForMap } from "../support/location";
 import { advanceOrder, createDriver, placeFoodOrder, placeParcel, placeRide, sendChatMessage } from "../support/orders";
 
-const expectText = (page, text) => expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+const expectVisibleText = (page, text) => expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 
 test("history and details", async ({ page, t, api, createUser, openApp, capture, isExtreme }) => {
   const user = await createUser({ balance: 500_000 });
@@ -15,11 +15,11 @@ test("history and details", async ({ page, t, api, createUser, openApp, capture,
   const ride = await placeRide(user);
   await advanceOrder(ride, driver, "accepted");
   await openApp(user);
-  await expectText(page, / · B /);
+  await expectVisibleText(page, / · B /);
   await capture("home");
 
   await navigate(page, "Orders");
-  await expectText(page, t("orders.statuses.completed"));
+  await expectVisibleText(page, t("orders.statuses.completed"));
   await capture("list");
 
   for (const order of [food, parcel]) {
@@ -34,18 +34,18 @@ test("history and details", async ({ page, t, api, createUser, openApp, capture,
   await placeParcel(user);
   await advanceOrder(ride, driver, "completed");
   await navigate(page, "Home");
-  await expectText(page, t("orders.rate"));
+  await expectVisibleText(page, t("orders.rate"));
   await capture("home-several");
 
   await navigate(page, "Orders");
   await setOffline(page);
-  await expectText(page, t("common.offline"));
+  await expectVisibleText(page, t("common.offline"));
   await capture("list-offline");
 });
 
 test("empty, loading and failed history", async ({ page, t, createUser, openApp, capture }) => {
   await openApp(await createUser(), { route: "Orders" });
-  await expectText(page, t("orders.empty.title"));
+  await expectVisibleText(page, t("orders.empty.title"));
   await capture("list-empty");
 
   await holdRequests(page, "/orders");
@@ -54,7 +54,7 @@ test("empty, loading and failed history", async ({ page, t, createUser, openApp,
 
   await failRequests(page, "/orders");
   await page.getByRole("button", { name: t("orders.filters.ride"), exact: true }).click();
-  await expectText(page, t("common.loadFailed"));
+  await expectVisibleText(page, t("common.loadFailed"));
   await capture("list-failed");
 
   const orderId = crypto.randomUUID();
@@ -71,22 +71,22 @@ test("chat", async ({ page, t, createUser, openApp, capture, isExtreme }) => {
   const order = await placeRide(user);
   await advanceOrder(order, driver, "accepted");
   await openApp(user, { route: "Chat", params: { orderId: order.id } });
-  await expectText(page, t("chat.empty"));
+  await expectVisibleText(page, t("chat.empty"));
   await capture("chat-1-empty");
 
   await sendChatMessage(user, order, "Saya di pintu selatan, dekat minimarket, pakai jaket biru");
   await driver.api.post(`/orders/${order.id}/messages/read`);
   await sendChatMessage(driver, order, isExtreme ? "Siap".repeat(20) : "Siap, Kak. Tiga menit lagi sampai.");
-  await expectText(page, "Siap");
+  await expectVisibleText(page, "Siap");
   await failRequests(page, `/orders/${order.id}/messages`);
   await page.getByRole("button", { name: t("chat.quickReplies.atPickup") }).click();
-  await expectText(page, t("chat.delivery.failed"));
+  await expectVisibleText(page, t("chat.delivery.failed"));
   await holdRequests(page, `/orders/${order.id}/messages`);
   await page.getByRole("button", { name: t("chat.quickReplies.waitPlease") }).click();
   await page.getByLabel(t("chat.placeholder")).fill("Terima kasih");
   await capture("chat-2-messages");
 
   await advanceOrder(order, driver, "completed");
-  await expectText(page, t("errors.chat_closed"));
+  await expectVisibleText(page, t("errors.chat_closed"));
   await capture("chat-3-closed");
 });

@@ -1,13 +1,15 @@
-import { dropResponses, failRequests, holdRequests, navigate, setOffline, test, TEST_PIN } from "../support";
 import {
-  confirmPayment,
+  dropResponses,
   expectText,
-  fillTransfer,
-  fillWithdrawal,
-  getSampleQrCodes,
+  failRequests,
+  holdRequests,
+  navigate,
   pressButton,
-  simulateDevice,
-} from "../support/payments";
+  setOffline,
+  test,
+  TEST_PIN,
+} from "../support";
+import { confirmPayment, fillTransfer, fillWithdrawal, getSampleQrCodes, simulateDevice } from "../support/payments";
 
 const LONG_NOTE = "Patungan kado pernikahan Mbak Kusumawardhani dan uang makan malam keluarga besar hari Sabtu";
 

@@ -1,4 +1,13 @@
-import { expect, failRequests, holdRequests, navigate, rewriteResponses, setOffline, test } from "../support";
+import {
+  expect,
+  expectText,
+  failRequests,
+  holdRequests,
+  navigate,
+  rewriteResponses,
+  setOffline,
+  test,
+} from "../support";
 
 const EXTREME_PROMO = {
   title: "Pesta gajian akhir bulan untuk semua pelanggan setia",
@@ -6,8 +15,6 @@ const EXTREME_PROMO = {
   maxDiscount: 20_000_000,
   services: ["ride", "food", "courier"],
 };
-
-const waitForText = (page, text) => expect(page.getByText(text).last()).toBeVisible();
 
 test("promos", async ({ page, t, isExtreme, createUser, openApp, capture }) => {
   await rewriteResponses(page, "/promos", (list) => {
@@ -21,12 +28,12 @@ test("promos", async ({ page, t, isExtreme, createUser, openApp, capture }) => {
   await capture("carousel");
 
   await banner.click();
-  await waitForText(page, t("promos.details"));
+  await expectText(page, t("promos.details"));
   await capture("details");
 
   await page.getByRole("button", { name: t("common.close") }).click();
   await navigate(page, "Promos");
-  await waitForText(page, t("errors.promo_limit_reached"));
+  await expectText(page, t("errors.promo_limit_reached"));
   await capture("list");
 
   await setOffline(page);
@@ -44,12 +51,12 @@ test("promos without results", async ({ page, t, createUser, openApp, capture })
   const stopFailing = await failRequests(page, "/promos");
   await page.reload();
   await navigate(page, "Promos");
-  await waitForText(page, t("common.loadFailed"));
+  await expectText(page, t("common.loadFailed"));
   await capture("failed");
 
   await stopFailing();
   await rewriteResponses(page, "/promos", (list) => ({ ...list, items: [] }));
   await page.getByRole("button", { name: t("common.retry") }).click();
-  await waitForText(page, t("promos.empty.title"));
+  await expectText(page, t("promos.empty.title"));
   await capture("empty");
 });

@@ -1,5 +1,4 @@
-import { expect, failRequests, LONG_NAME, setOffline, test } from "../support";
-import { getButton } from "../support/driver";
+import { expect, failRequests, getButton, LONG_NAME, setOffline, test } from "../support";
 import { waitForMap } from "../support/location";
 import { runAsOperator, runRecordAction } from "../support/operator";
 import { advanceOrder, createDriver, placeParcel, placeRide, sendDriverLocation } from "../support/orders";

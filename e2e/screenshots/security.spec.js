@@ -1,12 +1,5 @@
-import { enterPin, getSmsCode, setOffline, test, TEST_PIN } from "../support";
-import {
-  enableBiometrics,
-  expectText,
-  fillTransfer,
-  pressButton,
-  simulateDevice,
-  WRONG_PIN,
-} from "../support/payments";
+import { enterPin, expectText, getSmsCode, pressButton, setOffline, test, TEST_PIN } from "../support";
+import { enableBiometrics, fillTransfer, simulateDevice, WRONG_PIN } from "../support/payments";
 
 const NEW_PIN = "583920";
 

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { expect, failRequests, holdRequests, LONG_NAME, rewriteResponses, setOffline, test } from "../support";
+import { expectText, failRequests, holdRequests, LONG_NAME, rewriteResponses, setOffline, test } from "../support";
 
 const HOUR_MS = 60 * 60 * 1000;
 const WALLET_PATHS = /^\/wallet/;
@@ -35,8 +35,6 @@ const listSampleTransactions = (isExtreme) =>
     ...fields,
   }));
 
-const waitForText = (page, text) => expect(page.getByText(text).last()).toBeVisible();
-
 test("wallet with history", async ({ page, t, isExtreme, createUser, openApp, capture }) => {
   await rewriteResponses(page, "/wallet", (wallet) => ({ ...wallet, heldAmount: 16_000 }));
   await rewriteResponses(page, "/wallet/transactions", (body) => ({
@@ -44,37 +42,37 @@ test("wallet with history", async ({ page, t, isExtreme, createUser, openApp, ca
     items: listSampleTransactions(isExtreme),
   }));
   await openApp(await createUser({ balance: isExtreme ? 20_000_000 : 248_500 }), { route: "Wallet" });
-  await waitForText(page, "Dapur Bu Sari");
+  await expectText(page, "Dapur Bu Sari");
   await capture("wallet");
 
   await setOffline(page);
-  await waitForText(page, t("common.offline"));
+  await expectText(page, t("common.offline"));
   await page.getByText("Dapur Bu Sari").scrollIntoViewIfNeeded();
   await capture("wallet-offline");
 
   await page.getByText(isExtreme ? "Patungan kopi" : "Grand Indonesia").click();
-  await waitForText(page, t("wallet.detail.title"));
+  await expectText(page, t("wallet.detail.title"));
   await capture("transaction");
 });
 
 test("wallet empty and frozen", async ({ page, t, createUser, openApp, capture }) => {
   await rewriteResponses(page, "/wallet", (wallet) => ({ ...wallet, status: "frozen", frozenForSeconds: 1800 }));
   await openApp(await createUser(), { route: "Wallet" });
-  await waitForText(page, t("wallet.empty.title"));
+  await expectText(page, t("wallet.empty.title"));
   await capture("wallet-empty-frozen");
 });
 
 test("wallet loading", async ({ page, t, createUser, openApp, capture }) => {
   await holdRequests(page, WALLET_PATHS);
   await openApp(await createUser(), { route: "Wallet" });
-  await waitForText(page, t("wallet.filters.payments"));
+  await expectText(page, t("wallet.filters.payments"));
   await capture("wallet-loading");
 });
 
 test("wallet read failure", async ({ page, t, createUser, openApp, capture }) => {
   await failRequests(page, WALLET_PATHS);
   await openApp(await createUser(), { route: "Wallet" });
-  await waitForText(page, t("common.loadFailed"));
+  await expectText(page, t("common.loadFailed"));
   await capture("wallet-failed");
 });
 
@@ -84,19 +82,19 @@ test("top-up", async ({ page, t, api, isExtreme, createUser, openApp, capture })
   await openApp(user, { route: "TopUp" });
   await page.getByLabel(t("wallet.topUp.amount")).fill("5000");
   await continueButton.click();
-  await waitForText(page, t("errors.topup_below_minimum", { minAmount: 10_000 }));
+  await expectText(page, t("errors.topup_below_minimum", { minAmount: 10_000 }));
   await capture("topup-refused");
 
   await page.getByLabel(t("wallet.topUp.amount")).fill(isExtreme ? "20000000" : "100000");
   await capture("topup");
 
   await continueButton.click();
-  await waitForText(page, t("wallet.topUp.pending.title"));
+  await expectText(page, t("wallet.topUp.pending.title"));
   await capture("topup-pending");
 
   const { items } = await user.api.get("/wallet/transactions");
   await api.post(`/dev/topups/${items[0].refId}/confirm`);
-  await waitForText(page, t("wallet.topUp.success.message"));
+  await expectText(page, t("wallet.topUp.success.message"));
   await capture("topup-success");
 });
 
@@ -105,14 +103,14 @@ test("top-up still pending, then failed", async ({ page, t, api, createUser, ope
   const topup = await user.api.post("/wallet/topups", { amount: 50_000, method: "retail_outlet" });
   await page.clock.install();
   await openApp(user, { route: "TopUpStatus", params: { topupId: topup.id } });
-  await waitForText(page, t("wallet.topUp.pending.title"));
+  await expectText(page, t("wallet.topUp.pending.title"));
   await page.clock.fastForward("10:00");
   await page.getByText(t("wallet.topUp.checkAgain")).scrollIntoViewIfNeeded();
   await capture("topup-still-pending");
 
   await page.getByText(t("wallet.topUp.checkAgain")).click();
   await api.post(`/dev/topups/${topup.id}/fail`);
-  await waitForText(page, t("wallet.topUp.failed.title"));
+  await expectText(page, t("wallet.topUp.failed.title"));
   await capture("topup-failed");
 });
 
@@ -121,6 +119,6 @@ test("top-up outcome unknown", async ({ page, t, createUser, openApp, capture })
   await holdRequests(page, /^\/idempotency-keys/);
   await openApp(await createUser(), { route: "TopUp", params: { amount: 15_000 } });
   await page.getByRole("button", { name: `${t("common.continue")}, Rp15.000` }).click();
-  await waitForText(page, t("payments.checking"));
+  await expectText(page, t("payments.checking"));
   await capture("topup-checking");
 });

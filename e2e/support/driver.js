@@ -2,9 +2,9 @@ import path from "node:path";
 
 import { expect } from "@playwright/test";
 
-const PHOTO_PATH = path.join(__dirname, "../../assets/icon.png");
+import { getButton } from "./controls";
 
-export const getButton = (page, name) => page.getByRole("button", { name }).filter({ visible: true });
+const PHOTO_PATH = path.join(__dirname, "../../assets/icon.png");
 
 export const getOnlineSwitch = (page, t) => page.getByRole("switch", { name: t("driver.online") });
 

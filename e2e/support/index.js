@@ -1,6 +1,7 @@
 export { expect } from "@playwright/test";
 
 export { navigate } from "./appPage";
+export { expectText, getButton, pressButton } from "./controls";
 export { test } from "./fixtures";
 export { enterPin } from "./keypad";
 export { dropResponses, failRequests, holdRequests, rewriteResponses, setOffline } from "./network";

@@ -1,12 +1,7 @@
-import { expect } from "@playwright/test";
-
+import { pressButton } from "./controls";
 import { enterPin } from "./keypad";
 
 export const WRONG_PIN = "902817";
-
-export const pressButton = (page, name) => page.getByRole("button", { name }).last().click();
-
-export const expectText = (page, text) => expect(page.getByText(text).last()).toBeVisible();
 
 /** Changes the state of a stand-in, such as "simulatedCamera", now and after each reload. */
 export const simulateDevice = async (page, name, state) => {

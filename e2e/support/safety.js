@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 
-import { getButton } from "./driver";
+import { getButton } from "./controls";
 
 export const getWrongCode = (code) => (code === "0000" ? "1111" : "0000");
 

@@ -27,30 +27,30 @@ class SocketClient {
    * Connects and stays connected until the returned function is called.
    * `onSubscribed` runs after every (re)connection; events from before it are not replayed.
    */
-  start({ url, token, onEvent, onSubscribed, onUnauthorized }) {
+  startClient({ url, token, onEvent, onSubscribed, onUnauthorized }) {
     this.options = { url, token, onEvent, onSubscribed, onUnauthorized };
-    const reconnect = () => {
+    const reconnectImmediately = () => {
       this.failureCount = 0;
-      this.connect();
+      this.openConnection();
     };
-    const unsubscribeOnline = onlineManager.subscribe(reconnect);
+    const unsubscribeOnline = onlineManager.subscribe(reconnectImmediately);
     // A suspended app can lose its connection without a close event, so each return replaces it.
-    const unsubscribeFocus = focusManager.subscribe((isFocused) => isFocused && reconnect());
-    reconnect();
+    const unsubscribeFocus = focusManager.subscribe((isFocused) => isFocused && reconnectImmediately());
+    reconnectImmediately();
     return () => {
       unsubscribeOnline();
       unsubscribeFocus();
-      this.disconnect();
+      this.closeConnection();
     };
   }
 
   /** Returns false, and sends nothing, while there is no authenticated connection. */
-  send(type, data) {
-    if (this.isSubscribed) this.write(type, data);
+  sendMessage(type, data) {
+    if (this.isSubscribed) this.writeMessage(type, data);
     return this.isSubscribed;
   }
 
-  write(type, data) {
+  writeMessage(type, data) {
     this.webSocket.send(JSON.stringify({ type, data }));
   }
 
@@ -59,17 +59,17 @@ class SocketClient {
     this.timer = setTimeout(callback, delayMs);
   }
 
-  connect() {
-    this.disconnect();
+  openConnection() {
+    this.closeConnection();
     if (!onlineManager.isOnline()) return;
     this.webSocket = new WebSocket(this.options.url);
-    this.webSocket.onopen = () => this.write("auth", { token: this.options.token });
+    this.webSocket.onopen = () => this.writeMessage("auth", { token: this.options.token });
     this.webSocket.onmessage = (event) => this.handleMessage(parseMessage(event.data));
     this.webSocket.onclose = (event) => this.handleClose(event.code);
     this.setTimer(() => this.scheduleReconnect(), REPLY_TIMEOUT_MS);
   }
 
-  disconnect() {
+  closeConnection() {
     clearTimeout(this.timer);
     this.isSubscribed = false;
     if (!this.webSocket) return;
@@ -79,15 +79,15 @@ class SocketClient {
   }
 
   scheduleReconnect() {
-    this.disconnect();
+    this.closeConnection();
     const backoffMs = Math.min(MIN_BACKOFF_MS * 2 ** this.failureCount, MAX_BACKOFF_MS);
     this.failureCount += 1;
     // Jitter spreads the reconnections of all clients after a server restart.
-    this.setTimer(() => this.connect(), backoffMs * (0.5 + Math.random() / 2));
+    this.setTimer(() => this.openConnection(), backoffMs * (0.5 + Math.random() / 2));
   }
 
   sendPing() {
-    this.write("ping", {});
+    this.writeMessage("ping", {});
     this.setTimer(() => this.scheduleReconnect(), REPLY_TIMEOUT_MS);
   }
 

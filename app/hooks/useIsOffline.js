@@ -1,7 +1,7 @@
 import { onlineManager } from "@tanstack/react-query";
 import { useSyncExternalStore } from "react";
 
-const subscribe = (listener) => onlineManager.subscribe(listener);
+const subscribeToConnectivity = (listener) => onlineManager.subscribe(listener);
 const getIsOffline = () => !onlineManager.isOnline();
 
-export const useIsOffline = () => useSyncExternalStore(subscribe, getIsOffline);
+export const useIsOffline = () => useSyncExternalStore(subscribeToConnectivity, getIsOffline);

@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import { navigationTheme } from "../constants/navigationTheme";
 import { useLanguageSync } from "../hooks/auth/useLanguageSync";
-import { useSocketBridge } from "../hooks/useSocketBridge";
+import { useSocketConnection } from "../hooks/useSocketConnection";
 import { usePreferencesStore } from "../stores/preferencesStore";
 import { useSessionStore } from "../stores/sessionStore";
 import DrawerNavigator from "./DrawerNavigator";
@@ -25,7 +25,7 @@ const RootNavigator = () => {
   const session = useSessionStore((state) => state.session);
   const hasSeenWelcome = usePreferencesStore((state) => state.hasSeenWelcome);
   const routes = selectRoutes(session, hasSeenWelcome);
-  useSocketBridge();
+  useSocketConnection();
   useLanguageSync();
 
   return (

@@ -8,7 +8,7 @@ export const LOCATION_TASK_NAME = "driver-location";
 /** Delivers positions to app/tasks/driverLocationTask.js, also while the app is in the background or closed. */
 export const backgroundLocationService = {
   /** Android rejects this call while the app is in the background. A repeat replaces the options. */
-  start: ({ notificationTitle, notificationBody }) =>
+  startUpdates: ({ notificationTitle, notificationBody }) =>
     Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, {
       accuracy: Location.Accuracy.High,
       activityType: Location.ActivityType.AutomotiveNavigation,
@@ -20,7 +20,7 @@ export const backgroundLocationService = {
       foregroundService: { notificationTitle, notificationBody, notificationColor: colors.brand },
     }),
 
-  stop: async () => {
+  stopUpdates: async () => {
     if (await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME)) {
       await Location.stopLocationUpdatesAsync(LOCATION_TASK_NAME);
     }

@@ -8,10 +8,10 @@ const PICKER_OPTIONS = {
 };
 
 const SOURCES = {
-  camera: { requestPermission: ImagePicker.requestCameraPermissionsAsync, launch: ImagePicker.launchCameraAsync },
+  camera: { requestPermission: ImagePicker.requestCameraPermissionsAsync, launchPicker: ImagePicker.launchCameraAsync },
   library: {
     requestPermission: ImagePicker.requestMediaLibraryPermissionsAsync,
-    launch: ImagePicker.launchImageLibraryAsync,
+    launchPicker: ImagePicker.launchImageLibraryAsync,
   },
 };
 
@@ -21,9 +21,9 @@ export const imagePickerService = {
    * `image.uri` is for display, and `image.file` is the value of a multipart field.
    */
   pickImage: async (source) => {
-    const { requestPermission, launch } = SOURCES[source];
+    const { requestPermission, launchPicker } = SOURCES[source];
     if (!(await requestPermission()).granted) return { status: "denied" };
-    const { canceled, assets } = await launch(PICKER_OPTIONS);
+    const { canceled, assets } = await launchPicker(PICKER_OPTIONS);
     if (canceled) return { status: "cancelled" };
     const { uri, fileName, mimeType } = assets[0];
     return {

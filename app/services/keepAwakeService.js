@@ -2,6 +2,6 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 
 /** The screen stays on while at least one `tag` is active. */
 export const keepAwakeService = {
-  activate: (tag) => activateKeepAwakeAsync(tag),
-  deactivate: (tag) => deactivateKeepAwake(tag),
+  activateTag: (tag) => activateKeepAwakeAsync(tag),
+  deactivateTag: (tag) => deactivateKeepAwake(tag),
 };

@@ -15,9 +15,9 @@ const createKeyRecord = (scope) => {
   const storage = getCurrentUserStorage();
   const name = `idempotency:${scope}`;
   return {
-    load: async () => JSON.parse(await storage.getItem(name)),
-    save: (key) => storage.setItem(name, JSON.stringify({ key, sentAt: Date.now() })),
-    remove: () => storage.removeItem(name),
+    loadKey: async () => JSON.parse(await storage.getItem(name)),
+    saveKey: (key) => storage.setItem(name, JSON.stringify({ key, sentAt: Date.now() })),
+    removeKey: () => storage.removeItem(name),
   };
 };
 
@@ -42,21 +42,21 @@ const pollOutcome = async (key) => {
 };
 
 /**
- * Calls `send(key)` and resolves to its response body. While an outcome is unknown, every later request in `scope`
+ * Calls `sendWithKey(key)` and resolves to its response body. While an outcome is unknown, every later request in `scope`
  * reuses the key, so the server applies at most one of them.
  */
-export const sendIdempotentRequest = async ({ scope, send, onChecking }) => {
+export const sendIdempotentRequest = async ({ scope, sendWithKey, onChecking }) => {
   const record = createKeyRecord(scope);
-  const earlierRequest = await record.load();
+  const earlierRequest = await record.loadKey();
   const key = earlierRequest?.key ?? randomUUID();
-  await record.save(key);
+  await record.saveKey(key);
 
   let outcome;
   try {
-    outcome = { body: await send(key) };
+    outcome = { body: await sendWithKey(key) };
   } catch (error) {
     if (isRefusal(error) && !earlierRequest) {
-      await record.remove();
+      await record.removeKey();
       throw error;
     }
     // A refused retry says nothing about the earlier request, which may have succeeded.
@@ -65,19 +65,19 @@ export const sendIdempotentRequest = async ({ scope, send, onChecking }) => {
     if (outcome.status === "absent") throw error;
     if (outcome.status === "unknown") throw new ApiError({ code: CLIENT_ERROR_CODES.outcomeUnknown });
   }
-  await record.remove();
+  await record.removeKey();
   return outcome.body;
 };
 
 /** Resolves to `{ body }` if an earlier request in `scope` turns out to have succeeded, otherwise to null. */
 export const recoverIdempotentRequest = async ({ scope, onChecking }) => {
   const record = createKeyRecord(scope);
-  const earlierRequest = await record.load();
+  const earlierRequest = await record.loadKey();
   if (!earlierRequest) return null;
 
   onChecking();
   const { status, body } = await lookUpOutcome(earlierRequest.key);
   const isAbandoned = status === "absent" && Date.now() - earlierRequest.sentAt > MAX_PROCESSING_MS;
-  if (status === "succeeded" || isAbandoned) await record.remove();
+  if (status === "succeeded" || isAbandoned) await record.removeKey();
   return status === "succeeded" ? { body } : null;
 };

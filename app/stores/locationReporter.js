@@ -25,7 +25,7 @@ export const reportOwnPosition = async () => {
   const { lat, lng, heading } = getDriverPosition(OWN_POSITION_KEY);
   const body = { lat, lng, heading, recordedAt: new Date().toISOString() };
   // In the background the socket can be dead without a close event, and Android pauses its ping timer.
-  if (AppState.currentState === "active" && socket.send("driver:location", body)) return { isOffline: false };
+  if (AppState.currentState === "active" && socket.sendMessage("driver:location", body)) return { isOffline: false };
   try {
     await sendDriverLocation({ body });
     return { isOffline: false };

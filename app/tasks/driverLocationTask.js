@@ -14,17 +14,17 @@ const { apiUrl, backgroundLocation, secureStore } = deviceServices;
 let token;
 
 // The system can run the task without mounting the app. Once the app mounts, its configuration replaces this one.
-configureApiClient({ apiUrl, getToken: () => token, onUnauthorized: backgroundLocation.stop });
+configureApiClient({ apiUrl, getToken: () => token, onUnauthorized: backgroundLocation.stopUpdates });
 
 TaskManager.defineTask(LOCATION_TASK_NAME, async ({ data, error }) => {
   token = (getSession() ?? (await loadSession(secureStore)))?.token;
   if (!token) {
-    await backgroundLocation.stop();
+    await backgroundLocation.stopUpdates();
     return;
   }
   if (error) return;
 
   data.locations.forEach((location) => setDriverPosition(OWN_POSITION_KEY, toPosition(location)));
   const { isOffline } = await reportOwnPosition();
-  if (isOffline) await backgroundLocation.stop();
+  if (isOffline) await backgroundLocation.stopUpdates();
 });

@@ -2,7 +2,7 @@
 export const toLocation = ({ name, lat, lng }) => ({ text: name, lat, lng });
 
 /** Copies only the fields of a location, because the API refuses unknown ones. */
-export const pickLocation = ({ text, lat, lng }) => ({ text, lat, lng });
+export const copyLocation = ({ text, lat, lng }) => ({ text, lat, lng });
 
 const HOME_LABEL_PATTERN = /^(rumah|home|kos|apartemen)/i;
 const WORK_LABEL_PATTERN = /^(kantor|work|office)/i;

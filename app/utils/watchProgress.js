@@ -7,15 +7,15 @@ export const getPositionKey = (titleId, episodeNo) => `${titleId}:${episodeNo}`;
 
 const getWatchedTime = (progress) => (progress ? Date.parse(progress.watchedAt) : 0);
 
-const pickLatest = (first, second) => (getWatchedTime(second) > getWatchedTime(first) ? second : first);
+const selectLatest = (first, second) => (getWatchedTime(second) > getWatchedTime(first) ? second : first);
 
 /** Returns `title` with each episode's progress from the server or from this device, whichever is more recent. */
 export const mergeProgress = (title, devicePositions) => {
   const episodes = title.episodes.map((episode) => ({
     ...episode,
-    progress: pickLatest(episode.progress, devicePositions[getPositionKey(title.id, episode.no)]),
+    progress: selectLatest(episode.progress, devicePositions[getPositionKey(title.id, episode.no)]),
   }));
-  return { ...title, episodes, progress: episodes.map((episode) => episode.progress).reduce(pickLatest, null) };
+  return { ...title, episodes, progress: episodes.map((episode) => episode.progress).reduce(selectLatest, null) };
 };
 
 export const getWatchedFraction = ({ progress, durationS }) => Math.min(1, (progress?.positionS ?? 0) / durationS);

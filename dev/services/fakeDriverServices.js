@@ -2,10 +2,10 @@
 export const createFakeBackgroundLocation = () => {
   const service = {
     isRunning: false,
-    start: async () => {
+    startUpdates: async () => {
       service.isRunning = true;
     },
-    stop: async () => {
+    stopUpdates: async () => {
       service.isRunning = false;
     },
   };
@@ -16,7 +16,7 @@ export const createFakeKeepAwake = () => {
   const activeTags = new Set();
   return {
     activeTags,
-    activate: async (tag) => activeTags.add(tag),
-    deactivate: async (tag) => activeTags.delete(tag),
+    activateTag: async (tag) => activeTags.add(tag),
+    deactivateTag: async (tag) => activeTags.delete(tag),
   };
 };

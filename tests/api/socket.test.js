@@ -120,7 +120,7 @@ test("send reports failure while offline", async () => {
 
   await setOffline(true);
 
-  expect(socket.send("ping", {})).toBe(false);
+  expect(socket.sendMessage("ping", {})).toBe(false);
 });
 
 test("send works again once the network returns", async () => {
@@ -130,7 +130,7 @@ test("send works again once the network returns", async () => {
   await setOffline(false);
   await fakeSocketServer.waitForConnection();
 
-  expect(socket.send("ping", {})).toBe(true);
+  expect(socket.sendMessage("ping", {})).toBe(true);
 });
 
 test("close code 4401 for a revoked session signs out", async () => {

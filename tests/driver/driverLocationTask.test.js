@@ -9,7 +9,7 @@ jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
 jest.mock("../../app/services/deviceServices", () => ({
   deviceServices: {
     apiUrl: "https://api.serba.test",
-    backgroundLocation: { stop: jest.fn() },
+    backgroundLocation: { stopUpdates: jest.fn() },
     secureStore: { getItem: jest.fn() },
   },
 }));
@@ -28,7 +28,7 @@ const runTask = (elapsedMs = 5_000) => {
 };
 
 beforeEach(() => {
-  backgroundLocation.stop.mockClear();
+  backgroundLocation.stopUpdates.mockClear();
   secureStore.getItem.mockResolvedValue(JSON.stringify({ id: "session", token: "stored-token" }));
   fakeApi.on("sendDriverLocation", null);
 });
@@ -55,7 +55,7 @@ test("stops without sending after a sign-out", async () => {
 
   await runTask();
 
-  expect(backgroundLocation.stop).toHaveBeenCalled();
+  expect(backgroundLocation.stopUpdates).toHaveBeenCalled();
   expect(fakeApi.getRequests("sendDriverLocation")).toEqual([]);
 });
 
@@ -67,7 +67,7 @@ test.each([
 
   await runTask();
 
-  expect(backgroundLocation.stop).toHaveBeenCalled();
+  expect(backgroundLocation.stopUpdates).toHaveBeenCalled();
 });
 
 test("keeps running after a network error", async () => {
@@ -75,5 +75,5 @@ test("keeps running after a network error", async () => {
 
   await runTask();
 
-  expect(backgroundLocation.stop).not.toHaveBeenCalled();
+  expect(backgroundLocation.stopUpdates).not.toHaveBeenCalled();
 });

@@ -5,7 +5,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { act, render, screen, waitFor } from "@testing-library/react-native";
 
 import App from "../../App";
-import { useSocketBridge } from "../../app/hooks/useSocketBridge";
+import { useSocketConnection } from "../../app/hooks/useSocketConnection";
 import { DRAWER_ROUTE_NAME, navigationRef } from "../../app/navigation/navigationRef";
 import { overlays } from "../../app/navigation/overlays";
 import { drawerRoutes, stackRoutes } from "../../app/navigation/routes";
@@ -21,7 +21,7 @@ const Stack = createNativeStackNavigator();
 const EmptyScreen = () => null;
 
 const SingleScreenNavigator = ({ component, params }) => {
-  useSocketBridge();
+  useSocketConnection();
   const otherRouteNames = [DRAWER_ROUTE_NAME, ...[...drawerRoutes, ...stackRoutes].map((route) => route.name)];
   const initialState = { routes: [{ name: DRAWER_ROUTE_NAME }, { name: SUBJECT_ROUTE_NAME, params }] };
 

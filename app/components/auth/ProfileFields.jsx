@@ -40,7 +40,7 @@ const ProfileFields = ({ form }) => {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="done"
-        onSubmitEditing={form.submit}
+        onSubmitEditing={form.submitProfile}
       />
       {form.errors.form && <Notice tone="error" message={form.errors.form} />}
     </>

@@ -31,13 +31,13 @@ const BillForm = ({ category, providers, initialAccount }) => {
   const focusNumberInput = () => numberInputRef.current?.focus();
 
   const reviewBill = (product) => {
-    const account = form.validate();
+    const account = form.validateAccount();
     if (!account) {
       focusNumberInput();
       return;
     }
     Keyboard.dismiss();
-    payment.reset();
+    payment.clearError();
     review.mutate(
       { account, product, monthCount: form.fields.monthCount },
       { onError: (error) => NUMBER_ERROR_CODES.includes(error.code) && focusNumberInput() },
@@ -57,7 +57,7 @@ const BillForm = ({ category, providers, initialAccount }) => {
   }, []);
 
   const handleChange = (changes) => {
-    checkout.reset();
+    checkout.resetCheckout();
     form.updateFields(changes);
   };
 

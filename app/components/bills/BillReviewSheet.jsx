@@ -38,14 +38,14 @@ const BillSummary = ({ bill }) => {
 };
 
 /** The review and the PIN share one sheet, because iOS can leave a modal open when it closes with a nested one. */
-const BillReviewSheet = ({ checkout: { review, payment, payBill, reset } }) => {
+const BillReviewSheet = ({ checkout: { review, payment, payBill, resetCheckout } }) => {
   const { t } = useTranslation();
   const bill = review.data;
   const { pinPrompt } = payment;
 
   if (pinPrompt.isOpen) {
     return (
-      <ModalSheet isVisible isDismissible={!payment.isPending} onClose={pinPrompt.close}>
+      <ModalSheet isVisible isDismissible={!payment.isPending} onClose={pinPrompt.closePrompt}>
         <PinSheetContent
           prompt={pinPrompt}
           summary={t("bills.review.summary", { total: bill.total, name: getBillTitle(t, bill) })}
@@ -60,7 +60,7 @@ const BillReviewSheet = ({ checkout: { review, payment, payBill, reset } }) => {
       total={bill.total}
       payment={payment}
       onPress={payBill}
-      onNavigate={reset}
+      onNavigate={resetCheckout}
     />
   );
 
@@ -69,7 +69,7 @@ const BillReviewSheet = ({ checkout: { review, payment, payBill, reset } }) => {
       isVisible
       isDismissible={!payment.isPending}
       title={t("bills.review.title")}
-      onClose={reset}
+      onClose={resetCheckout}
       footer={footer}
     >
       <BillSummary bill={bill} />

@@ -40,7 +40,7 @@ const MessageList = ({ order, otherName, outbox, isOpen }) => {
         message={item}
         isOwn={isOwn}
         senderName={isOwn ? t("chat.you") : otherName}
-        onResend={isOpen ? outbox.resend : undefined}
+        onResend={isOpen ? outbox.resendMessage : undefined}
       />
     );
   };

@@ -21,18 +21,18 @@ const EpisodePlayer = ({ title, episode, onEpisodeChange, onRestart }) => {
   const playNextEpisode = () => onEpisodeChange(nextEpisode.no);
 
   const handleSeek = (targetS) => {
-    controls.setIsHeld(false);
-    controls.show();
+    controls.setIsSeeking(false);
+    controls.showControls();
     seekTo(targetS);
   };
 
   const handleTogglePress = () => {
-    controls.show();
+    controls.showControls();
     if (status === "playing") player.pause();
     else player.play();
   };
 
-  const renderCentre = () => {
+  const renderCenter = () => {
     if (status === "ended" && nextEpisode)
       return <NextEpisodeCountdown episode={nextEpisode} onPlay={playNextEpisode} />;
     if (status === "ended") {
@@ -75,7 +75,7 @@ const EpisodePlayer = ({ title, episode, onEpisodeChange, onRestart }) => {
     <SeekBar
       positionS={positionS}
       durationS={durationS}
-      onDragStart={() => controls.setIsHeld(true)}
+      onDragStart={() => controls.setIsSeeking(true)}
       onSeek={handleSeek}
     />
   );
@@ -86,7 +86,7 @@ const EpisodePlayer = ({ title, episode, onEpisodeChange, onRestart }) => {
       <Pressable
         role="button"
         aria-label={t(controls.isVisible ? "dramas.player.hideControls" : "dramas.player.showControls")}
-        onPress={controls.isVisible ? controls.hide : controls.show}
+        onPress={controls.isVisible ? controls.hideControls : controls.showControls}
         style={StyleSheet.absoluteFill}
       />
       {controls.isVisible && (
@@ -96,7 +96,7 @@ const EpisodePlayer = ({ title, episode, onEpisodeChange, onRestart }) => {
           headerRight={nextEpisode && nextButton}
           footer={status !== "error" && status !== "ended" && seekBar}
         >
-          {renderCentre()}
+          {renderCenter()}
         </PlayerFrame>
       )}
     </>

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, spacing } from "../../constants/theme";
 import { IconButton, Text } from "../ui";
 
-/** The dimmed layer over the video: a header with Back, centred `children` and a `footer`. */
+/** The dimmed layer over the video: a header with Back, centered `children` and a `footer`. */
 const PlayerFrame = ({ heading, subheading, headerRight, footer, children }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -34,7 +34,7 @@ const PlayerFrame = ({ heading, subheading, headerRight, footer, children }) => 
         </View>
         {headerRight}
       </View>
-      <View style={styles.centre}>{children}</View>
+      <View style={styles.center}>{children}</View>
       <View style={styles.footer}>{footer}</View>
     </View>
   );
@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
   scrim: { position: "absolute", inset: 0, pointerEvents: "none", opacity: 0.6, backgroundColor: colors.black },
   header: { flexDirection: "row", alignItems: "center", gap: spacing.xs, padding: spacing.sm },
   headings: { flex: 1 },
-  centre: { flex: 1, alignItems: "center", justifyContent: "center", pointerEvents: "box-none" },
+  center: { flex: 1, alignItems: "center", justifyContent: "center", pointerEvents: "box-none" },
   footer: { minHeight: 60, justifyContent: "center", paddingHorizontal: spacing.lg },
 });
 

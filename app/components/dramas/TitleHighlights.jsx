@@ -37,8 +37,8 @@ const TitleHighlights = ({ query }) => {
             data={unfinishedTitles}
             renderItem={({ item }) => <ContinueWatchingCard title={item} />}
             showsHorizontalScrollIndicator={false}
-            style={styles.rail}
-            contentContainerStyle={styles.railContent}
+            style={styles.carousel}
+            contentContainerStyle={styles.carouselContent}
           />
         </View>
       )}
@@ -50,8 +50,8 @@ const TitleHighlights = ({ query }) => {
 const styles = StyleSheet.create({
   sections: { gap: spacing.xl },
   section: { gap: spacing.md },
-  rail: { marginHorizontal: -spacing.lg },
-  railContent: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  carousel: { marginHorizontal: -spacing.lg },
+  carouselContent: { gap: spacing.md, paddingHorizontal: spacing.lg },
 });
 
 export default TitleHighlights;

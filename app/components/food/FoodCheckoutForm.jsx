@@ -19,10 +19,10 @@ const CART_ERROR_CODES = ["restaurant_closed", "dish_unavailable"];
 const FoodCheckoutForm = () => {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const order = useFoodCheckout();
-  const { delivery, quoteQuery, option, lastOption, checkout } = order;
+  const foodCheckout = useFoodCheckout();
+  const { delivery, quoteQuery, option, lastOption, checkout } = foodCheckout;
   const hasCartError = CART_ERROR_CODES.includes(quoteQuery.error?.code);
-  const cashDisabledReason = order.isCashRefused
+  const cashDisabledReason = foodCheckout.isCashRefused
     ? getErrorMessage({ code: "cash_limit_exceeded", details: lastOption })
     : undefined;
 
@@ -44,7 +44,7 @@ const FoodCheckoutForm = () => {
         checkout={checkout}
         title={t("food.checkout.order")}
         isDisabled={Boolean(blockingReason)}
-        onPress={order.placeOrder}
+        onPress={foodCheckout.placeOrder}
       />
     </>
   );
@@ -58,16 +58,16 @@ const FoodCheckoutForm = () => {
     >
       <DeliveryAddressRow delivery={delivery} maxLines={3} />
       {!hasCartError && <QuoteErrorNotice query={quoteQuery} onChangeAddress={delivery.chooseAddress} />}
-      <DriverNoteField value={order.dropoffNote} onChangeText={order.setDropoffNote} />
+      <DriverNoteField value={foodCheckout.dropoffNote} onChangeText={foodCheckout.setDropoffNote} />
       <Divider />
       <View style={checkout.isPending && styles.locked}>
         <CartLines
-          restaurant={order.restaurant}
-          entries={order.entries}
+          restaurant={foodCheckout.restaurant}
+          entries={foodCheckout.entries}
           isRestaurantClosed={quoteQuery.error?.code === "restaurant_closed"}
         />
         <PaymentRow checkout={checkout} cashDisabledReason={cashDisabledReason} />
-        <PromoRow service="food" promoCode={order.promoCode} option={option} onChange={setCartPromoCode} />
+        <PromoRow service="food" promoCode={foodCheckout.promoCode} option={option} onChange={setCartPromoCode} />
       </View>
       <FoodPriceSummary option={lastOption} isLoading={!option && !quoteQuery.isError && !blockingReason} />
     </Screen>

@@ -25,7 +25,7 @@ const ReplyComposer = ({ reply }) => {
         {reply.submission.isPending ? (
           <ActivityIndicator aria-label={t("common.loading")} color={colors.brand} style={styles.spinner} />
         ) : (
-          <SendButton label={t("help.send")} isDisabled={!reply.hasText || isOffline} onPress={reply.send} />
+          <SendButton label={t("help.send")} isDisabled={!reply.hasText || isOffline} onPress={reply.sendReply} />
         )}
       </View>
     </>

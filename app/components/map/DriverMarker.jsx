@@ -14,12 +14,13 @@ import { clampValue } from "./camera";
 const MARKER_SIZE = { width: 64, height: 64 };
 const MARKER_ANCHOR = { x: 0.5, y: 0.5 };
 const HEADING_POINTER_OUTLINE = "M32 2 40 14H24Z";
-const MAX_GLIDE_SECONDS = 4;
+const MAX_ANIMATION_SECONDS = 4;
 const ROTATION_DURATION_MS = 600;
 
-// A glide must end before the next position arrives, or the marker skips positions and Apple Maps drops the next move.
+// An animation must end before the next position arrives, or the marker skips positions and Apple Maps drops the next move.
 // Apple Maps takes whole seconds.
-const getGlideDurationMs = (intervalMs) => clampValue(Math.floor(intervalMs / 1000), 1, MAX_GLIDE_SECONDS) * 1000;
+const getAnimationDurationMs = (intervalMs) =>
+  clampValue(Math.floor(intervalMs / 1000), 1, MAX_ANIMATION_SECONDS) * 1000;
 
 const useHeadingStyle = (heading) => {
   const rotation = useSharedValue(heading ?? 0);
@@ -43,10 +44,10 @@ const DriverMarker = ({ positionKey, vehicle = "motorcycle", isStale = false }) 
   const isMotionReduced = useReducedMotion();
   if (!position) return null;
 
-  const glideDurationMs = isMotionReduced ? 0 : getGlideDurationMs(position.intervalMs);
+  const animationDurationMs = isMotionReduced ? 0 : getAnimationDurationMs(position.intervalMs);
   const color = isStale ? colors.inputBorder : colors.brand;
   return (
-    <Marker location={position} size={MARKER_SIZE} anchor={MARKER_ANCHOR} glideDurationMs={glideDurationMs}>
+    <Marker location={position} size={MARKER_SIZE} anchor={MARKER_ANCHOR} animationDurationMs={animationDurationMs}>
       <View
         accessible
         role="img"
@@ -60,7 +61,7 @@ const DriverMarker = ({ positionKey, vehicle = "motorcycle", isStale = false }) 
             {typeof position.heading === "number" && <Path d={HEADING_POINTER_OUTLINE} fill={color} />}
           </Svg>
         </Animated.View>
-        <View style={[styles.disc, isStale && styles.staleDisc, { borderColor: color }]}>
+        <View style={[styles.circle, isStale && styles.staleCircle, { borderColor: color }]}>
           <Illustration name={vehicle} size={26} style={isStale && styles.staleVehicle} />
         </View>
       </View>
@@ -70,7 +71,7 @@ const DriverMarker = ({ positionKey, vehicle = "motorcycle", isStale = false }) 
 
 const styles = StyleSheet.create({
   marker: { ...MARKER_SIZE, alignItems: "center", justifyContent: "center" },
-  disc: {
+  circle: {
     width: 42,
     height: 42,
     alignItems: "center",
@@ -79,7 +80,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     backgroundColor: colors.page,
   },
-  staleDisc: { backgroundColor: colors.border },
+  staleCircle: { backgroundColor: colors.border },
   staleVehicle: { opacity: 0.35 },
 });
 

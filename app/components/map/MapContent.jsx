@@ -38,7 +38,7 @@ const MapContent = (props) => {
   const { tileSource, viewport, polyline, markers = [], driver, focusPoints, centerPin, isInteractive = true } = props;
   const { Surface, Marker } = useServices().mapRenderer;
   const route = useRoute(polyline);
-  const { surfaceRef, initialCamera, recenter, stopFollowing } = useMapCamera({
+  const { surfaceRef, initialCamera, recenterCamera, stopFollowing } = useMapCamera({
     subjectLocations: focusPoints ?? markers.map((marker) => marker.location),
     routeLocations: focusPoints ? undefined : route?.locations,
     positionKey: driver?.positionKey,
@@ -52,7 +52,7 @@ const MapContent = (props) => {
     centerPin?.onMoveStart();
   };
   const handleRecenterPress = () => {
-    recenter();
+    recenterCamera();
     centerPin?.onRecenter();
   };
 

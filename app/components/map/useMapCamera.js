@@ -5,7 +5,7 @@ import { fitCamera, isLocationVisible } from "./camera";
 
 /**
  * Keeps the subject, the route and the driver inside `padding`. A gesture suspends this until `subjectLocations`
- * change or `recenter` is called. Driver positions are read outside rendering, so they re-render nothing.
+ * change or `recenterCamera` is called. Driver positions are read outside rendering, so they re-render nothing.
  */
 export const useMapCamera = ({ subjectLocations, routeLocations, positionKey, defaultLocation, viewport, padding }) => {
   const subjectKey = subjectLocations.map(({ lat, lng }) => `${lat},${lng}`).join(";");
@@ -18,7 +18,7 @@ export const useMapCamera = ({ subjectLocations, routeLocations, positionKey, de
   const cameraRef = useRef(initialCamera);
   const isFollowingRef = useRef(true);
 
-  const recenter = () => {
+  const recenterCamera = () => {
     const camera = getFittedCamera();
     const isUnchanged = isFollowingRef.current && JSON.stringify(camera) === JSON.stringify(cameraRef.current);
     isFollowingRef.current = true;
@@ -27,13 +27,13 @@ export const useMapCamera = ({ subjectLocations, routeLocations, positionKey, de
       surfaceRef.current.moveCamera(camera);
     }
   };
-  const handleSubjectChange = useEffectEvent(() => recenter());
-  const handleLayoutChange = useEffectEvent(() => isFollowingRef.current && recenter());
+  const handleSubjectChange = useEffectEvent(() => recenterCamera());
+  const handleLayoutChange = useEffectEvent(() => isFollowingRef.current && recenterCamera());
   const handleDriverMove = useEffectEvent(() => {
     const location = getDriverPosition(positionKey);
     const camera = cameraRef.current;
     if (location && isFollowingRef.current && !isLocationVisible({ location, camera, viewport, padding })) {
-      recenter();
+      recenterCamera();
     }
   });
 
@@ -49,5 +49,5 @@ export const useMapCamera = ({ subjectLocations, routeLocations, positionKey, de
     isFollowingRef.current = false;
   };
 
-  return { surfaceRef, initialCamera, recenter, stopFollowing };
+  return { surfaceRef, initialCamera, recenterCamera, stopFollowing };
 };

@@ -7,13 +7,13 @@ import { Button } from "../ui";
 const OrderDetailAction = ({ order }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { title, orderAgain } = useOrderAgain(order);
+  const { title, openBookingForm } = useOrderAgain(order);
   const openTracking = () => navigation.navigate("Tracking", { orderId: order.id }, { pop: true });
 
   return order.isActive ? (
     <Button title={t("orders.track")} onPress={openTracking} />
   ) : (
-    <Button title={title} onPress={orderAgain} />
+    <Button title={title} onPress={openBookingForm} />
   );
 };
 

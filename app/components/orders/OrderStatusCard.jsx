@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { useArrivalMinutes, useIsPositionStale } from "../../hooks/tracking/useDriverSignal";
+import { useArrivalMinutes, useIsPositionStale } from "../../hooks/tracking/useDriverArrival";
 import { unfollowOrder } from "../../stores/followedOrdersStore";
 import { formatOrderStatus, getOrderIllustration, hasActiveJob } from "../../utils/orders";
 import { formatDuration } from "../../utils/units";

@@ -15,7 +15,7 @@ const OrderTimeline = ({ order, variant }) => {
         const isLatest = index === order.timeline.length - 1;
         return (
           <View accessible key={index} style={styles.row}>
-            <View style={styles.rail}>
+            <View style={styles.markerColumn}>
               <View style={[styles.line, index > 0 && styles.visibleLine]} />
               <View style={[styles.dot, isLatest && styles.latestDot]} />
               <View style={[styles.line, !isLatest && styles.visibleLine]} />
@@ -35,7 +35,7 @@ const OrderTimeline = ({ order, variant }) => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  rail: { alignSelf: "stretch", alignItems: "center" },
+  markerColumn: { alignSelf: "stretch", alignItems: "center" },
   line: { flex: 1, width: 2 },
   visibleLine: { backgroundColor: colors.handle },
   dot: { width: 10, height: 10, borderRadius: radii.full, backgroundColor: colors.handle },

@@ -12,7 +12,7 @@ import OrderStatusBadge from "./OrderStatusBadge";
 
 const PastOrderCard = ({ order }) => {
   const navigation = useNavigation();
-  const { title, orderAgain } = useOrderAgain(order);
+  const { title, openBookingForm } = useOrderAgain(order);
   const { pickup, dropoff, food } = order;
   const dishNames = food?.items.map(({ qty, name }) => `${qty}× ${name}`).join(", ");
 
@@ -32,7 +32,7 @@ const PastOrderCard = ({ order }) => {
           variant="small"
           title={title}
           accessibilityHint={food ? pickup.text : dropoff.text}
-          onPress={orderAgain}
+          onPress={openBookingForm}
         />
       </View>
     </Card>

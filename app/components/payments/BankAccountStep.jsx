@@ -33,7 +33,7 @@ const BankAccountFields = ({ form, banks, recentAccounts }) => {
         enterKeyHint="next"
         maxLength={MAX_ACCOUNT_NUMBER_LENGTH}
         onChangeText={(accountNumber) => form.changeAccount({ accountNumber })}
-        onSubmitEditing={() => form.submit(form.account)}
+        onSubmitEditing={() => form.checkAccount(form.account)}
       />
       {recentAccounts.length > 0 && (
         <View>
@@ -45,7 +45,7 @@ const BankAccountFields = ({ form, banks, recentAccounts }) => {
               illustration="bank"
               title={account.holderName}
               subtitle={`${t(`wallet.variants.${account.bank}`)} · ${account.accountNumber}`}
-              onPress={() => form.submit(account)}
+              onPress={() => form.checkAccount(account)}
             />
           ))}
         </View>
@@ -66,7 +66,7 @@ const BankAccountStep = ({ form, payment }) => {
         title={t("payments.withdrawal.checkAccount")}
         isLoading={form.isPending}
         isDisabled={isOffline || !form.optionsQuery.data}
-        onPress={() => form.submit(form.account)}
+        onPress={() => form.checkAccount(form.account)}
       />
     </>
   );

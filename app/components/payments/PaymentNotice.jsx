@@ -5,7 +5,7 @@ import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { Notice } from "../ui";
 
 /** Shows that `payment` is being checked, or why it was refused. `onNavigate` runs before Top up opens. */
-const PaymentNotice = ({ payment: { error, isChecking, reset }, onNavigate }) => {
+const PaymentNotice = ({ payment: { error, isChecking, clearError }, onNavigate }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const getErrorMessage = useErrorMessage();
@@ -13,7 +13,7 @@ const PaymentNotice = ({ payment: { error, isChecking, reset }, onNavigate }) =>
   if (!error) return null;
 
   const openTopUp = () => {
-    reset();
+    clearError();
     onNavigate?.();
     navigation.navigate("TopUp", { amount: error.details.missingAmount });
   };

@@ -47,12 +47,12 @@ const QrPaymentSteps = ({ code, flow }) => {
       payee={payee}
       errorMessage={form.errorMessage}
       isPending={form.isPending}
-      onContinue={form.submit}
+      onContinue={form.submitAmount}
     >
       {inquiry.isAmountFixed ? (
         <DetailRow isStrong label={t("payments.amount.label")} value={formatRupiah(inquiry.amount)} />
       ) : (
-        <AmountField {...form.amountFieldProps} autoFocus onSubmitEditing={form.submit} />
+        <AmountField {...form.amountFieldProps} autoFocus onSubmitEditing={form.submitAmount} />
       )}
       {inquiry.isTipRequested && (
         <AmountField {...form.tipFieldProps} label={t("payments.qr.tipLabel")} presets={TIP_PRESETS} />

@@ -56,7 +56,12 @@ const RecipientStep = ({ form, payment, onSelect }) => {
   const footer = (
     <>
       <PaymentNotice payment={payment} />
-      <Button title={t("common.continue")} isLoading={form.isPending} isDisabled={isOffline} onPress={form.submit} />
+      <Button
+        title={t("common.continue")}
+        isLoading={form.isPending}
+        isDisabled={isOffline}
+        onPress={form.submitPhone}
+      />
     </>
   );
   const scanButton = (
@@ -72,7 +77,7 @@ const RecipientStep = ({ form, payment, onSelect }) => {
         autoComplete="off"
         enterKeyHint="next"
         onChangeText={form.changePhoneText}
-        onSubmitEditing={form.submit}
+        onSubmitEditing={form.submitPhone}
       />
       <QueryView query={form.recentQuery} skeleton={<ListSkeleton rowCount={3} hasGroupTitle />}>
         {({ items }) => <RecentRecipients recipients={items} onSelect={onSelect} />}

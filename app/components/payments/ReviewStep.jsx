@@ -17,7 +17,9 @@ const ReviewStep = ({ payee, total, rows, actionTitle, payment, body, children }
   const balance = walletQuery.data?.balance;
   const balanceRow = { label: t("payments.review.balance"), value: balance !== undefined && formatRupiah(balance) };
 
-  const footer = <PayButton title={actionTitle} total={total} payment={payment} onPress={() => payment.submit(body)} />;
+  const footer = (
+    <PayButton title={actionTitle} total={total} payment={payment} onPress={() => payment.startPayment(body)} />
+  );
 
   return (
     <Screen

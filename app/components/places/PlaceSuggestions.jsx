@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "../../constants/theme";
 import { useSavedAddresses } from "../../hooks/places/useSavedAddresses";
 import { useRecentPlacesStore } from "../../stores/recentPlacesStore";
-import { pickLocation, toLocation } from "../../utils/places";
+import { copyLocation, toLocation } from "../../utils/places";
 import { SectionHeader } from "../ui";
 import PlaceRow from "./PlaceRow";
 import SavedAddressRow from "./SavedAddressRow";
@@ -23,7 +23,7 @@ const PlaceSuggestions = ({ hasSavedAddresses = true, emptyState = null, onSelec
         <View>
           <SectionHeader isOverline title={t("places.saved.title")} />
           {visibleAddresses.map((address) => (
-            <SavedAddressRow key={address.id} address={address} onPress={() => onSelect(pickLocation(address))} />
+            <SavedAddressRow key={address.id} address={address} onPress={() => onSelect(copyLocation(address))} />
           ))}
         </View>
       )}

@@ -3,9 +3,9 @@ import { StyleSheet, View } from "react-native";
 import { colors, radii, spacing, TOUCH_TARGET } from "../../constants/theme";
 import { Icon, Text, Touchable } from "../ui";
 
-const RAIL_WIDTH = 20;
+const MARKER_COLUMN_WIDTH = 20;
 
-const RailLine = ({ isVisible }) => <View style={[styles.railLine, isVisible && styles.visibleRailLine]} />;
+const Connector = ({ isVisible }) => <View style={[styles.connector, isVisible && styles.visibleConnector]} />;
 
 const StopRow = ({ stop, isPickup, maxTitleLines }) => {
   const { title, subtitle, label, isPlaceholder, onPress } = stop;
@@ -13,10 +13,10 @@ const StopRow = ({ stop, isPickup, maxTitleLines }) => {
 
   return (
     <Container {...(onPress ? { onPress, label } : { accessible: true })} style={styles.row}>
-      <View style={styles.rail}>
-        <RailLine isVisible={!isPickup} />
+      <View style={styles.markerColumn}>
+        <Connector isVisible={!isPickup} />
         <Icon name={isPickup ? "radio-button-on" : "location"} size={18} color={isPickup ? "success" : "brand"} />
-        <RailLine isVisible={isPickup} />
+        <Connector isVisible={isPickup} />
       </View>
       <View style={[styles.texts, isPickup && styles.divider]}>
         <Text
@@ -36,7 +36,7 @@ const StopRow = ({ stop, isPickup, maxTitleLines }) => {
   );
 };
 
-/** Two stops on a rail. A stop is `{title, subtitle?, isPlaceholder?, onPress?, label?}`. */
+/** Two stops joined by a line. A stop is `{title, subtitle?, isPlaceholder?, onPress?, label?}`. */
 const RouteStops = ({ pickup, dropoff, maxTitleLines = 2, style }) => (
   <View style={style}>
     <StopRow isPickup stop={pickup} maxTitleLines={maxTitleLines} />
@@ -46,9 +46,9 @@ const RouteStops = ({ pickup, dropoff, maxTitleLines = 2, style }) => (
 
 const styles = StyleSheet.create({
   row: { minHeight: TOUCH_TARGET, flexDirection: "row", gap: spacing.md },
-  rail: { width: RAIL_WIDTH, alignItems: "center", gap: 2 },
-  railLine: { flex: 1, width: 2, borderRadius: radii.full },
-  visibleRailLine: { backgroundColor: colors.handle },
+  markerColumn: { width: MARKER_COLUMN_WIDTH, alignItems: "center", gap: 2 },
+  connector: { flex: 1, width: 2, borderRadius: radii.full },
+  visibleConnector: { backgroundColor: colors.handle },
   texts: { flex: 1, justifyContent: "center", paddingVertical: spacing.sm },
   divider: { borderBottomWidth: 1, borderBottomColor: colors.border },
 });

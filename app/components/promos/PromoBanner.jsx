@@ -13,7 +13,7 @@ const PromoBanner = ({ promo, style }) => {
 
   return (
     <Gradient name={gradient} style={[styles.banner, style]}>
-      <View style={styles.disc} />
+      <View style={styles.circle} />
       <View style={styles.texts}>
         <Text variant="subtitle" weight="bold" color="textInverse" numberOfLines={3}>
           {promo.title}
@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.xl,
     overflow: "hidden",
   },
-  disc: {
+  circle: {
     position: "absolute",
     right: -spacing.xxxl,
     bottom: -spacing.xxxl,

@@ -17,7 +17,7 @@ const PromoCodeField = ({ service, total, onApply }) => {
       placeholder={t("promos.codePlaceholder")}
       value={form.text}
       onChangeText={form.changeText}
-      onSubmitEditing={form.submit}
+      onSubmitEditing={form.submitCode}
       error={form.error && getErrorMessage(form.error)}
       maxLength={MAX_CODE_LENGTH}
       autoCapitalize="characters"
@@ -29,7 +29,7 @@ const PromoCodeField = ({ service, total, onApply }) => {
           title={t("promos.apply")}
           isLoading={form.isPending}
           isDisabled={!form.canSubmit}
-          onPress={form.submit}
+          onPress={form.submitCode}
         />
       }
     />

@@ -7,9 +7,9 @@ import { usePickAddress } from "../../hooks/places/usePickAddress";
 import { useSavedAddresses } from "../../hooks/places/useSavedAddresses";
 import { useFrequentDestinations } from "../../hooks/ride/useFrequentDestinations";
 import { getDistanceMeters } from "../../utils/geometry";
-import { getAddressIcon, isHomeLabel, pickLocation } from "../../utils/places";
+import { getAddressIcon, isHomeLabel, copyLocation } from "../../utils/places";
 import { Chip } from "../ui";
-import DestinationPill from "./DestinationPill";
+import DestinationField from "./DestinationField";
 
 const SAME_DESTINATION_METERS = 50;
 
@@ -33,7 +33,7 @@ const DestinationSearch = () => {
   const hasSavedAddress = savedAddresses.length > 0;
   const rowShortcuts = hasSavedAddress ? shortcuts.slice(1) : shortcuts;
 
-  const openRide = (dropoff) => navigation.navigate("RideBooking", { dropoff: pickLocation(dropoff) });
+  const openRide = (dropoff) => navigation.navigate("RideBooking", { dropoff: copyLocation(dropoff) });
   const searchDestination = async () => {
     const dropoff = await pickAddress({ purpose: "dropoff" });
     if (dropoff) openRide(dropoff);
@@ -52,10 +52,10 @@ const DestinationSearch = () => {
 
   return (
     <View style={styles.search}>
-      <DestinationPill onPress={searchDestination}>
+      <DestinationField onPress={searchDestination}>
         {hasSavedAddress &&
-          renderChip(shortcuts[0], { isSelected: true, "aria-selected": false, style: styles.pillChip })}
-      </DestinationPill>
+          renderChip(shortcuts[0], { isSelected: true, "aria-selected": false, style: styles.fieldChip })}
+      </DestinationField>
       {rowShortcuts.length > 0 && (
         <ScrollView
           horizontal
@@ -72,7 +72,7 @@ const DestinationSearch = () => {
 
 const styles = StyleSheet.create({
   search: { gap: spacing.sm },
-  pillChip: { maxWidth: "45%", paddingHorizontal: spacing.md, borderColor: colors.brandFill },
+  fieldChip: { maxWidth: "45%", paddingHorizontal: spacing.md, borderColor: colors.brandFill },
   row: { marginHorizontal: -spacing.lg },
   chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   rowChip: { maxWidth: 220 },

@@ -28,7 +28,7 @@ const EmergencyContactSheet = ({ contact, onClose }) => {
       confirmTitle: t("common.delete"),
       isDestructive: true,
     });
-    if (isConfirmed) form.remove();
+    if (isConfirmed) form.removeContact();
   };
 
   return (
@@ -39,7 +39,7 @@ const EmergencyContactSheet = ({ contact, onClose }) => {
       footer={
         <>
           {form.errors.form && <Notice tone="error" message={form.errors.form} />}
-          <Button title={t("common.save")} isLoading={form.isSaving} onPress={form.save} />
+          <Button title={t("common.save")} isLoading={form.isSaving} onPress={form.saveContact} />
         </>
       }
     >
@@ -62,7 +62,7 @@ const EmergencyContactSheet = ({ contact, onClose }) => {
         onChangeText={form.setPhone}
         error={form.errors.phone}
         autoComplete="off"
-        onSubmitEditing={form.save}
+        onSubmitEditing={form.saveContact}
       />
       {contact && (
         <Button

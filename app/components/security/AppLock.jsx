@@ -19,7 +19,7 @@ const UnlockForm = () => {
   const [isResetting, setIsResetting] = useState(false);
 
   // The keystore releases the credential only after a match, so biometrics unlock without the server.
-  const authorize = async ({ pin }) => {
+  const authorizeAction = async ({ pin }) => {
     if (pin) await verifyPin(pin);
     unlockApp();
   };
@@ -36,7 +36,7 @@ const UnlockForm = () => {
       ) : (
         <PinEntry
           unlocksApp
-          prompt={{ authorize, allowsBiometrics: true }}
+          prompt={{ authorizeAction, allowsBiometrics: true }}
           title={t("security.lock.title")}
           message={t("security.lock.message")}
           onForgotPress={() => setIsResetting(true)}

@@ -11,17 +11,21 @@ import { Button, IconBox, Notice, Screen, Text } from "../ui";
 const BiometricOffer = ({ pin, onDone }) => {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const enabling = useSingleMutation({
-    mutationFn: useBiometrics().enable,
+  const enableMutation = useSingleMutation({
+    mutationFn: useBiometrics().enableBiometrics,
     onSuccess: (isEnabled) => isEnabled && onDone(),
   });
 
   const footer = (
     <>
-      {enabling.error && <Notice tone="error" message={getErrorMessage(enabling.error)} />}
-      {enabling.data === false && <Notice tone="warning" message={t("security.biometrics.notEnabled")} />}
-      <Button title={t("security.offer.accept")} isLoading={enabling.isPending} onPress={() => enabling.mutate(pin)} />
-      <Button variant="link" title={t("auth.pin.skip")} isDisabled={enabling.isPending} onPress={onDone} />
+      {enableMutation.error && <Notice tone="error" message={getErrorMessage(enableMutation.error)} />}
+      {enableMutation.data === false && <Notice tone="warning" message={t("security.biometrics.notEnabled")} />}
+      <Button
+        title={t("security.offer.accept")}
+        isLoading={enableMutation.isPending}
+        onPress={() => enableMutation.mutate(pin)}
+      />
+      <Button variant="link" title={t("auth.pin.skip")} isDisabled={enableMutation.isPending} onPress={onDone} />
     </>
   );
 

@@ -11,11 +11,11 @@ const BiometricSwitchRow = (rowProps) => {
   const availability = useBiometricAvailability() ?? "available";
   const biometrics = useBiometrics();
   const [isPinSheetOpen, setIsPinSheetOpen] = useState(false);
-  const close = () => setIsPinSheetOpen(false);
+  const closePrompt = () => setIsPinSheetOpen(false);
 
-  const authorize = async ({ pin }) => {
-    const isEnabled = await biometrics.enable(pin);
-    close();
+  const authorizeAction = async ({ pin }) => {
+    const isEnabled = await biometrics.enableBiometrics(pin);
+    closePrompt();
     showToast({
       tone: isEnabled ? "success" : "warning",
       message: t(isEnabled ? "security.biometrics.enabled" : "security.biometrics.notEnabled"),
@@ -30,10 +30,13 @@ const BiometricSwitchRow = (rowProps) => {
         subtitle={t(`security.biometrics.availability.${availability}`)}
         value={biometrics.isEnabled}
         isDisabled={availability !== "available" && !biometrics.isEnabled}
-        onValueChange={(isOn) => (isOn ? setIsPinSheetOpen(true) : biometrics.disable())}
+        onValueChange={(isOn) => (isOn ? setIsPinSheetOpen(true) : biometrics.disableBiometrics())}
         {...rowProps}
       />
-      <PinSheet prompt={{ isOpen: isPinSheetOpen, authorize, close }} summary={t("security.biometrics.pinReason")} />
+      <PinSheet
+        prompt={{ isOpen: isPinSheetOpen, authorizeAction, closePrompt }}
+        summary={t("security.biometrics.pinReason")}
+      />
     </>
   );
 };

@@ -15,7 +15,7 @@ const NewPinEntry = ({ title, isCompact, onSubmit }) => {
   const [errorMessage, setErrorMessage] = useState(null);
   const isConfirming = firstPin !== null;
 
-  const restart = (message) => {
+  const restartEntry = (message) => {
     triggerHaptic("error");
     setFirstPin(null);
     setErrorMessage(message);
@@ -23,12 +23,12 @@ const NewPinEntry = ({ title, isCompact, onSubmit }) => {
 
   const handleComplete = async (pin) => {
     setErrorMessage(null);
-    if (!isConfirming) return isWeakPin(pin) ? restart(t("errors.weak_pin")) : setFirstPin(pin);
-    if (pin !== firstPin) return restart(t("auth.pin.mismatch"));
+    if (!isConfirming) return isWeakPin(pin) ? restartEntry(t("errors.weak_pin")) : setFirstPin(pin);
+    if (pin !== firstPin) return restartEntry(t("auth.pin.mismatch"));
     try {
       return await onSubmit(pin);
     } catch (error) {
-      return restart(getErrorMessage(error));
+      return restartEntry(getErrorMessage(error));
     }
   };
 

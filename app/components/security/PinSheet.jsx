@@ -18,20 +18,20 @@ export const PinSheetContent = ({ prompt, summary }) => {
     // Saving the PIN sets hasPin, which would otherwise replace this step while the action runs.
     setChosenStep("create");
     await setPin.mutateAsync({ pin, currentPin: pin });
-    await prompt.authorize({ pin });
+    await prompt.authorizeAction({ pin });
   };
 
   if (step === "create") return <NewPinEntry isCompact onSubmit={createPin} />;
-  if (step === "reset") return <PinReset isCompact onDone={prompt.close} onCancel={() => setChosenStep(null)} />;
+  if (step === "reset") return <PinReset isCompact onDone={prompt.closePrompt} onCancel={() => setChosenStep(null)} />;
   return <PinEntry isCompact prompt={prompt} message={summary} onForgotPress={() => setChosenStep("reset")} />;
 };
 
 /**
- * `prompt` is the `pinPrompt` of usePinPayment, or any `{ isOpen, authorize, close }`. `summary` names the action.
+ * `prompt` is the `pinPrompt` of usePinPayment, or any `{ isOpen, authorizeAction, closePrompt }`. `summary` names the action.
  * A user without a PIN creates one here, and the action then continues.
  */
 const PinSheet = ({ prompt, summary }) => (
-  <ModalSheet isVisible={prompt.isOpen} isDismissible={!prompt.isPending} onClose={prompt.close}>
+  <ModalSheet isVisible={prompt.isOpen} isDismissible={!prompt.isPending} onClose={prompt.closePrompt}>
     <PinSheetContent prompt={prompt} summary={summary} />
   </ModalSheet>
 );

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { colors, radii, spacing } from "../../constants/theme";
-import { useArrivalMinutes } from "../../hooks/tracking/useDriverSignal";
+import { useArrivalMinutes } from "../../hooks/tracking/useDriverArrival";
 import { formatDuration } from "../../utils/units";
 import { Text } from "../ui";
 

@@ -24,17 +24,17 @@ const QuoteTotals = ({ option }) => {
 const ChangeDropoffButton = ({ order }) => {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const { dropoff, quoteQuery, option, payment, chooseDropoff, confirm, dismiss } = useDropoffChange(order);
+  const { dropoff, quoteQuery, option, payment, chooseDropoff, confirmChange, dismissChange } = useDropoffChange(order);
 
   const footer = (
     <>
-      <PaymentNotice payment={payment} onNavigate={dismiss} />
+      <PaymentNotice payment={payment} onNavigate={dismissChange} />
       <Button
         title={t("tracking.dropoff.confirm")}
         price={option?.total}
         isDisabled={!option || isOffline}
         isLoading={payment.isPending}
-        onPress={confirm}
+        onPress={confirmChange}
       />
     </>
   );
@@ -48,7 +48,12 @@ const ChangeDropoffButton = ({ order }) => {
         isDisabled={isOffline}
         onPress={chooseDropoff}
       />
-      <ModalSheet isVisible={dropoff !== null} title={t("tracking.dropoff.title")} onClose={dismiss} footer={footer}>
+      <ModalSheet
+        isVisible={dropoff !== null}
+        title={t("tracking.dropoff.title")}
+        onClose={dismissChange}
+        footer={footer}
+      >
         <ListRow
           icon="location"
           title={dropoff?.text}

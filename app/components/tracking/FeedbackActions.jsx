@@ -21,7 +21,7 @@ const FeedbackActions = ({ order, feedback, onClose }) => {
             price={tipAmount}
             isDisabled={!feedback.canSubmit}
             isLoading={feedback.isPending}
-            onPress={feedback.submit}
+            onPress={feedback.submitFeedback}
           />
           <Button variant="link" title={t("tracking.feedback.skip")} onPress={onClose} />
         </>

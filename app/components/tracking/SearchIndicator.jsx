@@ -8,7 +8,7 @@ import { useRemainingSeconds } from "../../hooks/useRemainingSeconds";
 import { formatCountdown } from "../../utils/units";
 import { IconBox, Text } from "../ui";
 
-const DISC_SIZE = 48;
+const CIRCLE_SIZE = 48;
 const PULSE_DURATION_MS = 1_400;
 
 /** A pulsing illustration above the time left until `deadlineMs`, a Date.now() value. */
@@ -29,7 +29,7 @@ const SearchIndicator = ({ illustration, deadlineMs }) => {
   return (
     <View accessible role="timer" aria-label={t("tracking.timeLeft", { time })} style={styles.indicator}>
       <Animated.View style={[styles.pulse, pulseStyle]} />
-      <IconBox illustration={illustration} size={DISC_SIZE} isRound />
+      <IconBox illustration={illustration} size={CIRCLE_SIZE} isRound />
       <Text variant="caption" weight="semibold" color="brandText">
         {time}
       </Text>
@@ -42,8 +42,8 @@ const styles = StyleSheet.create({
   pulse: {
     position: "absolute",
     top: 0,
-    width: DISC_SIZE,
-    height: DISC_SIZE,
+    width: CIRCLE_SIZE,
+    height: CIRCLE_SIZE,
     borderRadius: radii.full,
     backgroundColor: colors.brand,
   },

@@ -1,5 +1,5 @@
 import { useOrderRoute } from "../../hooks/orders/useOrderRoute";
-import { useIsPositionStale } from "../../hooks/tracking/useDriverSignal";
+import { useIsPositionStale } from "../../hooks/tracking/useDriverArrival";
 import { getJobMapContent, getOrderMarkers, hasActiveJob } from "../../utils/orders";
 import Map from "../map/Map";
 

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { useIsPositionStale } from "../../hooks/tracking/useDriverSignal";
+import { useIsPositionStale } from "../../hooks/tracking/useDriverArrival";
 import { isFoodAtRestaurant } from "../../utils/orders";
 import { Notice } from "../ui";
 

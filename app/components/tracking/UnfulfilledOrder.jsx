@@ -19,11 +19,11 @@ const getIllustration = ({ status, cancelCause }) => {
 const UnfulfilledOrder = ({ query }) => {
   const { t } = useTranslation();
   const order = query.data;
-  const { title, orderAgain } = useOrderAgain(order);
+  const { title, openBookingForm } = useOrderAgain(order);
 
   const footer = (
     <>
-      <Button title={title} onPress={orderAgain} />
+      <Button title={title} onPress={openBookingForm} />
       <Button variant="link" title={t("tracking.goHome")} onPress={() => navigateToDrawer("Home")} />
     </>
   );

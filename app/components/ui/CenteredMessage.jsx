@@ -1,6 +1,6 @@
 import Text from "./Text";
 
-/** A centred heading above an optional `message`. The parent sets the gap, and `headingProps` go to the heading. */
+/** A centered heading above an optional `message`. The parent sets the gap, and `headingProps` go to the heading. */
 const CenteredMessage = ({ title, message, ...headingProps }) => (
   <>
     <Text role="heading" variant="title" align="center" {...headingProps}>

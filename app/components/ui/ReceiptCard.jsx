@@ -11,7 +11,7 @@ import Gradient from "./Gradient";
 import Icon from "./Icon";
 import Text from "./Text";
 
-const DISC_SIZE = 72;
+const STATUS_CIRCLE_SIZE = 72;
 
 const STATUS_STYLES = {
   success: { icon: "checkmark", gradient: "success" },
@@ -23,7 +23,12 @@ const STATUS_STYLES = {
 /** Belongs on a grouped Screen. `sections` is an array of arrays of DetailRow props; rows without a value are left out. */
 const ReceiptCard = ({ status, title, message, timestamp, amount, code, sections = [], style, children }) => (
   <View style={[styles.card, style]}>
-    <Gradient name={STATUS_STYLES[status].gradient} start={{ x: 0.5, y: 0 }} end={{ x: 0.5, y: 1 }} style={styles.disc}>
+    <Gradient
+      name={STATUS_STYLES[status].gradient}
+      start={{ x: 0.5, y: 0 }}
+      end={{ x: 0.5, y: 1 }}
+      style={styles.statusCircle}
+    >
       <Icon name={STATUS_STYLES[status].icon} size={36} color="textInverse" />
     </Gradient>
     <View>
@@ -61,19 +66,19 @@ const ReceiptCard = ({ status, title, message, timestamp, amount, code, sections
 const styles = StyleSheet.create({
   card: {
     gap: spacing.md,
-    marginTop: DISC_SIZE / 2 + spacing.sm,
+    marginTop: STATUS_CIRCLE_SIZE / 2 + spacing.sm,
     padding: spacing.xl,
     paddingTop: 0,
     borderRadius: radii.xl,
     backgroundColor: colors.page,
   },
-  disc: {
-    width: DISC_SIZE,
-    height: DISC_SIZE,
+  statusCircle: {
+    width: STATUS_CIRCLE_SIZE,
+    height: STATUS_CIRCLE_SIZE,
     alignSelf: "center",
     alignItems: "center",
     justifyContent: "center",
-    marginTop: -DISC_SIZE / 2,
+    marginTop: -STATUS_CIRCLE_SIZE / 2,
     borderWidth: 4,
     borderColor: colors.page,
     borderRadius: radii.full,

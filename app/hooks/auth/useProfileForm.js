@@ -25,7 +25,7 @@ export const useProfileForm = ({ user, onSaved }) => {
     setErrorKeys((current) => ({ ...current, [field]: null }));
   };
 
-  const submit = () => {
+  const submitProfile = () => {
     const profile = { name: values.name.trim().replace(/\s+/g, " "), email: values.email.trim() || null };
     const nextErrorKeys = validateProfile(profile);
     setErrorKeys(nextErrorKeys);
@@ -35,7 +35,7 @@ export const useProfileForm = ({ user, onSaved }) => {
   return {
     values,
     setValue,
-    submit,
+    submitProfile,
     isPending: updateProfile.isPending,
     errors: {
       name: errorKeys.name && t(errorKeys.name),

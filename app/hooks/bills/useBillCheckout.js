@@ -51,7 +51,7 @@ export const useBillCheckout = () => {
 
   const payBill = () => {
     const { provider, customerNumber, secondaryId, productCode, inquiryId, total } = review.data;
-    payment.submit({
+    payment.startPayment({
       category: provider.category,
       customerNumber,
       secondaryId,
@@ -61,10 +61,10 @@ export const useBillCheckout = () => {
     });
   };
 
-  const reset = () => {
+  const resetCheckout = () => {
     review.reset();
-    payment.reset();
+    payment.clearError();
   };
 
-  return { review, payment, payBill, reset };
+  return { review, payment, payBill, resetCheckout };
 };

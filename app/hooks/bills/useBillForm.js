@@ -39,7 +39,7 @@ export const useBillForm = (providers, initialAccount) => {
   };
 
   /** Returns the account, or shows the fields' errors and returns null. */
-  const validate = () => {
+  const validateAccount = () => {
     const isValid = provider && customerNumber && !isSecondaryIdMissing;
     setShouldShowErrors(!isValid);
     return isValid ? { provider, customerNumber, secondaryId } : null;
@@ -53,6 +53,6 @@ export const useBillForm = (providers, initialAccount) => {
     numberFormat,
     numberError: getNumberError(),
     secondaryIdError: shouldShowErrors && isSecondaryIdMissing ? t("bills.form.secondaryIdRule") : undefined,
-    validate,
+    validateAccount,
   };
 };

@@ -9,7 +9,7 @@ import { getOrderKey } from "../orders/orderCache";
 import { useErrorMessage } from "../useErrorMessage";
 import { cacheMessages } from "./messageCache";
 
-/** The order's unconfirmed messages. `resend` keeps a message's `clientId`, so the server stores it at most once. */
+/** The order's unconfirmed messages. `resendMessage` keeps a message's `clientId`, so the server stores it at most once. */
 export const useOutbox = (orderId) => {
   const queryClient = useQueryClient();
   const getErrorMessage = useErrorMessage();
@@ -28,14 +28,14 @@ export const useOutbox = (orderId) => {
     },
   });
 
-  const resend = ({ clientId, text }) => {
+  const resendMessage = ({ clientId, text }) => {
     queueOutboxMessage({ clientId, orderId, text, sentAt: new Date().toISOString() });
     mutate({ clientId, text });
   };
 
   return {
     messages: allMessages.filter((message) => message.orderId === orderId),
-    send: (text) => resend({ clientId: randomUUID(), text }),
-    resend,
+    sendText: (text) => resendMessage({ clientId: randomUUID(), text }),
+    resendMessage,
   };
 };

@@ -8,7 +8,7 @@ import { usePaymentMethodStore } from "../../stores/paymentMethodStore";
 import { triggerHaptic } from "../../utils/haptics";
 import { applyOrderUpdate, ORDERS_KEY } from "../orders/orderCache";
 import { useIsOffline } from "../useIsOffline";
-import { useMoneyMutation } from "../useMoneyMutation";
+import { useIdempotentMutation } from "../useIdempotentMutation";
 import { WALLET_KEY } from "../wallet/useWallet";
 import { openTracking } from "./openTracking";
 import { useOrderRefusal } from "./useOrderRefusal";
@@ -35,7 +35,7 @@ export const useCheckout = ({ scope, quoteQuery, option, initialPaymentMethod, o
   const [paymentMethod, setPaymentMethod] = usePaymentMethod(initialPaymentMethod);
   const explainRefusal = useOrderRefusal({ onPayCash: () => setPaymentMethod("cash"), onRemovePromo });
 
-  const { submit, isPending, isChecking } = useMoneyMutation({
+  const { submitRequest, isPending, isChecking } = useIdempotentMutation({
     scope: `order:${scope}`,
     mutationFn: (body, idempotencyKey) => createOrder({ body, idempotencyKey }),
     onSuccess: (order) => {
@@ -62,7 +62,8 @@ export const useCheckout = ({ scope, quoteQuery, option, initialPaymentMethod, o
     paymentMethod,
     setPaymentMethod,
     canPlaceOrder: Boolean(option) && !isOffline,
-    placeOrder: (fields) => submit({ quoteId: option.quoteIdWithoutPromo ?? option.quoteId, paymentMethod, ...fields }),
+    placeOrder: (fields) =>
+      submitRequest({ quoteId: option.quoteIdWithoutPromo ?? option.quoteId, paymentMethod, ...fields }),
     isPending,
     isChecking,
   };

@@ -1,14 +1,14 @@
 import { useState } from "react";
 
-import { pickLocation } from "../../utils/places";
+import { copyLocation } from "../../utils/places";
 import { useCurrentLocation } from "../places/useCurrentLocation";
 import { usePickAddress } from "../places/usePickAddress";
 
 /** The pickup and drop-off of a booking. The pickup is the current location until the user chooses another. */
 export const useRouteStops = (initialStops) => {
   const pickAddress = usePickAddress();
-  const [chosenPickup, setPickup] = useState(initialStops.pickup && pickLocation(initialStops.pickup));
-  const [dropoff, setDropoff] = useState(initialStops.dropoff && pickLocation(initialStops.dropoff));
+  const [chosenPickup, setPickup] = useState(initialStops.pickup && copyLocation(initialStops.pickup));
+  const [dropoff, setDropoff] = useState(initialStops.dropoff && copyLocation(initialStops.dropoff));
   const currentLocation = useCurrentLocation({ isEnabled: !chosenPickup });
   const pickup = chosenPickup ?? currentLocation.location;
 

@@ -34,7 +34,7 @@ export const useCourierBooking = (prefill = {}) => {
   });
 
   const confirmParcel = () => {
-    if (form.validate()) {
+    if (form.validateContacts()) {
       checkout.placeOrder({ courier: form.courier, pickupNote: pickupNote || null, dropoffNote: dropoffNote || null });
     }
   };

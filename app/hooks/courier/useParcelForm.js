@@ -5,7 +5,7 @@ import { useCurrentUser } from "../auth/useCurrentUser";
 
 const CHOICE_FIELDS = ["size", "hasHandoverCode"];
 
-/** The parcel's fields. Contact errors appear after the first `validate()`, which also focuses the first of them. */
+/** The parcel's fields. Contact errors appear after the first `validateContacts()`, which also focuses the first of them. */
 export const useParcelForm = (prefilledCourier) => {
   const { data: user } = useCurrentUser();
   const [changes, setChanges] = useState({});
@@ -32,7 +32,7 @@ export const useParcelForm = (prefilledCourier) => {
         inputsRef.current[field] = input;
       },
     }),
-    validate: () => {
+    validateContacts: () => {
       setHasSubmitted(true);
       focusField(invalidFields[0]);
       return invalidFields.length === 0;

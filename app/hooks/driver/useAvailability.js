@@ -46,10 +46,10 @@ export const useAvailability = (driver) => {
   const services = chosenServices.length > 0 ? chosenServices : allowedServices;
   const vehicle = registration?.vehicle;
 
-  const submit = (body) => mutation.mutate(body, { onSuccess: () => setDraft(null) });
-  const select = (changes) => {
+  const submitAvailability = (body) => mutation.mutate(body, { onSuccess: () => setDraft(null) });
+  const changeSelection = (changes) => {
     const nextSelection = { vehicle, services, ...changes };
-    if (driver.online) submit({ online: true, ...nextSelection });
+    if (driver.online) submitAvailability({ online: true, ...nextSelection });
     else setDraft(nextSelection);
   };
 
@@ -60,9 +60,11 @@ export const useAvailability = (driver) => {
     canGoOnline: Boolean(registration) && !driver.isSuspended,
     isPending: mutation.isPending,
     error: mutation.error,
-    setOnline: (online) => submit(online ? { online, vehicle, services } : { online }),
-    selectVehicle: (choice) => select({ vehicle: choice.vehicle, services: choice.services }),
+    setOnline: (online) => submitAvailability(online ? { online, vehicle, services } : { online }),
+    selectVehicle: (choice) => changeSelection({ vehicle: choice.vehicle, services: choice.services }),
     setServiceAccepted: (service, isAccepted) =>
-      select({ services: isAccepted ? [...services, service] : services.filter((other) => other !== service) }),
+      changeSelection({
+        services: isAccepted ? [...services, service] : services.filter((other) => other !== service),
+      }),
   };
 };

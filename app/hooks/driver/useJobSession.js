@@ -17,9 +17,9 @@ export const useJobSession = (orderId) => {
   useEffect(() => {
     if (!orderId) return undefined;
     // Both calls reject on Android while the app has no activity, and then there is no screen to keep on.
-    Promise.allSettled([keepAwake.activate(KEEP_AWAKE_TAG)]);
+    Promise.allSettled([keepAwake.activateTag(KEEP_AWAKE_TAG)]);
     return () => {
-      Promise.allSettled([keepAwake.deactivate(KEEP_AWAKE_TAG)]);
+      Promise.allSettled([keepAwake.deactivateTag(KEEP_AWAKE_TAG)]);
     };
   }, [orderId, keepAwake]);
 };

@@ -38,7 +38,7 @@ const startReportTimer = (location, queryClient) => {
 const startBackgroundUpdates = (backgroundLocation, notification) => {
   const startIfFocused = async () => {
     if (!focusManager.isFocused()) return;
-    const [{ status }] = await Promise.allSettled([backgroundLocation.start(notification)]);
+    const [{ status }] = await Promise.allSettled([backgroundLocation.startUpdates(notification)]);
     useDriverModeStore.setState({ isBackgroundUnavailable: status === "rejected" });
   };
   startIfFocused();
@@ -66,10 +66,10 @@ export const useLocationReporting = (isOnline) => {
   }, [isReporting, backgroundLocation, t]);
 
   useEffect(() => {
-    if (!isOnline) backgroundLocation.stop();
+    if (!isOnline) backgroundLocation.stopUpdates();
     // Android also unmounts the app when it is swiped away, and the updates must outlive that.
     return () => {
-      if (!getSession()) backgroundLocation.stop();
+      if (!getSession()) backgroundLocation.stopUpdates();
     };
   }, [isOnline, backgroundLocation]);
 };

@@ -59,10 +59,10 @@ export const useOfferAnswers = (offerId) => {
   });
 
   // An offer whose refusal does not arrive expires on the server, with the same result.
-  const decline = () => {
+  const declineOpenOffer = () => {
     closeOffer(queryClient, offerId);
     Promise.allSettled([declineOffer({ offerId })]);
   };
 
-  return { acceptance, decline };
+  return { acceptance, declineOpenOffer };
 };

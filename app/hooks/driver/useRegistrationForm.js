@@ -11,7 +11,7 @@ import { DRIVER_KEY, mergeLatestJob, refetchDriver } from "./driverCache";
 
 const FIELDS_BY_ERROR_CODE = { invalid_plate: "plate", invalid_image: "photo", payload_too_large: "photo" };
 
-const findErrors = ({ model, plate, photo }, t) => ({
+const validateRegistration = ({ model, plate, photo }, t) => ({
   model: model.trim() ? undefined : t("driver.registration.modelRequired"),
   plate: parsePlate(plate) ? undefined : t("errors.invalid_plate"),
   photo: photo ? undefined : t("driver.registration.photoRequired"),
@@ -45,11 +45,11 @@ export const useRegistrationForm = (initialValues) => {
     if (name !== "vehicle") setIsEdited(true);
   };
 
-  const submit = () => {
-    const nextErrors = findErrors(values, t);
+  const submitRegistration = () => {
+    const nextErrors = validateRegistration(values, t);
     setErrors(nextErrors);
     if (!Object.values(nextErrors).some(Boolean)) mutation.mutate(values);
   };
 
-  return { values, errors, isEdited, isPending: mutation.isPending, setField, submit };
+  return { values, errors, isEdited, isPending: mutation.isPending, setField, submitRegistration };
 };

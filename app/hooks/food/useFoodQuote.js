@@ -1,7 +1,7 @@
 import { isRefusal } from "../../api/ApiError";
 import { createFoodQuote } from "../../api/generated/operations";
 import { useCartStore } from "../../stores/cartStore";
-import { pickLocation } from "../../utils/places";
+import { copyLocation } from "../../utils/places";
 import { useQuote } from "../checkout/useQuote";
 import { useDebouncedValue } from "../useDebouncedValue";
 
@@ -15,7 +15,7 @@ export const useFoodQuote = (address) => {
   const body = {
     restaurantId: restaurant.id,
     items: quotedLines.map(({ menuItemId, qty, note }) => ({ menuItemId, qty, note })),
-    dropoff: address && pickLocation(address),
+    dropoff: address && copyLocation(address),
     promoCode,
   };
   const quoteQuery = useQuote({

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { createTicket, getSupportSubject } from "../../api/generated/operations";
 import { triggerHaptic } from "../../utils/haptics";
-import { useMoneyMutation } from "../useMoneyMutation";
+import { useIdempotentMutation } from "../useIdempotentMutation";
 import { cacheTicket, SUPPORT_KEY } from "./ticketCache";
 
 export const useSupportSubject = (subjectId) =>
@@ -15,7 +15,7 @@ export const useSupportSubject = (subjectId) =>
     meta: { persist: false },
   });
 
-/** A new report. Field errors appear after the first `send()`, and `ticketId` is set once the server has it. */
+/** A new report. Field errors appear after the first `sendReport()`, and `ticketId` is set once the server has it. */
 export const useProblemForm = (subjectId) => {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
@@ -25,7 +25,7 @@ export const useProblemForm = (subjectId) => {
   const [ticketId, setTicketId] = useState(null);
   const hasText = text.trim() !== "";
 
-  const submission = useMoneyMutation({
+  const submission = useIdempotentMutation({
     scope: `report:${subjectId}`,
     mutationFn: (body, idempotencyKey) => createTicket({ body, idempotencyKey }),
     onSuccess: (ticket) => {
@@ -35,9 +35,9 @@ export const useProblemForm = (subjectId) => {
     },
   });
 
-  const send = () => {
+  const sendReport = () => {
     setHasSubmitted(true);
-    if (reason && hasText) submission.submit({ subjectId, reason, text: text.trim() });
+    if (reason && hasText) submission.submitRequest({ subjectId, reason, text: text.trim() });
   };
 
   return {
@@ -47,7 +47,7 @@ export const useProblemForm = (subjectId) => {
     setText,
     hasText,
     submission,
-    send,
+    sendReport,
     ticketId,
     errors: {
       reason: hasSubmitted && !reason ? t("help.report.reasonRequired") : undefined,

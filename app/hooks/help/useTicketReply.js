@@ -2,14 +2,14 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useState } from "react";
 
 import { sendTicketMessage } from "../../api/generated/operations";
-import { useMoneyMutation } from "../useMoneyMutation";
+import { useIdempotentMutation } from "../useIdempotentMutation";
 import { cacheTicket } from "./ticketCache";
 
 /** The user's next message. The text stays until the server has it. */
 export const useTicketReply = (ticketId) => {
   const queryClient = useQueryClient();
   const [text, setText] = useState("");
-  const submission = useMoneyMutation({
+  const submission = useIdempotentMutation({
     scope: `ticket:${ticketId}`,
     mutationFn: (body, idempotencyKey) => sendTicketMessage({ ticketId, body, idempotencyKey }),
     onSuccess: (ticket) => {
@@ -23,6 +23,6 @@ export const useTicketReply = (ticketId) => {
     setText,
     hasText: text.trim() !== "",
     submission,
-    send: () => submission.submit({ text: text.trim() }),
+    sendReply: () => submission.submitRequest({ text: text.trim() }),
   };
 };

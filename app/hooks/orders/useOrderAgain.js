@@ -15,12 +15,12 @@ const getBookingRoute = (order) => {
     : ["RideBooking", { ...trip, vehicle: order.vehicle, pickupNote: order.pickupNote }];
 };
 
-/** `orderAgain` opens the booking form filled from `order`. The form quotes today's prices. `title` names the action. */
+/** `openBookingForm` opens the booking form filled from `order`. The form quotes today's prices. `title` names the action. */
 export const useOrderAgain = (order) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return {
     title: t(order.status === "no_driver" ? "common.retry" : "orders.orderAgain"),
-    orderAgain: () => navigation.navigate(...getBookingRoute(order)),
+    openBookingForm: () => navigation.navigate(...getBookingRoute(order)),
   };
 };

@@ -17,7 +17,7 @@ const getErrorKey = (amount, { minAmount, maxAmount, remainingAmount } = {}) => 
   return amount > remainingAmount ? "errors.daily_limit_exceeded" : null;
 };
 
-/** `fieldProps` go to an AmountField. `validate()` shows the error, and returns true if there is none. */
+/** `fieldProps` go to an AmountField. `validateAmount()` shows the error, and returns true if there is none. */
 export const useAmountInput = (limits) => {
   const { t } = useTranslation();
   const [text, setText] = useState("");
@@ -29,7 +29,7 @@ export const useAmountInput = (limits) => {
     setError(null);
   };
 
-  const validate = () => {
+  const validateAmount = () => {
     const errorKey = getErrorKey(amount, limits);
     setError(errorKey && t(errorKey, limits));
     return errorKey === null;
@@ -38,7 +38,7 @@ export const useAmountInput = (limits) => {
   const hint = limits && t("payments.amount.limits", limits);
   return {
     amount,
-    validate,
+    validateAmount,
     fieldProps: { label: t("payments.amount.label"), value: text, error, hint, onChangeText },
   };
 };

@@ -20,7 +20,7 @@ export const useBankAccountForm = ({ onFound }) => {
     if (inquiry.error) inquiry.reset();
   };
 
-  const submit = ({ bank, accountNumber }) => {
+  const checkAccount = ({ bank, accountNumber }) => {
     setAccount({ bank, accountNumber });
     inquiry.mutate({ bank, accountNumber });
   };
@@ -28,5 +28,5 @@ export const useBankAccountForm = ({ onFound }) => {
   const { error, isPending } = inquiry;
   const errorMessage =
     error && (error.code === "invalid_request" ? t("payments.withdrawal.invalidNumber") : getErrorMessage(error));
-  return { account, changeAccount, errorMessage, isPending, optionsQuery, submit };
+  return { account, changeAccount, errorMessage, isPending, optionsQuery, checkAccount };
 };

@@ -34,7 +34,7 @@ export const usePaymentFlow = ({ scope, operation, allowsBiometrics }) => {
 
   usePreventRemove(steps.length > 1, ({ data: { action } }) => {
     if (!BACK_ACTION_TYPES.includes(action.type)) return navigation.dispatch(action);
-    payment.reset();
+    payment.clearError();
     return setSteps(steps.slice(0, -1));
   });
 

@@ -17,9 +17,9 @@ export const useQrAmountForm = ({ code, onPriced }) => {
   const pricing = useSingleMutation({ mutationFn: (body) => createQrInquiry({ body }), onSuccess: onPriced });
   const tip = tipText.trim() === "" ? 0 : parseAmount(tipText);
 
-  const submit = () => {
+  const submitAmount = () => {
     const { isAmountFixed, amount } = code.inquiry;
-    if (tip === null || !(isAmountFixed || amountInput.validate())) return;
+    if (tip === null || !(isAmountFixed || amountInput.validateAmount())) return;
     pricing.mutate({ payload: code.payload, amount: isAmountFixed ? amount : amountInput.amount, tip });
   };
 
@@ -28,6 +28,6 @@ export const useQrAmountForm = ({ code, onPriced }) => {
     tipFieldProps: { value: tipText, error: tip === null && t("payments.amount.invalid"), onChangeText: setTipText },
     errorMessage: pricing.error && getErrorMessage(pricing.error),
     isPending: pricing.isPending,
-    submit,
+    submitAmount,
   };
 };

@@ -24,7 +24,7 @@ export const useRecipientForm = ({ initialPhone, onFound }) => {
     setError(null);
   };
 
-  const submit = () => {
+  const submitPhone = () => {
     const phone = parsePhoneNumber(phoneText);
     setError(phone ? null : { code: "invalid_phone_number" });
     if (phone) lookup.mutate(phone);
@@ -36,6 +36,6 @@ export const useRecipientForm = ({ initialPhone, onFound }) => {
     errorMessage: error && getErrorMessage(error),
     isPending: lookup.isPending,
     recentQuery,
-    submit,
+    submitPhone,
   };
 };

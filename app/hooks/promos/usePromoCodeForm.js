@@ -19,7 +19,7 @@ export const usePromoCodeForm = ({ service, total, onApply }) => {
       if (error) reset();
     },
     canSubmit: code !== "",
-    submit: () => code && mutate(code),
+    submitCode: () => code && mutate(code),
     isPending,
     error,
   };

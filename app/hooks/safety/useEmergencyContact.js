@@ -13,7 +13,7 @@ const EMERGENCY_CONTACT_KEY = ["emergencyContact"];
 export const useEmergencyContact = () =>
   useQuery({ queryKey: EMERGENCY_CONTACT_KEY, queryFn: ({ signal }) => getEmergencyContact({ signal }) });
 
-/** The state of the form that replaces or removes `contact`. Field errors appear after the first `save()`. */
+/** The state of the form that replaces or removes `contact`. Field errors appear after the first `saveContact()`. */
 export const useEmergencyContactForm = (contact, { onSaved, onRemoved }) => {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
@@ -22,14 +22,14 @@ export const useEmergencyContactForm = (contact, { onSaved, onRemoved }) => {
   const [phone, setPhone] = useState(formatPhoneNumber(contact?.phone ?? ""));
   const [hasSubmitted, setHasSubmitted] = useState(false);
 
-  const saving = useSingleMutation({
+  const saveMutation = useSingleMutation({
     mutationFn: (body) => saveEmergencyContact({ body }),
     onSuccess: (data) => {
       queryClient.setQueryData(EMERGENCY_CONTACT_KEY, data);
       onSaved();
     },
   });
-  const removal = useSingleMutation({
+  const removeMutation = useSingleMutation({
     mutationFn: () => deleteEmergencyContact(),
     onSuccess: () => {
       queryClient.setQueryData(EMERGENCY_CONTACT_KEY, { contact: null });
@@ -38,19 +38,19 @@ export const useEmergencyContactForm = (contact, { onSaved, onRemoved }) => {
   });
 
   const body = { name: name.trim(), phone: parsePhoneNumber(phone) };
-  const requestError = saving.error ?? removal.error;
+  const requestError = saveMutation.error ?? removeMutation.error;
 
   return {
     name,
     phone,
     setName,
     setPhone,
-    isSaving: saving.isPending,
-    isRemoving: removal.isPending,
-    remove: () => removal.mutate(),
-    save: () => {
+    isSaving: saveMutation.isPending,
+    isRemoving: removeMutation.isPending,
+    removeContact: () => removeMutation.mutate(),
+    saveContact: () => {
       setHasSubmitted(true);
-      if (body.name && body.phone) saving.mutate(body);
+      if (body.name && body.phone) saveMutation.mutate(body);
     },
     errors: {
       name: hasSubmitted && !body.name ? t("safety.contact.nameRequired") : undefined,

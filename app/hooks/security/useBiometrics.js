@@ -21,7 +21,7 @@ export const useBiometrics = () => {
   const isEnabled = useSecurityStore((state) => state.isBiometricEnabled);
 
   /** Rejects if the server refuses `pin`, and resolves to false if the user cancels the system's prompt. */
-  const enable = async (pin) => {
+  const enableBiometrics = async (pin) => {
     const { credential } = await createBiometricCredential({ body: { pin } });
     const isSaved = await biometrics.saveCredential(credential, t("security.biometrics.prompt"));
     setBiometricEnabled(isSaved);
@@ -29,12 +29,12 @@ export const useBiometrics = () => {
   };
 
   /** It needs no network: without the device's copy, the server's hash authorizes nothing. */
-  const disable = () => {
+  const disableBiometrics = () => {
     setBiometricEnabled(false);
     return Promise.allSettled([biometrics.deleteCredential(), deleteBiometricCredential()]);
   };
 
   const readCredential = () => biometrics.readCredential(t("security.biometrics.prompt"));
 
-  return { isEnabled, enable, disable, readCredential };
+  return { isEnabled, enableBiometrics, disableBiometrics, readCredential };
 };

@@ -25,8 +25,8 @@ const useFreeze = () => {
   return { frozenSeconds: useRemainingSeconds(Math.max(refusedUntil, walletFrozenUntil)), startFreeze };
 };
 
-/** `authorize({ pin })` or `authorize({ biometricCredential })` performs the protected action, or rejects. */
-export const usePinEntry = ({ authorize, allowsBiometrics }) => {
+/** `authorizeAction({ pin })` or `authorizeAction({ biometricCredential })` performs the protected action, or rejects. */
+export const usePinEntry = ({ authorizeAction, allowsBiometrics }) => {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const biometrics = useBiometrics();
@@ -45,18 +45,18 @@ export const usePinEntry = ({ authorize, allowsBiometrics }) => {
   // Biometrics stay on until the PIN is accepted, so that enrolling a finger cannot switch the lock off.
   const handlePinAccepted = () => {
     if (!isCredentialInvalid) return;
-    biometrics.disable();
+    biometrics.disableBiometrics();
     showToast({ message: t("security.biometrics.switchedOff") });
   };
 
   const submitPin = (pin) => {
     setError(null);
-    return authorize({ pin }).then(handlePinAccepted, handleError);
+    return authorizeAction({ pin }).then(handlePinAccepted, handleError);
   };
 
   const submitCredential = ({ status, credential }) => {
     if (status === "invalidated") handleError({ code: CREDENTIAL_INVALID });
-    if (status === "matched") authorize({ biometricCredential: credential }).catch(handleError);
+    if (status === "matched") authorizeAction({ biometricCredential: credential }).catch(handleError);
   };
 
   const submitBiometrics = () => biometrics.readCredential().then(submitCredential);

@@ -19,7 +19,7 @@ export const useResetPin = () => {
       // The code is spent, so the next request must send a new one.
       useCodeRequestStore.setState({ phone: null });
       queryClient.invalidateQueries({ queryKey: WALLET_KEY, exact: true });
-      if (biometrics.isEnabled) biometrics.disable();
+      if (biometrics.isEnabled) biometrics.disableBiometrics();
     },
   });
 };

@@ -5,14 +5,14 @@ import { useTranslation } from "react-i18next";
 import { isRefusal } from "../../api/ApiError";
 import { changeDropoff, createDropoffQuote } from "../../api/generated/operations";
 import { showToast } from "../../stores/toastStore";
-import { pickLocation } from "../../utils/places";
+import { copyLocation } from "../../utils/places";
 import { useQuote } from "../checkout/useQuote";
 import { applyOrderUpdate } from "../orders/orderCache";
 import { usePickAddress } from "../places/usePickAddress";
-import { useMoneyMutation } from "../useMoneyMutation";
+import { useIdempotentMutation } from "../useIdempotentMutation";
 import { WALLET_KEY } from "../wallet/useWallet";
 
-/** `chooseDropoff` opens the address search. While `dropoff` is set, `option` is its price, awaiting `confirm`. */
+/** `chooseDropoff` opens the address search. While `dropoff` is set, `option` is its price, awaiting `confirmChange`. */
 export const useDropoffChange = (order) => {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
@@ -28,7 +28,7 @@ export const useDropoffChange = (order) => {
   });
   const option = quoteQuery.options?.[0];
 
-  const payment = useMoneyMutation({
+  const payment = useIdempotentMutation({
     scope: `dropoff:${orderId}`,
     mutationFn: (body, idempotencyKey) => changeDropoff({ orderId, body, idempotencyKey }),
     onSuccess: (changedOrder) => {
@@ -42,9 +42,9 @@ export const useDropoffChange = (order) => {
 
   const chooseDropoff = async () => {
     setDropoff(null);
-    payment.reset();
+    payment.clearError();
     const location = await pickAddress({ purpose: "dropoff", initialLocation: order.dropoff });
-    if (location) setDropoff(pickLocation(location));
+    if (location) setDropoff(copyLocation(location));
   };
 
   return {
@@ -53,7 +53,7 @@ export const useDropoffChange = (order) => {
     option,
     payment,
     chooseDropoff,
-    confirm: () => payment.submit({ quoteId: option.quoteId }),
-    dismiss: () => setDropoff(null),
+    confirmChange: () => payment.submitRequest({ quoteId: option.quoteId }),
+    dismissChange: () => setDropoff(null),
   };
 };

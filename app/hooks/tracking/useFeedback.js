@@ -4,7 +4,7 @@ import { useState } from "react";
 import { rateOrder, tipOrder } from "../../api/generated/operations";
 import { applyOrderUpdate, getOrderKey } from "../orders/orderCache";
 import { useIsOffline } from "../useIsOffline";
-import { useMoneyMutation } from "../useMoneyMutation";
+import { useIdempotentMutation } from "../useIdempotentMutation";
 import { useSingleMutation } from "../useSingleMutation";
 import { WALLET_KEY } from "../wallet/useWallet";
 import { useTipInput } from "./useTipInput";
@@ -27,7 +27,7 @@ export const useFeedback = (order, { onSubmitted }) => {
     mutationFn: () => rateOrder({ orderId, body: { rating } }),
     ...callbacks,
   });
-  const tipPayment = useMoneyMutation({
+  const tipPayment = useIdempotentMutation({
     scope: `tip:${orderId}`,
     mutationFn: (body, idempotencyKey) => tipOrder({ orderId, body, idempotencyKey }),
     ...callbacks,
@@ -35,15 +35,15 @@ export const useFeedback = (order, { onSubmitted }) => {
 
   const submitTip = async () => {
     if (hasTip) {
-      const { error } = await tipPayment.submit({ amount: tip.amount });
+      const { error } = await tipPayment.submitRequest({ amount: tip.amount });
       queryClient.invalidateQueries({ queryKey: WALLET_KEY });
       if (error) return;
     }
     onSubmitted();
   };
 
-  const submit = () => {
-    if (hasTip && !tip.validate()) return;
+  const submitFeedback = () => {
+    if (hasTip && !tip.validateTip()) return;
     if (hasRating) ratingMutation.mutate(undefined, { onSuccess: submitTip });
     else submitTip();
   };
@@ -56,7 +56,7 @@ export const useFeedback = (order, { onSubmitted }) => {
     tip,
     tipAmount: hasTip ? tip.amount : undefined,
     tipPayment,
-    submit,
+    submitFeedback,
     canSubmit: (hasRating || hasTip) && !isOffline,
     isPending: ratingMutation.isPending || tipPayment.isPending,
   };

@@ -5,7 +5,7 @@ import { parseAmount } from "../../utils/money";
 
 export const CUSTOM_TIP = "custom";
 
-/** `choice` is null, a preset amount or CUSTOM_TIP. `validate()` shows a custom amount's error and returns false. */
+/** `choice` is null, a preset amount or CUSTOM_TIP. `validateTip()` shows a custom amount's error and returns false. */
 export const useTipInput = (tipOptions) => {
   const { t } = useTranslation();
   const [choice, setChoice] = useState(null);
@@ -18,7 +18,7 @@ export const useTipInput = (tipOptions) => {
     setError(null);
   };
 
-  const validate = () => {
+  const validateTip = () => {
     const isValid = amount >= tipOptions.minAmount && amount <= tipOptions.maxAmount;
     setError(isValid ? null : t("errors.tip_out_of_range", tipOptions));
     return isValid;
@@ -27,7 +27,7 @@ export const useTipInput = (tipOptions) => {
   return {
     choice,
     amount,
-    validate,
+    validateTip,
     toggleChoice: (nextChoice) => setChoice(nextChoice === choice ? null : nextChoice),
     fieldProps: { value: text, error, onChangeText },
   };

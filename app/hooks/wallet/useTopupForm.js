@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { createTopup, getTopupOptions } from "../../api/generated/operations";
 import { groupThousands, parseAmount } from "../../utils/money";
-import { useMoneyMutation } from "../useMoneyMutation";
+import { useIdempotentMutation } from "../useIdempotentMutation";
 import { getTopupKey } from "./useTopup";
 import { WALLET_KEY } from "./useWallet";
 
@@ -25,7 +25,7 @@ export const useTopupForm = ({ suggestedAmount, onCreated }) => {
   const [payment, setPayment] = useState(DEFAULT_PAYMENT);
   const [amountError, setAmountError] = useState(null);
 
-  const mutation = useMoneyMutation({
+  const mutation = useIdempotentMutation({
     scope: "topup",
     mutationFn: (body, idempotencyKey) => createTopup({ body, idempotencyKey }),
     onSuccess: (topup) => {
@@ -43,14 +43,14 @@ export const useTopupForm = ({ suggestedAmount, onCreated }) => {
   const setAmountText = (text) => {
     setTypedText(text);
     setAmountError(null);
-    mutation.reset();
+    mutation.clearError();
   };
 
-  const submit = () => {
+  const submitTopup = () => {
     const errorKey = getAmountErrorKey(amount, options);
     if (errorKey) setAmountError(t(errorKey, options));
-    else mutation.submit({ amount, ...payment });
+    else mutation.submitRequest({ amount, ...payment });
   };
 
-  return { optionsQuery, amount, amountText, setAmountText, amountError, payment, setPayment, submit, mutation };
+  return { optionsQuery, amount, amountText, setAmountText, amountError, payment, setPayment, submitTopup, mutation };
 };

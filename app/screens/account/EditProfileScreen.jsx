@@ -13,7 +13,7 @@ const EditProfileScreen = () => {
   const { data: user } = useCurrentUser();
   const form = useProfileEditing(user);
 
-  const footer = <Button title={t("common.save")} isLoading={form.isPending} onPress={form.submit} />;
+  const footer = <Button title={t("common.save")} isLoading={form.isPending} onPress={form.submitProfile} />;
 
   return (
     <Screen title={t("account.profile.edit")} isScrollable footer={footer}>

@@ -17,7 +17,7 @@ const ProfileSetupScreen = ({ navigation }) => {
     onSaved: (user) => (user.hasPin ? completeProfileSetup() : navigation.navigate("PinSetup")),
   });
 
-  const footer = <Button title={t("common.continue")} isLoading={form.isPending} onPress={form.submit} />;
+  const footer = <Button title={t("common.continue")} isLoading={form.isPending} onPress={form.submitProfile} />;
 
   return (
     <Screen leading="back" onBack={confirmSignOut} isScrollable footer={footer}>

@@ -29,7 +29,7 @@ const ChatScreen = ({ route }) => {
   const isOpen = hasActiveJob(order);
   const { name = t("chat.driver"), details } = describeOtherParty(order);
   const footer = isOpen ? (
-    <MessageComposer order={order} onSend={outbox.send} />
+    <MessageComposer order={order} onSend={outbox.sendText} />
   ) : (
     <Notice icon="lock-closed" message={t("errors.chat_closed")} />
   );

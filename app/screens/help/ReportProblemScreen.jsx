@@ -28,7 +28,7 @@ const ReportProblemScreen = ({ navigation, route }) => {
   }, [navigation, ticketId]);
 
   const handleSendPress = () => {
-    form.send();
+    form.sendReport();
     if (form.reason && !form.hasText) textRef.current.focus();
   };
 

@@ -17,7 +17,7 @@ const MAX_NOTE_LENGTH = 200;
 const TransferScreen = ({ route }) => {
   const { t } = useTranslation();
   const { step, openStep, payment } = usePaymentFlow(TRANSFER_FLOW);
-  const { amount, validate, fieldProps } = useAmountInput(useTransferLimits());
+  const { amount, validateAmount, fieldProps } = useAmountInput(useTransferLimits());
   const [recipient, setRecipient] = useState(null);
   const [note, setNote] = useState("");
 
@@ -50,7 +50,7 @@ const TransferScreen = ({ route }) => {
     );
   }
 
-  const openReview = () => validate() && openStep("review");
+  const openReview = () => validateAmount() && openStep("review");
 
   return (
     <AmountStep title={t("wallet.transfer")} payee={payee} onContinue={openReview}>

@@ -25,7 +25,7 @@ const WithdrawalScreen = () => {
   const { step, openStep, payment } = usePaymentFlow(WITHDRAWAL_FLOW);
   const limits = useTransferLimits();
   const wallet = useWallet().data;
-  const { amount, validate, fieldProps } = useAmountInput(limits);
+  const { amount, validateAmount, fieldProps } = useAmountInput(limits);
   const [account, setAccount] = useState(null);
   const accountForm = useBankAccountForm({
     onFound: (foundAccount) => {
@@ -58,7 +58,7 @@ const WithdrawalScreen = () => {
     );
   }
 
-  const openReview = () => validate() && openStep("review");
+  const openReview = () => validateAmount() && openStep("review");
 
   return (
     <AmountStep title={t("payments.withdrawal.title")} payee={payee} onContinue={openReview}>

@@ -35,7 +35,7 @@ const AddressPinScreen = ({ navigation, route }) => {
   const placeQuery = usePlaceAt(isMoving ? undefined : (draggedPoint ?? focusPoint));
   const addRecentPlace = useRecentPlacesStore((state) => state.addPlace);
 
-  const settlePin = (point) => {
+  const finishPinMove = (point) => {
     setDraggedPoint(point);
     setIsMoving(false);
   };
@@ -43,14 +43,14 @@ const AddressPinScreen = ({ navigation, route }) => {
     // The map moves only when its focus point changes.
     if (place.lat === focusPoint.lat && place.lng === focusPoint.lng) return;
     setLocatedPoint(place);
-    settlePin(undefined);
+    finishPinMove(undefined);
   });
   const centerPin = {
     type: purpose === "pickup" ? "pickup" : "dropoff",
     onMoveStart: () => setIsMoving(true),
-    onMoveEnd: settlePin,
+    onMoveEnd: finishPinMove,
     onRecenter: () => {
-      settlePin(undefined);
+      finishPinMove(undefined);
       locateUser();
     },
   };

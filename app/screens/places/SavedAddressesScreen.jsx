@@ -8,7 +8,7 @@ import { Button, EmptyState, QueryList, Screen } from "../../components/ui";
 import { usePickAddress } from "../../hooks/places/usePickAddress";
 import { useSavedAddresses } from "../../hooks/places/useSavedAddresses";
 import { useIsOffline } from "../../hooks/useIsOffline";
-import { pickLocation } from "../../utils/places";
+import { copyLocation } from "../../utils/places";
 
 const SavedAddressesScreen = () => {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ const SavedAddressesScreen = () => {
   const [draft, setDraft] = useState(null);
 
   const chooseLocation = async () => {
-    const location = await pickAddress({ purpose: "saved", initialLocation: draft ? pickLocation(draft) : undefined });
+    const location = await pickAddress({ purpose: "saved", initialLocation: draft ? copyLocation(draft) : undefined });
     if (location) setDraft({ label: "", ...draft, ...location, isEdited: Boolean(draft) });
   };
 

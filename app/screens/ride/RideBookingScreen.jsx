@@ -6,7 +6,7 @@ import RouteStopsCard from "../../components/checkout/RouteStopsCard";
 import Map from "../../components/map/Map";
 import MapScreen from "../../components/map/MapScreen";
 import PlaceSuggestions from "../../components/places/PlaceSuggestions";
-import DestinationPill from "../../components/ride/DestinationPill";
+import DestinationField from "../../components/ride/DestinationField";
 import RideOptions from "../../components/ride/RideOptions";
 import { useRideBooking } from "../../hooks/ride/useRideBooking";
 import { useWallet } from "../../hooks/wallet/useWallet";
@@ -30,7 +30,7 @@ const RideBookingScreen = ({ route }) => {
         <RideOptions booking={booking} />
       ) : (
         <>
-          <DestinationPill onPress={stops.chooseDropoff} />
+          <DestinationField onPress={stops.chooseDropoff} />
           <MissingPickupNotice stops={stops} service="ride" />
           <PlaceSuggestions onSelect={stops.setDropoff} />
         </>

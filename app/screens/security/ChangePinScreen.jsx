@@ -17,7 +17,7 @@ const ChangePinScreen = ({ navigation }) => {
   const setPin = useSetPin();
   const [currentPin, setCurrentPin] = useState(null);
 
-  const authorize = async ({ pin }) => {
+  const authorizeAction = async ({ pin }) => {
     await verifyPin(pin);
     setCurrentPin(pin);
   };
@@ -34,7 +34,7 @@ const ChangePinScreen = ({ navigation }) => {
         {({ hasPin }) =>
           hasPin && currentPin === null && setPin.isIdle ? (
             <PinEntry
-              prompt={{ authorize }}
+              prompt={{ authorizeAction }}
               title={t("security.change.currentTitle")}
               message={t("security.change.currentMessage")}
               onForgotPress={() => navigation.replace("ResetPin")}

@@ -24,7 +24,7 @@ const TopUpScreen = ({ navigation, route }) => {
         price={form.amount || undefined}
         isLoading={form.mutation.isPending}
         isDisabled={isOffline || !form.optionsQuery.data}
-        onPress={form.submit}
+        onPress={form.submitTopup}
       />
     </>
   );

@@ -20,7 +20,7 @@ const JobStatusButton = ({ order }) => {
   const mutation = useJobStatus(order.id);
   const [override, setOverride] = useState(null);
   const [isCodeRequested, setIsCodeRequested] = useState(false);
-  const isJustTapped = useRemainingSeconds(mutation.submittedAt + MIN_TAP_INTERVAL_MS) > 0;
+  const isThrottled = useRemainingSeconds(mutation.submittedAt + MIN_TAP_INTERVAL_MS) > 0;
   const { nextStatus, cashToCollect } = order.job;
   const isOverriding = override?.body.status === nextStatus;
   const isCodeDue = order.handover?.isDue ?? false;
@@ -46,7 +46,7 @@ const JobStatusButton = ({ order }) => {
       <Button
         title={t(`driver.job.actions.${nextStatus}`, { context: order.kind })}
         price={nextStatus === "completed" ? cashToCollect : undefined}
-        isLoading={mutation.isPending || isJustTapped}
+        isLoading={mutation.isPending || isThrottled}
         isDisabled={isOffline || isCodeLocked}
         onPress={() => (isCodeDue ? setIsCodeRequested(true) : submitStatus({ status: nextStatus }))}
       />

@@ -19,7 +19,7 @@ const OfferCard = ({ offer, remainingSeconds }) => {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const insets = useSafeAreaInsets();
-  const { acceptance, decline } = useOfferAnswers(offer.id);
+  const { acceptance, declineOpenOffer } = useOfferAnswers(offer.id);
 
   return (
     <SlideInView
@@ -48,7 +48,7 @@ const OfferCard = ({ offer, remainingSeconds }) => {
           variant="secondary"
           title={t("driver.offer.decline")}
           isDisabled={acceptance.isPending}
-          onPress={decline}
+          onPress={declineOpenOffer}
           style={styles.decline}
         />
         <Button

@@ -55,7 +55,7 @@ const RegistrationForm = ({ registrations, vehicle }) => {
         title={t("driver.registration.submit")}
         isLoading={form.isPending}
         isDisabled={isOffline}
-        onPress={form.submit}
+        onPress={form.submitRegistration}
       />
     </>
   );

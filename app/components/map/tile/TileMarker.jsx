@@ -5,14 +5,14 @@ import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from "
 import { projectLocation, toScreenPoint } from "../camera";
 import { TileMapContext } from "./TileMapContext";
 
-const TileMarker = ({ location, size, anchor, glideDurationMs = 0, children }) => {
+const TileMarker = ({ location, size, anchor, animationDurationMs = 0, children }) => {
   const { camera, viewport } = use(TileMapContext);
   const { x, y } = projectLocation(location);
   const worldPoint = useSharedValue({ x, y });
 
   useEffect(() => {
-    worldPoint.set(withTiming({ x, y }, { duration: glideDurationMs, easing: Easing.linear }));
-  }, [worldPoint, x, y, glideDurationMs]);
+    worldPoint.set(withTiming({ x, y }, { duration: animationDurationMs, easing: Easing.linear }));
+  }, [worldPoint, x, y, animationDurationMs]);
 
   const transformStyle = useAnimatedStyle(() => {
     const screenPoint = toScreenPoint(worldPoint.get(), camera.get(), viewport);

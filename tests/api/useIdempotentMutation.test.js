@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act } from "@testing-library/react-native";
 
 import { createTopup } from "../../app/api/generated/operations";
-import { useMoneyMutation } from "../../app/hooks/useMoneyMutation";
+import { useIdempotentMutation } from "../../app/hooks/useIdempotentMutation";
 import { advanceTime, apiError, fakeApi, networkError, renderAppHook, setOffline, timeoutError } from "../support";
 
 const BODY = { amount: 50_000, method: "virtual_account" };
@@ -11,7 +11,7 @@ const onSuccess = jest.fn();
 
 const renderMutation = () =>
   renderAppHook(() =>
-    useMoneyMutation({
+    useIdempotentMutation({
       scope: "topup",
       mutationFn: (variables, idempotencyKey) => createTopup({ body: variables.body, idempotencyKey }),
       onSuccess,
@@ -19,7 +19,7 @@ const renderMutation = () =>
   );
 
 const submitAndSettle = async (result) => {
-  await act(async () => void result.current.submit({ body: BODY, pin: "147258" }));
+  await act(async () => void result.current.submitRequest({ body: BODY, pin: "147258" }));
   await advanceTime(5_000);
 };
 
@@ -37,7 +37,9 @@ test("a double tap sends one request", async () => {
   fakeApi.on("createTopup");
   const { result } = await renderMutation();
 
-  await act(() => Promise.all([result.current.submit({ body: BODY }), result.current.submit({ body: BODY })]));
+  await act(() =>
+    Promise.all([result.current.submitRequest({ body: BODY }), result.current.submitRequest({ body: BODY })]),
+  );
 
   expect(listSentKeys()).toHaveLength(1);
 });

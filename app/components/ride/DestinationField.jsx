@@ -5,11 +5,11 @@ import { colors, radii, spacing } from "../../constants/theme";
 import { Icon, Text, Touchable } from "../ui";
 
 /** Looks like a search field and opens the address search. `children` appear at its end. */
-const DestinationPill = ({ onPress, children }) => {
+const DestinationField = ({ onPress, children }) => {
   const { t } = useTranslation();
 
   return (
-    <View style={styles.pill}>
+    <View style={styles.field}>
       <Touchable label={t("ride.whereTo")} onPress={onPress} style={styles.searchButton}>
         <Icon name="search" color="brand" />
         <Text color="textSecondary" numberOfLines={1} style={styles.placeholder}>
@@ -22,7 +22,7 @@ const DestinationPill = ({ onPress, children }) => {
 };
 
 const styles = StyleSheet.create({
-  pill: {
+  field: {
     flexDirection: "row",
     alignItems: "center",
     paddingRight: spacing.xs + 1,
@@ -41,4 +41,4 @@ const styles = StyleSheet.create({
   placeholder: { flex: 1 },
 });
 
-export default DestinationPill;
+export default DestinationField;

@@ -8,14 +8,14 @@ import { SOCKET_HANDLERS } from "./socketHandlers";
 import { useServices } from "./useServices";
 
 /** Keeps the socket open while a user is signed in, and passes each event to the features' handlers. */
-export const useSocketBridge = () => {
+export const useSocketConnection = () => {
   const queryClient = useQueryClient();
   const services = useServices();
   const token = useSessionStore((state) => state.session?.token);
 
   useEffect(() => {
     if (!token) return undefined;
-    return socket.start({
+    return socket.startClient({
       url: `${services.apiUrl.replace(/^http/, "ws")}/ws`,
       token,
       onEvent: (type, data) => SOCKET_HANDLERS.forEach((handlers) => handlers[type]?.(data, { queryClient, services })),

@@ -9,10 +9,10 @@ const IDLE = { status: "idle", error: null };
  * Runs a request that creates an order or moves money at most once, across double taps, timeouts and restarts.
  *
  * `scope` names the action, such as "transfer" or `tip:${orderId}`. `mutationFn(variables, idempotencyKey)` sends it.
- * `submit(variables)` resolves to `{ data }` or `{ error }` and never rejects. `onSuccess(data)` also runs on mount and
+ * `submitRequest(variables)` resolves to `{ data }` or `{ error }` and never rejects. `onSuccess(data)` also runs on mount and
  * on reconnection, when a request whose response was lost turns out to have succeeded.
  */
-export const useMoneyMutation = ({ scope, mutationFn, onSuccess, onError }) => {
+export const useIdempotentMutation = ({ scope, mutationFn, onSuccess, onError }) => {
   const [state, setState] = useState(IDLE);
   const submissionRef = useRef(null);
   const recoveryRef = useRef(null);
@@ -36,11 +36,11 @@ export const useMoneyMutation = ({ scope, mutationFn, onSuccess, onError }) => {
     const recoveredResult = await recoveryRef.current;
     if (recoveredResult) return recoveredResult;
     setState({ status: "sending", error: null });
-    const send = (idempotencyKey) => mutationFn(variables, idempotencyKey);
-    return sendIdempotentRequest({ scope, send, onChecking }).then(reportSuccess, reportError);
+    const sendWithKey = (idempotencyKey) => mutationFn(variables, idempotencyKey);
+    return sendIdempotentRequest({ scope, sendWithKey, onChecking }).then(reportSuccess, reportError);
   };
 
-  const submit = (variables) => {
+  const submitRequest = (variables) => {
     submissionRef.current ??= runSubmission(variables).finally(() => {
       submissionRef.current = null;
     });
@@ -66,10 +66,10 @@ export const useMoneyMutation = ({ scope, mutationFn, onSuccess, onError }) => {
   }, [scope, isOffline]);
 
   return {
-    submit,
+    submitRequest,
     isPending: state.status !== "idle",
     isChecking: state.status === "checking",
     error: state.error,
-    reset: () => setState((current) => (current.error ? IDLE : current)),
+    clearError: () => setState((current) => (current.error ? IDLE : current)),
   };
 };

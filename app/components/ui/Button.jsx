@@ -2,9 +2,9 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { colors, radii, shadows, spacing, TOUCH_TARGET } from "../../constants/theme";
 import { formatRupiah } from "../../utils/money";
-import BoundedText from "./BoundedText";
 import Gradient from "./Gradient";
 import Icon from "./Icon";
+import PricedLabel from "./PricedLabel";
 import Text from "./Text";
 import Touchable from "./Touchable";
 
@@ -43,12 +43,7 @@ const Button = ({
       <View style={[styles.content, isLoading && styles.hidden]}>
         {icon && <Icon name={icon} size={18} color={labelStyle.color} />}
         {priceText ? (
-          <>
-            <BoundedText {...labelStyle} style={styles.pricedTitle}>
-              {title}
-            </BoundedText>
-            <BoundedText {...labelStyle}>{priceText}</BoundedText>
-          </>
+          <PricedLabel title={title} priceText={priceText} {...labelStyle} />
         ) : (
           <Text {...labelStyle} align="center" style={styles.title}>
             {title}
@@ -84,7 +79,6 @@ const styles = StyleSheet.create({
   content: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: spacing.sm },
   hidden: { opacity: 0 },
   title: { flexShrink: 1 },
-  pricedTitle: { flex: 1 },
 });
 
 export default Button;

@@ -3,9 +3,12 @@ import { StyleSheet, View } from "react-native";
 
 import { spacing, TOUCH_TARGET } from "../../constants/theme";
 import BackButton from "./BackButton";
-import BoundedText from "./BoundedText";
 import MenuButton from "./MenuButton";
+import Text from "./Text";
 import Wordmark from "./Wordmark";
+
+// Above this scale, a single word can be wider than the space between the buttons.
+const MAX_TITLE_FONT_SCALE = 1.3;
 
 const getDefaultLeading = (navigation) => {
   if (navigation.openDrawer) return "menu";
@@ -23,16 +26,17 @@ const Header = ({ title, leading, onBack, trailing }) => {
         {leadingType === "back" && <BackButton onPress={onBack} />}
       </View>
       {title ? (
-        <BoundedText
+        <Text
           role="heading"
           variant="title"
           weight="semibold"
           align="center"
-          numberOfLines={1}
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
           style={styles.title}
         >
           {title}
-        </BoundedText>
+        </Text>
       ) : (
         <Wordmark />
       )}

@@ -5,9 +5,9 @@ import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, radii, spacing } from "../../constants/theme";
-import BoundedText from "./BoundedText";
 import IconButton from "./IconButton";
 import SheetGrabber from "./SheetGrabber";
+import Text from "./Text";
 import { useSheetDrag } from "./useSheetDrag";
 
 /** The surface of a ModalSheet. Dragging its header down closes it. */
@@ -21,9 +21,9 @@ const SheetPanel = ({ title, isDismissible, onClose, children }) => {
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={styles.header}>
           {isDismissible && <SheetGrabber />}
-          <BoundedText role={title ? "heading" : undefined} variant="title" style={styles.title}>
+          <Text role={title ? "heading" : undefined} variant="title" style={styles.title}>
             {title}
-          </BoundedText>
+          </Text>
           {isDismissible && (
             <IconButton icon="close" color="textSecondary" label={t("common.close")} onPress={onClose} />
           )}

@@ -2,7 +2,7 @@
 
 from pydantic import SecretStr
 
-from serba.geo.readiness import refuse_sample_map
+from serba.geo.readiness import reject_sample_map
 from serba.infrastructure.clock import SystemClock
 from serba.infrastructure.resources import Resources
 from serba.infrastructure.settings import EnvironmentSettings, Secret, Settings
@@ -45,5 +45,5 @@ def create_providers(settings: ProviderSettings) -> Providers:
 
 def create_production_resources() -> Resources:
     settings = Settings()
-    refuse_sample_map(settings)
+    reject_sample_map(settings)
     return Resources(settings, create_providers(ProviderSettings()), SystemClock())

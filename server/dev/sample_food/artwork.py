@@ -35,13 +35,13 @@ PLATED_COVER_SLOT_COUNT = 3
 
 @cache
 def load_emoji(emoji: str, size: int, angle: int) -> tuple[Image.Image, Image.Image]:
-    """Return the picture and the mask of its shadow, both with a margin for the blur."""
+    """Return the image and the mask of its shadow, both with a margin for the blur."""
     file_name = "-".join(f"{ord(character):x}" for character in emoji)
     with Image.open(EMOJI_DIRECTORY / f"{file_name}.webp") as source:
-        picture = source.convert("RGBA").resize((size, size))
+        image = source.convert("RGBA").resize((size, size))
     margin = size // 5
-    picture = picture.crop((-margin, -margin, size + margin, size + margin)).rotate(angle, Image.Resampling.BILINEAR)
-    return picture, picture.getchannel("A").point(lambda alpha: alpha // 5).filter(ImageFilter.BoxBlur(size // 24))
+    image = image.crop((-margin, -margin, size + margin, size + margin)).rotate(angle, Image.Resampling.BILINEAR)
+    return image, image.getchannel("A").point(lambda alpha: alpha // 5).filter(ImageFilter.BoxBlur(size // 24))
 
 
 @cache
@@ -57,16 +57,16 @@ def draw_plate(canvas: Image.Image, slot: Slot) -> None:
         canvas.paste("white", (slot.center_x - radius, slot.center_y - radius), create_disc_mask(radius * 2, opacity))
 
 
-def draw_picture(size: tuple[int, int], color: str, artwork: str, slots: list[Slot], plate_count: int) -> BytesIO:
+def draw_image(size: tuple[int, int], color: str, artwork: str, slots: list[Slot], plate_count: int) -> BytesIO:
     canvas = Image.new("RGB", size, ImageColor.getrgb(color))
     canvas.paste("white", mask=Image.linear_gradient("L").point(lambda level: 150 - level // 2).resize(size))
     for slot in slots[:plate_count]:
         draw_plate(canvas, slot)
     for emoji, slot in zip(artwork.split(), slots, strict=False):
-        picture, shadow = load_emoji(emoji, slot.size, slot.angle)
-        left, top = slot.center_x - picture.width // 2, slot.center_y - picture.height // 2
+        image, shadow = load_emoji(emoji, slot.size, slot.angle)
+        left, top = slot.center_x - image.width // 2, slot.center_y - image.height // 2
         canvas.paste("black", (left, top + SHADOW_OFFSET), shadow)
-        canvas.paste(picture, (left, top), picture)
+        canvas.paste(image, (left, top), image)
     output = BytesIO()
     canvas.save(output, "JPEG", quality=88, subsampling=0)
     output.seek(0)
@@ -74,8 +74,8 @@ def draw_picture(size: tuple[int, int], color: str, artwork: str, slots: list[Sl
 
 
 def draw_cover(artwork: str, color: str) -> BytesIO:
-    return draw_picture(COVER_SIZE, color, artwork, COVER_SLOTS, PLATED_COVER_SLOT_COUNT)
+    return draw_image(COVER_SIZE, color, artwork, COVER_SLOTS, PLATED_COVER_SLOT_COUNT)
 
 
 def draw_dish(artwork: str, color: str) -> BytesIO:
-    return draw_picture(DISH_SIZE, color, artwork, DISH_SLOTS, plate_count=1)
+    return draw_image(DISH_SIZE, color, artwork, DISH_SLOTS, plate_count=1)

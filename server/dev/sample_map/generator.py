@@ -23,18 +23,18 @@ def write_sample_extract(output_path: Path) -> None:
     random_source = random.Random(RANDOM_SEED)
     features = read_sample_features()
     main_roads = snap_road_ends([feature for feature in features if "highway" in feature.tags])
-    scenery = [_smooth_river(feature) for feature in features if "highway" not in feature.tags]
+    non_road_features = [_smooth_river(feature) for feature in features if "highway" not in feature.tags]
 
     side_streets = SideStreetGenerator(random_source)
-    for district in _find_districts(main_roads, scenery):
+    for district in _find_districts(main_roads, non_road_features):
         side_streets.fill_district(district)
 
     document = OsmDocument()
     for feature in [
         *insert_junctions(main_roads + side_streets.streets),
-        *scenery,
-        *_create_block_areas(side_streets.blocks, scenery, random_source),
-        *_create_village_boundaries(scenery),
+        *non_road_features,
+        *_create_block_areas(side_streets.blocks, non_road_features, random_source),
+        *_create_village_boundaries(non_road_features),
     ]:
         positions = [tuple(position) for position in shapely.get_coordinates(feature.geometry).tolist()]
         if len(positions) == 1:
@@ -55,14 +55,14 @@ def _smooth_river(feature: Feature) -> Feature:
     return replace(feature, geometry=shapely.LineString(points))
 
 
-def _find_districts(main_roads: list[Feature], scenery: list[Feature]) -> list[shapely.Polygon]:
+def _find_districts(main_roads: list[Feature], non_road_features: list[Feature]) -> list[shapely.Polygon]:
     """Return the land between the main roads, without rivers, lakes and parks."""
     edges = [road.geometry for road in insert_junctions(main_roads) if road.tags["highway"] != "motorway"]
     faces = shapely.polygonize([shapely.union_all([*edges, BOUNDARY.exterior], grid_size=0.01 * METER)])
     obstacles = shapely.union_all(
         [
             feature.geometry.buffer(25 * METER, quad_segs=2)
-            for feature in scenery
+            for feature in non_road_features
             if feature.tags.keys() & {"waterway", "leisure", "natural"}
         ]
     )
@@ -71,14 +71,14 @@ def _find_districts(main_roads: list[Feature], scenery: list[Feature]) -> list[s
 
 
 def _create_block_areas(
-    blocks: list[shapely.Polygon], scenery: list[Feature], random_source: random.Random
+    blocks: list[shapely.Polygon], non_road_features: list[Feature], random_source: random.Random
 ) -> list[Feature]:
     """Turn the blocks of large buildings into their footprints, and a few others into parks."""
     tags_by_index = {
         index: {"leisure": "park"} for index in range(len(blocks)) if random_source.random() < SMALL_PARK_PROBABILITY
     }
     block_tree = shapely.STRtree(blocks)
-    for feature in scenery:
+    for feature in non_road_features:
         for key, value in feature.tags.items() & FOOTPRINT_TAGS:
             tags_by_index.update({index: {key: value} for index in block_tree.query(feature.geometry, "within")})
     return [
@@ -89,8 +89,8 @@ def _create_block_areas(
     ]
 
 
-def _create_village_boundaries(scenery: list[Feature]) -> list[Feature]:
-    villages = [feature for feature in scenery if "place" in feature.tags]
+def _create_village_boundaries(non_road_features: list[Feature]) -> list[Feature]:
+    villages = [feature for feature in non_road_features if "place" in feature.tags]
     centers = shapely.GeometryCollection([village.geometry for village in villages])
     cells = shapely.get_parts(shapely.voronoi_polygons(centers, extend_to=BOUNDARY, ordered=True))
     return [

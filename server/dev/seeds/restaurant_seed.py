@@ -31,9 +31,9 @@ def parse_dish(row: Row, sort_order: int) -> MenuItemInput:
     return MenuItemInput.model_validate(fields | {"code": code, "sort_order": sort_order, "price": int(row["price"])})
 
 
-async def attach_picture(uow: UnitOfWork, owner: PhotoMixin, picture: BytesIO) -> None:
-    """The picture is drawn at display size, so it skips the slower conversion of uploads."""
-    owner.photo_key = owner.thumbnail_key = await save_file(uow.settings, picture, suffix=".jpg", visibility="public")
+async def attach_image(uow: UnitOfWork, owner: PhotoMixin, image: BytesIO) -> None:
+    """The image is drawn at display size, so it skips the slower conversion of uploads."""
+    owner.photo_key = owner.thumbnail_key = await save_file(uow.settings, image, suffix=".jpg", visibility="public")
 
 
 async def create_sample_restaurant(uow: UnitOfWork, row: Row, dish_rows: list[Row]) -> None:
@@ -42,9 +42,9 @@ async def create_sample_restaurant(uow: UnitOfWork, row: Row, dish_rows: list[Ro
     dishes = await upsert_menu_items(uow, restaurant, dish_inputs)
     # The emoji come with the app's packages. Without them the app shows its fallback illustration.
     if EMOJI_DIRECTORY.is_dir():
-        await attach_picture(uow, restaurant, draw_cover(row["artwork"], row["color"]))
+        await attach_image(uow, restaurant, draw_cover(row["artwork"], row["color"]))
         for dish, dish_row in zip(dishes, dish_rows, strict=True):
-            await attach_picture(uow, dish, draw_dish(dish_row["artwork"], row["color"]))
+            await attach_image(uow, dish, draw_dish(dish_row["artwork"], row["color"]))
 
 
 async def seed_data(uow: UnitOfWork) -> None:

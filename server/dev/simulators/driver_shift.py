@@ -33,7 +33,7 @@ REPLIES_BY_STATUS = {
     "delivered": "Terima kasih, Kak.",
 }
 
-type Document = dict[str, Any]
+type Json = dict[str, Any]
 
 
 class DriverShift:
@@ -42,10 +42,10 @@ class DriverShift:
         self.token = token
         self.position = Coordinates(lat=0, lng=0)
         self.heading: float | None = None
-        self.offer: Document | None = None
-        self.order: Document | None = None
+        self.offer: Json | None = None
+        self.order: Json | None = None
 
-    async def call_api(self, method: str, path: str, body: Document | None = None) -> httpx.Response:
+    async def call_api(self, method: str, path: str, body: Json | None = None) -> httpx.Response:
         headers = {"Authorization": f"Bearer {self.token}"}
         return await self.resources.api_client.request(method, path, json=body, headers=headers)
 
@@ -94,7 +94,7 @@ class DriverShift:
             elif event["type"] == "chat:message":
                 task_group.create_task(self.answer_message(event["data"]))
 
-    async def answer_message(self, message: Document) -> None:
+    async def answer_message(self, message: Json) -> None:
         # The socket also delivers the driver's own messages.
         if self.order is None or message["senderId"] != self.order["userId"]:
             return
@@ -124,12 +124,12 @@ class DriverShift:
                 return
             await self.report_position()
 
-    def is_job_unchanged(self, order: Document) -> bool:
+    def is_job_unchanged(self, order: Json) -> bool:
         if self.order is None or not self.order["job"]["isActive"]:
             return False
         return bool(self.order["dropoff"] == order["dropoff"])
 
-    async def drive_to_next_stop(self, order: Document) -> None:
+    async def drive_to_next_stop(self, order: Json) -> None:
         response = await self.call_api("GET", f"/orders/{order['id']}/route")
         if not response.is_success:
             await self.report_position()
@@ -156,18 +156,18 @@ class DriverShift:
                 return
             await self.report_position()
 
-    async def read_handover_code(self, order: Document) -> str | None:
+    async def read_handover_code(self, order: Json) -> str | None:
         """Stands in for the customer, who tells the driver the code."""
         async with self.resources.create_session() as session:
             return (await session.get_one(Order, UUID(order["id"]))).handover_code
 
-    async def set_next_status(self, order: Document) -> httpx.Response:
+    async def set_next_status(self, order: Json) -> httpx.Response:
         body = {"status": order["job"]["nextStatus"], "overrideReason": "Jalan berakhir sebelum titik tujuan."}
         if order["handover"] and order["handover"]["isDue"]:
             body["handoverCode"] = await self.read_handover_code(order)
         return await self.call_api("POST", f"/driver/orders/{order['id']}/status", body)
 
-    async def advance_job(self, order: Document) -> None:
+    async def advance_job(self, order: Json) -> None:
         if order["status"] in ("accepted", "picked_up"):
             await self.drive_to_next_stop(order)
         else:

@@ -13,7 +13,7 @@ from serba.infrastructure.clock import get_remaining_seconds
 from serba.infrastructure.database import with_row_lock
 from serba.infrastructure.errors import RateLimitedError
 from serba.infrastructure.hashing import compute_keyed_hash, hash_secret, verify_secret
-from serba.infrastructure.rate_limits import RateLimit, consume_rate_limit, get_network
+from serba.infrastructure.rate_limits import RateLimit, consume_rate_limit, get_client_network
 from serba.infrastructure.resources import Resources
 from serba.infrastructure.unit_of_work import UnitOfWork, open_unit_of_work
 from serba.providers.errors import ProviderError
@@ -49,7 +49,7 @@ async def consume_sender_limits(resources: Resources, client_address: str) -> No
     """Bound what one client, and all clients together, can spend on SMS by naming many numbers."""
     settings = resources.settings
     address_limit = RateLimit("codes_per_address", settings.codes_per_address_per_hour, CODE_LIMIT_WINDOW)
-    await consume_rate_limit(resources, address_limit, compute_keyed_hash(settings, get_network(client_address)))
+    await consume_rate_limit(resources, address_limit, compute_keyed_hash(settings, get_client_network(client_address)))
     await consume_rate_limit(resources, RateLimit("codes_in_total", settings.codes_per_hour, CODE_LIMIT_WINDOW), "all")
 
 

@@ -10,7 +10,7 @@ from starlette.requests import Request
 from starlette.responses import RedirectResponse, Response
 
 from serba.backoffice import forms
-from serba.backoffice.actions import Action, Result, Submission, run_action
+from serba.backoffice.actions import Action, ActionResult, Submission, run_action
 from serba.backoffice.columns import get_record_id, load_rows
 from serba.backoffice.rendering import open_transaction, render_page
 from serba.backoffice.security import read_verified_form
@@ -100,9 +100,9 @@ class ActionPage:
     async def create_response(self, result: object, next_url: str) -> Response:
         if isinstance(result, Response):
             return result
-        if isinstance(result, Result) and result.secret:
+        if isinstance(result, ActionResult) and result.secret:
             return await render_page(self.request, "secret.html", page=self, model_view=self.view, result=result)
-        Flash.success(self.request, result.message if isinstance(result, Result) else self.action.success_message)
+        Flash.success(self.request, result.message if isinstance(result, ActionResult) else self.action.success_message)
         if self.record_id is None and isinstance(result, Base):
             return RedirectResponse(get_details_url(self.view.slug, get_record_id(result)), 303)
         return RedirectResponse(next_url, 303)

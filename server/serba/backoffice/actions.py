@@ -16,7 +16,7 @@ from serba.infrastructure.database import Base
 from serba.infrastructure.errors import ApiError
 from serba.infrastructure.unit_of_work import UnitOfWork
 
-SHARED_REFUSALS = {
+SHARED_ERROR_MESSAGES = {
     "not_found": "This record no longer exists.",
     "invalid_image": "The picture is not a JPEG, PNG or WebP image, or it has more than 50 megapixels.",
 }
@@ -27,8 +27,8 @@ UNAVAILABLE_MESSAGE = "This is no longer possible, because the record has change
 class Action:
     name: str
     label: str
-    # Called as run(uow, record, form); the record is None for a list action. It may return a Result, a Response
-    # or the record that it created. Any other value is ignored.
+    # Called as run(uow, record, form); the record is None for a list action. It may return an ActionResult, a
+    # Response or the record that it created. Any other value is ignored.
     run: Callable[[UnitOfWork, Any, Any], Awaitable[object]]
     success_message: str = "Saved."
     # Says what will happen, above the form.
@@ -39,7 +39,7 @@ class Action:
     condition: Any = None
     is_destructive: bool = False
     # Texts for the domain's error codes. The error's details fill the placeholders.
-    refusals: Mapping[str, str] = field(default_factory=dict)
+    error_messages: Mapping[str, str] = field(default_factory=dict)
     # Replace the labels that the form model's field names and titles give.
     field_labels: Mapping[str, str] = field(default_factory=dict)
     # Shown first, in this order. The other fields follow in the model's order.
@@ -52,7 +52,7 @@ class Action:
     template_name: str = "action.html"
 
 
-class Result(NamedTuple):
+class ActionResult(NamedTuple):
     message: str
     # Shown once on a page of its own, and stored nowhere.
     secret: str | None = None
@@ -84,13 +84,13 @@ async def run_action(
     uow: UnitOfWork, action: Action, record: Base | None, submission: Submission, *, is_available: bool
 ) -> object:
     if not await insert_audit_entry(uow, action, record, submission):
-        return Result("This form was already submitted, so nothing was repeated.")
+        return ActionResult("This form was already submitted, so nothing was repeated.")
     if not is_available:
         raise FormError(form=UNAVAILABLE_MESSAGE)
     try:
         result = await action.run(uow, record, submission.form)
     except ApiError as error:
-        template = {**SHARED_REFUSALS, **action.refusals}.get(error.code)
+        template = {**SHARED_ERROR_MESSAGES, **action.error_messages}.get(error.code)
         raise FormError(form=template.format(**error.details) if template else str(error)) from error
     await uow.session.flush()
     if record is None and isinstance(result, Base):

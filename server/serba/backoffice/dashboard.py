@@ -14,7 +14,7 @@ from serba.orders.values import OrderStatus
 from serba.pricing.schemas import OrderKind
 
 
-class Figure(NamedTuple):
+class Metric(NamedTuple):
     label: str
     value: int | str
     icon: str
@@ -43,19 +43,19 @@ async def sum_orders_of_today(uow: UnitOfWork) -> list[KindTotals]:
     return [totals_by_kind.get(kind, KindTotals(kind)) for kind in OrderKind]
 
 
-async def list_figures(uow: UnitOfWork, kind_totals: list[KindTotals]) -> list[Figure]:
+async def list_metrics(uow: UnitOfWork, kind_totals: list[KindTotals]) -> list[Metric]:
     active_count = await uow.session.scalar(select(func.count()).select_from(Order).where(IS_ACTIVE_ORDER))
     online_count = await uow.session.scalar(select(func.count()).where(DriverProfile.online))
     completed_total = format_money(sum(totals.completed_total for totals in kind_totals))
     return [
-        Figure("Orders today", sum(totals.order_count for totals in kind_totals), "receipt", get_list_url("orders")),
-        Figure("Active orders", active_count or 0, "route", get_list_url("orders", tab="active")),
-        Figure("Drivers online", online_count or 0, "motorbike", get_list_url("drivers", tab="online")),
-        Figure("Completed today", completed_total, "cash", get_list_url("orders")),
+        Metric("Orders today", sum(totals.order_count for totals in kind_totals), "receipt", get_list_url("orders")),
+        Metric("Active orders", active_count or 0, "route", get_list_url("orders", tab="active")),
+        Metric("Drivers online", online_count or 0, "motorbike", get_list_url("drivers", tab="online")),
+        Metric("Completed today", completed_total, "cash", get_list_url("orders")),
     ]
 
 
-async def load_queues(uow: UnitOfWork, views: Sequence[RecordView]) -> tuple[list[Figure], list[Preview]]:
+async def load_queues(uow: UnitOfWork, views: Sequence[RecordView]) -> tuple[list[Metric], list[Preview]]:
     """Return the size of each tab that has a dashboard label, and the records of the urgent ones."""
     queues, alerts = [], []
     for view in views:
@@ -63,7 +63,7 @@ async def load_queues(uow: UnitOfWork, views: Sequence[RecordView]) -> tuple[lis
             if tab.dashboard_label:
                 condition, url = tab.get_condition(uow.resources), get_list_url(view.slug, tab=tab.name)
                 record_count = await uow.session.scalar(select(func.count()).select_from(view.model).where(condition))
-                queues.append(Figure(tab.dashboard_label, record_count or 0, view.icon, url))
+                queues.append(Metric(tab.dashboard_label, record_count or 0, view.icon, url))
                 if record_count and tab.is_urgent:
                     alerts.append(await view.load_preview(uow, tab.dashboard_label, condition, url))
     return sorted(queues, key=lambda queue: queue.value == 0), alerts
@@ -72,5 +72,5 @@ async def load_queues(uow: UnitOfWork, views: Sequence[RecordView]) -> tuple[lis
 async def load_dashboard(uow: UnitOfWork, views: Sequence[RecordView]) -> dict[str, object]:
     kind_totals = await sum_orders_of_today(uow)
     queues, alerts = await load_queues(uow, views)
-    figures = await list_figures(uow, kind_totals)
-    return {"today": uow.today, "alerts": alerts, "figures": figures, "queues": queues, "kind_totals": kind_totals}
+    metrics = await list_metrics(uow, kind_totals)
+    return {"today": uow.today, "alerts": alerts, "metrics": metrics, "queues": queues, "kind_totals": kind_totals}

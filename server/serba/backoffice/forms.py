@@ -141,7 +141,7 @@ def parse_form(form_model: type[BaseModel], fields: list[FormField], values: Map
         raise FormError(form=describe_validation_error(error)) from error
 
 
-async def refuse_existing(
+async def require_unique_key(
     uow: UnitOfWork, field_name: str, *conditions: ColumnElement[bool], message: str = "This already exists"
 ) -> None:
     """The catalogue's services update a record with the same key, which an Add form must not do."""

@@ -8,7 +8,7 @@ from sqladmin import expose
 from starlette.requests import Request
 from starlette.responses import Response
 
-from serba.backoffice.actions import Action, Result
+from serba.backoffice.actions import Action, ActionResult
 from serba.backoffice.downloads import create_workbook_response
 from serba.backoffice.forms import FormError, UploadLimit
 from serba.backoffice.record_view import RecordView
@@ -34,10 +34,12 @@ class ImportFormError(FormError):
 
 
 def create_import_action(kind: ImportKind) -> Action:
-    async def import_file(uow: UnitOfWork, record: None, form: ImportForm) -> Result:
+    async def import_file(uow: UnitOfWork, record: None, form: ImportForm) -> ActionResult:
         file_name, content = form.file.filename or "", await form.file.read()
         try:
-            return Result(await import_catalogue(uow.session, kind, file_name=file_name, content=content, now=uow.now))
+            return ActionResult(
+                await import_catalogue(uow.session, kind, file_name=file_name, content=content, now=uow.now)
+            )
         except ImportRejectedError as error:
             raise ImportFormError(error) from error
 

@@ -187,7 +187,7 @@ class RecordView(ModelView):
             [row] = await load_rows(uow, [record], columns)
             related_lists = [*self.related_lists, request.app.state.audit_list]
             return {
-                "facts": [(column.label, cell) for column, cell in zip(columns, row.cells, strict=True)],
+                "labeled_cells": [(column.label, cell) for column, cell in zip(columns, row.cells, strict=True)],
                 "actions": await self.list_available_actions(uow, record),
                 "previews": [await self.load_related_list(uow, related_list, record) for related_list in related_lists],
             }

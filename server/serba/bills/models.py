@@ -19,7 +19,7 @@ class BillPaymentStatus(StrEnum):
     REFUNDED = "refunded"
 
 
-class PriceColumns:
+class PriceMixin:
     amount: Mapped[int]
     admin_fee: Mapped[int]
 
@@ -28,7 +28,7 @@ class PriceColumns:
         return self.amount + self.admin_fee
 
 
-class AccountColumns:
+class AccountMixin:
     provider_code: Mapped[str]
     customer_number: Mapped[str]
     secondary_id: Mapped[str | None]
@@ -38,7 +38,7 @@ class AccountColumns:
         return PROVIDERS_BY_CODE[self.provider_code]
 
 
-class BillProduct(PriceColumns, Base):
+class BillProduct(PriceMixin, Base):
     """A copy of the biller's price list."""
 
     __tablename__ = "bill_products"
@@ -48,7 +48,7 @@ class BillProduct(PriceColumns, Base):
     name: Mapped[str]
 
 
-class BillInquiry(AccountColumns, PriceColumns, Entity):
+class BillInquiry(AccountMixin, PriceMixin, Entity):
     __tablename__ = "bill_inquiries"
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
@@ -57,7 +57,7 @@ class BillInquiry(AccountColumns, PriceColumns, Entity):
     expires_at: Mapped[datetime] = mapped_column(index=True)
 
 
-class BillPayment(AccountColumns, PriceColumns, Entity):
+class BillPayment(AccountMixin, PriceMixin, Entity):
     __tablename__ = "bill_payments"
     __table_args__ = (
         Index(None, "created_at"),
@@ -91,7 +91,7 @@ class BillPayment(AccountColumns, PriceColumns, Entity):
         return f"{self.provider.name} {self.product_name}" if self.product_name else self.provider.name
 
 
-class SavedBill(AccountColumns, Entity):
+class SavedBill(AccountMixin, Entity):
     __tablename__ = "saved_bills"
     __table_args__ = (UniqueConstraint("user_id", "provider_code", "customer_number"),)
 

@@ -66,17 +66,17 @@ def build_inquiry_payment(request: BillPaymentRequest, inquiry: BillInquiry) -> 
     )
 
 
-def refuse_outdated_inquiry(inquiry: BillInquiry, earlier: BillPayment) -> None:
-    """Refuse an inquiry whose bill `earlier` is still paying, or paid after the inquiry was made."""
-    if earlier.provider_code != inquiry.provider_code or earlier.status == BillPaymentStatus.REFUNDED:
+def reject_outdated_inquiry(inquiry: BillInquiry, earlier_payment: BillPayment) -> None:
+    """Reject an inquiry whose bill `earlier_payment` is still paying, or paid after the inquiry was made."""
+    if earlier_payment.provider_code != inquiry.provider_code or earlier_payment.status == BillPaymentStatus.REFUNDED:
         return
-    if earlier.settled_at is None:
+    if earlier_payment.settled_at is None:
         raise BillPaymentInProgressError(provider_code=inquiry.provider_code)
-    if earlier.settled_at >= inquiry.created_at:
+    if earlier_payment.settled_at >= inquiry.created_at:
         raise BillInquiryExpiredError(inquiry_id=inquiry.id)
 
 
-async def refuse_repeated_payment(uow: UnitOfWork, payment: BillPayment, inquiry: BillInquiry | None) -> None:
+async def reject_duplicate_payment(uow: UnitOfWork, payment: BillPayment, inquiry: BillInquiry | None) -> None:
     """Compare with every user's payments of the number. The lock serializes them until the transaction ends."""
     lock_name = f"bill:{payment.category}:{payment.customer_number}"
     await uow.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(lock_name, 0))))
@@ -86,14 +86,14 @@ async def refuse_repeated_payment(uow: UnitOfWork, payment: BillPayment, inquiry
         BillPayment.category == payment.category,
         or_(BillPayment.settled_at > now - INQUIRY_LIFETIME, BillPayment.status == BillPaymentStatus.PENDING),
     )
-    for earlier in await uow.session.scalars(statement.order_by(BillPayment.created_at.desc())):
-        if inquiry and earlier.inquiry_id == inquiry.id:
+    for earlier_payment in await uow.session.scalars(statement.order_by(BillPayment.created_at.desc())):
+        if inquiry and earlier_payment.inquiry_id == inquiry.id:
             raise BillInquiryUsedError(inquiry_id=inquiry.id)
-        remaining_seconds = get_remaining_seconds(earlier.created_at + DUPLICATE_WINDOW, now)
-        if remaining_seconds and earlier.status != BillPaymentStatus.REFUNDED:
+        remaining_seconds = get_remaining_seconds(earlier_payment.created_at + DUPLICATE_WINDOW, now)
+        if remaining_seconds and earlier_payment.status != BillPaymentStatus.REFUNDED:
             raise DuplicateBillPaymentError(retry_after_seconds=remaining_seconds)
         if inquiry:
-            refuse_outdated_inquiry(inquiry, earlier)
+            reject_outdated_inquiry(inquiry, earlier_payment)
 
 
 def get_transaction_details(payment: BillPayment, transaction_type: TransactionType) -> TransactionDetails:
@@ -110,7 +110,7 @@ async def create_payment(uow: UnitOfWork, *, user_id: UUID, request: BillPayment
     if request.expected_total not in (None, payment.total):
         raise BillPriceChangedError(total=payment.total, expected_total=request.expected_total)
     payment.category = request.category
-    await refuse_repeated_payment(uow, payment, inquiry)
+    await reject_duplicate_payment(uow, payment, inquiry)
 
     payment.id = uuid4()
     payment.user_id = user_id

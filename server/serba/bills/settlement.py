@@ -115,6 +115,6 @@ async def resolve_payment(
     return payment
 
 
-async def close_conflict(uow: UnitOfWork, payment_id: UUID) -> None:
+async def close_payment_conflict(uow: UnitOfWork, payment_id: UUID) -> None:
     """Record that an operator has reconciled a conflicting result with the biller."""
     (await lock_payment(uow, BillPayment.id == payment_id)).has_conflicting_result = False

@@ -32,7 +32,7 @@ MESSAGE_RECEIVED = NotificationTemplate(
 )
 
 
-def is_unread_by(user_id: UUID, order_id: UUID) -> ColumnElement[bool]:
+def match_unread_messages(user_id: UUID, order_id: UUID) -> ColumnElement[bool]:
     return and_(ChatMessage.order_id == order_id, ChatMessage.recipient_id == user_id, ChatMessage.read_at.is_(None))
 
 
@@ -45,7 +45,8 @@ async def list_messages(uow: UnitOfWork, *, order_id: UUID, user_id: UUID, page:
     return MessagePage(
         items=[MessageResponse.model_validate(message) for message in messages],
         next_cursor=next_cursor,
-        unread_count=await uow.session.scalar(select(func.count()).where(is_unread_by(user_id, order_id))) or 0,
+        unread_count=await uow.session.scalar(select(func.count()).where(match_unread_messages(user_id, order_id)))
+        or 0,
     )
 
 
@@ -79,6 +80,6 @@ async def send_message(uow: UnitOfWork, *, order_id: UUID, sender: User, request
 async def mark_messages_read(uow: UnitOfWork, *, order_id: UUID, user_id: UUID) -> None:
     await get_party_order(uow, order_id=order_id, user_id=user_id)
     receipt = ReadReceipt(order_id=order_id, read_at=uow.now)
-    statement = update(ChatMessage).where(is_unread_by(user_id, order_id)).values(read_at=receipt.read_at)
+    statement = update(ChatMessage).where(match_unread_messages(user_id, order_id)).values(read_at=receipt.read_at)
     for sender_id in set(await uow.session.scalars(statement.returning(ChatMessage.sender_id))):
         uow.publish_event(sender_id, ChatReadEvent(data=receipt))

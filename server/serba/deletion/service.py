@@ -49,7 +49,7 @@ async def lock_request(uow: UnitOfWork, user_id: UUID) -> DeletionRequest | None
     return await uow.session.get(DeletionRequest, user_id, populate_existing=True)
 
 
-async def take_driver_offline(uow: UnitOfWork, user_id: UUID) -> None:
+async def set_idle_driver_offline(uow: UnitOfWork, user_id: UUID) -> None:
     """The driver lock keeps an offer from being accepted meanwhile. An active job is refused later, as a blocker."""
     profile = await uow.session.scalar(with_row_lock(select(DriverProfile).where(DriverProfile.user_id == user_id)))
     if profile and await find_active_job(uow, user_id) is None:
@@ -58,7 +58,7 @@ async def take_driver_offline(uow: UnitOfWork, user_id: UUID) -> None:
 
 async def request_deletion(uow: UnitOfWork, user_id: UUID, *, confirmed_forfeit_amount: int) -> None:
     """A repeated request keeps the first one's due time."""
-    await take_driver_offline(uow, user_id)
+    await set_idle_driver_offline(uow, user_id)
     account = await lock_account(uow, user_id)
     forfeit_amount = get_forfeit_amount(account)
     if blockers := await list_blockers(uow, user_id, forfeit_amount=forfeit_amount):
@@ -97,7 +97,7 @@ async def end_grace_period(uow: UnitOfWork, user_id: UUID) -> None:
     request.due_at = max(uow.now, last_job_at + FEEDBACK_PERIOD) if last_job_at else uow.now
 
 
-async def empty_wallet(
+async def debit_remaining_balance(
     uow: UnitOfWork, request: DeletionRequest, to_account: AccountType, details: TransactionDetails
 ) -> None:
     """Unlike `debit_wallet`, this also debits a wallet that is frozen or awaits deletion."""
@@ -117,7 +117,7 @@ async def record_final_payout(uow: UnitOfWork, user_id: UUID, *, amount: int) ->
     if amount != balance:
         raise PartialPayoutError(amount=amount, balance=balance)
     details = TransactionDetails(TransactionType.WITHDRAWAL, TransactionSource.FINAL_PAYOUT, ref_id=uuid4())
-    await empty_wallet(uow, request, AccountType.PAYOUTS, details)
+    await debit_remaining_balance(uow, request, AccountType.PAYOUTS, details)
 
 
 async def erase_account(uow: UnitOfWork, user_id: UUID) -> None:
@@ -132,7 +132,7 @@ async def erase_account(uow: UnitOfWork, user_id: UUID) -> None:
         return
 
     details = TransactionDetails(TransactionType.PAYMENT, TransactionSource.BALANCE_FORFEIT, ref_id=user_id)
-    await empty_wallet(uow, request, AccountType.REVENUE, details)
+    await debit_remaining_balance(uow, request, AccountType.REVENUE, details)
     request.erased_at = uow.now
     request.confirmation_email = user.email
     await erase_personal_data(uow, user_id)

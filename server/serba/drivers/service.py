@@ -61,14 +61,16 @@ async def register_vehicle(uow: UnitOfWork, user: User, request: VehicleRegistra
     await consume_rate_limit(uow.resources, REGISTRATION_LIMIT, user.id)
     await uow.session.execute(insert(DriverProfile).values(user_id=user.id).on_conflict_do_nothing())
     await lock_driver(uow, user.id)
-    previous = await find_vehicle(uow, user.id, request.vehicle)
-    if previous and previous.approval != Approval.REJECTED:
-        raise VehicleAlreadyRegisteredError(vehicle=previous.vehicle, approval=previous.approval)
+    previous_registration = await find_vehicle(uow, user.id, request.vehicle)
+    if previous_registration and previous_registration.approval != Approval.REJECTED:
+        raise VehicleAlreadyRegisteredError(
+            vehicle=previous_registration.vehicle, approval=previous_registration.approval
+        )
 
     photo = await request.licence_photo.read()
     photo_key = await save_image(uow.settings, photo, max_side=LICENCE_PHOTO_MAX_SIDE, visibility="private")
-    if previous:
-        await delete_vehicle(uow, previous)
+    if previous_registration:
+        await delete_vehicle(uow, previous_registration)
     registration = DriverVehicle(
         driver_id=user.id,
         vehicle=request.vehicle,

@@ -13,7 +13,7 @@ def load_map(settings: Settings) -> None:
     get_place_index(settings)
 
 
-def refuse_sample_map(settings: Settings) -> None:
+def reject_sample_map(settings: Settings) -> None:
     """The sample's streets are invented, so its routes and fares must never reach a customer."""
     with suppress(MapUnavailableError):
         if read_manifest(settings.map_directory).is_sample:

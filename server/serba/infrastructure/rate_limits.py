@@ -15,7 +15,7 @@ class RateLimit:
     window: timedelta
 
 
-def get_network(client_address: str) -> str:
+def get_client_network(client_address: str) -> str:
     """Return the subject of a per-address limit. One IPv6 subscriber owns a whole /64."""
     try:
         address = IPv6Address(client_address)

@@ -35,12 +35,12 @@ class RequestLoggingMiddleware:
             await self.app(scope, receive, send)
             return
         start_time = perf_counter()
-        is_answered = False
+        is_response_started = False
 
         async def send_and_record(message: Message) -> None:
-            nonlocal is_answered
+            nonlocal is_response_started
             if message["type"] == "http.response.start":
-                is_answered = True
+                is_response_started = True
                 message["headers"] = [*message["headers"], (REQUEST_ID_HEADER.lower().encode(), request_id.encode())]
                 record_request(scope, message["status"], perf_counter() - start_time)
             await send(message)
@@ -48,6 +48,6 @@ class RequestLoggingMiddleware:
         try:
             await self.app(scope, receive, send_and_record)
         except Exception:
-            if not is_answered:
+            if not is_response_started:
                 record_request(scope, 500, perf_counter() - start_time)
             raise

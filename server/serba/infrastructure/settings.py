@@ -10,13 +10,13 @@ ENV_FILE = SERVER_DIRECTORY.parent / ".env"
 DEVELOPMENT_SECRET_PREFIX = "development-only"
 
 
-def refuse_development_secret(secret: SecretStr) -> SecretStr:
+def reject_development_secret(secret: SecretStr) -> SecretStr:
     if secret.get_secret_value().startswith(DEVELOPMENT_SECRET_PREFIX):
         raise ValueError("The value is a published development secret")
     return secret
 
 
-Secret = Annotated[SecretStr, Field(min_length=32), AfterValidator(refuse_development_secret)]
+Secret = Annotated[SecretStr, Field(min_length=32), AfterValidator(reject_development_secret)]
 
 
 class EnvironmentSettings(BaseSettings):

@@ -6,7 +6,7 @@ from serba.notifications.sms_models import PendingSms
 MAX_NAME_LENGTH = 24
 
 
-def shorten_name(name: str) -> str:
+def sanitize_name(name: str) -> str:
     """Keep only letters and spaces, so that a typed name cannot put a link or a number into an SMS."""
     letters = "".join(character if character.isalpha() else " " for character in name)
     return " ".join(letters.split())[:MAX_NAME_LENGTH].rstrip()

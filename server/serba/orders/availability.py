@@ -70,7 +70,7 @@ async def set_driver_offline(uow: UnitOfWork, profile: DriverProfile) -> None:
     uow.run_after_commit(lambda: remove_positions(uow.resources, [profile.user_id]))
 
 
-async def start_work(uow: UnitOfWork, profile: DriverProfile, request: AvailabilityRequest) -> None:
+async def set_driver_online(uow: UnitOfWork, profile: DriverProfile, request: AvailabilityRequest) -> None:
     registration = await find_vehicle(uow, profile.user_id, request.vehicle or profile.vehicle)
     if registration is None or registration.approval != Approval.APPROVED:
         raise errors.DriverNotApprovedError()
@@ -93,7 +93,7 @@ async def set_availability(uow: UnitOfWork, driver_id: UUID, request: Availabili
     profile = await lock_driver(uow, driver_id)
     if request.online:
         await require_no_deletion_request(uow, driver_id)
-        await start_work(uow, profile, request)
+        await set_driver_online(uow, profile, request)
     else:
         await set_driver_offline(uow, profile)
     uow.publish_event(driver_id, DriverUpdateEvent())

@@ -33,15 +33,15 @@ def require_changeable_dropoff(order: Order) -> None:
 async def calculate_route_via_driver(uow: UnitOfWork, order: Order, dropoff: Location) -> Route:
     """Join the route from the pickup to the driver's position with the one from there to `dropoff`."""
     position = await get_job_position(uow, order)
-    driven = find_route(uow.settings, order.pickup, position, order.vehicle)
-    if driven is None or not position.is_fresh(uow.now):
+    driven_route = find_route(uow.settings, order.pickup, position, order.vehicle)
+    if driven_route is None or not position.is_fresh(uow.now):
         raise DriverLocationUnknownError(order_id=order.id)
-    remaining = get_router(uow.settings).calculate_route([position, dropoff], order.vehicle)
+    remaining_route = get_router(uow.settings).calculate_route([position, dropoff], order.vehicle)
     return Route(
-        distance_meters=driven.distance_meters + remaining.distance_meters,
-        duration_seconds=driven.duration_seconds + remaining.duration_seconds,
-        polyline=polyline.encode(polyline.decode(driven.polyline) + polyline.decode(remaining.polyline)),
-        has_toll=driven.has_toll or remaining.has_toll,
+        distance_meters=driven_route.distance_meters + remaining_route.distance_meters,
+        duration_seconds=driven_route.duration_seconds + remaining_route.duration_seconds,
+        polyline=polyline.encode(polyline.decode(driven_route.polyline) + polyline.decode(remaining_route.polyline)),
+        has_toll=driven_route.has_toll or remaining_route.has_toll,
         steps=[],
     )
 

@@ -5,7 +5,7 @@ import secrets
 from uuid import UUID
 
 from serba.infrastructure.unit_of_work import UnitOfWork
-from serba.notifications.sms import queue_sms, shorten_name
+from serba.notifications.sms import queue_sms, sanitize_name
 from serba.orders.errors import OrderNotShareableError
 from serba.orders.models import Order
 from serba.orders.queries import ORDERS_WITH_PARTIES, lock_order
@@ -63,7 +63,7 @@ def notify_parcel_recipient(uow: UnitOfWork, order: Order) -> None:
         return
     language = order.customer.language
     text = PICKUP_TEXTS[language].format(
-        sender=shorten_name(order.courier.sender_name),
+        sender=sanitize_name(order.courier.sender_name),
         plate=order.driver_plate,
         code_text=CODE_TEXTS[language].format(code=order.handover_code) if order.handover_code else "",
         url=ensure_share_url(uow, order),

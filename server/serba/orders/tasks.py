@@ -29,8 +29,8 @@ async def check_driver_progress(uow: UnitOfWork, order: Order) -> None:
     order.next_check_at = min(location_deadline, job_deadline)
     if uow.now >= order.next_check_at:
         notify_driver(uow, order, JOB_REASSIGNED)
-        is_silent = location_deadline <= job_deadline
-        unassign_driver(uow, order, IncidentType.LOCATION_TIMEOUT if is_silent else IncidentType.JOB_TIMEOUT)
+        is_location_timeout = location_deadline <= job_deadline
+        unassign_driver(uow, order, IncidentType.LOCATION_TIMEOUT if is_location_timeout else IncidentType.JOB_TIMEOUT)
 
 
 async def check_order(uow: UnitOfWork, order_id: UUID) -> None:

@@ -23,7 +23,7 @@ router = APIRouter(prefix="/partner", tags=["partner"])
 key_scheme = HTTPBearer(scheme_name="PartnerKey", auto_error=False)
 
 
-async def get_key_restaurant(
+async def get_current_restaurant(
     uow: UnitOfWorkDep, credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(key_scheme)]
 ) -> Restaurant:
     if credentials is None:
@@ -31,35 +31,35 @@ async def get_key_restaurant(
     return await authenticate_partner(uow, credentials.credentials)
 
 
-KeyRestaurant = Annotated[Restaurant, Depends(get_key_restaurant)]
+CurrentRestaurant = Annotated[Restaurant, Depends(get_current_restaurant)]
 
 
 @router.get("/orders")
 async def list_partner_orders(
-    restaurant: KeyRestaurant, page: PageRequestDep, uow: UnitOfWorkDep, state: OrderState | None = None
+    restaurant: CurrentRestaurant, page: PageRequestDep, uow: UnitOfWorkDep, state: OrderState | None = None
 ) -> Page[PartnerOrder]:
     return await service.list_restaurant_orders(uow, restaurant_id=restaurant.id, state=state, page=page)
 
 
 @router.get("/orders/{order_id}")
-async def get_partner_order(order_id: UUID, restaurant: KeyRestaurant, uow: UnitOfWorkDep) -> PartnerOrder:
+async def get_partner_order(order_id: UUID, restaurant: CurrentRestaurant, uow: UnitOfWorkDep) -> PartnerOrder:
     order = await service.get_restaurant_order(uow, restaurant_id=restaurant.id, order_id=order_id)
     return PartnerOrder.model_validate(order)
 
 
 @router.post("/orders/{order_id}/confirm")
-async def confirm_partner_order(order_id: UUID, restaurant: KeyRestaurant, uow: UnitOfWorkDep) -> PartnerOrder:
+async def confirm_partner_order(order_id: UUID, restaurant: CurrentRestaurant, uow: UnitOfWorkDep) -> PartnerOrder:
     return PartnerOrder.model_validate(await confirm_food_order(uow, restaurant_id=restaurant.id, order_id=order_id))
 
 
 @router.post("/orders/{order_id}/ready")
-async def mark_partner_order_ready(order_id: UUID, restaurant: KeyRestaurant, uow: UnitOfWorkDep) -> PartnerOrder:
+async def mark_partner_order_ready(order_id: UUID, restaurant: CurrentRestaurant, uow: UnitOfWorkDep) -> PartnerOrder:
     return PartnerOrder.model_validate(await mark_food_ready(uow, restaurant_id=restaurant.id, order_id=order_id))
 
 
 @router.post("/orders/{order_id}/reject")
 async def reject_partner_order(
-    order_id: UUID, body: RejectionRequest, restaurant: KeyRestaurant, uow: UnitOfWorkDep
+    order_id: UUID, body: RejectionRequest, restaurant: CurrentRestaurant, uow: UnitOfWorkDep
 ) -> PartnerOrder:
     order = await reject_food_order(uow, restaurant_id=restaurant.id, order_id=order_id, reason=body.reason)
     return PartnerOrder.model_validate(order)
@@ -67,20 +67,20 @@ async def reject_partner_order(
 
 @router.patch("/restaurant")
 async def update_partner_restaurant(
-    body: RestaurantUpdate, restaurant: KeyRestaurant, uow: UnitOfWorkDep
+    body: RestaurantUpdate, restaurant: CurrentRestaurant, uow: UnitOfWorkDep
 ) -> RestaurantResponse:
     restaurant.is_accepting_orders = body.is_accepting_orders
     return serialize_restaurant(restaurant, get_local_time(uow))
 
 
 @router.get("/menu")
-async def get_partner_menu(restaurant: KeyRestaurant, uow: UnitOfWorkDep) -> MenuResponse:
+async def get_partner_menu(restaurant: CurrentRestaurant, uow: UnitOfWorkDep) -> MenuResponse:
     return await load_menu(uow, restaurant)
 
 
 @router.patch("/menu-items/{menu_item_id}")
 async def update_partner_menu_item(
-    menu_item_id: UUID, body: MenuItemUpdate, restaurant: KeyRestaurant, uow: UnitOfWorkDep
+    menu_item_id: UUID, body: MenuItemUpdate, restaurant: CurrentRestaurant, uow: UnitOfWorkDep
 ) -> MenuItemResponse:
     menu_item = await get_menu_item(uow, restaurant_id=restaurant.id, menu_item_id=menu_item_id)
     service.update_menu_item(menu_item, body)
@@ -88,5 +88,5 @@ async def update_partner_menu_item(
 
 
 @router.get("/balance")
-async def get_partner_balance(restaurant: KeyRestaurant, uow: UnitOfWorkDep) -> PartnerBalance:
+async def get_partner_balance(restaurant: CurrentRestaurant, uow: UnitOfWorkDep) -> PartnerBalance:
     return PartnerBalance(amount_owed=await calculate_balance(uow, AccountType.RESTAURANT, restaurant.id))

@@ -39,5 +39,5 @@ class PromoRedemption(Entity):
     phone_hash: Mapped[str]
 
 
-USE_TOTAL = select(func.count()).where(PromoRedemption.promo_id == Promo.id).correlate(Promo).scalar_subquery()
+REDEMPTION_COUNT = select(func.count()).where(PromoRedemption.promo_id == Promo.id).correlate(Promo).scalar_subquery()
 IS_UNUSED = ~exists().where(PromoRedemption.promo_id == Promo.id).correlate(Promo)

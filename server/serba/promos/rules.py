@@ -35,7 +35,7 @@ def calculate_discount(promo: Promo, total: int) -> int:
     return min(total * promo.discount_pct // 100, promo.max_discount)
 
 
-def find_refusal(usage: PromoUsage, *, service: OrderKind, total: int, today: date) -> errors.PromoError | None:
+def find_promo_error(usage: PromoUsage, *, service: OrderKind, total: int, today: date) -> errors.PromoError | None:
     """The minimum spend is checked last, so a user is told to spend more only when that would help."""
     promo = usage.promo
     if promo.valid_date != today:
@@ -58,6 +58,6 @@ def evaluate_usage(
 ) -> PromoEvaluation:
     if usage is None:
         return PromoEvaluation(code, error=errors.PromoUnknownError(promo_code=code))
-    if error := find_refusal(usage, service=service, total=total, today=today):
+    if error := find_promo_error(usage, service=service, total=total, today=today):
         return PromoEvaluation(code, error=error)
     return PromoEvaluation(code, discount=calculate_discount(usage.promo, total))

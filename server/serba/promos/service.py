@@ -9,7 +9,7 @@ from serba.infrastructure.hashing import compute_keyed_hash
 from serba.infrastructure.pagination import MAX_PAGE_SIZE
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.pricing.schemas import OrderKind
-from serba.promos.models import IS_UNUSED, USE_TOTAL, Promo, PromoRedemption
+from serba.promos.models import IS_UNUSED, REDEMPTION_COUNT, Promo, PromoRedemption
 from serba.promos.rules import PromoEvaluation, PromoUsage, evaluate_usage
 from serba.promos.schemas import PromoInput, PromoOffer, PromoResponse, PromoTerms
 from serba.users.models import User
@@ -62,7 +62,7 @@ async def wait_for_redemptions(session: AsyncSession, *conditions: ColumnElement
 async def recount_redemptions(session: AsyncSession, *conditions: ColumnElement[bool]) -> None:
     """Call it in the transaction that sets a quota, because uses from before the quota count toward it."""
     await wait_for_redemptions(session, *conditions)
-    await session.execute(update(Promo).where(*conditions).values(redemption_count=USE_TOTAL))
+    await session.execute(update(Promo).where(*conditions).values(redemption_count=REDEMPTION_COUNT))
 
 
 async def upsert_promo(uow: UnitOfWork, promo_input: PromoInput) -> Promo:

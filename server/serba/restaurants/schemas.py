@@ -12,7 +12,7 @@ from serba.restaurants.models import Cuisine
 MAX_DISH_PRICE = 10_000_000
 
 
-def refuse_time_zone(value: time) -> time:
+def reject_time_zone(value: time) -> time:
     if value.tzinfo:
         raise ValueError("An opening time is local and takes no time zone")
     return value
@@ -20,7 +20,7 @@ def refuse_time_zone(value: time) -> time:
 
 CatalogueCode = Annotated[Text, Field(min_length=1, max_length=64)]
 DishPrice = Annotated[int, Field(strict=True, ge=1, le=MAX_DISH_PRICE)]
-LocalTime = Annotated[time, AfterValidator(refuse_time_zone)]
+LocalTime = Annotated[time, AfterValidator(reject_time_zone)]
 # OpenAPI's time format requires an offset, so a local time is a plain HH:MM string.
 LocalTimeText = Annotated[time, PlainSerializer(lambda value: f"{value:%H:%M}", return_type=str, when_used="json")]
 

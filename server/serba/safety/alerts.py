@@ -8,7 +8,7 @@ from serba.geo.schemas import Coordinates
 from serba.infrastructure.database import with_row_lock
 from serba.infrastructure.errors import NotFoundError
 from serba.infrastructure.unit_of_work import UnitOfWork
-from serba.notifications.sms import queue_sms, shorten_name
+from serba.notifications.sms import queue_sms, sanitize_name
 from serba.orders.models import Order
 from serba.orders.queries import lock_order
 from serba.orders.rules import can_share
@@ -59,7 +59,7 @@ async def build_alert(uow: UnitOfWork, order: Order, position: Coordinates | Non
 def notify_contact(uow: UnitOfWork, order: Order, contact: EmergencyContact) -> None:
     customer = order.customer
     text = ALERT_TEXTS[customer.language].format(
-        name=shorten_name(customer.name),
+        name=sanitize_name(customer.name),
         phone=customer.phone,
         plate=PLATE_TEXTS[customer.language].format(plate=order.driver_plate) if order.driver_plate else "",
         url=share_locked_order(uow, order) if can_share(order) else "",

@@ -15,11 +15,11 @@ from serba.wallet.freeze import get_frozen_seconds, lock_wallet_security
 MAX_PIN_ATTEMPTS = 5
 FREEZE_DURATION = timedelta(minutes=30)
 PAYOUT_BLOCK_DURATION = timedelta(hours=24)
-DIGIT_RUN = "01234567890"
+DIGIT_SEQUENCE = "01234567890"
 
 
 def check_pin_strength(pin: str) -> None:
-    if len(set(pin)) == 1 or pin in DIGIT_RUN or pin in DIGIT_RUN[::-1]:
+    if len(set(pin)) == 1 or pin in DIGIT_SEQUENCE or pin in DIGIT_SEQUENCE[::-1]:
         raise WeakPinError()
 
 

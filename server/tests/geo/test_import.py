@@ -12,7 +12,7 @@ from serba.cli import cli
 from serba.geo.builds import read_manifest
 from serba.geo.errors import MapImportError
 from serba.geo.importer.build import build_map, export_app_assets
-from serba.geo.readiness import refuse_sample_map
+from serba.geo.readiness import reject_sample_map
 from serba.geo.routing import get_router
 from serba.geo.schemas import Vehicle
 from tests.geo.grid_map import PICKUP, get_position
@@ -140,4 +140,4 @@ def test_production_refuses_sample_map(import_document, map_settings):
     import_document(create_street_document(), is_sample=True)
 
     with pytest.raises(RuntimeError, match="holds the sample map"):
-        refuse_sample_map(map_settings)
+        reject_sample_map(map_settings)

@@ -100,18 +100,18 @@
 .standalone h1 {
   font-size: 18px;
 }
-.figures {
+.metrics {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(220px, 1fr));
   gap: 16px;
 }
-.figure-card {
+.metric-card {
   flex-direction: row;
   gap: 14px;
   align-items: center;
   padding: 20px;
 }
-.figure-card strong {
+.metric-card strong {
   display: block;
   font-size: 22px;
   line-height: 1.3;
@@ -130,7 +130,7 @@
   color: var(--text);
 }
 .queue:hover,
-.figure-card:hover {
+.metric-card:hover {
   color: var(--text);
   text-decoration: none;
 }

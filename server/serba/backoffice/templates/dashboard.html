@@ -5,11 +5,11 @@
 {% block head %}<meta http-equiv="refresh" content="30" />{% endblock %}
 {% block content %}
 {% for alert in alerts %}{{ render_preview(alert, "card-urgent") }}{% endfor %}
-<div class="figures">
-  {% for figure in figures %}
-  <a class="card figure-card" href="{{ figure.url }}">
-    <span class="icon-box">{{ render_icon(figure.icon) }}</span>
-    <span><span class="text-secondary">{{ figure.label }}</span> <strong>{{ figure.value }}</strong></span>
+<div class="metrics">
+  {% for metric in metrics %}
+  <a class="card metric-card" href="{{ metric.url }}">
+    <span class="icon-box">{{ render_icon(metric.icon) }}</span>
+    <span><span class="text-secondary">{{ metric.label }}</span> <strong>{{ metric.value }}</strong></span>
   </a>
   {% endfor %}
 </div>

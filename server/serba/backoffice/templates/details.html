@@ -7,14 +7,14 @@
 <section class="card" aria-label="Details">
   <div class="card-body details">
     <dl>
-      {% for label, cell in facts if cell.text and cell.style != "image" %}
+      {% for label, cell in labeled_cells if cell.text and cell.style != "image" %}
       <div {% if cell.text | length > 60 %}class="wide"{% endif %}>
         <dt>{{ label }}</dt>
         <dd>{{ render_cell(cell) }}</dd>
       </div>
       {% endfor %}
     </dl>
-    {% for label, cell in facts if cell.text and cell.style == "image" %}
+    {% for label, cell in labeled_cells if cell.text and cell.style == "image" %}
     <figure>
       <a href="{{ cell.text }}" target="_blank"><img src="{{ cell.text }}" alt="{{ label }}" /></a>
       <figcaption>{{ label }}. Click to enlarge.</figcaption>

@@ -10,12 +10,12 @@ from serba.backoffice.record_view import MenuSection, RecordView, RelatedList, T
 from serba.backoffice.search import match_user
 from serba.backoffice.views.ledger_views import TransactionView
 from serba.bills.models import BillPayment, BillPaymentStatus
-from serba.bills.settlement import close_conflict, resolve_payment
+from serba.bills.settlement import close_payment_conflict, resolve_payment
 from serba.infrastructure.schemas import Name, RequestModel
 from serba.wallet.models import WalletTransaction
 
-STUCK_AFTER = timedelta(minutes=10)
-SETTLED_REFUSALS = {"bill_payment_not_pending": "The biller has just settled this payment."}
+MAX_PENDING_DURATION = timedelta(minutes=10)
+SETTLED_ERROR_MESSAGES = {"bill_payment_not_pending": "The biller has just settled this payment."}
 
 
 class PaidForm(RequestModel):
@@ -26,8 +26,8 @@ class ConflictForm(RequestModel):
     resolution: Reason = Field(description="How it was settled with the provider. Only the audit log keeps this.")
 
 
-def is_stuck(now: datetime) -> ColumnElement[bool]:
-    return (BillPayment.status == BillPaymentStatus.PENDING) & (BillPayment.created_at <= now - STUCK_AFTER)
+def match_stuck_payments(now: datetime) -> ColumnElement[bool]:
+    return (BillPayment.status == BillPaymentStatus.PENDING) & (BillPayment.created_at <= now - MAX_PENDING_DURATION)
 
 
 class BillView(RecordView, model=BillPayment):
@@ -39,7 +39,7 @@ class BillView(RecordView, model=BillPayment):
     empty_message = "No bill payments here."
     tabs = (
         Tab("all", "All"),
-        Tab("stuck", "Stuck", is_stuck, dashboard_label="Stuck bill payments"),
+        Tab("stuck", "Stuck", match_stuck_payments, dashboard_label="Stuck bill payments"),
         Tab("conflicts", "Conflicts", BillPayment.has_conflicting_result, dashboard_label="Biller conflicts"),
     )
     list_columns = (
@@ -69,7 +69,7 @@ class BillView(RecordView, model=BillPayment):
             description="Only when the biller has confirmed that this reference was paid. The user is notified.",
             form_model=PaidForm,
             is_available=lambda payment: payment.status == BillPaymentStatus.PENDING,
-            refusals=SETTLED_REFUSALS,
+            error_messages=SETTLED_ERROR_MESSAGES,
         ),
         Action(
             "refund",
@@ -79,12 +79,12 @@ class BillView(RecordView, model=BillPayment):
             description="Only when the biller has confirmed that this reference failed. The user gets the total back.",
             is_available=lambda payment: payment.status == BillPaymentStatus.PENDING,
             is_destructive=True,
-            refusals=SETTLED_REFUSALS,
+            error_messages=SETTLED_ERROR_MESSAGES,
         ),
         Action(
             "close-conflict",
             "Close conflict",
-            lambda uow, payment, form: close_conflict(uow, payment.id),
+            lambda uow, payment, form: close_payment_conflict(uow, payment.id),
             "The conflict is closed.",
             description="The biller reported the opposite result after this payment was settled. This moves no money.",
             form_model=ConflictForm,

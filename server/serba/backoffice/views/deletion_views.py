@@ -78,7 +78,7 @@ class DeletionView(RecordView, model=DeletionRequest):
             ),
             form_model=FinalPayoutForm,
             condition=~IS_INVESTIGATED & (DeletionRequest.forfeit_amount < BALANCE),
-            refusals={"partial_payout": "The amount must be the whole balance of Rp{balance}."},
+            error_messages={"partial_payout": "The amount must be the whole balance of Rp{balance}."},
         ),
     )
 

@@ -74,7 +74,7 @@ class RegistrationView(RecordView, model=DriverVehicle):
             form_model=DriverReasonForm,
             is_available=lambda vehicle: vehicle.approval != Approval.REJECTED,
             is_destructive=True,
-            refusals={"vehicle_in_use": "The driver is online with this vehicle. Suspend the driver first."},
+            error_messages={"vehicle_in_use": "The driver is online with this vehicle. Suspend the driver first."},
         ),
     )
 

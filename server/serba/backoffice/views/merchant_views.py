@@ -5,7 +5,7 @@ from starlette.responses import Response
 
 from serba.backoffice.actions import Action
 from serba.backoffice.columns import Column, create_reference_column, create_user_column
-from serba.backoffice.forms import refuse_existing
+from serba.backoffice.forms import require_unique_key
 from serba.backoffice.payees import PAYEE_ACTIONS, select_owed_amount
 from serba.backoffice.record_view import MenuSection, RecordView, RelatedList, Tab
 from serba.backoffice.rendering import render_page
@@ -21,7 +21,7 @@ MERCHANT_LABELS = {"nmid": "NMID", "is_active": "Accepts Serba"}
 
 
 async def add_merchant(uow: UnitOfWork, record: None, form: MerchantInput) -> QrMerchant:
-    await refuse_existing(uow, "nmid", QrMerchant.nmid == form.nmid)
+    await require_unique_key(uow, "nmid", QrMerchant.nmid == form.nmid)
     return await upsert_merchant(uow, form)
 
 

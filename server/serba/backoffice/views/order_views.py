@@ -15,7 +15,7 @@ from serba.orders.reviews import cancel_order_as_operator, resolve_order
 from serba.wallet.models import WalletTransaction
 
 MAX_REIMBURSEMENT = 1_000_000
-ENDED_REFUSALS = dict.fromkeys(("order_not_under_review", "order_not_cancellable"), "This order has just ended.")
+ENDED_ERROR_MESSAGES = dict.fromkeys(("order_not_under_review", "order_not_cancellable"), "This order has just ended.")
 
 
 class ReimbursementForm(RequestModel):
@@ -117,7 +117,7 @@ class OrderView(RecordView, model=Order):
             "For a cash order, this assumes that the driver received the cash.",
             form_model=ReimbursementForm,
             is_available=lambda order: order.is_under_review,
-            refusals=ENDED_REFUSALS,
+            error_messages=ENDED_ERROR_MESSAGES,
         ),
         Action(
             "cancel-review",
@@ -128,7 +128,7 @@ class OrderView(RecordView, model=Order):
             form_model=ReviewCancellationForm,
             is_available=lambda order: order.is_under_review,
             is_destructive=True,
-            refusals=ENDED_REFUSALS,
+            error_messages=ENDED_ERROR_MESSAGES,
         ),
         Action(
             "cancel",
@@ -139,7 +139,7 @@ class OrderView(RecordView, model=Order):
             form_model=CancellationForm,
             is_available=lambda order: order.is_active and not order.is_under_review,
             is_destructive=True,
-            refusals=ENDED_REFUSALS,
+            error_messages=ENDED_ERROR_MESSAGES,
         ),
     )
 

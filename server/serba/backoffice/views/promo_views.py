@@ -4,13 +4,13 @@ from sqlalchemy import func
 
 from serba.backoffice.actions import Action
 from serba.backoffice.columns import Column
-from serba.backoffice.forms import FormError, extract_input, refuse_existing
+from serba.backoffice.forms import FormError, extract_input, require_unique_key
 from serba.backoffice.imports import ImportableView, create_import_action
 from serba.backoffice.record_view import MenuSection, Tab
 from serba.catalogue_import.formats import ImportKind
 from serba.infrastructure.schemas import RequestModel
 from serba.infrastructure.unit_of_work import UnitOfWork
-from serba.promos.models import IS_UNUSED, USE_TOTAL, Promo
+from serba.promos.models import IS_UNUSED, REDEMPTION_COUNT, Promo
 from serba.promos.schemas import PromoInput
 from serba.promos.service import delete_unused_promo, upsert_promo
 
@@ -32,7 +32,7 @@ async def add_promo(uow: UnitOfWork, record: None, form: PromoInput) -> Promo:
     if form.valid_date < uow.today:
         raise FormError(valid_date="This day has passed")
     is_same_promo = (Promo.code == form.code) & (Promo.valid_date == form.valid_date)
-    await refuse_existing(uow, "valid_date", is_same_promo, message="This code already exists on this day")
+    await require_unique_key(uow, "valid_date", is_same_promo, message="This code already exists on this day")
     return await upsert_promo(uow, form)
 
 
@@ -65,7 +65,7 @@ class PromoView(ImportableView, model=Promo):
         Column("Title", Promo.title),
         Column("Services", Promo.services),
         Column("Discount", lambda promo: f"{promo.discount_pct}%"),
-        Column("Used", func.concat_ws(" of ", USE_TOTAL, Promo.total_quota)),
+        Column("Used", func.concat_ws(" of ", REDEMPTION_COUNT, Promo.total_quota)),
         Column("Up to", Promo.max_discount, "money"),
     )
     details_columns = (

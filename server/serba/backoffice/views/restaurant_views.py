@@ -2,9 +2,9 @@ from uuid import UUID
 
 from sqlalchemy import exists, func, select
 
-from serba.backoffice.actions import Action, Result
+from serba.backoffice.actions import Action, ActionResult
 from serba.backoffice.columns import Column, create_link_getter
-from serba.backoffice.forms import PhotoUpload, extract_input, refuse_existing
+from serba.backoffice.forms import PhotoUpload, extract_input, require_unique_key
 from serba.backoffice.imports import ImportableView, create_import_action
 from serba.backoffice.payees import PAYEE_ACTIONS, select_owed_amount
 from serba.backoffice.record_view import MenuSection, RecordView, RelatedList, Tab
@@ -36,9 +36,9 @@ class DishForm(MenuItemInput):
     photo: PhotoUpload = None
 
 
-async def save_restaurant(uow: UnitOfWork, existing: Restaurant | None, form: RestaurantForm) -> Restaurant:
-    if existing is None:
-        await refuse_existing(uow, "code", Restaurant.code == form.code)
+async def save_restaurant(uow: UnitOfWork, stored_record: Restaurant | None, form: RestaurantForm) -> Restaurant:
+    if stored_record is None:
+        await require_unique_key(uow, "code", Restaurant.code == form.code)
     restaurant = await upsert_restaurant(uow, extract_input(form, RestaurantInput))
     if form.photo:
         await set_photo(uow, restaurant, await form.photo.read())
@@ -53,13 +53,13 @@ async def save_dish(uow: UnitOfWork, restaurant_id: UUID, form: DishForm) -> Non
 
 
 async def add_dish(uow: UnitOfWork, restaurant: Restaurant, form: DishForm) -> None:
-    await refuse_existing(uow, "code", MenuItem.restaurant_id == restaurant.id, MenuItem.code == form.code)
+    await require_unique_key(uow, "code", MenuItem.restaurant_id == restaurant.id, MenuItem.code == form.code)
     await save_dish(uow, restaurant.id, form)
 
 
-async def create_key(uow: UnitOfWork, restaurant: Restaurant, form: object) -> Result:
+async def create_key(uow: UnitOfWork, restaurant: Restaurant, form: object) -> ActionResult:
     key = await create_partner_key(uow, restaurant.id)
-    return Result("Copy this key now and send it to the restaurant. It cannot be shown again.", secret=key)
+    return ActionResult("Copy this key now and send it to the restaurant. It cannot be shown again.", secret=key)
 
 
 def describe_opening_hours(restaurant: Restaurant) -> str:

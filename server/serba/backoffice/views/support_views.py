@@ -127,7 +127,9 @@ class TicketView(RecordView, model=SupportTicket):
         async with open_transaction(request) as uow:
             ticket = (await uow.session.scalars(self.details_query(request))).one()
             refundable_amount = await calculate_refundable_amount(uow, ticket)
-        context["facts"].append(("Can still be refunded", Cell(format_money(refundable_amount), "money", None, None)))
+        context["labeled_cells"].append(
+            ("Can still be refunded", Cell(format_money(refundable_amount), "money", None, None))
+        )
         return context
 
 

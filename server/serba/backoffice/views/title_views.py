@@ -5,7 +5,7 @@ from sqlalchemy import func, select
 
 from serba.backoffice.actions import Action
 from serba.backoffice.columns import Column, create_link_getter
-from serba.backoffice.forms import PhotoUpload, VideoUpload, extract_input, refuse_existing
+from serba.backoffice.forms import PhotoUpload, VideoUpload, extract_input, require_unique_key
 from serba.backoffice.imports import ImportableView, create_import_action
 from serba.backoffice.record_view import MenuSection, RecordView, RelatedList
 from serba.backoffice.urls import get_details_url
@@ -18,7 +18,7 @@ from serba.infrastructure.unit_of_work import UnitOfWork
 EPISODE_COUNT = select(func.count()).where(Episode.title_id == Title.id).scalar_subquery()
 TITLE_NAME = select(Title.name).where(Title.id == Episode.title_id).scalar_subquery()
 EPISODE_LABELS = {"no": "Number", "duration_s": "Duration (seconds)", "hls_url": "HLS address"}
-EPISODE_REFUSALS = {
+EPISODE_ERROR_MESSAGES = {
     "invalid_video": "The file is not an MP4 video.",
     "invalid_episode_source": "Give either a video file or an HLS address, not both.",
 }
@@ -32,9 +32,9 @@ class EpisodeForm(EpisodeInput):
     video: VideoUpload = Field(default=None, description="MP4 up to 500 MB, in place of an HLS address.")
 
 
-async def save_title(uow: UnitOfWork, existing: Title | None, form: TitleForm) -> Title:
-    if existing is None:
-        await refuse_existing(uow, "slug", Title.slug == form.slug)
+async def save_title(uow: UnitOfWork, stored_record: Title | None, form: TitleForm) -> Title:
+    if stored_record is None:
+        await require_unique_key(uow, "slug", Title.slug == form.slug)
     title = await catalogue.save_title(uow, extract_input(form, TitleInput))
     if form.poster:
         await catalogue.set_title_poster(uow, title, await form.poster.read())
@@ -47,7 +47,7 @@ async def save_episode(uow: UnitOfWork, title_id: UUID, form: EpisodeForm) -> No
 
 
 async def add_episode(uow: UnitOfWork, title: Title, form: EpisodeForm) -> None:
-    await refuse_existing(uow, "no", Episode.title_id == title.id, Episode.no == form.no)
+    await require_unique_key(uow, "no", Episode.title_id == title.id, Episode.no == form.no)
     await save_episode(uow, title.id, form)
 
 
@@ -77,7 +77,7 @@ class EpisodeView(RecordView, model=Episode):
             description="Without a new file or address, the episode keeps its video.",
             form_model=EpisodeForm,
             field_labels=EPISODE_LABELS,
-            refusals=EPISODE_REFUSALS,
+            error_messages=EPISODE_ERROR_MESSAGES,
             is_prefilled=True,
             locked_fields=("no",),
         ),
@@ -142,7 +142,7 @@ class TitleView(ImportableView, model=Title):
             "The episode is added.",
             form_model=EpisodeForm,
             field_labels=EPISODE_LABELS,
-            refusals=EPISODE_REFUSALS,
+            error_messages=EPISODE_ERROR_MESSAGES,
         ),
         Action(
             "delete",

@@ -15,11 +15,11 @@ from serba.wallet.models import TransactionStatus
 from serba.wallet.withdrawals.models import Withdrawal
 from serba.wallet.withdrawals.service import apply_payout_status, close_withdrawal_conflict
 
-STUCK_AFTER = timedelta(minutes=30)
+MAX_PENDING_DURATION = timedelta(minutes=30)
 
 
-def is_stuck(now: datetime) -> ColumnElement[bool]:
-    return (Withdrawal.status == TransactionStatus.PENDING) & (Withdrawal.created_at <= now - STUCK_AFTER)
+def match_stuck_withdrawals(now: datetime) -> ColumnElement[bool]:
+    return (Withdrawal.status == TransactionStatus.PENDING) & (Withdrawal.created_at <= now - MAX_PENDING_DURATION)
 
 
 async def settle_withdrawal(uow: UnitOfWork, withdrawal: Withdrawal, status: Literal["success", "failed"]) -> None:
@@ -37,7 +37,7 @@ class WithdrawalView(RecordView, model=Withdrawal):
     empty_message = "No withdrawals here."
     tabs = (
         Tab("all", "All"),
-        Tab("stuck", "Stuck", is_stuck, dashboard_label="Stuck withdrawals"),
+        Tab("stuck", "Stuck", match_stuck_withdrawals, dashboard_label="Stuck withdrawals"),
         Tab("conflicts", "Conflicts", Withdrawal.has_conflicting_result, dashboard_label="Withdrawal conflicts"),
     )
     list_columns = (

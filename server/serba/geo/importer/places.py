@@ -95,9 +95,9 @@ def _merge_duplicates(places: list[Place]) -> list[Place]:
         kept_places = places_by_name[normalize_text(place.name)]
         max_distance = DUPLICATE_BRANCH_METERS if place.category in BRANCH_CATEGORIES else DUPLICATE_METERS
         coordinates = place.coordinates
-        for index, kept in enumerate(kept_places):
-            if calculate_distance_meters(kept.coordinates, coordinates) < max_distance:
-                kept_places[index] = replace(kept, aliases=sorted({*kept.aliases, *place.aliases}))
+        for index, kept_place in enumerate(kept_places):
+            if calculate_distance_meters(kept_place.coordinates, coordinates) < max_distance:
+                kept_places[index] = replace(kept_place, aliases=sorted({*kept_place.aliases, *place.aliases}))
                 break
         else:
             kept_places.append(place)

@@ -73,8 +73,9 @@ class PlaceIndex:
         if origin is not None:
             ranks += PROXIMITY_WEIGHT / (1 + self._calculate_distances(origin)[indexes] / HALF_PROXIMITY_METERS)
 
-        best = np.argpartition(-ranks, min(CANDIDATE_COUNT, len(ranks) - 1))[:CANDIDATE_COUNT]
-        return _remove_repeated_streets([self._places[index] for index in indexes[best[np.argsort(-ranks[best])]]])
+        top_indexes = np.argpartition(-ranks, min(CANDIDATE_COUNT, len(ranks) - 1))[:CANDIDATE_COUNT]
+        ranked_indexes = indexes[top_indexes[np.argsort(-ranks[top_indexes])]]
+        return _remove_repeated_streets([self._places[index] for index in ranked_indexes])
 
     def find_nearby_place(self, point: Coordinates) -> Place | None:
         """Return the most important point of interest whose radius covers `point`, preferring the nearer."""

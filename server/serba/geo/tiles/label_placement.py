@@ -94,12 +94,12 @@ def _create_place_label(place: Place, zoom: int) -> Label | None:
 def _create_street_labels(text: str, line: shapely.LineString) -> Iterator[Label]:
     """Yield a candidate on each stretch of `line` that is straight enough, from the middle outwards."""
     width = STREET_FONT.measure_width(text)
-    half_slack = (line.length - width) / 2
-    if half_slack < 0:
+    centered_start = (line.length - width) / 2
+    if centered_start < 0:
         return
-    step_count = int(half_slack // STREET_LABEL_STEP)
+    step_count = int(centered_start // STREET_LABEL_STEP)
     for step in sorted(range(-step_count, step_count + 1), key=abs):
-        start = half_slack + step * STREET_LABEL_STEP
+        start = centered_start + step * STREET_LABEL_STEP
         points = shapely.get_coordinates(shapely.line_interpolate_point(line, np.linspace(start, start + width, 7)))
         if np.abs(points - np.linspace(points[0], points[-1], len(points))).max() <= MAX_STREET_DEVIATION:
             # Left to right, so that the text is upright.

@@ -66,7 +66,7 @@ async def find_payee(uow: UnitOfWork, code: QrisCode, payer_id: UUID) -> QrMerch
     return await uow.session.scalar(select(QrMerchant).where(QrMerchant.nmid == code.nmid, QrMerchant.is_active))
 
 
-def select_amount(code: QrisCode, request: QrInquiryRequest) -> int | None:
+def resolve_amount(code: QrisCode, request: QrInquiryRequest) -> int | None:
     if request.tip and not code.is_tip_requested:
         raise errors.QrAmountInvalidError(reason="the code asks for no tip")
     if code.amount is None:
@@ -79,7 +79,7 @@ def select_amount(code: QrisCode, request: QrInquiryRequest) -> int | None:
 async def create_inquiry(uow: UnitOfWork, *, payer_id: UUID, request: QrInquiryRequest) -> Inquiry:
     payload = request.payload.strip()
     code = parse_payable_code(payload)
-    amount = select_amount(code, request)
+    amount = resolve_amount(code, request)
     inquiry = Inquiry(
         code=code,
         payee=await find_payee(uow, code, payer_id),

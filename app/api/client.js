@@ -43,9 +43,11 @@ const createUploadConfig = (form, headers) => {
   return { data, headers: { ...headers, "Content-Type": "multipart/form-data" }, timeout: UPLOAD_TIMEOUT_MS };
 };
 
-/** Sends the request of a generated operation. Resolves to the response body (null for 204); rejects with ApiError. */
-export const sendRequest = async ({ form, ...config }) => {
-  const token = sessionAccess.getToken();
+/**
+ * Sends the request of a generated operation. Resolves to the response body (null for 204); rejects with ApiError.
+ * `token` defaults to that of the current session.
+ */
+export const sendRequest = async ({ form, token = sessionAccess.getToken(), ...config }) => {
   const headers = { ...config.headers, ...(token && { Authorization: `Bearer ${token}` }) };
   try {
     const response = await httpClient.request({ ...config, headers, ...(form && createUploadConfig(form, headers)) });

@@ -9,6 +9,7 @@ import { getDeviceLanguage } from "../locales/getDeviceLanguage";
 import { usePreferencesStore } from "../stores/preferencesStore";
 import { endSession, restoreSession } from "../stores/sessionLifecycle";
 import { getSession } from "../stores/sessionStore";
+import { useRevocationRetry } from "./auth/useRevocationRetry";
 
 const restoreLanguage = async () => {
   await usePreferencesStore.persist.rehydrate();
@@ -25,6 +26,7 @@ export const useAppStartup = ({ apiUrl, secureStore }) => {
     configureApiClient({ apiUrl, getToken: () => getSession()?.token, onUnauthorized: () => endSession(secureStore) });
     Promise.all([restoreLanguage(), restoreSession(secureStore)]).finally(() => setIsRestored(true));
   }, [apiUrl, secureStore]);
+  useRevocationRetry({ secureStore, isEnabled: isRestored });
 
   return isRestored && (areFontsLoaded || Boolean(fontError));
 };

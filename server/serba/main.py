@@ -1,9 +1,9 @@
 """The production API: `uvicorn serba.main:app`."""
 
 from serba.api import create_app
-from serba.infrastructure.logs import configure_logging
 from serba.production import create_production_resources
+from serba.startup import prepare_api_process
 
 resources = create_production_resources()
-configure_logging(resources.settings.log_level)
 app = create_app(resources)
+prepare_api_process(resources.settings)

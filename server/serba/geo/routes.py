@@ -1,14 +1,10 @@
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager, suppress
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, FastAPI, Path, Query, Response
+from fastapi import APIRouter, Depends, Path, Query, Response
 
 from serba.auth.dependencies import get_current_session
 from serba.geo.builds import read_manifest
-from serba.geo.errors import MapUnavailableError
 from serba.geo.places import service as place_service
-from serba.geo.readiness import load_map
 from serba.geo.schemas import (
     MAX_LOCATION_TEXT_LENGTH,
     Coordinates,
@@ -25,16 +21,7 @@ TileIndex = Annotated[int, Path(ge=0, le=2**24)]
 
 TILE_CACHE_CONTROL = "public, max-age=86400"
 
-
-@asynccontextmanager
-async def preload_map(app: FastAPI) -> AsyncIterator[None]:
-    # Without a map the API still starts, and /health reports it.
-    with suppress(MapUnavailableError):
-        load_map(app.state.resources.settings)
-    yield
-
-
-router = APIRouter(tags=["geo"], lifespan=preload_map)
+router = APIRouter(tags=["geo"])
 
 
 @router.get("/places", dependencies=[Depends(get_current_session)])

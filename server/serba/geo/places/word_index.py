@@ -1,6 +1,8 @@
+from array import array
 from bisect import bisect_left
 from collections import defaultdict
 from collections.abc import Sequence
+from itertools import chain
 
 import numpy as np
 from numpy.typing import NDArray
@@ -30,19 +32,20 @@ class WordIndex:
     """An inverted index in alphabetical order, so that the postings of all words with one prefix are one slice."""
 
     def __init__(self, places: Sequence[Place]) -> None:
-        postings: defaultdict[str, dict[int, float]] = defaultdict(dict)
+        # Typed arrays, because the process would keep the memory of half a million temporary objects.
+        place_indexes: defaultdict[str, array[int]] = defaultdict(lambda: array("i"))
+        scores: defaultdict[str, array[float]] = defaultdict(lambda: array("d"))
         for place_index, place in enumerate(places):
             for word, score in _score_place_words(place).items():
-                postings[word][place_index] = score
+                place_indexes[word].append(place_index)
+                scores[word].append(score)
 
         self._place_count = len(places)
-        self._words = sorted(postings)
-        self._offsets = np.cumsum([0, *(len(postings[word]) for word in self._words)])
-        self._place_indexes = np.array([index for word in self._words for index in postings[word]], dtype=np.intp)
-        self._scores = np.array([score for word in self._words for score in postings[word].values()], dtype=np.float32)
-        self._name_words = sorted(
-            (word for word in self._words if max(postings[word].values()) > CONTRACTION_SCORE), key=len
-        )
+        self._words = sorted(scores)
+        self._offsets = np.cumsum([0, *(len(scores[word]) for word in self._words)])
+        self._place_indexes = np.fromiter(chain.from_iterable(place_indexes[word] for word in self._words), np.intp)
+        self._scores = np.fromiter(chain.from_iterable(scores[word] for word in self._words), np.float32)
+        self._name_words = sorted((word for word in self._words if max(scores[word]) > CONTRACTION_SCORE), key=len)
 
     def score_word(self, word: str) -> Scores:
         """Return each place's score for `word` as a whole word or a prefix; 0 where it does not match."""

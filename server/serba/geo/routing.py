@@ -48,15 +48,19 @@ class Router:
         """Return the fastest route through two or more points, or raise PointTooFarFromRoadError or NoRouteError."""
         # OSRM reports toll use only in the steps.
         can_use_toll = vehicle is Vehicle.CAR
-        route = self._request_route(points, vehicle, has_steps=include_steps or can_use_toll)
+        route = self._request_route(points, vehicle, has_geometry=True, has_steps=include_steps or can_use_toll)
         steps = [step for leg in route["legs"] for step in leg["steps"]]
         return Route(
             distance_meters=round(route["distance"]),
-            duration_seconds=round(route["duration"] * self._traffic_duration_factor),
+            duration_seconds=self._get_traffic_duration(route),
             polyline=route["geometry"],
             has_toll=can_use_toll and any(_is_toll_step(step) for step in steps),
             steps=[_parse_step(step) for step in steps] if include_steps else [],
         )
+
+    def calculate_duration_seconds(self, points: Sequence[Coordinates], vehicle: Vehicle) -> int:
+        """Return the duration of calculate_route's result without building its geometry and steps."""
+        return self._get_traffic_duration(self._request_route(points, vehicle, has_geometry=False, has_steps=False))
 
     def find_nearest_roads(self, point: Coordinates, vehicle: Vehicle, limit: int = 1) -> list[NearestRoad]:
         """Return the routable road segments within MAX_ROAD_DISTANCE_METERS, nearest first."""
@@ -77,11 +81,16 @@ class Router:
             for waypoint in waypoints
         ]
 
-    def _request_route(self, points: Sequence[Coordinates], vehicle: Vehicle, *, has_steps: bool) -> osrm.Object:
+    def _get_traffic_duration(self, route: osrm.Object) -> int:
+        return round(float(route["duration"]) * self._traffic_duration_factor)
+
+    def _request_route(
+        self, points: Sequence[Coordinates], vehicle: Vehicle, *, has_geometry: bool, has_steps: bool
+    ) -> osrm.Object:
         parameters = osrm.RouteParameters(
             coordinates=[(point.lng, point.lat) for point in points],
             radiuses=[MAX_ROAD_DISTANCE_METERS] * len(points),
-            overview="full",
+            overview="full" if has_geometry else "false",
             steps=has_steps,
             generate_hints=False,
         )

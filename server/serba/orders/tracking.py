@@ -23,6 +23,7 @@ from serba.orders.schemas import DriverLocation, DriverLocationEvent, OrderRoute
 from serba.orders.values import OrderRole, OrderStatus, Stop
 
 TRAVELLING_STATUSES = (OrderStatus.ACCEPTED, OrderStatus.PICKED_UP)
+OFF_ROAD_ERRORS = (NoRouteError, PointTooFarFromRoadError)
 
 
 @dataclass(frozen=True)
@@ -42,14 +43,21 @@ def find_route(settings: Settings, start: Coordinates, end: Coordinates, vehicle
     """Return None when a driver's position is off the road network."""
     try:
         return get_router(settings).calculate_route([start, end], vehicle)
-    except (NoRouteError, PointTooFarFromRoadError):
+    except OFF_ROAD_ERRORS:
+        return None
+
+
+def calculate_eta_seconds(settings: Settings, order: Order, position: Position) -> int | None:
+    """Return None when the driver is waiting at a stop or is off the road network."""
+    if order.status not in TRAVELLING_STATUSES:
+        return None
+    try:
+        return get_router(settings).calculate_duration_seconds([position, get_next_stop_location(order)], order.vehicle)
+    except OFF_ROAD_ERRORS:
         return None
 
 
 def describe_location(resources: Resources, order: Order, position: Position) -> DriverLocation:
-    route = None
-    if order.status in TRAVELLING_STATUSES:
-        route = find_route(resources.settings, position, get_next_stop_location(order), order.vehicle)
     return DriverLocation(
         order_id=order.id,
         lat=position.lat,
@@ -57,7 +65,7 @@ def describe_location(resources: Resources, order: Order, position: Position) ->
         heading=position.heading,
         recorded_at=position.received_at,
         age_seconds=max(0, int((resources.clock.now() - position.received_at).total_seconds())),
-        eta_seconds=route.duration_seconds if route else None,
+        eta_seconds=calculate_eta_seconds(resources.settings, order, position),
     )
 
 

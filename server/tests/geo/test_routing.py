@@ -32,6 +32,13 @@ def test_polyline_runs_from_pickup_to_dropoff_with_latitude_first(router):
     assert (points[0], points[-1]) == ((-6.2, 106.82), (-6.23617, 106.82))
 
 
+@pytest.mark.parametrize("vehicle", Vehicle)
+def test_duration_without_geometry_equals_route_duration(router, vehicle):
+    route = router.calculate_route([PICKUP, DROPOFF], vehicle)
+
+    assert router.calculate_duration_seconds([PICKUP, DROPOFF], vehicle) == route.duration_seconds
+
+
 def test_duration_is_scaled_by_traffic_factor(settings):
     def calculate_duration(factor):
         router = get_router(settings.model_copy(update={"traffic_duration_factor": factor}))

@@ -41,6 +41,8 @@ def create_api() -> FastAPI:
             Middleware(RequestBodyLimitMiddleware, MAX_BODY_BYTES),
         ],
         openapi_url=None,
+        # Serba has its own logs and metrics. FastAPI would look for an OpenTelemetry provider on every request.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     add_error_handlers(app)
     for module in import_modules("serba", "*routes.py"):

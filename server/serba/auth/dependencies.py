@@ -4,7 +4,7 @@ from fastapi import Depends, Header, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from serba.auth.models import UserSession
-from serba.auth.sessions import authenticate_token
+from serba.auth.sessions import authenticate_token, authenticate_user
 from serba.infrastructure.dependencies import UnitOfWorkDep
 from serba.infrastructure.errors import UnauthorizedError
 from serba.infrastructure.idempotency import Idempotency
@@ -14,23 +14,24 @@ IDEMPOTENCY_KEY_PATTERN = r"^[A-Za-z0-9._:-]+$"
 MAX_IDEMPOTENCY_KEY_LENGTH = 128
 
 bearer_scheme = HTTPBearer(scheme_name="SessionToken", auto_error=False)
+BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]
 
 
-async def get_current_session(
-    uow: UnitOfWorkDep, credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]
-) -> UserSession:
+def require_token(credentials: HTTPAuthorizationCredentials | None) -> str:
     if credentials is None:
         raise UnauthorizedError()
-    return await authenticate_token(uow, credentials.credentials)
+    return credentials.credentials
+
+
+async def get_current_session(uow: UnitOfWorkDep, credentials: BearerCredentials) -> UserSession:
+    return await authenticate_token(uow, require_token(credentials))
+
+
+async def get_current_user(uow: UnitOfWorkDep, credentials: BearerCredentials) -> User:
+    return await authenticate_user(uow, require_token(credentials))
 
 
 CurrentSession = Annotated[UserSession, Depends(get_current_session)]
-
-
-async def get_current_user(user_session: CurrentSession) -> User:
-    return user_session.user
-
-
 CurrentUser = Annotated[User, Depends(get_current_user)]
 
 

@@ -1,7 +1,7 @@
 from uuid import UUID, uuid4
 
 import jwt
-from sqlalchemy import ColumnElement, bindparam, delete, select
+from sqlalchemy import ColumnElement, Select, bindparam, delete, select
 from sqlalchemy.orm import joinedload
 
 from serba.auth.models import UserSession
@@ -9,11 +9,13 @@ from serba.auth.schemas import RevokedSessions, SessionRevokedEvent
 from serba.infrastructure.errors import UnauthorizedError
 from serba.infrastructure.settings import Settings
 from serba.infrastructure.unit_of_work import UnitOfWork
+from serba.users.models import User
 
 TOKEN_ALGORITHM = "HS256"
 SESSION_BY_ID = (
     select(UserSession).options(joinedload(UserSession.user, innerjoin=True)).where(UserSession.id == bindparam("id"))
 )
+USER_BY_SESSION_ID = select(User).join(UserSession).where(UserSession.id == bindparam("id"))
 
 
 def get_signing_key(settings: Settings) -> jwt.Key:
@@ -26,15 +28,27 @@ def create_session_token(uow: UnitOfWork, user_id: UUID) -> str:
     return jwt.encode({"sid": str(user_session.id)}, get_signing_key(uow.settings), TOKEN_ALGORITHM)
 
 
-async def authenticate_token(uow: UnitOfWork, token: str) -> UserSession:
+def decode_session_id(settings: Settings, token: str) -> UUID:
     try:
-        claims = jwt.decode(token, get_signing_key(uow.settings), [TOKEN_ALGORITHM], options={"require": ["sid"]})
+        claims = jwt.decode(token, get_signing_key(settings), [TOKEN_ALGORITHM], options={"require": ["sid"]})
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError() from error
-    user_session = await uow.session.scalar(SESSION_BY_ID, {"id": UUID(claims["sid"])})
-    if user_session is None:
+    return UUID(claims["sid"])
+
+
+async def get_token_row[T](uow: UnitOfWork, statement: Select[T], token: str) -> T:
+    row = await uow.session.scalar(statement, {"id": decode_session_id(uow.settings, token)})
+    if row is None:
         raise UnauthorizedError()
-    return user_session
+    return row
+
+
+async def authenticate_token(uow: UnitOfWork, token: str) -> UserSession:
+    return await get_token_row(uow, SESSION_BY_ID, token)
+
+
+async def authenticate_user(uow: UnitOfWork, token: str) -> User:
+    return await get_token_row(uow, USER_BY_SESSION_ID, token)
 
 
 async def revoke_sessions(uow: UnitOfWork, user_id: UUID, *conditions: ColumnElement[bool]) -> None:

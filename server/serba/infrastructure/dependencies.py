@@ -7,6 +7,8 @@ from starlette.requests import HTTPConnection
 from serba.infrastructure.resources import Resources
 from serba.infrastructure.unit_of_work import UnitOfWork, open_unit_of_work
 
+READ_METHODS = ("GET", "HEAD")
+
 
 async def get_resources(connection: HTTPConnection) -> Resources:
     resources: Resources = connection.app.state.resources
@@ -14,7 +16,11 @@ async def get_resources(connection: HTTPConnection) -> Resources:
 
 
 async def provide_unit_of_work(connection: HTTPConnection) -> AsyncIterator[UnitOfWork]:
-    async with open_unit_of_work(connection.app.state.resources) as uow:
+    """A GET or HEAD route gets no transaction, so it must neither write nor lock."""
+    resources: Resources = connection.app.state.resources
+    is_read = connection.scope.get("method") in READ_METHODS
+    create_session = resources.create_read_session if is_read else resources.create_session
+    async with open_unit_of_work(resources, create_session) as uow:
         yield uow
 
 

@@ -1,5 +1,5 @@
 import logging
-from http import HTTPMethod
+from http import HTTPMethod, HTTPStatus
 from time import perf_counter
 from uuid import uuid4
 
@@ -35,19 +35,18 @@ class RequestLoggingMiddleware:
             await self.app(scope, receive, send)
             return
         start_time = perf_counter()
-        is_response_started = False
+        status = HTTPStatus.INTERNAL_SERVER_ERROR.value
+        response_time = None
 
-        async def send_and_record(message: Message) -> None:
-            nonlocal is_response_started
+        async def send_with_request_id(message: Message) -> None:
+            nonlocal status, response_time
             if message["type"] == "http.response.start":
-                is_response_started = True
+                status, response_time = message["status"], perf_counter()
                 message["headers"] = [*message["headers"], (REQUEST_ID_HEADER.lower().encode(), request_id.encode())]
-                record_request(scope, message["status"], perf_counter() - start_time)
             await send(message)
 
         try:
-            await self.app(scope, receive, send_and_record)
-        except Exception:
-            if not is_response_started:
-                record_request(scope, 500, perf_counter() - start_time)
-            raise
+            await self.app(scope, receive, send_with_request_id)
+        finally:
+            # After the response, so that the client does not wait for the log line.
+            record_request(scope, status, (response_time or perf_counter()) - start_time)

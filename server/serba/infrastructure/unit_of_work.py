@@ -49,10 +49,11 @@ class UnitOfWork:
 
 
 @asynccontextmanager
-async def open_unit_of_work(resources: Resources, *, is_attempt: bool = False) -> AsyncIterator[UnitOfWork]:
-    """Commit when the block ends, or roll back when it raises. `is_attempt` selects the pool for attempt counters."""
-    create_session = resources.create_attempt_session if is_attempt else resources.create_session
-    async with create_session() as session:
+async def open_unit_of_work(
+    resources: Resources, create_session: Callable[[], AsyncSession] | None = None
+) -> AsyncIterator[UnitOfWork]:
+    """Commit when the block ends, or roll back when it raises. `create_session` defaults to that of `resources`."""
+    async with (create_session or resources.create_session)() as session:
         uow = UnitOfWork(resources, session)
         yield uow
         await session.commit()

@@ -23,7 +23,7 @@ async def check_handover_code(resources: Resources, *, order_id: UUID, driver_id
 
     The caller must not hold the order's lock.
     """
-    async with open_unit_of_work(resources, is_attempt=True) as uow:
+    async with open_unit_of_work(resources, resources.create_attempt_session) as uow:
         order = await lock_order(uow, order_id, Order.driver_id == driver_id)
         if order.handover_code is None or not order.has_active_job:
             return

@@ -15,6 +15,7 @@ from serba.backoffice.columns import get_record_id, load_rows
 from serba.backoffice.rendering import open_transaction, render_page
 from serba.backoffice.security import read_verified_form
 from serba.backoffice.urls import get_details_url, get_list_url
+from serba.catalogue_import.fields import get_default_values
 from serba.infrastructure.database import Base
 from serba.infrastructure.unit_of_work import UnitOfWork
 
@@ -61,7 +62,7 @@ class ActionPage:
         async with open_transaction(self.request) as uow:
             record = await self.load_record(uow)
             summary_rows = await load_rows(uow, [record] if record else [], self.view.list_columns)
-        values = forms.get_default_values(self.action.form_model)
+        values = get_default_values(self.action.form_model)
         if self.action.is_prefilled:
             values |= {field.name: getattr(record, field.name, None) for field in self.fields}
         return await render_page(

@@ -14,6 +14,7 @@ from starlette.staticfiles import StaticFiles
 from serba.backoffice import columns, urls
 from serba.backoffice.authentication import OperatorAuthentication
 from serba.backoffice.dashboard import load_dashboard
+from serba.backoffice.formatting import format_label, format_money
 from serba.backoffice.forms import BYTES_PER_MEGABYTE, MAX_VIDEO_BYTES
 from serba.backoffice.record_view import MenuSection, RecordView
 from serba.backoffice.rendering import open_transaction, render_page
@@ -54,7 +55,7 @@ def mount_back_office(app: Starlette, resources: Resources) -> None:
     back_office.templates.env.globals.update(
         urls=urls, menu_sections=MenuSection, get_csrf_token=get_csrf_token, get_record_id=columns.get_record_id
     )
-    back_office.templates.env.filters.update(label=columns.format_label, money=columns.format_money)
+    back_office.templates.env.filters.update(label=format_label, money=format_money)
     for module in import_modules("serba.backoffice.views", "*_views.py"):
         for view in module.VIEWS:
             # SQLAdmin derives the identity from the model, which would allow one view per model.

@@ -2,7 +2,6 @@
 
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
-from datetime import date, datetime
 from enum import StrEnum
 from typing import Any, Literal, NamedTuple
 from uuid import UUID
@@ -10,13 +9,12 @@ from uuid import UUID
 from sqlalchemy import SQLColumnExpression, func, inspect, select
 from sqlalchemy.orm import InstrumentedAttribute, aliased
 
+from serba.backoffice.formatting import format_money, format_short_id, format_value
 from serba.backoffice.urls import get_details_url
 from serba.infrastructure.database import Base
 from serba.infrastructure.unit_of_work import UnitOfWork
-from serba.notifications.service import format_rupiah
 from serba.users.models import User
 
-SHORT_ID_LENGTH = 8
 BADGE_TONES = {
     **dict.fromkeys(("approved", "completed", "success", "resolved", "confirmed", "ready"), "success"),
     **dict.fromkeys(("pending", "searching", "open", "accepted", "arrived_pickup", "picked_up"), "pending"),
@@ -50,36 +48,6 @@ class Row(NamedTuple):
 def get_record_id(record: Base) -> UUID:
     record_id: UUID = inspect(type(record)).primary_key_from_instance(record)[0]
     return record_id
-
-
-def format_label(name: str) -> str:
-    return name.replace("_", " ").replace("-", " ").capitalize()
-
-
-def format_short_id(record_id: UUID) -> str:
-    return record_id.hex[:SHORT_ID_LENGTH].upper()
-
-
-def format_money(amount: int) -> str:
-    return f"{'-' if amount < 0 else ''}{format_rupiah(abs(amount))}"
-
-
-def format_value(uow: UnitOfWork, value: object) -> str:
-    match value:
-        case None:
-            return ""
-        case bool():
-            return "Yes" if value else "No"
-        case StrEnum():
-            return format_label(value)
-        case datetime():
-            return f"{value.astimezone(uow.settings.timezone):%d %b %Y, %H.%M}"
-        case date():
-            return f"{value:%d %b %Y}"
-        case list():
-            return ", ".join(format_label(item) for item in value)
-        case _:
-            return str(value)
 
 
 def create_cell(uow: UnitOfWork, column: Column, record: Base, value: Any) -> Cell:  # noqa: ANN401

@@ -4,7 +4,7 @@ from typing import NamedTuple
 
 from sqlalchemy import func, select
 
-from serba.backoffice.columns import format_money
+from serba.backoffice.formatting import format_money
 from serba.backoffice.record_view import Preview, RecordView
 from serba.backoffice.urls import get_list_url
 from serba.drivers.models import DriverProfile

@@ -11,8 +11,8 @@ from pydantic.fields import FieldInfo
 from sqlalchemy import ColumnElement, exists, select
 from starlette import datastructures
 
-from serba.backoffice.columns import format_label
-from serba.catalogue_import.cells import (
+from serba.backoffice.formatting import format_label
+from serba.catalogue_import.fields import (
     create_field_parser,
     describe_validation_error,
     get_choices,
@@ -92,10 +92,6 @@ def list_form_fields(form_model: type[BaseModel], labels: Mapping[str, str]) -> 
         )
         for name, field in form_model.model_fields.items()
     ]
-
-
-def get_default_values(form_model: type[BaseModel]) -> dict[str, Any]:
-    return {name: field.default for name, field in form_model.model_fields.items() if not field.is_required()}
 
 
 def read_submitted_values(fields: list[FormField], form_data: datastructures.FormData) -> dict[str, Any]:

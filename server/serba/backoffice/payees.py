@@ -9,8 +9,8 @@ from sqlalchemy.orm import InstrumentedAttribute
 from starlette.responses import Response
 
 from serba.backoffice.actions import Action
-from serba.backoffice.columns import format_money, format_short_id
 from serba.backoffice.downloads import create_workbook_response
+from serba.backoffice.formatting import format_money, format_short_id
 from serba.backoffice.forms import FormError
 from serba.backoffice.statements import create_statement
 from serba.infrastructure.schemas import Amount, Name, RequestModel

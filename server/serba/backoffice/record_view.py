@@ -16,7 +16,8 @@ from starlette.responses import Response
 
 from serba.backoffice.action_page import ActionPage, parse_id
 from serba.backoffice.actions import Action
-from serba.backoffice.columns import Column, Row, format_short_id, get_record_id, load_rows
+from serba.backoffice.columns import Column, Row, get_record_id, load_rows
+from serba.backoffice.formatting import format_short_id
 from serba.backoffice.rendering import get_resources, open_transaction
 from serba.backoffice.urls import get_list_url
 from serba.infrastructure.database import Base

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, false, or_, select
 from sqlalchemy.orm import InstrumentedAttribute, aliased
 
-from serba.backoffice.columns import SHORT_ID_LENGTH
+from serba.backoffice.formatting import SHORT_ID_LENGTH
 from serba.users.errors import InvalidPhoneNumberError
 from serba.users.models import User
 from serba.users.phone_numbers import normalize_phone_number

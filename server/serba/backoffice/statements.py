@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import Uuid, case, cast, func, select
 
-from serba.backoffice.columns import format_short_id
+from serba.backoffice.formatting import format_short_id
 from serba.catalogue_import.workbooks import create_workbook
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.ledger.models import AccountType, LedgerEntry

@@ -1,18 +1,12 @@
-"""Converts a spreadsheet cell or a form value, as an operator in Indonesia writes it, to the type of an input field."""
+"""Parses a spreadsheet cell or a form value in Indonesian or English notation."""
 
 import re
 import unicodedata
-from collections.abc import Callable
 from contextlib import suppress
-from datetime import date, datetime, time
+from datetime import date, datetime, time, timedelta
 from enum import StrEnum
-from functools import cache
-from types import UnionType
-from typing import Annotated, Any, Union, get_args, get_origin
 
 from openpyxl.cell.cell import ERROR_CODES
-from pydantic import BaseModel, TypeAdapter, ValidationError
-from pydantic.fields import FieldInfo
 
 from serba.catalogue_import.vocabulary import BOOLEANS, CHOICE_ALIASES, MONTHS, normalize_term
 
@@ -26,13 +20,12 @@ YEAR_FIRST_PATTERN = re.compile(r"(?P<year>\d{4})[-/.](?P<month>\d{1,2})[-/.](?P
 MIDNIGHT_SUFFIX_PATTERN = re.compile(r"[ t]0?0[:.]00([:.]00)?$")
 TIME_PATTERN = re.compile(r"(?P<hour>\d{1,2})[:.](?P<minute>\d{2})(?:[:.]00)?\s*(?P<period>am|pm)?")
 TWO_DIGIT_YEAR_BASE = 2000
-MULTILINE_MIN_LENGTH = 500
 
 
 def parse_multiline_text(cell: object) -> str:
     if cell in ERROR_CODES:
         raise ValueError("The cell's formula has an error")
-    if isinstance(cell, date | time):
+    if isinstance(cell, date | time | timedelta):
         raise ValueError("Excel stored this as a date or time. Format the cell as text and type it again")
     text = str(int(cell) if isinstance(cell, float) and cell.is_integer() else cell)
     return unicodedata.normalize("NFC", text).replace("\xa0", " ").replace("\r\n", "\n").strip()
@@ -43,7 +36,7 @@ def parse_text(cell: object) -> str:
 
 
 def parse_integer(cell: object) -> int:
-    if isinstance(cell, int | float) and cell % 1 == 0:
+    if isinstance(cell, int | float) and not isinstance(cell, bool) and cell % 1 == 0:
         return int(cell)
     if isinstance(cell, str) and (match := INTEGER_PATTERN.fullmatch("".join(cell.casefold().split()))):
         return int(re.sub(r"[.,]", "", match["digits"]))
@@ -77,7 +70,7 @@ def parse_time(cell: object) -> time:
         return cell.time()
     if match := TIME_PATTERN.fullmatch(str(cell).strip().casefold()):
         hour, minute = int(match["hour"]), int(match["minute"])
-        if match["period"]:
+        if match["period"] and hour <= 12:
             hour = hour % 12 + (12 if match["period"] == "pm" else 0)
         with suppress(ValueError):
             return time.min if (hour, minute) == (24, 0) else time(hour, minute)
@@ -90,64 +83,3 @@ def parse_choice(choices: type[StrEnum], cell: object) -> StrEnum:
         if term == normalize_term(choice) or CHOICE_ALIASES.get(term) == choice:
             return choice
     raise ValueError(f"Enter one of: {', '.join(choices)}")
-
-
-PARSERS: dict[object, Callable[[object], object]] = {
-    int: parse_integer,
-    float: parse_decimal,
-    bool: parse_boolean,
-    date: parse_date,
-    time: parse_time,
-}
-
-
-def get_value_type(annotation: object) -> object:
-    """Remove constraints and `| None` from an annotation."""
-    if get_origin(annotation) in (Annotated, Union, UnionType):
-        return get_value_type(get_args(annotation)[0])
-    return annotation
-
-
-def get_choices(value_type: object) -> type[StrEnum] | None:
-    """Return the enum of a field that takes one or several of its members."""
-    item_type = get_args(value_type)[0] if get_origin(value_type) is list else value_type
-    return item_type if isinstance(item_type, type) and issubclass(item_type, StrEnum) else None
-
-
-def is_multiline(field: FieldInfo) -> bool:
-    return any((getattr(constraint, "max_length", None) or 0) >= MULTILINE_MIN_LENGTH for constraint in field.metadata)
-
-
-def select_parser(field: FieldInfo) -> Callable[[object], object]:
-    if is_multiline(field):
-        return parse_multiline_text
-    value_type = get_value_type(field.annotation)
-    choices = get_choices(value_type)
-    if choices is None:
-        return PARSERS.get(value_type, parse_text)
-    if value_type is choices:
-        return lambda cell: parse_choice(choices, cell)
-    return lambda cell: sorted({parse_choice(choices, term) for term in re.findall(r"\w+", parse_text(cell))})
-
-
-@cache
-def create_field_parser(input_model: type[BaseModel], field_name: str) -> Callable[[object], Any]:
-    """The parser applies the field's own constraints, and raises a ValueError whose text is meant for the operator."""
-    field = input_model.model_fields[field_name]
-    parse_cell = select_parser(field)
-    adapter: TypeAdapter[Any] = TypeAdapter(field.rebuild_annotation())
-
-    def parse_field(cell: object) -> object:
-        try:
-            return adapter.validate_python(parse_cell(cell))
-        except ValidationError as error:
-            raise ValueError(describe_validation_error(error)) from error
-
-    return parse_field
-
-
-def describe_validation_error(error: ValidationError) -> str:
-    details = error.errors()[0]
-    if details["type"] == "string_pattern_mismatch":
-        return "This contains characters that are not allowed here"
-    return re.sub(r"^(Input|String) should", "This must", details["msg"].removeprefix("Value error, "))

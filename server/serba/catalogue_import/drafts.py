@@ -5,10 +5,11 @@ from dataclasses import dataclass, field
 from functools import lru_cache
 from typing import Any, NamedTuple
 
-from serba.catalogue_import.cells import create_field_parser
 from serba.catalogue_import.errors import Problem
+from serba.catalogue_import.fields import create_field_parser
 from serba.catalogue_import.formats import ImportFormat, RecordType
-from serba.catalogue_import.tables import Cells, Table, is_empty
+from serba.catalogue_import.readers import Cells
+from serba.catalogue_import.tables import Table, is_empty
 
 type Key = tuple[object, ...]
 

@@ -8,6 +8,7 @@ from typing import Any, NamedTuple
 
 from pydantic import BaseModel
 
+from serba.catalogue_import.fields import get_default_values
 from serba.catalogue_import.vocabulary import normalize_term
 from serba.dramas.models import Episode, Title
 from serba.dramas.schemas import EpisodeInput, TitleInput
@@ -45,7 +46,7 @@ class RecordType:
 
     @cached_property
     def defaults(self) -> dict[str, object]:
-        return {name: field.default for name, field in self.input_model.model_fields.items() if not field.is_required()}
+        return get_default_values(self.input_model)
 
     @cached_property
     def required_fields(self) -> list[str]:

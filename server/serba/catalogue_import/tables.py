@@ -1,30 +1,25 @@
-"""Finds the table in a CSV or XLSX file."""
+"""Finds the header row and the data rows of a CSV or XLSX file."""
 
-import csv
-from collections.abc import Iterable, Iterator, Sequence
-from io import BytesIO, StringIO
 from itertools import islice
 from pathlib import PurePath
 from typing import NamedTuple
-from xml.etree.ElementTree import ParseError
-from zipfile import BadZipFile, ZipFile
-
-import openpyxl
-from openpyxl.cell import Cell, MergedCell
 
 from serba.catalogue_import.errors import ImportRejectedError, Problem
 from serba.catalogue_import.formats import ImportFormat
+from serba.catalogue_import.readers import (
+    WORKBOOK_ERRORS,
+    Cells,
+    NumberedRows,
+    list_csv_candidates,
+    list_xlsx_candidates,
+)
 from serba.catalogue_import.vocabulary import normalize_header
 
 MAX_FILE_MEGABYTES = 10
 MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024
-MAX_UNPACKED_BYTES = 15 * MAX_FILE_BYTES
+
 MAX_ROW_COUNT = 50_000
 MAX_HEADER_ROW_NUMBER = 30
-CSV_DELIMITERS = ",;\t"
-
-type Cells = Sequence[object]
-type NumberedRows = Iterator[tuple[int, Cells]]
 
 
 class Table(NamedTuple):
@@ -37,41 +32,6 @@ class Table(NamedTuple):
 
 def is_empty(cell: object) -> bool:
     return cell is None or (isinstance(cell, str) and not cell.strip())
-
-
-def read_csv_rows(text: str, delimiter: str) -> NumberedRows:
-    row_number = 0
-    try:
-        reader = csv.reader(StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=True)
-        for row_number, cells in enumerate(reader, 1):
-            yield row_number, cells
-    except csv.Error as error:
-        raise ImportRejectedError(Problem("A quotation mark is misplaced or not closed", row_number + 1)) from error
-
-
-def list_csv_candidates(content: bytes) -> Iterable[NumberedRows]:
-    try:
-        text = content.decode("utf-8-sig")
-    except UnicodeDecodeError as error:
-        raise ImportRejectedError(Problem("The text is not UTF-8. Save the file as XLSX or as CSV UTF-8")) from error
-    return [read_csv_rows(text, delimiter) for delimiter in CSV_DELIMITERS]
-
-
-def get_cell_value(cell: Cell | MergedCell) -> object:
-    """A cell that shows 20% stores 0.2."""
-    if isinstance(cell.value, int | float) and "%" in cell.number_format:
-        return round(cell.value * 100, 6)
-    return cell.value
-
-
-def list_xlsx_candidates(content: bytes) -> Iterable[NumberedRows]:
-    with ZipFile(BytesIO(content)) as archive:
-        if sum(member.file_size for member in archive.infolist()) > MAX_UNPACKED_BYTES:
-            raise ImportRejectedError(Problem("The workbook holds too much data. Split it into several files"))
-    for sheet in openpyxl.load_workbook(BytesIO(content), read_only=True, data_only=True).worksheets:
-        # The declared dimensions can be wrong, which would drop rows silently.
-        sheet.reset_dimensions()
-        yield enumerate(([get_cell_value(cell) for cell in row] for row in sheet.iter_rows()), 1)
 
 
 def find_header(rows: NumberedRows, import_format: ImportFormat) -> tuple[int, Cells] | None:
@@ -112,20 +72,42 @@ def create_table(rows: NumberedRows, import_format: ImportFormat, row_number: in
     return Table(indexes_by_header, ignored_headers, set(named_cells), read_data_rows(rows, header_cells))
 
 
+def find_csv_table(content: bytes, import_format: ImportFormat) -> Table | None:
+    """Use the first delimiter under which the file has a header row."""
+    for rows in list_csv_candidates(content):
+        if header := find_header(rows, import_format):
+            return create_table(rows, import_format, *header)
+    return None
+
+
+def find_xlsx_table(content: bytes, import_format: ImportFormat) -> Table | None:
+    """Use the one sheet that has a header row."""
+    try:
+        sheets = [
+            (rows, header) for rows in list_xlsx_candidates(content) if (header := find_header(rows, import_format))
+        ]
+        if not sheets:
+            return None
+        if len(sheets) > 1:
+            raise ImportRejectedError(
+                Problem(f"{len(sheets)} sheets have a header row. Put all rows on one sheet, and delete the others")
+            )
+        [(rows, header)] = sheets
+        return create_table(rows, import_format, *header)
+    except WORKBOOK_ERRORS as error:
+        raise ImportRejectedError(
+            Problem("The workbook is damaged or has a password. Save it again as XLSX")
+        ) from error
+
+
 def read_table(file_name: str, content: bytes, import_format: ImportFormat) -> Table:
-    """Use the first delimiter, or the first sheet, that has a header row."""
     if len(content) > MAX_FILE_BYTES:
         raise ImportRejectedError(Problem(f"The file is larger than {MAX_FILE_MEGABYTES} MB. Split it"))
     suffix = PurePath(file_name).suffix.lower()
     if suffix not in (".csv", ".tsv", ".txt", ".xlsx"):
         raise ImportRejectedError(Problem("Save the file as XLSX or CSV"))
-    try:
-        for rows in list_xlsx_candidates(content) if suffix == ".xlsx" else list_csv_candidates(content):
-            if header := find_header(rows, import_format):
-                return create_table(rows, import_format, *header)
-    except (BadZipFile, KeyError, OSError, ParseError, ValueError) as error:
-        raise ImportRejectedError(
-            Problem("The workbook is damaged or has a password. Save it again as XLSX")
-        ) from error
-    key_headers = " and ".join(import_format.key_headers)
-    raise ImportRejectedError(Problem(f"No header row names {key_headers}. Start from the template"))
+    table = find_xlsx_table(content, import_format) if suffix == ".xlsx" else find_csv_table(content, import_format)
+    if table is None:
+        key_headers = " and ".join(import_format.key_headers)
+        raise ImportRejectedError(Problem(f"No header row names {key_headers}. Start from the template"))
+    return table

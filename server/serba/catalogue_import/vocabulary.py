@@ -6,11 +6,22 @@ BOOLEANS = {
     **dict.fromkeys(("yes", "y", "true", "1", "ya", "benar"), True),
     **dict.fromkeys(("no", "n", "false", "0", "tidak", "salah"), False),
 }
-# By the first three letters of the name.
-MONTHS = {
-    **{"jan": 1, "feb": 2, "mar": 3, "apr": 4, "may": 5, "jun": 6, "jul": 7, "aug": 8, "sep": 9, "oct": 10, "nov": 11},
-    **{"dec": 12, "mei": 5, "agu": 8, "agt": 8, "ags": 8, "okt": 10, "nop": 11, "des": 12},
-}
+# The first three letters of each month's names, from January.
+MONTH_PREFIXES = (
+    "jan",
+    "feb",
+    "mar",
+    "apr",
+    "may mei",
+    "jun",
+    "jul",
+    "aug agu agt ags",
+    "sep",
+    "oct okt",
+    "nov nop",
+    "dec des",
+)
+MONTHS = {prefix: month for month, prefixes in enumerate(MONTH_PREFIXES, 1) for prefix in prefixes.split()}
 CHOICE_ALIASES = {
     "indonesia": "indonesian",
     "nusantara": "indonesian",

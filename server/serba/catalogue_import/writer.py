@@ -147,7 +147,8 @@ class CatalogueWriter:
                 await self.session.execute(update(model), list(rows))
 
     def describe_counts(self) -> list[str]:
-        names = [record_type.plural_name for record_type in self.format.record_types]
-        return [
-            f"{name}: {', '.join(f'{self.counts[name, outcome]} {outcome}' for outcome in OUTCOMES)}." for name in names
-        ]
+        descriptions = []
+        for record_type in self.format.record_types:
+            counts = ", ".join(f"{self.counts[record_type.plural_name, outcome]} {outcome}" for outcome in OUTCOMES)
+            descriptions.append(f"{record_type.plural_name}: {counts}.")
+        return descriptions

@@ -1,4 +1,4 @@
-from datetime import date, datetime, time
+from datetime import date, datetime, time, timedelta
 
 import pytest
 
@@ -12,7 +12,7 @@ def test_integer_notations(cell):
     assert parse_integer(cell) == 25_000
 
 
-@pytest.mark.parametrize("cell", ["25,5", "25.000,50", "2.50.000", "0.250", "25rb", "25,000.000", 25.125])
+@pytest.mark.parametrize("cell", ["25,5", "25.000,50", "2.50.000", "0.250", "25rb", "25,000.000", 25.125, True])
 def test_fraction_or_unclear_integer_is_refused(cell):
     with pytest.raises(ValueError, match="whole number"):
         parse_integer(cell)
@@ -35,6 +35,16 @@ def test_month_first_or_impossible_date_is_refused(cell):
 @pytest.mark.parametrize("cell", ["21.30", "21:30:00", "9:30 PM", time(21, 30)])
 def test_time_notations(cell):
     assert parse_time(cell) == time(21, 30)
+
+
+def test_impossible_hour_with_period_is_rejected():
+    with pytest.raises(ValueError, match="Enter a time"):
+        parse_time("25:00 PM")
+
+
+def test_duration_in_text_column_is_rejected():
+    with pytest.raises(ValueError, match="Format the cell as text"):
+        parse_text(timedelta(hours=25))
 
 
 def test_numeric_code_has_no_decimal_point():

@@ -8,7 +8,7 @@ from typer.testing import CliRunner
 
 from serba.backoffice.catalogue_cli import cli
 from serba.backoffice.models import AuditEntry
-from serba.dramas.models import Episode
+from serba.dramas.models import Episode, Title
 from serba.promos.models import Promo
 from serba.restaurants.models import MenuItem, Restaurant
 
@@ -104,6 +104,43 @@ async def test_xlsx_with_cover_sheet_and_typed_cells(import_content, select_rows
     assert await select_rows(Promo.code, Promo.valid_date, Promo.discount_pct, Promo.services) == [
         ("HEMAT", date(2027, 1, 15), 20, ["courier", "ride"])
     ]
+
+
+def create_workbook(*sheets):
+    workbook = openpyxl.Workbook()
+    for rows in sheets:
+        sheet = workbook.create_sheet()
+        for row in rows:
+            sheet.append(row)
+    workbook.save(output := BytesIO())
+    return output.getvalue()
+
+
+async def test_xlsx_with_two_tables_is_rejected(list_problems):
+    header = ["slug", "name", "synopsis"]
+    content = create_workbook([header, ["senja", "Senja", "Kisah"]], [header, ["orbit", "Orbit", "Misi"]])
+
+    [problem] = await list_problems("titles", content, "titles.xlsx")
+
+    assert "2 sheets have a header row" in problem.message
+
+
+async def test_xlsx_escaped_carriage_return_is_decoded(import_content, select_rows):
+    content = create_workbook([["slug", "name", "synopsis"], ["senja", "Senja", "Awal._x000D_\nAkhir."]])
+
+    await import_content("titles", content, "titles.xlsx")
+
+    assert await select_rows(Title.synopsis) == [("Awal.\nAkhir.",)]
+
+
+async def test_xlsx_with_corrupt_compressed_data_is_rejected(list_problems):
+    content = bytearray(create_workbook())
+    member_name = b"xl/workbook.xml"
+    content[content.index(member_name) + len(member_name)] = 0xFF
+
+    [problem] = await list_problems("titles", bytes(content), "titles.xlsx")
+
+    assert "damaged" in problem.message
 
 
 async def test_every_bad_row_and_column_is_named(list_problems):

@@ -1,6 +1,7 @@
 from sqlalchemy import func, select
 
-from serba.backoffice.columns import Column, format_label, format_short_id
+from serba.backoffice.columns import Column
+from serba.backoffice.formatting import format_label, format_short_id
 from serba.backoffice.models import AuditEntry, Operator
 from serba.backoffice.record_view import MenuSection, RecordView, RelatedList
 from serba.backoffice.urls import get_details_url

@@ -2,7 +2,8 @@
 
 from sqlalchemy import ColumnElement
 
-from serba.backoffice.columns import Column, create_user_column, format_short_id
+from serba.backoffice.columns import Column, create_user_column
+from serba.backoffice.formatting import format_short_id
 from serba.backoffice.record_view import MenuSection, RecordView, Tab
 from serba.backoffice.search import match_short_id, match_user
 from serba.backoffice.urls import get_details_url

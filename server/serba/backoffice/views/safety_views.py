@@ -4,7 +4,8 @@ from pydantic import Field
 from sqlalchemy import ScalarSelect, SQLColumnExpression, select
 
 from serba.backoffice.actions import Action
-from serba.backoffice.columns import Column, create_reference_column, create_user_column, format_short_id
+from serba.backoffice.columns import Column, create_reference_column, create_user_column
+from serba.backoffice.formatting import format_short_id
 from serba.backoffice.forms import Reason
 from serba.backoffice.record_view import MenuSection, RecordView, Tab
 from serba.infrastructure.schemas import RequestModel

@@ -5,7 +5,8 @@ from sqlalchemy import ColumnElement
 from starlette.requests import Request
 
 from serba.backoffice.actions import Action
-from serba.backoffice.columns import Cell, Column, create_user_column, format_label, format_money, format_short_id
+from serba.backoffice.columns import Cell, Column, create_user_column
+from serba.backoffice.formatting import format_label, format_money, format_short_id
 from serba.backoffice.forms import FormError
 from serba.backoffice.record_view import MenuSection, RecordView, RelatedList, Tab
 from serba.backoffice.rendering import open_transaction

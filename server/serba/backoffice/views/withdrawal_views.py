@@ -4,7 +4,8 @@ from typing import Literal
 from sqlalchemy import ColumnElement
 
 from serba.backoffice.actions import Action
-from serba.backoffice.columns import Column, create_user_column, format_short_id
+from serba.backoffice.columns import Column, create_user_column
+from serba.backoffice.formatting import format_short_id
 from serba.backoffice.forms import FormError
 from serba.backoffice.record_view import MenuSection, RecordView, Tab
 from serba.backoffice.search import match_short_id, match_user

@@ -1,0 +1,40 @@
+"""Values as the text that operators read."""
+
+from datetime import date, datetime
+from enum import StrEnum
+from uuid import UUID
+
+from serba.infrastructure.unit_of_work import UnitOfWork
+from serba.notifications.service import format_rupiah
+
+SHORT_ID_LENGTH = 8
+
+
+def format_label(name: str) -> str:
+    return name.replace("_", " ").replace("-", " ").capitalize()
+
+
+def format_short_id(record_id: UUID) -> str:
+    return record_id.hex[:SHORT_ID_LENGTH].upper()
+
+
+def format_money(amount: int) -> str:
+    return f"{'-' if amount < 0 else ''}{format_rupiah(abs(amount))}"
+
+
+def format_value(uow: UnitOfWork, value: object) -> str:
+    match value:
+        case None:
+            return ""
+        case bool():
+            return "Yes" if value else "No"
+        case StrEnum():
+            return format_label(value)
+        case datetime():
+            return f"{value.astimezone(uow.settings.timezone):%d %b %Y, %H.%M}"
+        case date():
+            return f"{value:%d %b %Y}"
+        case list():
+            return ", ".join(format_label(item) for item in value)
+        case _:
+            return str(value)

@@ -26,6 +26,8 @@ def build_candidate_statement(*, is_cash: bool, is_discounted: bool) -> Select[U
     """Lock the first eligible driver of `driver_ids`. A driver whom another transaction has locked is skipped."""
     driver_id = DriverProfile.user_id
     driver_ids = bindparam("driver_ids", type_=ARRAY(Uuid))
+    # With NOT EXISTS, a plan that was made while few jobs were active reads every active job for each driver.
+    active_job_id = select(Order.id).where(Order.driver_id == driver_id, IS_ACTIVE_JOB).scalar_subquery()
     statement = select(driver_id).where(
         driver_id == any_(driver_ids),
         DriverProfile.online,
@@ -33,7 +35,7 @@ def build_candidate_statement(*, is_cash: bool, is_discounted: bool) -> Select[U
         DriverProfile.vehicle == bindparam("vehicle"),
         DriverProfile.services.contains(bindparam("services")),
         driver_id != bindparam("customer_id"),
-        ~exists().where(Order.driver_id == driver_id, IS_ACTIVE_JOB),
+        active_job_id.is_(None),
         ~exists().where(Offer.driver_id == driver_id, IS_OPEN_OFFER),
         ~exists().where(Offer.driver_id == driver_id, Offer.order_id == bindparam("order_id")),
     )

@@ -20,3 +20,13 @@ test("a camera move that the map ignored before it was ready is repeated", () =>
 
   expect(screen.UNSAFE_getByType(MapView).instance.region.longitude).toBeCloseTo(106.8);
 });
+
+test("a drag on a map that is not interactive starts no gesture", () => {
+  const onGestureStart = jest.fn();
+  const props = { tileSource: {}, initialCamera: createCamera(-6.1, 106.7), viewport: { width: 390, height: 200 } };
+  render(<NativeMapSurface {...props} isInteractive={false} onGestureStart={onGestureStart} />);
+
+  fireEvent(screen.getByTestId("native-map"), "panDrag");
+
+  expect(onGestureStart).not.toHaveBeenCalled();
+});

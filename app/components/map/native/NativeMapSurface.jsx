@@ -10,7 +10,7 @@ const NativeMapSurface = (props) => {
   const mapRef = useRef(null);
   const requestedCameraRef = useRef(null);
   // Apple Maps does not report whether a region change came from a gesture, so touches are tracked here.
-  const isGestureActive = useRef(false);
+  const isGestureActiveRef = useRef(false);
 
   const moveCamera = (camera) => {
     requestedCameraRef.current = camera;
@@ -22,8 +22,9 @@ const NativeMapSurface = (props) => {
   const handleMapReady = () => requestedCameraRef.current && moveCamera(requestedCameraRef.current);
 
   const handleGesture = () => {
-    if (!isGestureActive.current) {
-      isGestureActive.current = true;
+    // Both platforms also report drags while scrolling is disabled.
+    if (isInteractive && !isGestureActiveRef.current) {
+      isGestureActiveRef.current = true;
       onGestureStart();
     }
   };
@@ -31,8 +32,8 @@ const NativeMapSurface = (props) => {
     if (details?.isGesture) {
       handleGesture();
     }
-    if (isGestureActive.current) {
-      isGestureActive.current = false;
+    if (isGestureActiveRef.current) {
+      isGestureActiveRef.current = false;
       onGestureEnd(toCamera(region, viewport));
     }
   };

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
+import { navigationRef } from "../../app/navigation/navigationRef";
 import TopUpScreen from "../../app/screens/wallet/TopUpScreen";
 import {
   apiError,
@@ -84,4 +85,29 @@ test("disables Continue while offline", async () => {
   await setOffline(true);
 
   expect(screen.getByRole("button", { name: /^Continue/ })).toBeDisabled();
+});
+
+describe("a top-up that is created after the user has left the form", () => {
+  const getStackNames = () => navigationRef.getRootState().routes.map(({ name }) => name);
+
+  const leaveDuringRequest = async (leaveForm) => {
+    let resolveResponse;
+    fakeApi.on("createTopup", () => new Promise((resolve) => (resolveResponse = resolve)));
+    await renderScreen(TopUpScreen, { params: { amount: 50_000 } });
+    await pressButton("Continue, Rp50.000");
+    await act(async () => leaveForm());
+    await act(async () => resolveResponse(buildModel("TopupResponse")));
+  };
+
+  test("opens above Home after Back", async () => {
+    await leaveDuringRequest(() => navigationRef.goBack());
+
+    expect(getStackNames()).toEqual(["Main", "TopUpStatus"]);
+  });
+
+  test("replaces the form, and not the screen above it", async () => {
+    await leaveDuringRequest(() => navigationRef.navigate("Chat"));
+
+    expect(getStackNames()).toEqual(["Main", "TopUpStatus", "Chat"]);
+  });
 });

@@ -1,8 +1,8 @@
-import { useNavigation } from "@react-navigation/native";
 import { useQueryClient } from "@tanstack/react-query";
 
 import { createBillInquiry, createBillPayment, lookUpBillAccount } from "../../api/generated/operations";
 import { usePinPayment } from "../security/usePinPayment";
+import { useReplaceScreen } from "../useReplaceScreen";
 import { useSingleMutation } from "../useSingleMutation";
 import { BILL_PRODUCTS_KEY } from "./useBillCatalogue";
 import { applyPaymentUpdate } from "./useBillPayments";
@@ -30,8 +30,8 @@ const fetchBill = async ({ account, product, monthCount }) => {
 
 /** `review.mutate` fetches the bill into `review.data`, and `payBill` asks for the PIN and pays it. */
 export const useBillCheckout = () => {
-  const navigation = useNavigation();
   const queryClient = useQueryClient();
+  const replaceScreen = useReplaceScreen();
   const review = useSingleMutation({ mutationFn: fetchBill });
 
   const payment = usePinPayment({
@@ -40,7 +40,7 @@ export const useBillCheckout = () => {
     onSuccess: (createdPayment) => {
       applyPaymentUpdate(queryClient, createdPayment);
       review.reset();
-      navigation.replace("BillReceipt", { paymentId: createdPayment.id });
+      replaceScreen("BillReceipt", { paymentId: createdPayment.id });
     },
     onError: (error) => {
       if (!STALE_BILL_ERROR_CODES.includes(error.code)) return;

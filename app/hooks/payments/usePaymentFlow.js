@@ -4,6 +4,7 @@ import { useState } from "react";
 import { Keyboard } from "react-native";
 
 import { usePinPayment } from "../security/usePinPayment";
+import { useReplaceScreen } from "../useReplaceScreen";
 import { getReceiptKey } from "./usePaymentReceipt";
 
 const BACK_ACTION_TYPES = ["GO_BACK", "POP"];
@@ -15,6 +16,7 @@ const BACK_ACTION_TYPES = ["GO_BACK", "POP"];
 export const usePaymentFlow = ({ scope, operation, allowsBiometrics }) => {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
+  const replaceScreen = useReplaceScreen();
   const [steps, setSteps] = useState(["payee"]);
 
   const payment = usePinPayment({
@@ -23,7 +25,7 @@ export const usePaymentFlow = ({ scope, operation, allowsBiometrics }) => {
     mutationFn: (body, idempotencyKey) => operation({ body, idempotencyKey }),
     onSuccess: (receipt) => {
       queryClient.setQueryData(getReceiptKey(receipt.id), receipt);
-      navigation.replace("PaymentReceipt", { transactionId: receipt.id });
+      replaceScreen("PaymentReceipt", { transactionId: receipt.id });
     },
   });
 
@@ -33,9 +35,12 @@ export const usePaymentFlow = ({ scope, operation, allowsBiometrics }) => {
   };
 
   usePreventRemove(steps.length > 1, ({ data: { action } }) => {
-    if (!BACK_ACTION_TYPES.includes(action.type)) return navigation.dispatch(action);
-    payment.clearError();
-    return setSteps(steps.slice(0, -1));
+    if (BACK_ACTION_TYPES.includes(action.type)) {
+      payment.clearError();
+      setSteps(steps.slice(0, -1));
+    } else {
+      navigation.dispatch(action);
+    }
   });
 
   return { step: steps.at(-1), openStep, payment };

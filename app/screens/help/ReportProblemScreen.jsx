@@ -1,4 +1,4 @@
-import { useEffect, useRef } from "react";
+import { useEffect, useEffectEvent, useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import ProblemFields from "../../components/help/ProblemFields";
@@ -8,13 +8,15 @@ import { useCurrentUser } from "../../hooks/auth/useCurrentUser";
 import { useProblemForm, useSupportSubject } from "../../hooks/help/useProblemForm";
 import { useDiscardConfirmation } from "../../hooks/useDiscardConfirmation";
 import { useIsOffline } from "../../hooks/useIsOffline";
+import { useReplaceScreen } from "../../hooks/useReplaceScreen";
 
 const SKELETON_HEIGHTS = [76, 124, 140];
 
 /** Without `orderId` or `transactionId`, the report is about the account. */
-const ReportProblemScreen = ({ navigation, route }) => {
+const ReportProblemScreen = ({ route }) => {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+  const replaceScreen = useReplaceScreen();
   const { data: user } = useCurrentUser();
   const subjectId = route.params?.orderId ?? route.params?.transactionId ?? user?.id;
   const query = useSupportSubject(subjectId);
@@ -23,9 +25,10 @@ const ReportProblemScreen = ({ navigation, route }) => {
   const { ticketId } = form;
   useDiscardConfirmation(form.hasText && !ticketId, "help.discard");
 
+  const openTicket = useEffectEvent(() => replaceScreen("HelpTicket", { ticketId }));
   useEffect(() => {
-    if (ticketId) navigation.replace("HelpTicket", { ticketId });
-  }, [navigation, ticketId]);
+    if (ticketId) openTicket();
+  }, [ticketId]);
 
   const handleSendPress = () => {
     form.sendReport();

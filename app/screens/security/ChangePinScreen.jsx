@@ -25,7 +25,7 @@ const ChangePinScreen = ({ navigation }) => {
   const savePin = async (pin) => {
     await setPin.mutateAsync({ pin, currentPin: currentPin ?? pin });
     showToast({ tone: "success", message: t("security.change.saved") });
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   };
 
   return (

@@ -4,16 +4,18 @@ import PaymentNotice from "../../components/payments/PaymentNotice";
 import { AmountField, BlockSkeleton, Button, QueryView, Screen } from "../../components/ui";
 import TopupMethodPicker from "../../components/wallet/TopupMethodPicker";
 import { useIsOffline } from "../../hooks/useIsOffline";
+import { useReplaceScreen } from "../../hooks/useReplaceScreen";
 import { useTopupForm } from "../../hooks/wallet/useTopupForm";
 
 const PRESET_AMOUNTS = [20_000, 50_000, 100_000, 200_000, 500_000, 1_000_000];
 
-const TopUpScreen = ({ navigation, route }) => {
+const TopUpScreen = ({ route }) => {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+  const replaceScreen = useReplaceScreen();
   const form = useTopupForm({
     suggestedAmount: route.params?.amount,
-    onCreated: (topup) => navigation.replace("TopUpStatus", { topupId: topup.id }),
+    onCreated: (topup) => replaceScreen("TopUpStatus", { topupId: topup.id }),
   });
 
   const footer = (

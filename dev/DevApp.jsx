@@ -15,8 +15,7 @@ if (testSettings) exposeNavigation(testSettings);
 
 const DevApp = () => (
   <App services={services}>
-    <RootNavigator />
-    {!testSettings && <DevMenu />}
+    <RootNavigator>{!testSettings && <DevMenu />}</RootNavigator>
     {!testSettings && <SmsNotice />}
   </App>
 );

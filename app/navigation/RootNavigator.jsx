@@ -21,7 +21,8 @@ const selectRoutes = (session, hasSeenWelcome) => {
   return session.needsProfileSetup ? profileSetupRoutes : signedInRoutes;
 };
 
-const RootNavigator = () => {
+/** `children` render above every screen, inside the navigation container. */
+const RootNavigator = ({ children }) => {
   const session = useSessionStore((state) => state.session);
   const hasSeenWelcome = usePreferencesStore((state) => state.hasSeenWelcome);
   const routes = selectRoutes(session, hasSeenWelcome);
@@ -36,6 +37,7 @@ const RootNavigator = () => {
         ))}
       </Stack.Navigator>
       {routes === signedInRoutes && overlays.map((Overlay, index) => <Overlay key={index} />)}
+      {children}
     </NavigationContainer>
   );
 };

@@ -1,8 +1,15 @@
 import i18n from "../locales";
 import { createUserStore } from "./createUserStore";
+import { useIsTopLayer } from "./sheetStore";
 
 /** `dialogs` is a queue; the first entry is on screen. */
-export const useDialogStore = createUserStore(() => ({ dialogs: [] }));
+const useDialogStore = createUserStore(() => ({ dialogs: [] }));
+
+/** Returns the current dialog if the sheet `sheetId`, or without one the app's root, is the top layer. */
+export const useLayerDialog = (sheetId) => {
+  const isTopLayer = useIsTopLayer(sheetId);
+  return useDialogStore(({ dialogs }) => (isTopLayer ? dialogs[0] : undefined));
+};
 
 /**
  * Resolves to true if the user confirms and to false otherwise.

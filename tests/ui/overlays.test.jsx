@@ -3,6 +3,7 @@ import { Modal } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { ModalSheet } from "../../app/components/ui";
+import { navigationRef } from "../../app/navigation/navigationRef";
 import { confirmAction, showDialog } from "../../app/stores/dialogStore";
 import { showToast } from "../../app/stores/toastStore";
 import { advanceTime, pressButton, renderScreen } from "../support";
@@ -56,8 +57,27 @@ describe("dialog", () => {
     await openDialog(showDialog, { title: "Saved" });
 
     const [sheetModal, ...otherModals] = screen.UNSAFE_getAllByType(Modal);
-    expect(otherModals).toHaveLength(1);
+    expect(otherModals).toHaveLength(0);
     expect(within(sheetModal).getByText("Saved")).toBeOnTheScreen();
+  });
+
+  test("Android Back above a sheet closes only the dialog", async () => {
+    const onClose = jest.fn();
+    await renderScreen(() => <ModalSheet isVisible onClose={onClose} />);
+    const onResult = await openDialog(confirmAction, { title: "Delete?" });
+
+    await pressAndroidBack();
+
+    expect(onResult).toHaveBeenCalledWith(false);
+    expect(onClose).not.toHaveBeenCalled();
+  });
+
+  test("hides the sheet beneath it from screen readers", async () => {
+    await renderScreen(() => <ModalSheet isVisible title="Note" />);
+
+    await openDialog(showDialog, { title: "Saved" });
+
+    expect(screen.queryByText("Note")).toBeNull();
   });
 });
 
@@ -106,4 +126,21 @@ test.each([
   await act(async () => fireGestureHandler(getByGestureTestId("sheet-drag"), [{ translationY, velocityY: 0 }]));
 
   expect(onClose).toHaveBeenCalledTimes(callCount);
+});
+
+test("a sheet does not cover a screen that opens above its own", async () => {
+  await renderScreen(() => <ModalSheet isVisible />);
+
+  await act(async () => navigationRef.navigate("Chat"));
+
+  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+});
+
+test("a sheet returns with its screen", async () => {
+  await renderScreen(() => <ModalSheet isVisible title="Safety" />);
+  await act(async () => navigationRef.navigate("Chat"));
+
+  await act(async () => navigationRef.goBack());
+
+  expect(screen.getByText("Safety")).toBeOnTheScreen();
 });

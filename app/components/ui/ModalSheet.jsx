@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -7,18 +8,11 @@ import SheetPanel from "./SheetPanel";
 import SlideInView from "./SlideInView";
 
 /** iOS presents one modal per parent, so a sheet that opens over another must be rendered among its children. */
-const ModalSheet = ({
-  isVisible,
-  onClose,
-  title,
-  footer,
-  isScrollable = true,
-  isDismissible = true,
-  style,
-  children,
-}) => {
+const ModalSheet = ({ isVisible, onClose, title, footer, isDismissible = true, style, children }) => {
   const insets = useSafeAreaInsets();
-  if (!isVisible) return null;
+  // A modal would stay above the screen that a toast, a notification or an accepted offer opens.
+  const isScreenFocused = useIsFocused();
+  if (!isVisible || !isScreenFocused) return null;
 
   const handleClose = () => {
     if (isDismissible) onClose();
@@ -35,17 +29,13 @@ const ModalSheet = ({
         />
         <SlideInView offsetY={320} onAccessibilityEscape={handleClose} style={styles.sheet}>
           <SheetPanel title={title} isDismissible={isDismissible} onClose={handleClose}>
-            {isScrollable ? (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                style={styles.body}
-                contentContainerStyle={[styles.content, style]}
-              >
-                {children}
-              </ScrollView>
-            ) : (
-              <View style={[styles.body, styles.content, style]}>{children}</View>
-            )}
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={styles.body}
+              contentContainerStyle={[styles.content, style]}
+            >
+              {children}
+            </ScrollView>
             {footer ? <View style={styles.footer}>{footer}</View> : null}
           </SheetPanel>
         </SlideInView>

@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -15,8 +14,6 @@ const SavedAddressesScreen = () => {
   const addressesQuery = useSavedAddresses();
   const pickAddress = usePickAddress();
   const isOffline = useIsOffline();
-  // A modal would cover the address search, so the sheet is shown only while this screen has the focus.
-  const isFocused = useIsFocused();
   const [draft, setDraft] = useState(null);
 
   const chooseLocation = async () => {
@@ -36,7 +33,7 @@ const SavedAddressesScreen = () => {
           <EmptyState illustration="house" title={t("places.saved.empty")} message={t("places.saved.emptyMessage")} />
         }
       />
-      {draft && isFocused && (
+      {draft && (
         <SavedAddressSheet
           draft={draft}
           onChange={(changes) => setDraft({ ...draft, ...changes, isEdited: true })}

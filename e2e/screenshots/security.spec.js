@@ -1,4 +1,4 @@
-import { enterPin, expectText, getSmsCode, pressButton, setOffline, test, TEST_PIN } from "../support";
+import { enterPin, expectText, getSmsCode, navigate, pressButton, setOffline, test, TEST_PIN } from "../support";
 import { enableBiometrics, fillTransfer, simulateDevice, WRONG_PIN } from "../support/payments";
 
 const NEW_PIN = "583920";
@@ -49,6 +49,28 @@ test("change PIN", async ({ page, t, createUser, openApp, capture }) => {
   await enterPin(page, TEST_PIN);
   await expectText(page, t("security.pin.newTitle"));
   await capture("change-2-new");
+  await enterPin(page, NEW_PIN);
+  await expectText(page, t("auth.pin.confirmTitle"));
+  await capture("change-3-repeat");
+});
+
+test("payout block after a reset", async ({ page, t, createUser, openApp, capture }) => {
+  const user = await createUser({ balance: 248_500 });
+  const remainingSeconds = 24 * 60 * 60;
+  await openApp(user, { route: "ResetPin" });
+  await pressButton(page, t("common.continue"));
+  await enterPin(page, NEW_PIN.repeat(2));
+  await expectText(page, t("auth.code.notReceived"));
+  await page.getByLabel(t("auth.code.label")).fill(await getSmsCode(user.phone));
+  await pressButton(page, t("common.done"));
+  await navigate(page, "Wallet");
+  await expectText(page, t("wallet.payoutsBlocked", { remainingSeconds }));
+  await capture("blocked-1-wallet");
+
+  await navigate(page, "Transfer");
+  await fillTransfer(page, t, { phone: (await createUser()).phone, amount: "50000" });
+  await expectText(page, t("errors.payouts_blocked", { remainingSeconds }));
+  await capture("blocked-2-review");
 });
 
 test("lock", async ({ page, t, createUser, openApp, capture }) => {

@@ -41,6 +41,11 @@ test("wallet with history", async ({ page, t, isExtreme, createUser, openApp, ca
     ...body,
     items: listSampleTransactions(isExtreme),
   }));
+  await rewriteResponses(page, "/wallet/spending", (summary) => ({
+    ...summary,
+    total: 102_500,
+    services: [{ service: "bill", amount: 102_500, paymentCount: 1 }],
+  }));
   await openApp(await createUser({ balance: isExtreme ? 20_000_000 : 248_500 }), { route: "Wallet" });
   await expectText(page, "Dapur Bu Sari");
   await capture("wallet");

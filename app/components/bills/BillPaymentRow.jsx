@@ -1,12 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { BILL_CATEGORIES } from "../../constants/billCategories";
 import { formatCustomerNumber } from "../../utils/customerNumbers";
 import { formatDayLabel } from "../../utils/dates";
 import { formatRupiah } from "../../utils/money";
-import { BoundedText, ListRow } from "../ui";
+import { AmountRow } from "../ui";
 import { getBillTitle } from "./describeBill";
 
 const STATUS_COLORS = { pending: "pending", success: "success", refunded: "textSecondary" };
@@ -16,23 +15,16 @@ const BillPaymentRow = ({ payment }) => {
   const navigation = useNavigation();
 
   return (
-    <ListRow
-      hasDivider
+    <AmountRow
       icon={BILL_CATEGORIES[payment.category].icon}
       tone="bills"
       title={getBillTitle(t, payment)}
       subtitle={`${formatDayLabel(payment.createdAt)} · ${formatCustomerNumber(payment)}`}
+      amountText={formatRupiah(payment.total)}
+      isVoid={payment.status === "refunded"}
+      statusText={t(`bills.statuses.${payment.status}`)}
+      statusColor={STATUS_COLORS[payment.status]}
       onPress={() => navigation.navigate("BillReceipt", { paymentId: payment.id })}
-      trailing={
-        <View>
-          <BoundedText variant="bodyStrong" align="right">
-            {formatRupiah(payment.total)}
-          </BoundedText>
-          <BoundedText variant="caption" color={STATUS_COLORS[payment.status]} align="right">
-            {t(`bills.statuses.${payment.status}`)}
-          </BoundedText>
-        </View>
-      }
     />
   );
 };

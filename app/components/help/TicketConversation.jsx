@@ -1,6 +1,8 @@
 import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
+import { spacing } from "../../constants/theme";
 import { formatDayLabel } from "../../utils/dates";
 import MessageBubble from "../chat/MessageBubble";
 import { Notice, Text } from "../ui";
@@ -20,6 +22,11 @@ const TicketConversation = ({ ticket }) => {
               {dayLabels[index]}
             </Text>
           )}
+          {isFromOperator && (
+            <Text aria-hidden variant="caption" weight="semibold" color="brandText" style={styles.sender}>
+              {t("help.team")}
+            </Text>
+          )}
           <MessageBubble
             message={{ id, text, sentAt: createdAt }}
             isOwn={!isFromOperator}
@@ -33,5 +40,9 @@ const TicketConversation = ({ ticket }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  sender: { marginLeft: spacing.lg, marginBottom: -spacing.sm },
+});
 
 export default TicketConversation;

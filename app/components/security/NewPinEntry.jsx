@@ -4,11 +4,12 @@ import { useTranslation } from "react-i18next";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { triggerHaptic } from "../../utils/haptics";
 import { isWeakPin } from "../../utils/pin";
+import { Button } from "../ui";
 import PinHeading from "./PinHeading";
 import PinPad from "./PinPad";
 
 /** Asks for a new PIN twice, then calls `onSubmit(pin)`. If that rejects, it shows the error and starts again. */
-const NewPinEntry = ({ title, isCompact, onSubmit }) => {
+const NewPinEntry = ({ title, isCompact, onSubmit, onCancel }) => {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const [firstPin, setFirstPin] = useState(null);
@@ -39,7 +40,12 @@ const NewPinEntry = ({ title, isCompact, onSubmit }) => {
         message={isConfirming ? t("auth.pin.confirmMessage") : t("auth.pin.message")}
         isCompact={isCompact}
       />
-      <PinPad error={errorMessage} onComplete={handleComplete} />
+      <PinPad
+        error={errorMessage}
+        hint={t(isConfirming ? "auth.pin.confirmHint" : "auth.pin.hint")}
+        onComplete={handleComplete}
+      />
+      {onCancel && <Button variant="link" title={t("common.cancel")} onPress={onCancel} />}
     </>
   );
 };

@@ -63,8 +63,8 @@ const PinPad = ({ error, hint, isPending = false, isDisabled = false, onComplete
 
 const styles = StyleSheet.create({
   pad: { flexGrow: 1, justifyContent: "space-between", gap: spacing.xs },
-  // Two lines of text fit, so that the keys stay in position when an error appears.
-  status: { minHeight: 72, gap: spacing.xs },
+  // Two lines of text fit at a font scale of 1.3, so that the keys stay in position when an error appears.
+  status: { minHeight: 84, gap: spacing.xs },
   dots: { height: 32, flexDirection: "row", alignItems: "center", justifyContent: "center", gap: spacing.lg },
   dot: { width: 16, height: 16, borderWidth: 1.5, borderColor: colors.inputBorder, borderRadius: radii.full },
   filledDot: { borderColor: colors.brand, backgroundColor: colors.brand },

@@ -62,6 +62,7 @@ const PinReset = ({ isCompact, onDone, onCancel }) => {
           title={t("security.pin.newTitle")}
           isCompact={isCompact}
           onSubmit={(pin) => setStep({ name: "code", pin })}
+          onCancel={onCancel}
         />
       );
     case "code":

@@ -2,19 +2,29 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { spacing } from "../../constants/theme";
+import { spacing, typography } from "../../constants/theme";
 import { formatRupiah } from "../../utils/money";
-import { BoundedText, Card, Icon, Skeleton } from "../ui";
+import { Card, Icon, Skeleton, Text } from "../ui";
 import SpendingBar from "./SpendingBar";
 
-const getCaption = (t, summary) => {
-  if (!summary) return t("spending.open");
-  if (summary.promoSavings > 0) return t("spending.saved", { amount: summary.promoSavings });
-  if (summary.services.length === 0) return t("spending.none");
-  return summary.services.map(({ service }) => t(`spending.services.${service}`)).join(" · ");
+const SpendingTotal = ({ spendingQuery: { data: summary, isPending } }) => {
+  const { t } = useTranslation();
+
+  if (isPending) return <Skeleton width={112} height={18} />;
+  if (!summary) return <Text variant="label">{t("spending.open")}</Text>;
+  return (
+    <>
+      <Text variant="title">{formatRupiah(summary.total)}</Text>
+      {summary.promoSavings > 0 && (
+        <Text variant="caption" color="success">
+          {t("spending.saved", { amount: summary.promoSavings })}
+        </Text>
+      )}
+    </>
+  );
 };
 
-/** The current month's spending summary. It has the same height in every state, so the history below it never moves. */
+/** The current month's spending summary. */
 const SpendingCard = ({ spendingQuery }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -23,25 +33,34 @@ const SpendingCard = ({ spendingQuery }) => {
   return (
     <Card onPress={() => navigation.navigate("Spending")} style={styles.card}>
       <View style={styles.heading}>
-        <BoundedText variant="bodyStrong" numberOfLines={1} adjustsFontSizeToFit style={styles.title}>
+        <Text variant="label" color="textSecondary" style={styles.title}>
           {t("spending.thisMonth")}
-        </BoundedText>
-        {spendingQuery.isPending && <Skeleton width={72} height={14} />}
-        {summary?.total > 0 && <BoundedText variant="bodyStrong">{formatRupiah(summary.total)}</BoundedText>}
+        </Text>
         <Icon name="chevron-forward" size={18} color="textSecondary" />
       </View>
+      <View style={styles.total}>
+        <SpendingTotal spendingQuery={spendingQuery} />
+      </View>
       <SpendingBar services={summary?.services ?? []} total={summary?.total} />
-      <BoundedText variant="caption" color={summary?.promoSavings ? "success" : "textSecondary"} numberOfLines={1}>
-        {getCaption(t, summary)}
-      </BoundedText>
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, paddingVertical: spacing.md },
+  card: { paddingTop: spacing.md },
   heading: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   title: { flex: 1 },
+  // The skeleton takes the height of the amount, so that the history below does not move when it loads.
+  total: {
+    minHeight: typography.title.lineHeight,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "center",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
+    marginBottom: spacing.sm,
+  },
 });
 
 export default SpendingCard;

@@ -4,14 +4,33 @@ import { colors, radii, spacing } from "../../constants/theme";
 import CopyButton from "./CopyButton";
 import Text from "./Text";
 
+const MAX_LINE_LENGTH = 18;
+const NO_BREAK_SPACE = "\u00A0";
+
+/** Leaves only the middle space of `code` breakable, so that a wrapped code has lines of similar length. */
+const joinHalves = (code) => {
+  const groups = code.split(" ");
+  const middleIndex = Math.ceil(groups.length / 2);
+  return [groups.slice(0, middleIndex), groups.slice(middleIndex)]
+    .map((half) => half.join(NO_BREAK_SPACE))
+    .join(" ")
+    .trim();
+};
+
 /** Displays `value` and copies `copyText`, which defaults to it. */
 const CopyableCode = ({ label, value, copyText = value, copyTitle, style }) => (
   <View style={[styles.box, style]}>
     <Text variant="caption" color="textSecondary" align="center">
       {label}
     </Text>
-    <Text selectable variant="title" align="center">
-      {value}
+    <Text
+      selectable
+      variant="title"
+      align="center"
+      numberOfLines={Math.ceil(value.length / MAX_LINE_LENGTH)}
+      adjustsFontSizeToFit
+    >
+      {joinHalves(value)}
     </Text>
     <CopyButton text={copyText} title={copyTitle} style={styles.button} />
   </View>

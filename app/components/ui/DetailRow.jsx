@@ -8,13 +8,7 @@ const DetailRow = ({ label, value, valueColor, isStrong = false, style }) => (
     <Text variant={isStrong ? "subtitle" : "body"} color={isStrong ? "text" : "textSecondary"}>
       {label}
     </Text>
-    <Text
-      variant={isStrong ? "subtitle" : "body"}
-      weight={isStrong ? "bold" : "medium"}
-      color={valueColor}
-      align="right"
-      style={styles.value}
-    >
+    <Text variant={isStrong ? "subtitle" : "body"} weight={isStrong ? "bold" : "medium"} color={valueColor}>
       {value}
     </Text>
   </View>
@@ -22,8 +16,13 @@ const DetailRow = ({ label, value, valueColor, isStrong = false, style }) => (
 
 const styles = StyleSheet.create({
   // A value that does not fit beside its label moves below it, so that an amount never breaks between digits.
-  row: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.md, paddingVertical: 6 },
-  value: { flexGrow: 1, flexShrink: 1 },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: spacing.md,
+    paddingVertical: 6,
+  },
 });
 
 export default DetailRow;

@@ -4,7 +4,7 @@ import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { colors, radii, spacing } from "../../constants/theme";
+import { colors, radii, spacing, TOUCH_TARGET } from "../../constants/theme";
 import IconButton from "./IconButton";
 import SheetGrabber from "./SheetGrabber";
 import Text from "./Text";
@@ -19,7 +19,7 @@ const SheetPanel = ({ title, isDismissible, onClose, children }) => {
   return (
     <Animated.View style={[styles.panel, { paddingBottom: insets.bottom }, dragStyle]}>
       <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={styles.header}>
+        <View collapsable={false} style={[styles.header, !title && styles.untitledHeader]}>
           {isDismissible && <SheetGrabber />}
           <Text role={title ? "heading" : undefined} variant="title" style={styles.title}>
             {title}
@@ -49,6 +49,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.lg,
     paddingLeft: spacing.lg,
   },
+  untitledHeader: { minHeight: TOUCH_TARGET + spacing.sm, paddingTop: spacing.sm, paddingBottom: 0 },
   title: { flex: 1 },
 });
 

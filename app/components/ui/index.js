@@ -1,4 +1,5 @@
 export { default as AmountField } from "./AmountField";
+export { default as AmountRow } from "./AmountRow";
 export { default as AmountText } from "./AmountText";
 export { default as Avatar } from "./Avatar";
 export { default as BackButton } from "./BackButton";

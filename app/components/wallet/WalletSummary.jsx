@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../constants/theme";
 import { useActiveOrders } from "../../hooks/orders/useOrderLists";
-import { Icon, Text } from "../ui";
+import { Icon, Notice, Text } from "../ui";
 import BalanceCard from "./BalanceCard";
 import FrozenNotice from "./FrozenNotice";
 
@@ -31,12 +31,19 @@ const HeldAmountLine = ({ amount }) => {
 
 const WalletSummary = ({ walletQuery }) => {
   const { t } = useTranslation();
-  const { heldAmount, commissionDebt } = walletQuery.data ?? {};
+  const { heldAmount, commissionDebt, payoutsBlockedForSeconds } = walletQuery.data ?? {};
 
   return (
     <>
       <BalanceCard walletQuery={walletQuery} />
       <FrozenNotice walletQuery={walletQuery} />
+      {payoutsBlockedForSeconds > 0 && (
+        <Notice
+          tone="warning"
+          icon="time"
+          message={t("wallet.payoutsBlocked", { remainingSeconds: payoutsBlockedForSeconds })}
+        />
+      )}
       {heldAmount > 0 && <HeldAmountLine amount={heldAmount} />}
       {commissionDebt > 0 && (
         <AmountLine icon="pie-chart-outline" text={t("wallet.commissionDebt", { amount: commissionDebt })} />

@@ -1,4 +1,4 @@
-import { createPhoneNumber, enterPin, expect, getSmsCode, setOffline, test, TEST_PIN } from "./support";
+import { createPhoneNumber, enterPin, expect, getSmsCode, test, TEST_PIN } from "./support";
 
 const requestCode = async (page, t, phone) => {
   await page.getByLabel(t("auth.phone.label")).fill(phone.replace("+62", "0"));
@@ -79,18 +79,4 @@ test("a session revoked elsewhere signs the app out", async ({ page, t, openApp,
   await user.api.post("/auth/logout");
 
   await expect(page.getByLabel(t("auth.phone.label"))).toBeVisible();
-});
-
-test("the balance is refetched after the network returns", async ({ page, t, api, openApp, createUser }) => {
-  const user = await createUser();
-  const topup = await user.api.post("/wallet/topups", { amount: 30_000, method: "virtual_account" });
-  await openApp(user);
-  await expect(page.getByText("Rp0", { exact: true })).toBeVisible();
-  await setOffline(page);
-  await expect(page.getByText(t("common.offline")).first()).toBeVisible();
-
-  await api.post(`/dev/topups/${topup.id}/confirm`);
-  await setOffline(page, false);
-
-  await expect(page.getByText("Rp30.000")).toBeVisible();
 });

@@ -10,7 +10,8 @@ import {
   signInAsOperator,
   submitForm,
 } from "./support/backOffice";
-import { getOnlineSwitch, goOffline, goOnline } from "./support/driver";
+import { advanceServerClock } from "./support/clock";
+import { getOnlineSwitch, goOnline } from "./support/driver";
 
 const test = base.extend({
   operatorPage: async ({ browser, api }, use) => {
@@ -46,7 +47,6 @@ test("an operator approves a driver, who can then go online", async ({
   await expect(page.getByText(t("driver.standby.offline.title"))).toBeVisible();
   await goOnline(page, t);
   await expect(getOnlineSwitch(page, t)).toBeChecked();
-  await goOffline(driver);
 });
 
 test("an operator imports a menu, and the app shows it", async ({ page, operatorPage, createUser, openApp }) => {
@@ -72,7 +72,7 @@ test("an operator imports a menu, and the app shows it", async ({ page, operator
 
 test("an operator creates a promo, and the app shows it", async ({ page, operatorPage, api, createUser, openApp }) => {
   const code = `BARU${createSuffix()}`;
-  const { today } = await api.post("/dev/clock", { advanceSeconds: 0 });
+  const { today } = await advanceServerClock(api, 0);
   await openMenuItem(operatorPage, "Promos");
   await followLink(operatorPage, "Add promo");
 

@@ -1,7 +1,5 @@
-import { dropResponses, enterPin, expect, pressButton, setOffline, test } from "./support";
+import { dropResponses, enterPin, expect, getBalance, pressButton, setOffline, test } from "./support";
 import { buyElectricityToken, createCustomerNumber } from "./support/bills";
-
-const getBalance = async (user) => (await user.api.get("/wallet")).balance;
 
 const payReviewedBill = async (page, t) => {
   await pressButton(page, new RegExp(`^${t("bills.review.pay")}, `));
@@ -17,7 +15,7 @@ const buyToken = async (page, t, customerNumber) => {
 const expectReceipt = (page, t, status) =>
   expect(page.getByRole("heading", { name: t(`bills.receipt.titles.${status}`) })).toBeVisible({ timeout: 30_000 });
 
-test("acceptance 10: failed bill payment", async ({ page, t, createUser, openApp }) => {
+test("acceptance 10: Failed bill payment", async ({ page, t, createUser, openApp }) => {
   const user = await createUser({ balance: 200_000 });
   await openApp(user);
   await pressButton(page, t("home.services.bills"));

@@ -9,8 +9,8 @@ const openFirstEpisode = async (page, t) => {
   await pressButton(page, "1. Abu Padepokan");
 };
 
-/** Resolves to the position at which the next video starts to play. */
-const watchForPlaybackStart = async (page) => {
+/** Resolves to a function that reads the position at which the next video started to play. */
+const recordPlaybackStart = async (page) => {
   await page.evaluate(() =>
     document.addEventListener("play", ({ target }) => (globalThis.startPositionS = target.currentTime), {
       capture: true,
@@ -20,7 +20,7 @@ const watchForPlaybackStart = async (page) => {
   return () => page.evaluate(() => globalThis.startPositionS);
 };
 
-test("acceptance 11: drama resume", async ({ page, t, createUser, openApp }) => {
+test("acceptance 11: Drama resume", async ({ page, t, createUser, openApp }) => {
   await openApp(await createUser());
   await openFirstEpisode(page, t);
   await pausePlayback(page, t);
@@ -31,7 +31,7 @@ test("acceptance 11: drama resume", async ({ page, t, createUser, openApp }) => 
   await expect(page.getByText("5:00", { exact: true })).toBeVisible();
 
   await page.reload();
-  const getStartPosition = await watchForPlaybackStart(page);
+  const getStartPosition = await recordPlaybackStart(page);
   await openFirstEpisode(page, t);
 
   await waitForPlaybackPast(page, 301);
@@ -49,7 +49,7 @@ test("a slow stream starts at the saved position and never saves 0", async ({ pa
       savedPositions.push(request.postDataJSON().positionS);
   });
   const videoRoute = new Promise((resolve) => page.route(/\.mp4$/, resolve, { times: 1 }));
-  const getStartPosition = await watchForPlaybackStart(page);
+  const getStartPosition = await recordPlaybackStart(page);
 
   await pressButton(page, t("dramas.resumeAt", { position: "5:00" }));
   await expect(page.getByText("5:00", { exact: true })).toBeVisible();

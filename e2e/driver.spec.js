@@ -1,12 +1,5 @@
 import { expect, getButton, navigate, test } from "./support";
-import {
-  chooseLicencePhoto,
-  getOnlineSwitch,
-  goOffline,
-  goOnline,
-  waitForDriverLocation,
-  waitForOffer,
-} from "./support/driver";
+import { chooseLicencePhoto, getOnlineSwitch, goOnline, waitForDriverLocation, waitForOffer } from "./support/driver";
 import { choosePlace, GAMBIR_STATION, GRAND_INDONESIA, setDeviceLocation } from "./support/location";
 import { advanceOrder, createDriver, placeRide } from "./support/orders";
 
@@ -80,7 +73,6 @@ test("acceptance 8: Courier tracking", async ({ page, t, createUser, openApp, op
     await getButton(page, t("tracking.viewDetails")).click();
     await expect(page.getByText(t("orders.timeline.delivered_courier")).last()).toBeVisible();
   });
-  await goOffline(driver);
 });
 
 test("acceptance 9: Driver approval gate", async ({ page, t, api, createUser, openApp }) => {
@@ -130,5 +122,4 @@ test("a reload during a cash ride resumes the job, which the driver then finishe
 
   await expect(page.getByText("You earned Rp16.000")).toBeVisible();
   await expect(page.getByText("Commission owed: Rp4.000")).toBeVisible();
-  await goOffline(driver);
 });

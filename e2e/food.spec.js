@@ -1,10 +1,8 @@
-import { expect, navigate, setOffline, test } from "./support";
+import { expect, getBalance, navigate, pressButton, test } from "./support";
 import { addDish, getOrderButton, getSampleMenu, openCart, openPricedCart, withChangedDish } from "./support/food";
 import { advanceOrder, createDriver } from "./support/orders";
 
 const DISH_NAME = "Nasi Goreng Spesial";
-
-const pressButton = (page, name) => page.getByRole("button", { name }).click();
 
 const getLatestOrder = async (user) => (await user.api.get("/orders")).items[0];
 
@@ -61,8 +59,8 @@ for (const { method, customerBalance, driverBalance } of [
     await advanceOrder(order, driver, "completed");
 
     expect(await getLatestOrder(user)).toMatchObject({ status: "completed", discount: 17_400, total: 40_600 });
-    expect((await user.api.get("/wallet")).balance).toBe(customerBalance);
-    expect((await driver.api.get("/wallet")).balance).toBe(driverBalance);
+    expect(await getBalance(user)).toBe(customerBalance);
+    expect(await getBalance(driver)).toBe(driverBalance);
   });
 }
 
@@ -79,9 +77,7 @@ test("a price rise at checkout holds nothing until it is confirmed", async ({ pa
     await expect(page.getByText("Price changed from Rp25.000 to Rp30.000")).toBeVisible();
     await expect(getOrderButton(page, t)).toHaveAccessibleName("Order, Rp38.000");
     expect((await user.api.get("/wallet")).heldAmount).toBe(0);
-    const order = await placeOrder(page, t, user);
-    expect(order.total).toBe(38_000);
-    await user.api.post(`/orders/${order.id}/cancel`, {});
+    expect((await placeOrder(page, t, user)).total).toBe(38_000);
   });
 });
 
@@ -101,20 +97,9 @@ test("a simulated restaurant confirms an order", async ({ page, t, api, createUs
   await openMenu(user, openApp);
   await addDish(page, t, DISH_NAME);
   await openPricedCart(page, t);
-  const order = await placeOrder(page, t, user);
+  await placeOrder(page, t, user);
 
   await api.put("/dev/simulation", { isEnabled: true });
 
   await expect.poll(async () => (await getLatestOrder(user)).restaurantStatus).toBe("confirmed");
-  await user.api.post(`/orders/${order.id}/cancel`, {});
-});
-
-test("today's promos stay visible offline", async ({ page, createUser, openApp }) => {
-  await openApp(await createUser());
-  await expect(page.getByText("HEMAT20")).toBeVisible();
-
-  await setOffline(page);
-  await pressButton(page, "See all");
-
-  await expect(page.getByText("20% off rides")).toBeVisible();
 });

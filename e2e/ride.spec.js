@@ -1,4 +1,5 @@
 import { dropResponses, expect, failRequests, navigate, setOffline, test } from "./support";
+import { advanceServerClock } from "./support/clock";
 import {
   choosePlace,
   dragMap,
@@ -15,7 +16,7 @@ const getConfirmButton = (page, t) => page.getByRole("button", { name: t("ride.c
 
 const listOrders = async (user) => (await user.api.get("/orders")).items;
 
-const expectTracking = (page) =>
+const waitForTrackingRoute = (page) =>
   page.waitForFunction(() => globalThis.serbaTestSettings.navigation.getRouteName() === "Tracking");
 
 test.beforeEach(({ page }) => setDeviceLocation(page, { lat: GAMBIR_STATION.lat, lng: GAMBIR_STATION.lng }));
@@ -63,7 +64,7 @@ test("a ride to a saved address takes two taps from Home", async ({ page, t, cre
   await page.getByRole("button", { name: t("ride.rideTo", { destination: "Rumah" }) }).click();
   await getConfirmButton(page, t).click();
 
-  await expectTracking(page);
+  await waitForTrackingRoute(page);
   expect(await listOrders(user)).toMatchObject([
     { dropoff: GRAND_INDONESIA, dropoffNote: "Lobi barat", total: 20_000 },
   ]);
@@ -75,7 +76,7 @@ test("a double tap on Confirm creates one order and one hold", async ({ page, t,
 
   await getConfirmButton(page, t).dblclick();
 
-  await expectTracking(page);
+  await waitForTrackingRoute(page);
   expect(await listOrders(user)).toHaveLength(1);
   expect(await user.api.get("/wallet")).toMatchObject({ balance: 30_000, heldAmount: 20_000 });
 });
@@ -98,7 +99,7 @@ test("after a lost response and a restart, booking again opens the one order", a
   await page.reload();
   await navigate(page, TRIP.route, TRIP.params);
 
-  await expectTracking(page);
+  await waitForTrackingRoute(page);
   expect(await listOrders(user)).toHaveLength(1);
   expect(await user.api.get("/wallet")).toMatchObject({ balance: 30_000, heldAmount: 20_000 });
 });
@@ -107,7 +108,7 @@ test("Back from Tracking shows Home, with the order still active", async ({ page
   const user = await createUser({ balance: 50_000 });
   await openApp(user, TRIP);
   await getConfirmButton(page, t).click();
-  await expectTracking(page);
+  await waitForTrackingRoute(page);
 
   await page.getByRole("button", { name: t("common.back") }).click();
 
@@ -121,7 +122,7 @@ test("an expired quote holds nothing until the user confirms again", async ({ pa
   await openApp(user, TRIP);
   await expect(getConfirmButton(page, t)).toBeEnabled();
   await page.waitForLoadState("networkidle");
-  await api.post("/dev/clock", { advanceSeconds: 301 });
+  await advanceServerClock(api, 301);
 
   await getConfirmButton(page, t).click();
   await expect(page.getByText(t("checkout.priceUpdated"))).toBeVisible();
@@ -129,7 +130,7 @@ test("an expired quote holds nothing until the user confirms again", async ({ pa
 
   await page.getByRole("button", { name: t("common.ok"), exact: true }).click();
   await getConfirmButton(page, t).click();
-  await expectTracking(page);
+  await waitForTrackingRoute(page);
 });
 
 test("dragging the sheet up reveals the note on a small phone", async ({ page, t, createUser, openApp }) => {

@@ -1,5 +1,4 @@
 import { createPhoneNumber, expect, getButton, navigate, test } from "./support";
-import { goOffline } from "./support/driver";
 import { GAMBIR_STATION, GRAND_INDONESIA } from "./support/location";
 import { runAsOperator } from "./support/operator";
 import { advanceOrder, createDriver, placeRide, sendDriverLocation } from "./support/orders";
@@ -112,5 +111,4 @@ test("a parcel is delivered with the code from the recipient's SMS", async ({ pa
   await driver.api.post(`/driver/orders/${order.id}/status`, { status: "delivered", handoverCode });
 
   await expect(page.getByRole("heading", { name: t("tracking.titles.completed_courier") })).toBeVisible();
-  await goOffline(driver);
 });

@@ -1,9 +1,10 @@
 import { dropResponses, expect, getButton, setOffline, test } from "./support";
+import { advanceServerClock } from "./support/clock";
 import { choosePlace, GAMBIR_STATION, GRAND_INDONESIA } from "./support/location";
 import { advanceOrder, createDriver, placeFoodOrder, placeParcel, placeRide, sendChatMessage } from "./support/orders";
 import { API_URL } from "./support/servers";
 
-const SIMULATED_LEG = { timeout: 90_000 };
+const SIMULATION_WAIT_OPTIONS = { timeout: 90_000 };
 
 const getHeading = (page, name) => page.getByRole("heading", { name });
 const getOrderRoute = (route, order) => ({ route, params: { orderId: order.id } });
@@ -15,7 +16,7 @@ test("a ride with a simulated driver, from booking to rating", async ({ page, t,
   await openApp(user, { route: "RideBooking", params: { pickup: GAMBIR_STATION, dropoff: GRAND_INDONESIA } });
 
   await getButton(page, t("ride.confirm.motorcycle")).click();
-  await expect(page.getByTestId("driver-marker")).toBeVisible(SIMULATED_LEG);
+  await expect(page.getByTestId("driver-marker")).toBeVisible(SIMULATION_WAIT_OPTIONS);
 
   await getButton(page, /^Send \w+ a message/).click();
   await getButton(page, t("chat.quickReplies.atPickup")).click();
@@ -23,9 +24,9 @@ test("a ride with a simulated driver, from booking to rating", async ({ page, t,
   await expect(page.getByLabel(/^[\w ]+: .*, Kak\./)).toBeVisible();
   await getButton(page, t("common.back")).click();
 
-  await expect(getHeading(page, t("tracking.titles.picked_up"))).toBeVisible(SIMULATED_LEG);
+  await expect(getHeading(page, t("tracking.titles.picked_up"))).toBeVisible(SIMULATION_WAIT_OPTIONS);
   await expect(page.getByRole("timer", { name: /^Arrives in/ })).toBeVisible();
-  await expect(getHeading(page, t("tracking.titles.completed"))).toBeVisible(SIMULATED_LEG);
+  await expect(getHeading(page, t("tracking.titles.completed"))).toBeVisible(SIMULATION_WAIT_OPTIONS);
 
   await page.getByRole("radio", { name: t("tracking.feedback.stars", { count: 5 }) }).click();
   await getButton(page, "Rp5.000").click();
@@ -42,7 +43,7 @@ test("reopening after 4 minutes without a driver offers a retry", async ({ page,
   await expect(getButton(page, t("tracking.titles.searching"))).toBeVisible();
   // Any other page closes the app and keeps its storage.
   await page.goto(`${API_URL}/health`);
-  await api.post("/dev/clock", { advanceSeconds: 240 });
+  await advanceServerClock(api, 240);
   await expect.poll(() => user.api.get(`/orders/${order.id}`)).toMatchObject({ status: "no_driver" });
 
   await page.goto("/");
@@ -81,7 +82,6 @@ test("a changed drop-off holds the new total", async ({ page, t, createUser, ope
   expect(dropoff.text).toContain("Sarinah");
   expect(total).toBeLessThan(order.total);
   expect(await user.api.get("/wallet")).toMatchObject({ heldAmount: total });
-  await user.api.post(`/orders/${order.id}/cancel`, {});
 });
 
 test("a tip whose response was lost is paid once", async ({ page, t, createUser, openApp }) => {
@@ -146,10 +146,9 @@ test("stopping the simulation returns an accepted ride to the search", async ({ 
   await api.put("/dev/simulation", { isEnabled: true });
   const user = await createUser({ balance: 50_000 });
   const { id } = await placeRide(user);
-  await expect.poll(async () => (await user.api.get(`/orders/${id}`)).status, SIMULATED_LEG).toBe("accepted");
+  await expect.poll(async () => (await user.api.get(`/orders/${id}`)).status, SIMULATION_WAIT_OPTIONS).toBe("accepted");
 
   await api.put("/dev/simulation", { isEnabled: false });
 
   expect(await user.api.get(`/orders/${id}`)).toMatchObject({ status: "searching", driver: null });
-  await user.api.post(`/orders/${id}/cancel`);
 });

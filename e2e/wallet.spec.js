@@ -1,4 +1,5 @@
 import { dropResponses, expect, pressButton, setOffline, test } from "./support";
+import { advanceOrder, createDriver, placeRide } from "./support/orders";
 
 const submitTopup = async (page, amountText) => {
   await page.getByLabel("Amount").fill(amountText);
@@ -66,4 +67,32 @@ test("Home keeps the balance and dates it while offline", async ({ page, createU
 
   await expect(page.getByText(/You're offline\. Updated at \d\d:\d\d\./)).toBeVisible();
   await expect(page.getByText("Rp248.500")).toBeVisible();
+});
+
+test("the balance is refetched after the network returns", async ({ page, t, api, openApp, createUser }) => {
+  const user = await createUser();
+  const topup = await user.api.post("/wallet/topups", { amount: 30_000, method: "virtual_account" });
+  await openApp(user);
+  await expect(page.getByText("Rp0", { exact: true })).toBeVisible();
+  await setOffline(page);
+  await expect(page.getByText(t("common.offline")).first()).toBeVisible();
+
+  await api.post(`/dev/topups/${topup.id}/confirm`);
+  await setOffline(page, false);
+
+  await expect(page.getByText("Rp30.000")).toBeVisible();
+});
+
+test("a ride that completes adds to the month's spending and savings", async ({ page, t, createUser, openApp }) => {
+  const user = await createUser();
+  const driver = await createDriver();
+  const order = await placeRide(user, { promoCode: "SERBA10", paymentMethod: "cash" });
+  await openApp(user, { route: "Wallet" });
+  await expect(page.getByText(t("spending.none"))).toBeVisible();
+
+  await advanceOrder(order, driver, "completed");
+
+  await pressButton(page, t("spending.saved", { amount: 2_000 }));
+  await expect(page.getByText(t("spending.paymentCount", { count: 1 }))).toBeVisible();
+  await expect(page.getByText("Rp18.000", { exact: true }).last()).toBeVisible();
 });

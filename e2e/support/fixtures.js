@@ -5,10 +5,11 @@ import { test as base, expect } from "@playwright/test";
 import i18n from "../../app/locales";
 import { createApiClient } from "./apiClient";
 import { loadApp } from "./appPage";
+import { skipImminentMidnight } from "./clock";
 import { writeContactSheets } from "./contactSheets";
 import { emulateFontScale } from "./fontScale";
 import { collectErrors, expectNamedControls } from "./pageChecks";
-import { cancelRemainingOrders, LONG_NAME, registerUser } from "./users";
+import { deactivateUsers, LONG_NAME, registerUser } from "./users";
 
 const SCREENSHOT_DIRECTORY = path.join(__dirname, "../../screenshots");
 const EXTREME_FONT_SCALE = 1.3;
@@ -35,8 +36,9 @@ export const test = base.extend({
     async ({}, use) => {
       const api = createApiClient();
       await api.put("/dev/simulation", { isEnabled: false });
+      await skipImminentMidnight(api);
       await use(api);
-      await cancelRemainingOrders();
+      await deactivateUsers();
     },
     { auto: true },
   ],

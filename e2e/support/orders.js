@@ -1,5 +1,6 @@
 import { expect } from "@playwright/test";
 
+import { getSampleMenu } from "./food";
 import { GAMBIR_STATION, GRAND_INDONESIA } from "./location";
 import { registerUser } from "./users";
 
@@ -23,11 +24,10 @@ export const placeParcel = async (user, fields) => {
   return placeOrder(user, option, { courier, ...fields });
 };
 
-/** Orders two dishes from the open restaurant nearest to Gambir station, for delivery there. */
+/** Orders two dishes from a restaurant that never closes, for delivery to Gambir station. */
 export const placeFoodOrder = async (user, fields) => {
-  const restaurants = await user.api.get(`/restaurants?lat=${GAMBIR_STATION.lat}&lng=${GAMBIR_STATION.lng}`);
-  const restaurantId = restaurants.items.find(({ isOpen }) => isOpen).id;
-  const menu = await user.api.get(`/restaurants/${restaurantId}/menu`);
+  const menu = await getSampleMenu(user);
+  const restaurantId = menu.restaurant.id;
   const [firstDish, secondDish] = menu.items.filter(({ available }) => available);
   const items = [
     { menuItemId: firstDish.id, qty: 2, note: "Tidak pedas" },

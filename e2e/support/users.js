@@ -12,6 +12,8 @@ export const createPhoneNumber = () => `+62812${randomInt(10_000_000, 100_000_00
 
 export const getSmsCode = async (phone) => (await anonymousApi.get(`/dev/sms?phone=${encodeURIComponent(phone)}`)).code;
 
+export const getBalance = async (user) => (await user.api.get("/wallet")).balance;
+
 /** Registers a user and opens a session. `pin: null` sets no PIN. An existing `phone` only gets a new session. */
 export const registerUser = async ({ name, phone = createPhoneNumber(), balance = 0, pin = TEST_PIN }) => {
   const { token, user } = await anonymousApi.post("/dev/users", { phone, name, balance, pin });
@@ -20,11 +22,14 @@ export const registerUser = async ({ name, phone = createPhoneNumber(), balance 
   return { ...user, token, pin, api };
 };
 
-/** Cancels what it can of the registered users' orders, which would otherwise be offered to the next test's driver. */
-export const cancelRemainingOrders = async () => {
-  for (const api of registeredApis.splice(0)) {
+/** Keeps the registered users' orders and drivers out of the next test's dispatch. Refusals are ignored. */
+export const deactivateUsers = async () => {
+  const apis = registeredApis.splice(0);
+  for (const api of apis) {
     const { status, body } = await api.send("GET", "/orders?state=active");
     const orders = status === 200 ? body.items : [];
     for (const order of orders) await api.send("POST", `/orders/${order.id}/cancel`, {});
   }
+  // A driver can go offline only after the job is cancelled.
+  for (const api of apis) await api.send("PUT", "/driver/availability", { online: false });
 };

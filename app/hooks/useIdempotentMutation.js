@@ -9,10 +9,11 @@ const IDLE = { status: "idle", error: null };
  * Runs a request that creates an order or moves money at most once, across double taps, timeouts and restarts.
  *
  * `scope` names the action, such as "transfer" or `tip:${orderId}`. `mutationFn(variables, idempotencyKey)` sends it.
- * `submitRequest(variables)` resolves to `{ data }` or `{ error }` and never rejects. `onSuccess(data)` also runs on mount and
- * on reconnection, when a request whose response was lost turns out to have succeeded.
+ * `submitRequest(variables)` resolves to `{ data }` or `{ error }` and never rejects. `onSuccess(data)` also runs on
+ * mount and on reconnection, when a request whose response was lost turns out to have succeeded, unless
+ * `isObsolete(data)` is true.
  */
-export const useIdempotentMutation = ({ scope, mutationFn, onSuccess, onError }) => {
+export const useIdempotentMutation = ({ scope, mutationFn, onSuccess, onError, isObsolete }) => {
   const [state, setState] = useState(IDLE);
   const submissionRef = useRef(null);
   const recoveryRef = useRef(null);
@@ -49,7 +50,7 @@ export const useIdempotentMutation = ({ scope, mutationFn, onSuccess, onError })
 
   const runRecovery = async () => {
     const response = await recoverIdempotentRequest({ scope, onChecking });
-    if (response) return reportSuccess(response.body);
+    if (response && !isObsolete?.(response.body)) return reportSuccess(response.body);
     setState((current) => (current.status === "checking" ? IDLE : current));
     return null;
   };

@@ -6,7 +6,7 @@ import { isRefusal } from "../../api/ApiError";
 import { createOrder } from "../../api/generated/operations";
 import { usePaymentMethodStore } from "../../stores/paymentMethodStore";
 import { triggerHaptic } from "../../utils/haptics";
-import { applyOrderUpdate, ORDERS_KEY } from "../orders/orderCache";
+import { applyOrderUpdate, getOrderKey, ORDERS_KEY } from "../orders/orderCache";
 import { useIsOffline } from "../useIsOffline";
 import { useIdempotentMutation } from "../useIdempotentMutation";
 import { WALLET_KEY } from "../wallet/useWallet";
@@ -38,6 +38,8 @@ export const useCheckout = ({ scope, quoteQuery, option, initialPaymentMethod, o
   const { submitRequest, isPending, isChecking } = useIdempotentMutation({
     scope: `order:${scope}`,
     mutationFn: (body, idempotencyKey) => createOrder({ body, idempotencyKey }),
+    // Home has already shown the outcome of such an order, so the user opened this form for a new one.
+    isObsolete: (order) => queryClient.getQueryData(getOrderKey(order.id))?.isActive === false,
     onSuccess: (order) => {
       triggerHaptic("success");
       queryClient.invalidateQueries({ queryKey: WALLET_KEY });

@@ -15,6 +15,9 @@ const mergeOrderItems = (items) => {
   return [...linesByDishId.values()];
 };
 
+const isSameLine = (first, second) =>
+  first.menuItemId === second.menuItemId && first.qty === second.qty && first.note === second.note;
+
 /** The cart's lines at `restaurant`. Both changes ask before discarding lines, and resolve to whether they were made. */
 export const useRestaurantCart = (restaurant) => {
   const { t } = useTranslation();
@@ -45,8 +48,10 @@ export const useRestaurantCart = (restaurant) => {
 
   /** Lines keep the order's prices, so that Checkout points out the ones that have changed. */
   const restoreOrderItems = async (items) => {
-    if (cartRestaurant && !(await confirmReplacement())) return false;
-    replaceCart(restaurant, mergeOrderItems(items));
+    const orderLines = mergeOrderItems(items);
+    const discardsLine = cartLines.some((line) => !orderLines.some((orderLine) => isSameLine(line, orderLine)));
+    if (discardsLine && !(await confirmReplacement())) return false;
+    replaceCart(restaurant, orderLines);
     return true;
   };
 

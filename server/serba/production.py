@@ -1,11 +1,15 @@
 """Builds the production resources. No secret has a default, so a missing one stops start-up."""
 
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
 from pydantic import SecretStr
 
 from serba.geo.readiness import reject_sample_map
 from serba.infrastructure.clock import SystemClock
 from serba.infrastructure.resources import Resources
 from serba.infrastructure.settings import EnvironmentSettings, Secret, Settings
+from serba.infrastructure.unit_of_work import UnitOfWork, open_unit_of_work
 from serba.providers.biller import HttpBiller
 from serba.providers.bundle import Providers
 from serba.providers.mail import SmtpMailSender
@@ -47,3 +51,14 @@ def create_production_resources() -> Resources:
     settings = Settings()
     reject_sample_map(settings)
     return Resources(settings, create_providers(ProviderSettings()), SystemClock())
+
+
+@asynccontextmanager
+async def open_command_unit_of_work() -> AsyncIterator[UnitOfWork]:
+    """For a command that runs one transaction and exits."""
+    resources = create_production_resources()
+    try:
+        async with open_unit_of_work(resources) as uow:
+            yield uow
+    finally:
+        await resources.close()

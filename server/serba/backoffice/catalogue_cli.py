@@ -3,7 +3,6 @@ from pathlib import Path
 from typing import Annotated
 
 import typer
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from serba.backoffice.models import AuditEntry
 from serba.catalogue_import.errors import ImportRejectedError
@@ -12,7 +11,7 @@ from serba.catalogue_import.service import import_catalogue
 from serba.catalogue_import.tables import MAX_FILE_BYTES
 from serba.catalogue_import.workbooks import create_template
 from serba.infrastructure.clock import SystemClock
-from serba.infrastructure.database import create_engine
+from serba.infrastructure.database import open_standalone_session
 from serba.infrastructure.settings import EnvironmentSettings
 
 cli = typer.Typer(name="catalogue", help="Load restaurants with menus, promos and titles.")
@@ -23,16 +22,12 @@ class ImportSettings(EnvironmentSettings):
 
 
 async def run_import(kind: ImportKind, file_name: str, content: bytes, *, is_dry_run: bool) -> str:
-    engine = create_engine(ImportSettings().database_url, pool_size=1)
-    try:
-        async with AsyncSession(engine) as session:
-            now = SystemClock().now()
-            summary = await import_catalogue(session, kind, file_name=file_name, content=content, now=now)
-            session.add(AuditEntry(created_at=now, view_slug=kind, action_name="import", details={"file": file_name}))
-            await (session.rollback() if is_dry_run else session.commit())
-            return summary
-    finally:
-        await engine.dispose()
+    async with open_standalone_session(ImportSettings().database_url) as session:
+        now = SystemClock().now()
+        summary = await import_catalogue(session, kind, file_name=file_name, content=content, now=now)
+        session.add(AuditEntry(created_at=now, view_slug=kind, action_name="import", details={"file": file_name}))
+        await (session.rollback() if is_dry_run else session.commit())
+        return summary
 
 
 @cli.command("import")

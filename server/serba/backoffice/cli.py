@@ -6,23 +6,20 @@ import typer
 
 from serba.backoffice import operators
 from serba.backoffice.models import Operator
-from serba.infrastructure.unit_of_work import UnitOfWork, open_unit_of_work
-from serba.production import create_production_resources
+from serba.infrastructure.unit_of_work import UnitOfWork
+from serba.production import open_command_unit_of_work
 
 cli = typer.Typer(name="operator", help="Manage the back office's accounts.")
 
 Password = Annotated[str, typer.Option(prompt=True, confirmation_prompt=True, hide_input=True)]
 
 
-async def run_in_transaction(change: Callable[[UnitOfWork], Awaitable[object]]) -> None:
-    resources = create_production_resources()
-    try:
-        async with open_unit_of_work(resources) as uow:
-            await change(uow)
-    except ValueError as error:
-        raise typer.BadParameter(str(error)) from error
-    finally:
-        await resources.close()
+async def run_in_transaction(apply_change: Callable[[UnitOfWork], Awaitable[object]]) -> None:
+    async with open_command_unit_of_work() as uow:
+        try:
+            await apply_change(uow)
+        except ValueError as error:
+            raise typer.BadParameter(str(error)) from error
 
 
 async def get_operator(uow: UnitOfWork, email: str) -> Operator:
@@ -45,10 +42,10 @@ def create_operator(email: str, name: str, password: Password) -> None:
 def reset_password(email: str, password: Password) -> None:
     """Set a new password, end the account's sessions, and reactivate it."""
 
-    async def change(uow: UnitOfWork) -> None:
+    async def apply_change(uow: UnitOfWork) -> None:
         await operators.reset_password(uow, await get_operator(uow, email), password)
 
-    asyncio.run(run_in_transaction(change))
+    asyncio.run(run_in_transaction(apply_change))
     typer.echo(f"Changed the password of {email}.")
 
 
@@ -56,8 +53,8 @@ def reset_password(email: str, password: Password) -> None:
 def deactivate_operator(email: str) -> None:
     """Refuse the account's sessions and sign-ins. Its audit entries stay."""
 
-    async def change(uow: UnitOfWork) -> None:
+    async def apply_change(uow: UnitOfWork) -> None:
         operators.deactivate_operator(uow, await get_operator(uow, email))
 
-    asyncio.run(run_in_transaction(change))
+    asyncio.run(run_in_transaction(apply_change))
     typer.echo(f"Deactivated {email}.")

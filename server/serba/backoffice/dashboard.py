@@ -1,5 +1,4 @@
 from collections.abc import Sequence
-from datetime import datetime, time
 from typing import NamedTuple
 
 from sqlalchemy import func, select
@@ -8,6 +7,7 @@ from serba.backoffice.formatting import format_money
 from serba.backoffice.record_view import Preview, RecordView
 from serba.backoffice.urls import get_list_url
 from serba.drivers.models import DriverProfile
+from serba.infrastructure.clock import get_day_start
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.orders.models import IS_ACTIVE_ORDER, Order
 from serba.orders.values import OrderStatus
@@ -37,7 +37,7 @@ async def sum_orders_of_today(uow: UnitOfWork) -> list[KindTotals]:
         func.count().filter(is_completed),
         func.count().filter(Order.status.in_([OrderStatus.CANCELLED, OrderStatus.NO_DRIVER])),
         func.coalesce(func.sum(Order.subtotal + Order.fare - Order.discount).filter(is_completed), 0),
-    ).where(Order.created_at >= datetime.combine(uow.today, time.min, uow.settings.timezone))
+    ).where(Order.created_at >= get_day_start(uow.today, uow.settings.timezone))
     rows = await uow.session.execute(statement.group_by(Order.kind))
     totals_by_kind = {kind: KindTotals(kind, *map(int, numbers)) for kind, *numbers in rows}
     return [totals_by_kind.get(kind, KindTotals(kind)) for kind in OrderKind]

@@ -7,7 +7,7 @@ from sqlalchemy import delete, select
 
 from serba.backoffice.models import AuditEntry, Operator, OperatorSession
 from serba.infrastructure.hashing import hash_secret, verify_secret
-from serba.infrastructure.rate_limits import RateLimit, consume_rate_limit
+from serba.infrastructure.rate_limits import RateLimit, consume_rate_limit, get_client_network
 from serba.infrastructure.unit_of_work import UnitOfWork
 
 MIN_PASSWORD_LENGTH = 12
@@ -69,7 +69,7 @@ def deactivate_operator(uow: UnitOfWork, operator: Operator) -> None:
 
 async def sign_in(uow: UnitOfWork, *, email: str, password: str, client_address: str) -> UUID | None:
     """Return the id of a new session, or None for a wrong email or password."""
-    await consume_rate_limit(uow.resources, ADDRESS_SIGN_IN_LIMIT, client_address)
+    await consume_rate_limit(uow.resources, ADDRESS_SIGN_IN_LIMIT, get_client_network(client_address))
     await consume_rate_limit(uow.resources, EMAIL_SIGN_IN_LIMIT, normalize_email(email))
     operator = await find_operator(uow, email)
     if operator is None or not operator.is_active:

@@ -1,13 +1,14 @@
 """The statement of a restaurant or a QR merchant, read from the ledger."""
 
 import asyncio
-from datetime import date, datetime, time, timedelta
+from datetime import date, timedelta
 from uuid import UUID
 
 from sqlalchemy import Uuid, case, cast, func, select
 
 from serba.backoffice.formatting import format_short_id
 from serba.catalogue_import.workbooks import create_workbook
+from serba.infrastructure.clock import get_day_start
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.ledger.models import AccountType, LedgerEntry
 from serba.wallet.models import WalletTransaction
@@ -38,8 +39,8 @@ async def create_statement(
     uow: UnitOfWork, account_type: AccountType, owner_id: UUID, *, name: str, first_day: date, last_day: date
 ) -> bytes:
     timezone = uow.settings.timezone
-    start = datetime.combine(first_day, time.min, timezone)
-    end = datetime.combine(last_day + timedelta(days=1), time.min, timezone)
+    start = get_day_start(first_day, timezone)
+    end = get_day_start(last_day + timedelta(days=1), timezone)
     is_owned = (LedgerEntry.account_type == account_type) & (LedgerEntry.owner_id == owner_id)
     opening_statement = select(func.sum(LedgerEntry.amount)).where(is_owned, LedgerEntry.created_at < start)
     balance = int(await uow.session.scalar(opening_statement) or 0)

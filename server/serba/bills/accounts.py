@@ -4,10 +4,8 @@ from dataclasses import dataclass
 from serba.bills.catalogue import BillProvider, NumberFormat, NumberType
 from serba.bills.errors import InvalidCustomerNumberError, MobileOperatorMismatchError
 from serba.infrastructure.errors import InvalidRequestError
+from serba.infrastructure.separators import remove_separators
 from serba.users.phone_numbers import COUNTRY_CODE, normalize_phone_number
-
-# Spaces, dots, hyphens, dashes, and the invisible direction marks that come with pasted text.
-SEPARATOR_PATTERN = re.compile(r"[\s.\-\u200b-\u2015\u202a-\u202e\u2066-\u2069]")
 
 
 @dataclass(frozen=True)
@@ -23,7 +21,7 @@ def normalize_customer_number(number_format: NumberFormat, typed_number: str) ->
     """Return digits only. A phone number takes its national form, which starts with 08."""
     if number_format.type == NumberType.PHONE:
         return normalize_phone_number(typed_number).replace(f"+{COUNTRY_CODE}", "0")
-    number = SEPARATOR_PATTERN.sub("", typed_number)
+    number = remove_separators(typed_number)
     if not re.fullmatch(f"[0-9]{{{number_format.min_length},{number_format.max_length}}}", number):
         raise InvalidCustomerNumberError(min_length=number_format.min_length, max_length=number_format.max_length)
     return number

@@ -1,3 +1,5 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from datetime import datetime
 from enum import StrEnum
 from typing import Any, ClassVar
@@ -7,7 +9,7 @@ from pydantic_core import from_json
 from sqlalchemy import BigInteger, DateTime, Enum, MetaData, Select, Text, event
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.engine import AdaptedConnection
-from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
 CONNECT_TIMEOUT_SECONDS = 5
@@ -68,6 +70,17 @@ def create_engine(database_url: str, *, pool_size: int, pool_timeout_seconds: fl
     )
     event.listen(engine.sync_engine, "connect", configure_prepared_statements)
     return engine
+
+
+@asynccontextmanager
+async def open_standalone_session(database_url: str) -> AsyncIterator[AsyncSession]:
+    """For a command that needs only the database. The caller commits."""
+    engine = create_engine(database_url, pool_size=1)
+    try:
+        async with AsyncSession(engine) as session:
+            yield session
+    finally:
+        await engine.dispose()
 
 
 def with_row_lock[T](statement: Select[T], *, skip_locked: bool = False) -> Select[T]:

@@ -1,12 +1,12 @@
 """Convert every failure to the `{code, message, details}` response."""
 
 import logging
+from collections.abc import Sequence
 
 from fastapi import FastAPI, Request
 from fastapi.encoders import jsonable_encoder
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from pydantic.alias_generators import to_camel
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
@@ -22,10 +22,8 @@ MAX_REPORTED_FIELDS = 20
 
 
 def create_error_response(error: errors.ApiError) -> JSONResponse:
-    details = {to_camel(name): value for name, value in error.details.items()}
-    response = JSONResponse(
-        {"code": error.code, "message": str(error), "details": jsonable_encoder(details)}, error.status_code
-    )
+    details = jsonable_encoder(error.serialize_details())
+    response = JSONResponse({"code": error.code, "message": str(error), "details": details}, error.status_code)
     if isinstance(error, errors.RateLimitedError):
         response.headers["Retry-After"] = str(error.details["retry_after_seconds"])
     return response
@@ -41,6 +39,11 @@ def convert_http_exception(request: Request, exception: HTTPException) -> errors
             return errors.PayloadTooLargeError()
         case _:
             return errors.InvalidRequestError(fields={"body": exception.detail})
+
+
+def format_field_path(location: Sequence[str | int]) -> str:
+    """An unknown field's name comes from the client, and can hold a lone surrogate that UTF-8 cannot encode."""
+    return ".".join(map(str, location)).encode(errors="backslashreplace").decode()
 
 
 class PayloadTooLargeMiddleware:
@@ -85,9 +88,7 @@ def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(request: Request, error: RequestValidationError) -> JSONResponse:
         # The offending input is omitted because it can be a PIN or a code.
-        fields = {
-            ascii(".".join(map(str, item["loc"])))[1:-1]: item["msg"] for item in error.errors()[:MAX_REPORTED_FIELDS]
-        }
+        fields = {format_field_path(item["loc"]): item["msg"] for item in error.errors()[:MAX_REPORTED_FIELDS]}
         return create_error_response(errors.InvalidRequestError(fields=fields))
 
     @app.exception_handler(HTTPException)

@@ -1,5 +1,7 @@
 from typing import ClassVar
 
+from pydantic.alias_generators import to_camel
+
 
 class ApiError(Exception):
     """A refusal with a stable `code`. Keyword arguments fill `message_template` and become the response's details."""
@@ -11,6 +13,9 @@ class ApiError(Exception):
     def __init__(self, **details: object) -> None:
         super().__init__(self.message_template.format(**details))
         self.details = details
+
+    def serialize_details(self) -> dict[str, object]:
+        return {to_camel(name): value for name, value in self.details.items()}
 
 
 class ForbiddenError(ApiError):

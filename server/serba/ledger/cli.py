@@ -1,9 +1,8 @@
 import asyncio
 
 import typer
-from sqlalchemy.ext.asyncio import AsyncSession
 
-from serba.infrastructure.database import create_engine
+from serba.infrastructure.database import open_standalone_session
 from serba.infrastructure.settings import Settings
 from serba.ledger.verification import find_ledger_violations
 
@@ -11,11 +10,8 @@ cli = typer.Typer(name="ledger", help="Inspect the ledger.")
 
 
 async def fetch_violations(database_url: str) -> list[str]:
-    engine = create_engine(database_url, pool_size=1)
-    async with AsyncSession(engine) as session:
-        violations = await find_ledger_violations(session)
-    await engine.dispose()
-    return violations
+    async with open_standalone_session(database_url) as session:
+        return await find_ledger_violations(session)
 
 
 @cli.command("verify")

@@ -2,8 +2,6 @@
 
 from uuid import UUID, uuid4
 
-from pydantic.alias_generators import to_camel
-
 from serba.geo.distance import calculate_distance_meters
 from serba.geo.errors import NoRouteError, PointTooFarFromRoadError
 from serba.geo.routing import Route, get_router
@@ -67,7 +65,6 @@ def build_quote(
 
 
 def serialize_quote(quote: Quote, promo_error: PromoError | None = None) -> QuoteOption:
-    details = {to_camel(name): value for name, value in promo_error.details.items()} if promo_error else None
     return QuoteOption(
         quote_id=quote.id,
         vehicle=quote.vehicle,
@@ -80,7 +77,7 @@ def serialize_quote(quote: Quote, promo_error: PromoError | None = None) -> Quot
         total=quote.undiscounted_total - quote.discount,
         promo_code=quote.promo_code,
         promo_error_code=promo_error.code if promo_error else None,
-        promo_error_details=details,
+        promo_error_details=promo_error.serialize_details() if promo_error else None,
         expires_in_seconds=rules.QUOTE_LIFETIME.seconds,
     )
 
@@ -147,7 +144,7 @@ async def create_food_quote(uow: UnitOfWork, user: User, request: FoodQuoteReque
         user_id=user.id,
         kind=OrderKind.FOOD,
         vehicle=Vehicle.MOTORCYCLE,
-        pickup=Location(text=restaurant.name, lat=restaurant.lat, lng=restaurant.lng),
+        pickup=restaurant.location,
         dropoff=request.dropoff,
     )
     quote.restaurant_id, quote.items = restaurant.id, cart.lines

@@ -5,24 +5,20 @@ from uuid import UUID
 import typer
 from sqlalchemy import select
 
-from serba.infrastructure.unit_of_work import UnitOfWork, open_unit_of_work
+from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.partner.keys import create_partner_key, revoke_partner_keys
-from serba.production import create_production_resources
+from serba.production import open_command_unit_of_work
 from serba.restaurants.models import Restaurant
 
 cli = typer.Typer(name="partner", help="Manage the restaurants' API keys.")
 
 
 async def run_for_restaurant[T](restaurant_code: str, action: Callable[[UnitOfWork, UUID], Awaitable[T]]) -> T:
-    resources = create_production_resources()
-    try:
-        async with open_unit_of_work(resources) as uow:
-            restaurant_id = await uow.session.scalar(select(Restaurant.id).where(Restaurant.code == restaurant_code))
-            if restaurant_id is None:
-                raise typer.BadParameter(f"No restaurant has code={restaurant_code}")
-            return await action(uow, restaurant_id)
-    finally:
-        await resources.close()
+    async with open_command_unit_of_work() as uow:
+        restaurant_id = await uow.session.scalar(select(Restaurant.id).where(Restaurant.code == restaurant_code))
+        if restaurant_id is None:
+            raise typer.BadParameter(f"No restaurant has code={restaurant_code}")
+        return await action(uow, restaurant_id)
 
 
 @cli.command("create-key")

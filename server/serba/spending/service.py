@@ -9,7 +9,6 @@ from uuid import UUID
 from sqlalchemy import (
     ColumnElement,
     Select,
-    SQLColumnExpression,
     Subquery,
     Text,
     bindparam,
@@ -27,17 +26,8 @@ from serba.orders.models import Order
 from serba.orders.values import OrderStatus
 from serba.spending.schemas import ServiceSpending, SpendingService, SpendingSummary
 from serba.users.models import User
-from serba.wallet.models import TransactionType, WalletTransaction
 from serba.wallet.qr.models import QrPayment
-
-
-def sum_refunds(user_id: ColumnElement[UUID], ref_id: SQLColumnExpression[UUID]) -> ColumnElement[int]:
-    refunds = select(func.coalesce(func.sum(WalletTransaction.amount), 0)).where(
-        WalletTransaction.ref_id == ref_id,
-        WalletTransaction.user_id == user_id,
-        WalletTransaction.type == TransactionType.REFUND,
-    )
-    return refunds.scalar_subquery()
+from serba.wallet.refunds import sum_refunds
 
 
 def select_payments(user_id: ColumnElement[UUID]) -> Subquery:

@@ -2,7 +2,7 @@
 
 from uuid import uuid4
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import exists, select
 
 from serba.bills.models import BillPayment, BillPaymentStatus
 from serba.infrastructure.unit_of_work import UnitOfWork
@@ -12,8 +12,9 @@ from serba.orders.models import Order, OrderIncident
 from serba.orders.values import IncidentType, OrderStatus, PaymentMethod
 from serba.support.errors import RefundExceedsPaymentError
 from serba.support.models import SupportTicket
-from serba.wallet.models import TransactionSource, TransactionType, WalletTransaction
+from serba.wallet.models import TransactionSource, TransactionType
 from serba.wallet.postings import TransactionDetails, credit_wallet
+from serba.wallet.refunds import sum_refunds
 
 
 async def is_cash_unpaid(uow: UnitOfWork, order: Order) -> bool:
@@ -38,13 +39,7 @@ async def get_paid_amount(uow: UnitOfWork, ticket: SupportTicket) -> int:
 
 async def calculate_refundable_amount(uow: UnitOfWork, ticket: SupportTicket) -> int:
     """Count refunds by order or bill, because an order and its transactions can each have a ticket."""
-    refunded_amount = await uow.session.scalar(
-        select(func.sum(WalletTransaction.amount)).where(
-            WalletTransaction.ref_id == ticket.ref_id,
-            WalletTransaction.user_id == ticket.user_id,
-            WalletTransaction.type == TransactionType.REFUND,
-        )
-    )
+    refunded_amount = await uow.session.scalar(select(sum_refunds(ticket.user_id, ticket.ref_id)))
     return max(0, await get_paid_amount(uow, ticket) - int(refunded_amount or 0))
 
 

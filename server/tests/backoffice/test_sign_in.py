@@ -1,12 +1,15 @@
 import asyncio
+from dataclasses import replace
 
 import pytest
 from typer.testing import CliRunner
 
 from dev.operators import OPERATOR_EMAIL
+from serba import production
 from serba.api import create_api
-from serba.backoffice import cli
+from serba.backoffice import cli, operators
 from serba.infrastructure.clock import SystemClock
+from serba.infrastructure.errors import RateLimitedError
 from serba.infrastructure.resources import Resources
 
 SIGN_IN_PATH = "/admin/login"
@@ -17,7 +20,7 @@ def run_command(resources, monkeypatch):
     def create_resources():
         return Resources(resources.settings, resources.providers, SystemClock())
 
-    monkeypatch.setattr(cli, "create_production_resources", create_resources)
+    monkeypatch.setattr(production, "create_production_resources", create_resources)
     return lambda *arguments, password="": asyncio.to_thread(
         CliRunner().invoke, cli.cli, arguments, input=f"{password}\n{password}\n"
     )
@@ -44,6 +47,15 @@ async def test_eleventh_attempt_is_rate_limited(signed_out_operator):
 
     assert response.status_code == 429
     assert "Try again in 15 min." in response.visible_text
+
+
+async def test_addresses_of_one_ipv6_subscriber_share_sign_in_limit(open_uow, monkeypatch):
+    monkeypatch.setattr(operators, "ADDRESS_SIGN_IN_LIMIT", replace(operators.ADDRESS_SIGN_IN_LIMIT, max_count=1))
+    async with open_uow() as uow:
+        await operators.sign_in(uow, email="a@serba.test", password="wrong", client_address="2001:db8::1")
+
+        with pytest.raises(RateLimitedError):
+            await operators.sign_in(uow, email="b@serba.test", password="wrong", client_address="2001:db8::2")
 
 
 async def test_session_expires_after_12_hours(operator, clock):

@@ -1,6 +1,7 @@
 import pytest
 import typer
 
+from serba import production
 from serba.infrastructure.resources import Resources
 from serba.partner import cli
 from serba.partner.keys import create_partner_key, revoke_partner_keys
@@ -61,7 +62,9 @@ async def test_dish_of_other_restaurant_returns_404(partner, create_restaurant):
 @pytest.fixture
 def use_test_resources(monkeypatch, resources):
     monkeypatch.setattr(
-        cli, "create_production_resources", lambda: Resources(resources.settings, resources.providers, resources.clock)
+        production,
+        "create_production_resources",
+        lambda: Resources(resources.settings, resources.providers, resources.clock),
     )
 
 

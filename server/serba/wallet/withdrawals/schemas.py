@@ -1,17 +1,19 @@
-import re
 from typing import Annotated
 
 from pydantic import BeforeValidator, Field
 
 from serba.infrastructure.schemas import Amount, RequestModel, ResponseModel, SixDigits, Text
+from serba.infrastructure.separators import remove_separators
 from serba.wallet.withdrawals.models import Bank
 
 
-def remove_separators(value: object) -> object:
-    return re.sub(r"[\s.\-\u200e\u2011\u202a-\u202e]", "", value) if isinstance(value, str) else value
+def normalize_account_number(value: object) -> object:
+    return remove_separators(value) if isinstance(value, str) else value
 
 
-AccountNumber = Annotated[str, Field(pattern=r"^[0-9]{6,20}$", max_length=20), BeforeValidator(remove_separators)]
+AccountNumber = Annotated[
+    str, Field(pattern=r"^[0-9]{6,20}$", max_length=20), BeforeValidator(normalize_account_number)
+]
 
 
 class BankAccountRequest(RequestModel):

@@ -19,3 +19,8 @@ export class ApiError extends Error {
 
 /** True for a 4xx response: the server received the request and changed nothing. */
 export const isRefusal = (error) => error.status >= 400 && error.status < 500;
+
+/** A rejection handler for deletions. A retry gets 404 when the first request was applied but its response was lost. */
+export const ignoreNotFound = (error) => {
+  if (error.status !== 404) throw error;
+};

@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import BillsScreen from "../../app/screens/bills/BillsScreen";
 import {
+  apiError,
   buildModel,
   enterText,
   fakeApi,
@@ -47,6 +48,16 @@ test("a failed save keeps the nickname", async () => {
 
 test("a bill is deleted after confirmation", async () => {
   fakeApi.on("deleteSavedBill", {});
+  fakeApi.on("listSavedBills", { items: [] });
+
+  await pressButtonWithoutWaiting("Delete number");
+  await pressButton("Delete");
+
+  expect(await screen.findByText("No saved numbers yet")).toBeOnTheScreen();
+});
+
+test("deleting a bill that is already deleted succeeds", async () => {
+  fakeApi.on("deleteSavedBill", apiError(404, "not_found"));
   fakeApi.on("listSavedBills", { items: [] });
 
   await pressButtonWithoutWaiting("Delete number");

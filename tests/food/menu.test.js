@@ -1,5 +1,6 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
+import { navigationRef } from "../../app/navigation/navigationRef";
 import MenuScreen from "../../app/screens/food/MenuScreen";
 import { useCartStore } from "../../app/stores/cartStore";
 import { enterText, fakeApi, getCurrentRoute, pressButton, renderScreen } from "../support";
@@ -101,6 +102,25 @@ test("a past order's items fill the cart and open Checkout", async () => {
 
   await screen.findByText("Es Teh", { includeHiddenElements: true });
   expect([getCurrentRoute().name, getCartLines()]).toEqual(["Checkout", repeatItems]);
+});
+
+test("repeating an order that is already in the cart asks nothing", async () => {
+  const repeatItems = [buildLine(ICED_TEA)];
+  await renderMenu();
+  await fillCart(repeatItems);
+
+  await act(async () => navigationRef.setParams({ repeatItems }));
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe("Checkout"));
+});
+
+test("repeating an order asks before it discards a dish", async () => {
+  await renderMenu();
+  await fillCart([buildLine(FRIED_RICE)]);
+
+  await act(async () => navigationRef.setParams({ repeatItems: [buildLine(ICED_TEA)] }));
+
+  expect(await screen.findByText("Replace your cart?")).toBeOnTheScreen();
 });
 
 test("a repeated order keeps its promo code", async () => {

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import {
   apiError,
@@ -79,6 +79,17 @@ test("removes an address from the list after a confirmation", async () => {
   await pressButton("Delete");
 
   expect(await screen.findByText("No saved addresses yet")).toBeOnTheScreen();
+});
+
+test("closes the sheet of an address that is already deleted", async () => {
+  fakeApi.on("deleteAddress", apiError(404, "not_found"));
+  await renderAddresses([OFFICE]);
+  await pressButton(/Jalan Thamrin 1/);
+
+  await pressButtonWithoutWaiting("Delete address");
+  await pressButton("Delete");
+
+  await waitFor(() => expect(screen.queryByLabelText("Full address")).toBeNull());
 });
 
 test("keeps the typed label when the user cancels closing the sheet", async () => {

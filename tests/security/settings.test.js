@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import BiometricSwitchRow from "../../app/components/security/BiometricSwitchRow";
 import ChangePinScreen from "../../app/screens/security/ChangePinScreen";
 import ResetPinScreen from "../../app/screens/security/ResetPinScreen";
-import { apiError, enterPin, enterText, fakeApi, pressButton, renderScreen } from "../support";
+import { apiError, enterPin, enterText, fakeApi, networkError, pressButton, renderScreen } from "../support";
 import { createFakeBiometrics } from "../support/fakeSecurityServices";
 
 const SwitchScreen = () => <BiometricSwitchRow />;
@@ -72,6 +72,23 @@ test("changing the PIN sends the current and the new one", async () => {
 
   await screen.findByText("Your new PIN is active.");
   expect(fakeApi.getRequests("setPin")[0].body).toEqual({ pin: "583920", currentPin: "147258" });
+});
+
+test("a PIN change whose response was lost can be repeated", async () => {
+  fakeApi.on("verifyPin");
+  fakeApi.on("setPin", networkError());
+  await renderScreen(ChangePinScreen);
+  await enterPin("147258");
+  await screen.findByText("Create a new PIN");
+  await enterPin("583920583920");
+  await screen.findByText(/We can't connect/);
+  fakeApi.on("setPin", ({ body }) =>
+    body.currentPin === "583920" ? {} : apiError(409, "wrong_pin", { attemptsLeft: 4 }),
+  );
+
+  await enterPin("583920583920");
+
+  expect(await screen.findByText("Your new PIN is active.")).toBeOnTheScreen();
 });
 
 const startReset = async () => {

@@ -1,5 +1,6 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 
+import { ignoreNotFound } from "../../api/ApiError";
 import { deleteSavedBill, listSavedBills, saveBill } from "../../api/generated/operations";
 import { useSingleMutation } from "../useSingleMutation";
 
@@ -21,4 +22,5 @@ export const useSaveBill = () =>
     saveBill({ body: { providerCode: provider.code, customerNumber, secondaryId, nickname } }),
   );
 
-export const useDeleteSavedBill = () => useSavedBillMutation((savedBillId) => deleteSavedBill({ savedBillId }));
+export const useDeleteSavedBill = () =>
+  useSavedBillMutation((savedBillId) => deleteSavedBill({ savedBillId }).catch(ignoreNotFound));

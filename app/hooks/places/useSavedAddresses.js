@@ -1,5 +1,6 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 
+import { ignoreNotFound } from "../../api/ApiError";
 import { createAddress, deleteAddress, listAddresses, updateAddress } from "../../api/generated/operations";
 import { useSingleMutation } from "../useSingleMutation";
 
@@ -25,4 +26,5 @@ const useAddressMutation = (mutationFn) => {
 export const useSaveAddress = () =>
   useAddressMutation(({ id, ...body }) => (id ? updateAddress({ addressId: id, body }) : createAddress({ body })));
 
-export const useDeleteAddress = () => useAddressMutation((addressId) => deleteAddress({ addressId }));
+export const useDeleteAddress = () =>
+  useAddressMutation((addressId) => deleteAddress({ addressId }).catch(ignoreNotFound));

@@ -8,7 +8,7 @@ import paymentsHandlers from "./payments/socketHandlers";
 import promosHandlers from "./promos/socketHandlers";
 import walletHandlers from "./wallet/socketHandlers";
 
-/** Each entry maps an event type to `(data, { queryClient, services }) => void`. */
+/** Each entry maps an event type to `(data, { queryClient }) => void`. */
 export const SOCKET_HANDLERS = [
   accountHandlers,
   billsHandlers,

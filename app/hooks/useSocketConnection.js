@@ -10,18 +10,18 @@ import { useServices } from "./useServices";
 /** Keeps the socket open while a user is signed in, and passes each event to the features' handlers. */
 export const useSocketConnection = () => {
   const queryClient = useQueryClient();
-  const services = useServices();
+  const { apiUrl } = useServices();
   const token = useSessionStore((state) => state.session?.token);
 
   useEffect(() => {
     if (!token) return undefined;
     return socket.startClient({
-      url: `${services.apiUrl.replace(/^http/, "ws")}/ws`,
+      url: `${apiUrl.replace(/^http/, "ws")}/ws`,
       token,
-      onEvent: (type, data) => SOCKET_HANDLERS.forEach((handlers) => handlers[type]?.(data, { queryClient, services })),
+      onEvent: (type, data) => SOCKET_HANDLERS.forEach((handlers) => handlers[type]?.(data, { queryClient })),
       onSubscribed: () => queryClient.invalidateQueries(),
       // The server also sends 4401 when a slow network delays the auth message, so only an HTTP 401 signs out.
       onUnauthorized: () => Promise.allSettled([getProfile()]),
     });
-  }, [queryClient, services, token]);
+  }, [apiUrl, queryClient, token]);
 };

@@ -23,6 +23,9 @@ export const showDialog = (options) =>
 export const confirmAction = (options) =>
   showDialog({ tone: "warning", cancelTitle: i18n.t("common.cancel"), ...options });
 
+export const confirmDeletion = ({ title, message }) =>
+  confirmAction({ title, message, confirmTitle: i18n.t("common.delete"), isDestructive: true });
+
 /** Asks whether typed input may be dropped. The texts are `title`, `message` and `confirm` under `keyPrefix`. */
 export const confirmDiscard = (keyPrefix) =>
   confirmAction({

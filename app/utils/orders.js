@@ -1,4 +1,5 @@
 import i18n from "../locales";
+import { formatDistance } from "./units";
 
 export const getFirstName = (name) => name.trim().split(/\s+/)[0];
 
@@ -56,6 +57,9 @@ export const getJobMapContent = (order, route) => {
 };
 
 export const formatServiceName = ({ kind, vehicle }) => i18n.t(`orders.services.${kind === "ride" ? vehicle : kind}`);
+
+export const formatFareLabel = ({ kind, distanceKm }) =>
+  i18n.t("orders.detail.fare", { context: kind, distance: formatDistance(distanceKm) });
 
 /** Returns the line beneath the status of an active order: the driver's next stop, or what is happening. */
 export const formatOrderHint = (order) => {

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../constants/theme";
+import { navigateToDrawer } from "../../navigation/navigationRef";
 import { Button, Card, ListRow } from "../ui";
 
 const ICONS_BY_TYPE = {
@@ -16,12 +17,12 @@ const ICONS_BY_TYPE = {
 };
 
 /** Returns the functions that open a screen for resolving `blocker`, by the key of their button's title. */
-const getActions = ({ type, amount, refId }, { navigate, popTo }) =>
+const getActions = ({ type, amount, refId }, { navigate }) =>
   ({
     balance: { withdraw: () => navigate("Withdrawal"), transfer: () => navigate("Transfer") },
     commission_debt: { topUp: () => navigate("TopUp", { amount }) },
     active_order: { viewOrder: () => navigate("Tracking", { orderId: refId }) },
-    active_job: { openDriverMode: () => popTo("Main", { screen: "DriverMode" }) },
+    active_job: { openDriverMode: () => navigateToDrawer("DriverMode") },
     pending_topup: { viewStatus: () => navigate("TopUpStatus", { topupId: refId }) },
     pending_bill: { viewStatus: () => navigate("BillReceipt", { paymentId: refId }) },
     pending_withdrawal: { viewStatus: () => navigate("PaymentReceipt", { transactionId: refId }) },

@@ -3,21 +3,19 @@ import { useTranslation } from "react-i18next";
 import { useDeletionCancellation, useDeletionStatus } from "../../hooks/account/useAccountDeletion";
 import { useCurrentUser } from "../../hooks/auth/useCurrentUser";
 import { useSignOut } from "../../hooks/auth/useSignOut";
-import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { formatDate } from "../../utils/dates";
-import { Button, EmptyState, ModalLayer, Notice, Screen } from "../ui";
+import { Button, EmptyState, ErrorNotice, ModalLayer, Notice, Screen } from "../ui";
 
 const CancellationOffer = () => {
   const { t } = useTranslation();
   const { data: status } = useDeletionStatus();
   const cancellation = useDeletionCancellation();
   const signOut = useSignOut();
-  const getErrorMessage = useErrorMessage();
   const balanceBlocker = status?.blockers.find(({ type }) => type === "balance");
 
   const footer = (
     <>
-      {cancellation.error && <Notice tone="error" message={getErrorMessage(cancellation.error)} />}
+      <ErrorNotice error={cancellation.error} />
       <Button
         title={t("account.deletion.pending.keep")}
         isLoading={cancellation.isPending}

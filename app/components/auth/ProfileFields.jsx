@@ -1,9 +1,9 @@
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 
+import { MAX_NAME_LENGTH } from "../../constants/names";
 import { Notice, TextField } from "../ui";
 
-const MAX_NAME_LENGTH = 80;
 const MAX_EMAIL_LENGTH = 254;
 
 /** The name and email fields of `form`, which comes from useProfileForm. */

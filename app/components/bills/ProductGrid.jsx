@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { colors, radii, spacing } from "../../constants/theme";
 import { useBillProducts } from "../../hooks/bills/useBillCatalogue";
 import { formatRupiah } from "../../utils/money";
-import { BoundedText, Card, EmptyState, QueryView, SectionHeader, Skeleton } from "../ui";
+import { BoundedText, Card, EmptyState, QueryView, SectionHeader, Skeleton, SkeletonGroup } from "../ui";
 
 const CARD_HEIGHT = 76;
 const SKELETON_CARD_COUNT = 6;
@@ -38,11 +38,11 @@ const ProductGrid = ({ provider, loadingProductCode, isDisabled, onSelect }) => 
   const productsQuery = useBillProducts(provider);
 
   const skeleton = (
-    <View accessible role="progressbar" aria-label={t("common.loading")} style={styles.grid}>
+    <SkeletonGroup style={styles.grid}>
       {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
         <Skeleton key={index} height={CARD_HEIGHT} radius={radii.lg} style={styles.cell} />
       ))}
-    </View>
+    </SkeletonGroup>
   );
 
   const renderProducts = ({ items }) =>

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useDeleteSavedBill, useSaveBill } from "../../hooks/bills/useSavedBills";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
-import { confirmAction } from "../../stores/dialogStore";
+import { confirmDeletion } from "../../stores/dialogStore";
 import { showToast } from "../../stores/toastStore";
 import { formatCustomerNumber } from "../../utils/customerNumbers";
 import { Button, ModalSheet, Text, TextField } from "../ui";
@@ -33,11 +33,9 @@ const SavedBillSheet = ({ account, onClose }) => {
   };
 
   const handleDelete = async () => {
-    const isConfirmed = await confirmAction({
+    const isConfirmed = await confirmDeletion({
       title: t("bills.saved.deleteTitle", { nickname: account.nickname }),
       message: t("bills.saved.deleteMessage"),
-      confirmTitle: t("common.delete"),
-      isDestructive: true,
     });
     if (isConfirmed) deleteMutation.mutate(account.id, { onSuccess: () => closeWithToast(t("bills.saved.deleted")) });
   };

@@ -8,7 +8,7 @@ import { getFirstName } from "../../utils/orders";
 import { Icon, Text, Touchable } from "../ui";
 
 /** Opens the order's chat with the other party, called `name`, and counts their unread messages. */
-const ChatEntryRow = ({ orderId, name, style }) => {
+const ChatEntryRow = ({ orderId, name }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const unreadMessages = useUnreadMessages(orderId);
@@ -19,7 +19,7 @@ const ChatEntryRow = ({ orderId, name, style }) => {
     <Touchable
       label={count > 0 ? `${title}, ${t("chat.unreadCount", { count })}` : title}
       onPress={() => navigation.navigate("Chat", { orderId })}
-      style={[styles.row, style]}
+      style={styles.row}
     >
       <Icon name="chatbubble-ellipses" color="brand" />
       <Text color={count > 0 ? "text" : "textSecondary"} numberOfLines={1} style={styles.title}>

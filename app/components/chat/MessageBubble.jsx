@@ -6,6 +6,7 @@ import { formatTime } from "../../utils/dates";
 import { Button, Icon, Text } from "../ui";
 
 const DELIVERY_ICONS = { sending: "time-outline", failed: "alert-circle", sent: "checkmark", read: "checkmark-done" };
+const DETAIL_COLORS = { failed: "error", sent: "textInverse", read: "textInverse" };
 
 const getDeliveryStatus = ({ id, isFailed, readAt }) => {
   if (!id) return isFailed ? "failed" : "sending";
@@ -19,7 +20,7 @@ const MessageBubble = ({ message, isOwn, senderName, onResend }) => {
   const statusText = status && t(`chat.delivery.${status}`);
   const time = formatTime(message.sentAt);
   const isConfirmedOwn = isOwn && Boolean(message.id);
-  const detailColor = (isConfirmedOwn && "textInverse") || (message.isFailed && "error") || "textSecondary";
+  const detailColor = DETAIL_COLORS[status] ?? "textSecondary";
 
   return (
     <View style={isOwn ? styles.ownRow : styles.otherRow}>

@@ -5,7 +5,7 @@ import { triggerHaptic } from "../../utils/haptics";
 import { Icon, Touchable } from "../ui";
 
 /** One of a row of equally wide radio cards. */
-const SelectableCard = ({ isSelected, onSelect, style, children, ...touchableProps }) => {
+const SelectableCard = ({ isSelected, onSelect, children, ...touchableProps }) => {
   const handlePress = () => {
     triggerHaptic("selection");
     onSelect();
@@ -16,7 +16,7 @@ const SelectableCard = ({ isSelected, onSelect, style, children, ...touchablePro
       role="radio"
       aria-checked={isSelected}
       onPress={handlePress}
-      style={[styles.card, isSelected && styles.selectedCard, style]}
+      style={[styles.card, isSelected && styles.selectedCard]}
       {...touchableProps}
     >
       {children}

@@ -1,10 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { MAX_NAME_LENGTH } from "../../constants/names";
 import { spacing } from "../../constants/theme";
 import { PhoneField, SectionHeader, SwitchRow, TextField } from "../ui";
-
-const MAX_NAME_LENGTH = 80;
 
 /** The name and phone number of `party`, which is "sender" or "recipient". The recipient can get a handover code. */
 const ContactFields = ({ form, party }) => {

@@ -2,9 +2,8 @@ import { useIsFocused } from "@react-navigation/native";
 
 import { useAvailability } from "../../hooks/driver/useAvailability";
 import { useOffer } from "../../hooks/driver/useOffer";
-import { useErrorMessage } from "../../hooks/useErrorMessage";
 import MapScreen from "../map/MapScreen";
-import { Notice, StaleDataNotice } from "../ui";
+import { ErrorNotice, StaleDataNotice } from "../ui";
 import DebtNotice from "./DebtNotice";
 import DeviceNotices from "./DeviceNotices";
 import JobOutcomeCard from "./JobOutcomeCard";
@@ -18,7 +17,6 @@ import VehicleList from "./VehicleList";
 /** Driver mode without a job. During an offer the sheet is empty, because the offer card covers it. */
 const DriverStandby = ({ query }) => {
   const { data: driver, dataUpdatedAt } = query;
-  const getErrorMessage = useErrorMessage();
   const availability = useAvailability(driver);
   const openOffer = useOffer(driver);
   const offer = useIsFocused() ? openOffer : null;
@@ -34,7 +32,7 @@ const DriverStandby = ({ query }) => {
         <>
           <JobOutcomeCard />
           <StandbyHeading driver={driver} />
-          {availability.error && <Notice tone="error" message={getErrorMessage(availability.error)} />}
+          <ErrorNotice error={availability.error} />
           <StaleDataNotice query={query} />
           {driver.online && <DeviceNotices />}
           <DebtNotice debt={driver} />

@@ -1,13 +1,11 @@
 import { useTranslation } from "react-i18next";
 
-import { useErrorMessage } from "../../hooks/useErrorMessage";
-import { Notice } from "../ui";
+import { ErrorNotice, Notice } from "../ui";
 
 const SubmissionNotice = ({ submission: { isChecking, error } }) => {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   if (isChecking) return <Notice icon="sync" message={t("help.checking")} />;
-  return error && <Notice tone="error" message={getErrorMessage(error)} />;
+  return <ErrorNotice error={error} />;
 };
 
 export default SubmissionNotice;

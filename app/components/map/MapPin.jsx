@@ -16,12 +16,12 @@ const PIN_STYLES = {
   dropoff: { icon: "flag", color: colors.brand },
 };
 
-const MapPin = ({ type, style }) => {
+const MapPin = ({ type }) => {
   const { t } = useTranslation();
   const { icon, color } = PIN_STYLES[type];
 
   return (
-    <View accessible role="img" aria-label={t(`map.markers.${type}`)} style={[PIN_SIZE, style]}>
+    <View accessible role="img" aria-label={t(`map.markers.${type}`)} style={PIN_SIZE}>
       <Svg {...PIN_SIZE}>
         <Path d={PIN_OUTLINE} fill={color} stroke={colors.page} strokeWidth={2.5} strokeLinejoin="round" />
       </Svg>

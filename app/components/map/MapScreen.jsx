@@ -22,16 +22,7 @@ const useLayoutHeight = (initialHeight) => {
  * "menu"), and `footer` stays at the foot of the screen at every sheet position. `maxInitialHeight` opens a long
  * sheet lower than the default.
  */
-const MapScreen = ({
-  map,
-  leading = "back",
-  onBack,
-  header,
-  footer,
-  updatedAt,
-  maxInitialHeight = Infinity,
-  children,
-}) => {
+const MapScreen = ({ map, leading = "back", header, footer, updatedAt, maxInitialHeight = Infinity, children }) => {
   const safeArea = useSafeAreaInsets();
   const [screenHeight, handleScreenLayout] = useLayoutHeight(useWindowDimensions().height);
   const [headerHeight, handleHeaderLayout] = useLayoutHeight(0);
@@ -57,7 +48,7 @@ const MapScreen = ({
       <MapInsetsContext value={mapInsets}>{map}</MapInsetsContext>
       <View onLayout={handleHeaderLayout} style={[styles.top, { paddingTop: safeArea.top + spacing.md }]}>
         <View style={styles.headerRow}>
-          {leading === "menu" ? <MenuButton isFloating /> : <BackButton isFloating onPress={onBack} />}
+          {leading === "menu" ? <MenuButton isFloating /> : <BackButton isFloating />}
           <View style={styles.header}>{header}</View>
         </View>
         <OfflineBanner updatedAt={updatedAt} style={styles.banner} />

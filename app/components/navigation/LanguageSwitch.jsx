@@ -2,10 +2,10 @@ import { LANGUAGE_OPTIONS } from "../../constants/languages";
 import { useLanguage } from "../../hooks/useLanguage";
 import { ChipRow } from "../ui";
 
-const LanguageSwitch = ({ style }) => {
+const LanguageSwitch = () => {
   const { language, setLanguage } = useLanguage();
 
-  return <ChipRow isWrapped options={LANGUAGE_OPTIONS} value={language} onChange={setLanguage} style={style} />;
+  return <ChipRow isWrapped options={LANGUAGE_OPTIONS} value={language} onChange={setLanguage} />;
 };
 
 export default LanguageSwitch;

@@ -2,20 +2,19 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { formatRupiah } from "../../utils/money";
-import { formatDistance } from "../../utils/units";
+import { formatFareLabel } from "../../utils/orders";
 import PriceBreakdown from "../checkout/PriceBreakdown";
 import { DetailRow } from "../ui";
 import OrderSection from "./OrderSection";
 
 const OrderPayment = ({ order }) => {
   const { t } = useTranslation();
-  const fareLabel = t("orders.detail.fare", { context: order.kind, distance: formatDistance(order.distanceKm) });
   const subtotalRows = order.food ? [{ label: t("orders.detail.subtotal"), amount: order.subtotal }] : [];
 
   return (
     <OrderSection title={t("orders.detail.payment")}>
       <PriceBreakdown
-        rows={[...subtotalRows, { label: fareLabel, amount: order.fare }]}
+        rows={[...subtotalRows, { label: formatFareLabel(order), amount: order.fare }]}
         option={order}
         variant="plain"
         style={styles.breakdown}

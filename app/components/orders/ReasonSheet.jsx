@@ -1,8 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useErrorMessage } from "../../hooks/useErrorMessage";
-import { Button, ModalSheet, Notice, OptionRow, Text, TextField } from "../ui";
+import { Button, ErrorNotice, ModalSheet, OptionRow, Text, TextField } from "../ui";
 
 const MAX_REASON_LENGTH = 200;
 
@@ -12,7 +11,6 @@ const MAX_REASON_LENGTH = 200;
  */
 const ReasonSheet = ({ keyPrefix, message, reasons, isReasonRequired, isPending, error, onConfirm, onClose }) => {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const [selectedReason, setSelectedReason] = useState(null);
   const [otherText, setOtherText] = useState("");
 
@@ -26,7 +24,7 @@ const ReasonSheet = ({ keyPrefix, message, reasons, isReasonRequired, isPending,
 
   const footer = (
     <>
-      {error ? <Notice tone="error" message={getErrorMessage(error)} /> : null}
+      <ErrorNotice error={error} />
       <Button
         title={t(`${keyPrefix}.confirm`)}
         isLoading={isPending}

@@ -40,7 +40,7 @@ const BankAccountFields = ({ form, banks, recentAccounts }) => {
           <SectionHeader isOverline title={t("payments.withdrawal.recent")} />
           {recentAccounts.map((account) => (
             <ListRow
-              key={Object.values(account).join()}
+              key={`${account.bank}:${account.accountNumber}:${account.holderName}`}
               hasDivider
               illustration="bank"
               title={account.holderName}

@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../constants/theme";
-import { useCameraPermission, useQrScanner } from "../../hooks/payments/useQrScanner";
+import { useCameraPermission } from "../../hooks/payments/useCameraPermission";
+import { useQrScanner } from "../../hooks/payments/useQrScanner";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { Button, EmptyState, Notice, PermissionNotice, Screen } from "../ui";

@@ -6,11 +6,12 @@ const VISIBLE_ACCOUNT_DIGITS = 4;
 const REFERENCE_LENGTH = 12;
 
 /** Itemizes a QR payment that has a tip or a fee. */
-export const getQrPriceRows = (t, { amount, tip, fee }) =>
-  Object.entries(tip || fee ? { amount, tip, fee } : {}).map(([name, value]) => ({
-    label: t(`payments.receipt.${name}`),
-    value: value > 0 && formatRupiah(value),
-  }));
+export const getQrPriceRows = (t, { amount, tip, fee }) => {
+  if (!tip && !fee) return [];
+  return Object.entries({ amount, tip, fee })
+    .filter(([, value]) => value > 0)
+    .map(([name, value]) => ({ label: t(`payments.receipt.${name}`), value: formatRupiah(value) }));
+};
 
 const formatReference = (refId) =>
   formatInGroups(refId.replaceAll("-", "").slice(0, REFERENCE_LENGTH).toUpperCase(), "-");

@@ -37,8 +37,8 @@ const StopRow = ({ stop, isPickup, maxTitleLines }) => {
 };
 
 /** Two stops joined by a line. A stop is `{title, subtitle?, isPlaceholder?, onPress?, label?}`. */
-const RouteStops = ({ pickup, dropoff, maxTitleLines = 2, style }) => (
-  <View style={style}>
+const RouteStops = ({ pickup, dropoff, maxTitleLines = 2 }) => (
+  <View>
     <StopRow isPickup stop={pickup} maxTitleLines={maxTitleLines} />
     <StopRow stop={dropoff} maxTitleLines={maxTitleLines} />
   </View>

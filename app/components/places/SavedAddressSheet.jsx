@@ -2,10 +2,9 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useDeleteAddress, useSaveAddress } from "../../hooks/places/useSavedAddresses";
-import { useErrorMessage } from "../../hooks/useErrorMessage";
-import { confirmAction, confirmDiscard } from "../../stores/dialogStore";
+import { confirmDeletion, confirmDiscard } from "../../stores/dialogStore";
 import { getAddressIcon } from "../../utils/places";
-import { Button, ChipRow, ModalSheet, Notice, TextField } from "../ui";
+import { Button, ChipRow, ErrorNotice, ModalSheet, TextField } from "../ui";
 import DriverNoteField from "./DriverNoteField";
 
 const MAX_LABEL_LENGTH = 30;
@@ -15,7 +14,6 @@ const PRESET_LABEL_KEYS = ["places.saved.home", "places.saved.work"];
 /** Edits `draft` (`{id?, label, text, note?, lat, lng, isEdited?}`). The screen owns it, so it survives the search. */
 const SavedAddressSheet = ({ draft, onChange, onChangeLocation, onClose }) => {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const saveMutation = useSaveAddress();
   const deleteMutation = useDeleteAddress();
   const [hasSubmitted, setHasSubmitted] = useState(false);
@@ -36,11 +34,9 @@ const SavedAddressSheet = ({ draft, onChange, onChangeLocation, onClose }) => {
   };
 
   const handleDelete = async () => {
-    const isConfirmed = await confirmAction({
+    const isConfirmed = await confirmDeletion({
       title: t("places.saved.deleteTitle"),
       message: text,
-      confirmTitle: t("common.delete"),
-      isDestructive: true,
     });
     if (isConfirmed) deleteMutation.mutate(draft.id, { onSuccess: onClose });
   };
@@ -52,7 +48,7 @@ const SavedAddressSheet = ({ draft, onChange, onChangeLocation, onClose }) => {
       onClose={handleClose}
       footer={<Button title={t("common.save")} isLoading={saveMutation.isPending} onPress={handleSave} />}
     >
-      {error && <Notice tone="error" message={getErrorMessage(error)} />}
+      <ErrorNotice error={error} />
       <TextField
         label={t("places.saved.label")}
         placeholder={t("places.saved.labelPlaceholder")}

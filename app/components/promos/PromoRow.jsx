@@ -7,7 +7,7 @@ import { ListRow } from "../ui";
 import PromoPicker from "./PromoPicker";
 
 /** Shows the promo of the quote `option` and opens the picker. `onChange` receives a code, or null for none. */
-const PromoRow = ({ service, promoCode, option, onChange, hasDivider }) => {
+const PromoRow = ({ service, promoCode, option, onChange }) => {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
@@ -40,7 +40,6 @@ const PromoRow = ({ service, promoCode, option, onChange, hasDivider }) => {
         icon="pricetag"
         tone="success"
         title={promoCode || t("promos.choose")}
-        hasDivider={hasDivider}
         onPress={() => setIsPickerVisible(true)}
         {...describePromo()}
       />

@@ -1,12 +1,11 @@
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useEmergencyContactForm } from "../../hooks/safety/useEmergencyContact";
-import { confirmAction } from "../../stores/dialogStore";
+import { MAX_NAME_LENGTH } from "../../constants/names";
+import { useEmergencyContactForm } from "../../hooks/safety/useEmergencyContactForm";
+import { confirmDeletion } from "../../stores/dialogStore";
 import { showToast } from "../../stores/toastStore";
 import { Button, ModalSheet, Notice, PhoneField, Text, TextField } from "../ui";
-
-const MAX_NAME_LENGTH = 80;
 
 const EmergencyContactSheet = ({ contact, onClose }) => {
   const { t } = useTranslation();
@@ -22,11 +21,9 @@ const EmergencyContactSheet = ({ contact, onClose }) => {
   });
 
   const handleRemovePress = async () => {
-    const isConfirmed = await confirmAction({
+    const isConfirmed = await confirmDeletion({
       title: t("safety.contact.removeTitle"),
       message: t("safety.contact.removeMessage", { name: contact.name }),
-      confirmTitle: t("common.delete"),
-      isDestructive: true,
     });
     if (isConfirmed) form.removeContact();
   };

@@ -3,14 +3,12 @@ import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../constants/theme";
 import { useBiometrics } from "../../hooks/security/useBiometrics";
-import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { useSingleMutation } from "../../hooks/useSingleMutation";
-import { Button, IconBox, Notice, Screen, Text } from "../ui";
+import { Button, ErrorNotice, IconBox, Notice, Screen, Text } from "../ui";
 
 /** The last step of profile setup. `pin` is the PIN that the user has just created. */
 const BiometricOffer = ({ pin, onDone }) => {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const enableMutation = useSingleMutation({
     mutationFn: useBiometrics().enableBiometrics,
     onSuccess: (isEnabled) => isEnabled && onDone(),
@@ -18,7 +16,7 @@ const BiometricOffer = ({ pin, onDone }) => {
 
   const footer = (
     <>
-      {enableMutation.error && <Notice tone="error" message={getErrorMessage(enableMutation.error)} />}
+      <ErrorNotice error={enableMutation.error} />
       {enableMutation.data === false && <Notice tone="warning" message={t("security.biometrics.notEnabled")} />}
       <Button
         title={t("security.offer.accept")}

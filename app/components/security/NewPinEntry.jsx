@@ -22,15 +22,26 @@ const NewPinEntry = ({ title, isCompact, onSubmit, onCancel }) => {
     setErrorMessage(message);
   };
 
-  const handleComplete = async (pin) => {
-    setErrorMessage(null);
-    if (!isConfirming) return isWeakPin(pin) ? restartEntry(t("errors.weak_pin")) : setFirstPin(pin);
-    if (pin !== firstPin) return restartEntry(t("auth.pin.mismatch"));
-    try {
-      return await onSubmit(pin);
-    } catch (error) {
-      return restartEntry(getErrorMessage(error));
+  const handleFirstPin = (pin) => {
+    if (isWeakPin(pin)) restartEntry(t("errors.weak_pin"));
+    else setFirstPin(pin);
+  };
+
+  const handleConfirmation = async (pin) => {
+    if (pin !== firstPin) {
+      restartEntry(t("auth.pin.mismatch"));
+      return;
     }
+    try {
+      await onSubmit(pin);
+    } catch (error) {
+      restartEntry(getErrorMessage(error));
+    }
+  };
+
+  const handleComplete = (pin) => {
+    setErrorMessage(null);
+    return isConfirming ? handleConfirmation(pin) : handleFirstPin(pin);
   };
 
   return (

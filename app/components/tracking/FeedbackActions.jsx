@@ -1,18 +1,16 @@
 import { useTranslation } from "react-i18next";
 
-import { useErrorMessage } from "../../hooks/useErrorMessage";
 import PaymentNotice from "../payments/PaymentNotice";
-import { Button, Notice } from "../ui";
+import { Button, ErrorNotice } from "../ui";
 
 /** `feedback` is the result of useFeedback. */
 const FeedbackActions = ({ order, feedback, onClose }) => {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const { ratingError, tipAmount } = feedback;
 
   return (
     <>
-      {ratingError && <Notice tone="error" message={getErrorMessage(ratingError)} />}
+      <ErrorNotice error={ratingError} />
       <PaymentNotice payment={feedback.tipPayment} />
       {order.canRate || order.canTip ? (
         <>

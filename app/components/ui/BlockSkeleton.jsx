@@ -1,20 +1,16 @@
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { radii, spacing } from "../../constants/theme";
 import Skeleton from "./Skeleton";
+import SkeletonGroup from "./SkeletonGroup";
 
-const BlockSkeleton = ({ blockHeights }) => {
-  const { t } = useTranslation();
-
-  return (
-    <View accessible role="progressbar" aria-label={t("common.loading")} style={styles.blocks}>
-      {blockHeights.map((height, index) => (
-        <Skeleton key={index} height={height} radius={radii.xl} />
-      ))}
-    </View>
-  );
-};
+const BlockSkeleton = ({ blockHeights }) => (
+  <SkeletonGroup style={styles.blocks}>
+    {blockHeights.map((height, index) => (
+      <Skeleton key={index} height={height} radius={radii.xl} />
+    ))}
+  </SkeletonGroup>
+);
 
 const styles = StyleSheet.create({
   blocks: { gap: spacing.lg },

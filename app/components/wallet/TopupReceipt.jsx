@@ -1,9 +1,8 @@
 import { useTranslation } from "react-i18next";
 
+import { formatInGroups } from "../../utils/customerNumbers";
 import { formatDateTime } from "../../utils/dates";
 import { ReceiptCard } from "../ui";
-
-const groupDigits = (code) => code.replace(/(.{4})(?=.)/g, "$1 ");
 
 /** `state` is pending, success, failed or expired. Only a pending top-up shows its payment code. */
 const TopupReceipt = ({ topup, state, children }) => {
@@ -14,7 +13,7 @@ const TopupReceipt = ({ topup, state, children }) => {
 
   const code = {
     label: t(`wallet.methods.${topup.method}.codeLabel`, { channel: channelName }),
-    value: groupDigits(paymentCode),
+    value: formatInGroups(paymentCode),
     copyText: paymentCode,
     copyTitle: t(`wallet.methods.${topup.method}.copy`),
   };

@@ -1,19 +1,11 @@
-import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { useQueryClient } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { createTicket, getSupportSubject } from "../../api/generated/operations";
+import { createTicket } from "../../api/generated/operations";
 import { triggerHaptic } from "../../utils/haptics";
 import { useIdempotentMutation } from "../useIdempotentMutation";
-import { cacheTicket, SUPPORT_KEY } from "./ticketCache";
-
-export const useSupportSubject = (subjectId) =>
-  useQuery({
-    queryKey: [...SUPPORT_KEY, "subject", subjectId],
-    queryFn: ({ signal }) => getSupportSubject({ subjectId, signal }),
-    enabled: Boolean(subjectId),
-    meta: { persist: false },
-  });
+import { cacheTicket } from "./ticketCache";
 
 /** A new report. Field errors appear after the first `sendReport()`, and `ticketId` is set once the server has it. */
 export const useProblemForm = (subjectId) => {

@@ -1,13 +1,7 @@
-import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { getTransferLimits } from "../../api/generated/operations";
 import { parseAmount } from "../../utils/money";
-import { WALLET_KEY } from "../wallet/useWallet";
-
-export const useTransferLimits = () =>
-  useQuery({ queryKey: [...WALLET_KEY, "transferLimits"], queryFn: getTransferLimits }).data;
 
 // Without `limits` only the server checks them.
 const getErrorKey = (amount, { minAmount, maxAmount, remainingAmount } = {}) => {

@@ -5,7 +5,8 @@ import { createQrInquiry } from "../../api/generated/operations";
 import { parseAmount } from "../../utils/money";
 import { useErrorMessage } from "../useErrorMessage";
 import { useSingleMutation } from "../useSingleMutation";
-import { useAmountInput, useTransferLimits } from "./useAmountInput";
+import { useAmountInput } from "./useAmountInput";
+import { useTransferLimits } from "./useTransferLimits";
 
 /** The payer's amount and tip for `code`. `onPriced` receives the inquiry with the server's fee and total. */
 export const useQrAmountForm = ({ code, onPriced }) => {

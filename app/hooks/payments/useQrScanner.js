@@ -1,4 +1,3 @@
-import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useRef, useState } from "react";
 
 import { CLIENT_ERROR_CODES } from "../../api/ApiError";
@@ -7,23 +6,6 @@ import { triggerHaptic } from "../../utils/haptics";
 import { useIsOffline } from "../useIsOffline";
 import { useServices } from "../useServices";
 import { useSingleMutation } from "../useSingleMutation";
-
-const PERMISSION_KEY = ["cameraPermission"];
-
-/** Refetched on each return to the foreground, because the user may have changed it in the system settings. */
-export const useCameraPermission = () => {
-  const { camera } = useServices();
-  const queryClient = useQueryClient();
-  const { data: status } = useQuery({
-    queryKey: PERMISSION_KEY,
-    queryFn: camera.getPermission,
-    meta: { persist: false },
-  });
-
-  const requestPermission = async () => queryClient.setQueryData(PERMISSION_KEY, await camera.requestPermission());
-
-  return { status, requestPermission };
-};
 
 /** `onPayable({ payload, inquiry })` receives a code that Serba can pay. Any other code sets `error`. */
 export const useQrScanner = ({ onPayable }) => {
@@ -44,9 +26,12 @@ export const useQrScanner = ({ onPayable }) => {
       setError(null);
     },
     onSuccess: (result, payload) => {
-      if (!result.isPayable) return reportError({ code: "qr_merchant_unknown", details: result });
-      triggerHaptic("selection");
-      return onPayable({ payload, inquiry: result });
+      if (result.isPayable) {
+        triggerHaptic("selection");
+        onPayable({ payload, inquiry: result });
+      } else {
+        reportError({ code: "qr_merchant_unknown", details: result });
+      }
     },
     onError: reportError,
   });

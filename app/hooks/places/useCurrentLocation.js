@@ -9,7 +9,7 @@ import { usePlaceAt } from "./usePlaceAt";
  * Provides the device's position as `location` (`{text, lat, lng}`), and asks for the permission if it was never
  * asked. `location` stays undefined if the position or its address cannot be found; the user then chooses one.
  */
-export const useCurrentLocation = ({ isEnabled = true } = {}) => {
+export const useCurrentLocation = ({ isEnabled }) => {
   const { status, requestPermission } = useLocationPermission();
   const { position, isLoading: isLoadingPosition } = useCurrentPosition();
   const placeQuery = usePlaceAt(isEnabled ? position : undefined);
@@ -23,7 +23,6 @@ export const useCurrentLocation = ({ isEnabled = true } = {}) => {
 
   return {
     location: useMemo(() => place && toLocation(place), [place]),
-    position,
     isLoading: isEnabled && (isLoadingPosition || placeQuery.isLoading),
     isDenied: status === "denied",
   };

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import BillForm from "../../components/bills/BillForm";
 import { getCategoryName } from "../../components/bills/describeBill";
-import { BlockSkeleton, QueryView, Screen } from "../../components/ui";
+import { BlockSkeleton, PlaceholderScreen } from "../../components/ui";
 import { useBillProviders } from "../../hooks/bills/useBillCatalogue";
 
 const BillFormScreen = ({ route }) => {
@@ -14,9 +14,11 @@ const BillFormScreen = ({ route }) => {
     return <BillForm key={category} category={category} providers={providersQuery.data} initialAccount={account} />;
   }
   return (
-    <Screen isScrollable title={getCategoryName(t, category)}>
-      <QueryView query={providersQuery} skeleton={<BlockSkeleton blockHeights={[44, 96]} />} />
-    </Screen>
+    <PlaceholderScreen
+      title={getCategoryName(t, category)}
+      query={providersQuery}
+      skeleton={<BlockSkeleton blockHeights={[44, 96]} />}
+    />
   );
 };
 

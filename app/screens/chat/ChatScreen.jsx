@@ -3,8 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import MessageComposer from "../../components/chat/MessageComposer";
 import MessageList, { MessageSkeleton } from "../../components/chat/MessageList";
-import OrderPlaceholder from "../../components/orders/OrderPlaceholder";
-import { Notice, Screen, Text } from "../../components/ui";
+import { Notice, PlaceholderScreen, Screen, Text } from "../../components/ui";
 import { colors, spacing } from "../../constants/theme";
 import { useMarkMessagesRead } from "../../hooks/chat/useMarkMessagesRead";
 import { useOutbox } from "../../hooks/chat/useOutbox";
@@ -24,7 +23,7 @@ const ChatScreen = ({ route }) => {
   useMarkMessagesRead(orderId);
 
   const order = orderQuery.data;
-  if (!order) return <OrderPlaceholder title={t("chat.title")} query={orderQuery} skeleton={<MessageSkeleton />} />;
+  if (!order) return <PlaceholderScreen title={t("chat.title")} query={orderQuery} skeleton={<MessageSkeleton />} />;
 
   const isOpen = hasActiveJob(order);
   const { name = t("chat.driver"), details } = describeOtherParty(order);

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { POSTER_ASPECT_RATIO } from "../../components/dramas/Poster";
 import TitleCard from "../../components/dramas/TitleCard";
 import TitleHighlights from "../../components/dramas/TitleHighlights";
-import { EmptyState, QueryList, Screen, Skeleton } from "../../components/ui";
+import { EmptyState, QueryList, Screen, Skeleton, SkeletonGroup } from "../../components/ui";
 import { radii, spacing } from "../../constants/theme";
 import { useTitleHighlights, useTitles } from "../../hooks/dramas/useTitles";
 
@@ -22,11 +22,11 @@ const DramasScreen = () => {
   const refetchCatalogue = () => Promise.all([titlesQuery.refetch(), highlightsQuery.refetch()]);
 
   const skeleton = (
-    <View accessible role="progressbar" aria-label={t("common.loading")} style={styles.skeleton}>
+    <SkeletonGroup style={styles.skeleton}>
       {Array.from({ length: SKELETON_POSTER_COUNT }, (_, index) => (
         <Skeleton key={index} width={cardWidth} height={cardWidth / POSTER_ASPECT_RATIO} radius={radii.md} />
       ))}
-    </View>
+    </SkeletonGroup>
   );
 
   return (

@@ -4,7 +4,7 @@ import DriverIntro from "../../components/driver/DriverIntro";
 import DriverStandby from "../../components/driver/DriverStandby";
 import ActiveJob from "../../components/driver/job/ActiveJob";
 import MapScreenSkeleton from "../../components/map/MapScreenSkeleton";
-import { BlockSkeleton, QueryView, Screen } from "../../components/ui";
+import { BlockSkeleton, PlaceholderScreen } from "../../components/ui";
 import { useCurrentUser } from "../../hooks/auth/useCurrentUser";
 import { useDriver } from "../../hooks/driver/useDriver";
 
@@ -19,9 +19,11 @@ const DriverModeScreen = () => {
   if (!driver && !query.isError && user?.isDriver) return <MapScreenSkeleton leading="menu" />;
   if (!driver) {
     return (
-      <Screen isScrollable title={t("common.drawer.DriverMode")}>
-        <QueryView query={query} skeleton={<BlockSkeleton blockHeights={INTRO_SKELETON_HEIGHTS} />} />
-      </Screen>
+      <PlaceholderScreen
+        title={t("common.drawer.DriverMode")}
+        query={query}
+        skeleton={<BlockSkeleton blockHeights={INTRO_SKELETON_HEIGHTS} />}
+      />
     );
   }
   if (driver.vehicles.length === 0) return <DriverIntro />;

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import RegistrationForm from "../../components/driver/registration/RegistrationForm";
-import { QueryView, Screen } from "../../components/ui";
+import { PlaceholderScreen } from "../../components/ui";
 import { useDriver } from "../../hooks/driver/useDriver";
 
 /** The optional route parameter `vehicle` selects the rejected registration to correct. */
@@ -11,11 +11,7 @@ const DriverRegistrationScreen = ({ route }) => {
 
   if (query.data) return <RegistrationForm registrations={query.data.vehicles} vehicle={route.params?.vehicle} />;
 
-  return (
-    <Screen isScrollable title={t("driver.registration.title")}>
-      <QueryView query={query} />
-    </Screen>
-  );
+  return <PlaceholderScreen title={t("driver.registration.title")} query={query} />;
 };
 
 export default DriverRegistrationScreen;

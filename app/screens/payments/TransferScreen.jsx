@@ -6,9 +6,10 @@ import RecipientStep from "../../components/payments/RecipientStep";
 import ReviewStep from "../../components/payments/ReviewStep";
 import { AmountField, TextField } from "../../components/ui";
 import { TRANSFER_FLOW } from "../../hooks/payments/paymentFlows";
-import { useAmountInput, useTransferLimits } from "../../hooks/payments/useAmountInput";
+import { useAmountInput } from "../../hooks/payments/useAmountInput";
 import { usePaymentFlow } from "../../hooks/payments/usePaymentFlow";
 import { useRecipientForm } from "../../hooks/payments/useRecipientForm";
+import { useTransferLimits } from "../../hooks/payments/useTransferLimits";
 import { formatPhoneNumber } from "../../utils/phone";
 
 const PRESET_AMOUNTS = [20_000, 50_000, 100_000];

@@ -6,9 +6,10 @@ import BankAccountStep from "../../components/payments/BankAccountStep";
 import ReviewStep from "../../components/payments/ReviewStep";
 import { AmountField, Notice } from "../../components/ui";
 import { WITHDRAWAL_FLOW } from "../../hooks/payments/paymentFlows";
-import { useAmountInput, useTransferLimits } from "../../hooks/payments/useAmountInput";
+import { useAmountInput } from "../../hooks/payments/useAmountInput";
 import { useBankAccountForm } from "../../hooks/payments/useBankAccountForm";
 import { usePaymentFlow } from "../../hooks/payments/usePaymentFlow";
+import { useTransferLimits } from "../../hooks/payments/useTransferLimits";
 import { useWallet } from "../../hooks/wallet/useWallet";
 
 const ROUND_AMOUNTS = [50_000, 100_000];

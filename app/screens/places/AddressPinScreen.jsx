@@ -4,12 +4,11 @@ import { StyleSheet, View } from "react-native";
 
 import Map from "../../components/map/Map";
 import PlaceRow from "../../components/places/PlaceRow";
-import { Button, ListSkeleton, Notice, Screen } from "../../components/ui";
+import { Button, ErrorNotice, ListSkeleton, Screen } from "../../components/ui";
 import { spacing } from "../../constants/theme";
 import { useTileSource } from "../../hooks/map/useTileSource";
 import { useLocateUser } from "../../hooks/places/useLocateUser";
 import { usePlaceAt } from "../../hooks/places/usePlaceAt";
-import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { resolveAddressRequest } from "../../stores/addressRequestStore";
 import { useRecentPlacesStore } from "../../stores/recentPlacesStore";
 import { toLocation } from "../../utils/places";
@@ -18,9 +17,8 @@ import { toLocation } from "../../utils/places";
 const CLOSED_SCREEN_COUNT = 2;
 
 const PinAddress = ({ placeQuery }) => {
-  const getErrorMessage = useErrorMessage();
   if (placeQuery.data) return <PlaceRow place={placeQuery.data} tone="brand" value={undefined} hasDivider={false} />;
-  if (placeQuery.error) return <Notice tone="error" message={getErrorMessage(placeQuery.error)} />;
+  if (placeQuery.error) return <ErrorNotice error={placeQuery.error} />;
   return <ListSkeleton rowCount={1} />;
 };
 

@@ -5,8 +5,9 @@ import MonthPager from "../../components/spending/MonthPager";
 import SpendingBreakdown from "../../components/spending/SpendingBreakdown";
 import { BlockSkeleton, EmptyState, QueryView, Screen } from "../../components/ui";
 import { useSpendingSummary } from "../../hooks/wallet/useSpendingSummary";
+import { navigateToDrawer } from "../../navigation/navigationRef";
 
-const SpendingScreen = ({ navigation }) => {
+const SpendingScreen = () => {
   const { t } = useTranslation();
   const [month, setMonth] = useState();
   const spendingQuery = useSpendingSummary(month);
@@ -24,7 +25,7 @@ const SpendingScreen = ({ navigation }) => {
               title={t("spending.none")}
               message={t("spending.emptyMessage")}
               actionTitle={t("spending.seePromos")}
-              onActionPress={() => navigation.popTo("Main", { screen: "Promos" })}
+              onActionPress={() => navigateToDrawer("Promos")}
             />
           )
         }

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { formatDateTime } from "../../../utils/dates";
 import { formatRupiah, formatSignedRupiah } from "../../../utils/money";
-import { formatDistance } from "../../../utils/units";
+import { formatFareLabel } from "../../../utils/orders";
 import OrderStops from "../../orders/OrderStops";
 import { Card, DetailRow, Divider, ModalSheet, Text } from "../../ui";
 import WalletChangeRows from "./WalletChangeRows";
@@ -11,14 +11,13 @@ import WalletChangeRows from "./WalletChangeRows";
 const JobEarningSheet = ({ job, onClose }) => {
   const { t } = useTranslation();
   const title = `${t(`driver.services.${job.kind}`)} · ${t(`driver.paymentMethods.${job.paymentMethod}`)}`;
-  const fareLabel = t("orders.detail.fare", { context: job.kind, distance: formatDistance(job.distanceKm) });
 
   return (
     <ModalSheet isVisible title={title} onClose={onClose}>
       <Text color="textSecondary">{formatDateTime(job.createdAt)}</Text>
       <OrderStops variant="filled" order={{ pickup: { text: job.pickupText }, dropoff: { text: job.dropoffText } }} />
       <View>
-        <DetailRow label={fareLabel} value={formatRupiah(job.fare)} />
+        <DetailRow label={formatFareLabel(job)} value={formatRupiah(job.fare)} />
         <DetailRow label={t("driver.earnings.commission")} value={formatSignedRupiah(-job.commission)} />
         <DetailRow label={t("orders.detail.tip")} value={formatRupiah(job.tip)} />
         <Divider />

@@ -2,11 +2,10 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useJobStatus } from "../../../hooks/driver/useJobActions";
-import { useErrorMessage } from "../../../hooks/useErrorMessage";
 import { useIsOffline } from "../../../hooks/useIsOffline";
 import { useRemainingSeconds } from "../../../hooks/useRemainingSeconds";
 import HandoverCodeSheet from "../../safety/HandoverCodeSheet";
-import { Button, Notice } from "../../ui";
+import { Button, ErrorNotice, Notice } from "../../ui";
 import DistanceOverrideSheet from "./DistanceOverrideSheet";
 
 // After a fast response, the second tap of a double tap would set the next status, which cannot be undone.
@@ -15,7 +14,6 @@ const MIN_TAP_INTERVAL_MS = 1_000;
 /** The one button that moves the job to its next status. It asks for a handover code, and far from the stop a reason. */
 const JobStatusButton = ({ order }) => {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
   const mutation = useJobStatus(order.id);
   const [override, setOverride] = useState(null);
@@ -41,7 +39,7 @@ const JobStatusButton = ({ order }) => {
     <>
       {isCodeLocked && <Notice tone="warning" icon="lock-closed" message={t("errors.handover_code_locked")} />}
       {error && !isOverriding && !isEnteringCode && !error.code.includes("handover_code") && (
-        <Notice tone="error" message={getErrorMessage(error)} />
+        <ErrorNotice error={error} />
       )}
       <Button
         title={t(`driver.job.actions.${nextStatus}`, { context: order.kind })}

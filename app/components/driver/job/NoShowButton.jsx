@@ -1,15 +1,13 @@
 import { useTranslation } from "react-i18next";
 
 import { useNoShowReport } from "../../../hooks/driver/useJobActions";
-import { useErrorMessage } from "../../../hooks/useErrorMessage";
 import { useRemainingSeconds } from "../../../hooks/useRemainingSeconds";
 import { confirmAction } from "../../../stores/dialogStore";
 import { formatCountdown } from "../../../utils/units";
-import { Button, Notice, Text } from "../../ui";
+import { Button, ErrorNotice, Text } from "../../ui";
 
 const NoShowButton = ({ order, allowedAtMs }) => {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const report = useNoShowReport(order.id);
   const remainingSeconds = useRemainingSeconds(allowedAtMs);
   const title = t("driver.noShow.action");
@@ -30,7 +28,7 @@ const NoShowButton = ({ order, allowedAtMs }) => {
   }
   return (
     <>
-      {report.error && <Notice tone="error" message={getErrorMessage(report.error)} />}
+      <ErrorNotice error={report.error} />
       <Button variant="secondary" title={title} isLoading={report.isPending} onPress={handlePress} />
     </>
   );

@@ -4,10 +4,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, radii, shadows, spacing } from "../../../constants/theme";
 import { useOfferAnswers } from "../../../hooks/driver/useOffer";
-import { useErrorMessage } from "../../../hooks/useErrorMessage";
 import { useDriverModeStore } from "../../../stores/driverModeStore";
 import { formatRupiah } from "../../../utils/money";
-import { AmountText, Button, CountdownRing, Notice, SlideInView, Text } from "../../ui";
+import { AmountText, Button, CountdownRing, ErrorNotice, SlideInView, Text } from "../../ui";
 import CashNotice from "../CashNotice";
 import OfferBadges from "./OfferBadges";
 import OfferStops from "./OfferStops";
@@ -17,7 +16,6 @@ const storeCardHeight = ({ nativeEvent }) =>
 
 const OfferCard = ({ offer, remainingSeconds }) => {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const insets = useSafeAreaInsets();
   const { acceptance, declineOpenOffer } = useOfferAnswers(offer.id);
 
@@ -42,7 +40,7 @@ const OfferCard = ({ offer, remainingSeconds }) => {
         <OfferStops offer={offer} />
         <CashNotice cashToAdvance={offer.cashToAdvance} cashToCollect={offer.cashToCollect} />
       </ScrollView>
-      {acceptance.error && <Notice tone="error" message={getErrorMessage(acceptance.error)} />}
+      <ErrorNotice error={acceptance.error} />
       <View style={styles.row}>
         <Button
           variant="secondary"

@@ -26,7 +26,7 @@ const VehicleFields = ({ form: { values, errors, setField }, vehicles }) => {
           <SelectableCard
             key={vehicle}
             isSelected={vehicle === values.vehicle}
-            onPress={() => setField("vehicle", vehicle)}
+            onSelect={() => setField("vehicle", vehicle)}
           >
             <Illustration name={vehicle} size={48} />
             <Text variant="subtitle">{t(`orders.services.${vehicle}`)}</Text>

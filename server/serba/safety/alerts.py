@@ -20,6 +20,8 @@ from serba.safety.models import EmergencyContact, SafetyAlert
 from serba.users.models import Language
 
 REPEAT_INTERVAL = timedelta(minutes=2)
+# As many as one order can cause. More take a series of orders, which would let a user flood any number with SMS.
+MAX_SMS_PER_HOUR = timedelta(hours=1) // REPEAT_INTERVAL
 ALERT_TEXTS = {
     Language.INDONESIAN: "DARURAT Serba: {name} ({phone}) butuh bantuan{plate}. Hubungi dia atau 112. {url}",
     Language.ENGLISH: "Serba EMERGENCY: {name} ({phone}) needs help{plate}. Call them or 112. {url}",
@@ -39,6 +41,15 @@ async def find_recent_alert(uow: UnitOfWork, order_id: UUID) -> SafetyAlert | No
 
 async def count_open_alerts(uow: UnitOfWork) -> int:
     return await uow.session.scalar(select(func.count()).where(SafetyAlert.resolved_at.is_(None))) or 0
+
+
+async def is_sms_limit_reached(uow: UnitOfWork, user_id: UUID) -> bool:
+    statement = select(func.count()).where(
+        SafetyAlert.user_id == user_id,
+        SafetyAlert.contact_phone.is_not(None),
+        SafetyAlert.created_at > uow.now - timedelta(hours=1),
+    )
+    return (await uow.session.scalars(statement)).one() >= MAX_SMS_PER_HOUR
 
 
 async def build_alert(uow: UnitOfWork, order: Order, position: Coordinates | None) -> SafetyAlert:
@@ -77,7 +88,7 @@ async def raise_alert(
 
     alert = await find_recent_alert(uow, order.id) or await build_alert(uow, order, position)
     contact = await find_contact(uow, customer_id)
-    if contact and alert.contact_phone is None:
+    if contact and alert.contact_phone is None and not await is_sms_limit_reached(uow, customer_id):
         alert.contact_name, alert.contact_phone = contact.name, contact.phone
         notify_contact(uow, order, contact)
     uow.session.add(alert)

@@ -100,3 +100,15 @@ async def test_erasure_removes_contact_alerts_and_unsent_sms(customer, ride, ope
 
     assert (await customer.get(CONTACT_PATH)).json() == {"contact": None}
     assert (await list_alerts(), await list_sms(CONTACT_PHONE)) == ([], [])
+
+
+async def test_alert_above_hourly_sms_limit_reaches_only_operators(customer, create_ride, list_sms, list_alerts):
+    await customer.put(CONTACT_PATH, CONTACT)
+
+    for _ in range(31):
+        order = await create_ride(customer)
+        await raise_alert(customer, order)
+        await customer.post(f"/orders/{order['id']}/cancel", {})
+
+    assert len(await list_sms(CONTACT_PHONE)) == 30
+    assert len(await list_alerts()) == 31

@@ -3,7 +3,7 @@ import * as Location from "expo-location";
 const MAX_POSITION_AGE_MS = 60_000;
 const MAX_POSITION_ERROR_METERS = 100;
 const POSITION_TIMEOUT_MS = 10_000;
-const WATCH_INTERVAL_MS = 5_000;
+const WATCH_INTERVAL_MS = 2_000;
 
 /** Converts an expo-location result. iOS reports a heading of -1 when it has none. */
 export const toPosition = ({ coords, timestamp }) => ({

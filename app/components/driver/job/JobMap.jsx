@@ -1,10 +1,10 @@
-import { useOrderRoute } from "../../../hooks/orders/useOrderRoute";
+import { useRemainingRoute } from "../../../hooks/driver/useRemainingRoute";
 import { OWN_POSITION_KEY } from "../../../stores/driverPositionStore";
 import { getJobMapContent } from "../../../utils/orders";
 import Map from "../../map/Map";
 
 const JobMap = ({ order }) => {
-  const { data: route } = useOrderRoute(order);
+  const route = useRemainingRoute(order);
   return <Map {...getJobMapContent(order, route)} driver={{ positionKey: OWN_POSITION_KEY, vehicle: order.vehicle }} />;
 };
 

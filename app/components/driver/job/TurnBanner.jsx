@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { colors, radii, shadows, spacing } from "../../../constants/theme";
-import { useOrderRoute } from "../../../hooks/orders/useOrderRoute";
+import { useRemainingRoute } from "../../../hooks/driver/useRemainingRoute";
 import { formatDuration } from "../../../utils/units";
 import { BoundedText, Icon, ListRow, ModalSheet, Text, Touchable } from "../../ui";
 import { describeRouteStep, formatMeters } from "./describeRouteStep";
@@ -28,7 +28,7 @@ const RouteStepsSheet = ({ route, onClose }) => {
 /** The next turn on the way to the stop. It opens the list of all steps. */
 const TurnBanner = ({ order }) => {
   const { t } = useTranslation();
-  const { data: route } = useOrderRoute(order);
+  const route = useRemainingRoute(order);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   // The first step is the departure, and its distance leads to the second step's maneuver.
   const [departure, nextStep] = route?.steps ?? [];

@@ -106,7 +106,19 @@ test("an offer that was missed appears after a reconnect", async () => {
   expect(await screen.findByTestId("offer-card")).toBeOnTheScreen();
 });
 
-test("an offer in the background shows one notification", async () => {
+test("an offer in the background adds no local notification to the server's push", async () => {
+  fakeApi.on("registerPushToken");
+  const { services } = await renderOnlineDriver();
+  await waitFor(() => expect(fakeApi.getRequests("registerPushToken")).not.toEqual([]));
+  await setAppState("background");
+
+  await emitOffer();
+
+  expect(services.push.localNotifications).toEqual([]);
+});
+
+test("an offer in the background shows one local notification when push is not registered", async () => {
+  fakeApi.on("registerPushToken", networkError());
   const { services } = await renderOnlineDriver();
   await setAppState("background");
 

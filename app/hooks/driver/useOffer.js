@@ -6,6 +6,7 @@ import { AccessibilityInfo, AppState, Keyboard } from "react-native";
 import { isRefusal } from "../../api/ApiError";
 import { acceptOffer, declineOffer, getOffer } from "../../api/generated/operations";
 import { showToast } from "../../stores/toastStore";
+import { isPushRegistered } from "../notifications/usePushRegistration";
 import { useErrorMessage } from "../useErrorMessage";
 import { useServices } from "../useServices";
 import { useSingleMutation } from "../useSingleMutation";
@@ -23,9 +24,13 @@ export const useOffer = (driver) => {
   return (isAvailable && data) || null;
 };
 
-/** Announces an offer once: aloud for screen readers, and as a notification while the app is in the background. */
+/**
+ * Announces an offer once to screen readers. In the background the server's push rings, so a local notification is
+ * shown only on a device without a registered push token.
+ */
 export const useOfferAnnouncement = ({ id, fare, pickup }) => {
   const { t } = useTranslation();
+  const queryClient = useQueryClient();
   const { push } = useServices();
   const title = t("driver.offer.title", { fare });
   const body = t("driver.offer.notification", { pickup: pickup.text });
@@ -33,10 +38,10 @@ export const useOfferAnnouncement = ({ id, fare, pickup }) => {
   useEffect(() => {
     Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(`${title}. ${body}`);
-    if (AppState.currentState !== "active") {
+    if (AppState.currentState !== "active" && !isPushRegistered(queryClient)) {
       push.showLocalNotification({ title, body, channel: "offers", screen: "DriverMode" });
     }
-  }, [id, title, body, push]);
+  }, [id, title, body, push, queryClient]);
 };
 
 /** `acceptance` is a mutation. After a lost response it can be repeated, and the job is looked up meanwhile. */

@@ -5,6 +5,9 @@ import { usePreferencesStore } from "../../stores/preferencesStore";
 import { useServices } from "../useServices";
 
 const PERMISSION_KEY = ["pushPermission"];
+const REGISTRATION_KEY = ["pushRegistration"];
+
+export const isPushRegistered = (queryClient) => queryClient.getQueryData(REGISTRATION_KEY) === true;
 
 /** "granted", "denied" or "undetermined". It asks on first use, and is read again on each return to the foreground. */
 export const usePushPermission = () => {
@@ -39,7 +42,7 @@ export const usePushRegistration = () => {
   };
 
   useQuery({
-    queryKey: ["pushRegistration"],
+    queryKey: REGISTRATION_KEY,
     queryFn: registerDevice,
     enabled: permission === "granted",
     meta: { persist: false },

@@ -65,10 +65,10 @@ describe.each([tileDriver, nativeDriver])("$name", ({ renderer, getMarkerPoint, 
   });
 
   test("fits the markers between the top margin and the sheet", async () => {
-    await renderMap({ markers: MARKERS }, { sheetHeight: 900 });
+    await renderMap({ markers: MARKERS }, { sheetHeight: 1_000 });
 
     expect(getMarkerPoint("Pickup point").y).toBeCloseTo(48, 0);
-    expect(getMarkerPoint("Drop-off point").y).toBeCloseTo(VIEWPORT.height - 900 - 28, 0);
+    expect(getMarkerPoint("Drop-off point").y).toBeCloseTo(VIEWPORT.height - 1_000 - 28, 0);
   });
 
   test("a pan moves the markers with the map", async () => {

@@ -7,6 +7,9 @@ export const MAX_ZOOM = 18;
 export const CAMERA_ANIMATION_MS = 450;
 const MAX_FIT_ZOOM = 16;
 const MIN_FIT_SIZE_DP = 40;
+// Labels are part of the tiles, so they are legible and sharp only between these scales of a tile.
+const MIN_TILE_SCALE = 0.85;
+const MAX_TILE_SCALE = 1.3;
 
 export const clampValue = (value, min, max) => {
   "worklet";
@@ -16,6 +19,12 @@ export const clampValue = (value, min, max) => {
 export const getWorldSize = (zoom) => {
   "worklet";
   return TILE_SIZE_DP * 2 ** zoom;
+};
+
+/** Returns the highest whole zoom level whose tiles are drawn at MIN_TILE_SCALE or more at `zoom`. */
+export const getLegibleTileZoom = (zoom) => {
+  "worklet";
+  return Math.floor(zoom - Math.log2(MIN_TILE_SCALE));
 };
 
 export const projectLocation = ({ lat, lng }) => ({
@@ -69,7 +78,7 @@ const getPaddedCenter = (viewport, { top, right, bottom, left }) => ({
   y: (top + viewport.height - bottom) / 2,
 });
 
-/** Returns the closest camera that shows every one of `locations` inside `padding`. */
+/** Returns the closest camera with sharp tiles that shows every one of `locations` inside `padding`. */
 export const fitCamera = ({ locations, viewport, padding }) => {
   const points = locations.map(projectLocation);
   const xValues = points.map(({ x }) => x);
@@ -79,11 +88,12 @@ export const fitCamera = ({ locations, viewport, padding }) => {
   const width = Math.max(viewport.width - padding.left - padding.right, MIN_FIT_SIZE_DP);
   const height = Math.max(viewport.height - padding.top - padding.bottom, MIN_FIT_SIZE_DP);
   const worldSize = Math.min(width / (maxX - minX), height / (maxY - minY));
+  const zoom = clampValue(Math.log2(worldSize / TILE_SIZE_DP), MIN_ZOOM, MAX_FIT_ZOOM);
 
   return alignCamera({
     worldPoint: { x: (minX + maxX) / 2, y: (minY + maxY) / 2 },
     screenPoint: getPaddedCenter(viewport, padding),
-    zoom: clampValue(Math.log2(worldSize / TILE_SIZE_DP), MIN_ZOOM, MAX_FIT_ZOOM),
+    zoom: Math.min(zoom, getLegibleTileZoom(zoom) + Math.log2(MAX_TILE_SCALE)),
     viewport,
   });
 };

@@ -1,11 +1,10 @@
-import { clampValue, toWorldPoint } from "../camera";
+import { clampValue, getLegibleTileZoom, toWorldPoint } from "../camera";
 
 const PREFETCH_MARGIN_DP = 64;
 
-/** Returns the tile zoom level whose resolution is closest to the camera's. */
 export const getTileZoom = (camera, tileSource) => {
   "worklet";
-  return clampValue(Math.round(camera.zoom), tileSource.minZoom, tileSource.maxZoom);
+  return clampValue(getLegibleTileZoom(camera.zoom), tileSource.minZoom, tileSource.maxZoom);
 };
 
 /** Returns the inclusive range of tile indexes at `zoom` that lie both in the viewport and in `worldBounds`. */

@@ -29,9 +29,9 @@ class Font:
         return load_font(self).getlength(text)
 
 
-STREET_FONT = Font("Poppins-Medium.ttf", 9.5)
-PLACE_FONT = Font("Poppins-Medium.ttf", 10)
-AREA_FONT = Font("Poppins-Medium.ttf", 9)
+STREET_FONT = Font("Poppins-Medium.ttf", 10.5)
+PLACE_FONT = Font("Poppins-Medium.ttf", 11)
+AREA_FONT = Font("Poppins-Medium.ttf", 10)
 ICON_FONT = Font("Ionicons.ttf", 10)
 
 

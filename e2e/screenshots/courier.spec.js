@@ -25,6 +25,9 @@ test("estimate, errors and total", async ({ page, t, createUser, openApp, captur
 
   await page.getByLabel(t("courier.recipientName")).fill("Dewi Lestari");
   await page.getByLabel(t("courier.recipientPhone")).fill("0813-1122-3344");
+  await page.getByRole("switch", { name: t("safety.code.title_courier") }).click();
+  await capture("handover-code");
+
   await page.getByText(t("checkout.total"), { exact: true }).scrollIntoViewIfNeeded();
   await capture("total");
 });

@@ -71,7 +71,7 @@ test("insufficient balance", async ({ page, t, createUser, openApp, capture }) =
 
 test("note and unknown outcome", async ({ page, t, createUser, openApp, capture }) => {
   await openApp(await createUser({ balance: 50_000 }), { route: "RideBooking", params: TRIP });
-  await page.getByRole("button", { name: t("ride.addNote") }).click();
+  await page.getByRole("button", { name: t("ride.addNote") }).dispatchEvent("click");
   await page.getByLabel(t("places.note.label")).fill("Pintu selatan, jaket biru");
   await captureMap(page, capture, "note");
 

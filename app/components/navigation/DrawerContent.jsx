@@ -3,11 +3,10 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { spacing } from "../../constants/theme";
-import { useCurrentUser } from "../../hooks/auth/useCurrentUser";
 import { useConfirmSignOut } from "../../hooks/useConfirmSignOut";
-import { formatPhoneNumber } from "../../utils/phone";
-import { Avatar, Divider, ListRow, SectionHeader } from "../ui";
+import { Divider, SectionHeader } from "../ui";
 import DrawerItem from "./DrawerItem";
+import DrawerProfile from "./DrawerProfile";
 import LanguageSwitch from "./LanguageSwitch";
 
 const PAGES = [
@@ -22,7 +21,6 @@ const PAGES = [
 const DrawerContent = ({ state, navigation }) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { data: user } = useCurrentUser();
   const confirmSignOut = useConfirmSignOut();
   const currentPageName = state.routes[state.index].name;
 
@@ -38,14 +36,7 @@ const DrawerContent = ({ state, navigation }) => {
         { paddingTop: insets.top + spacing.sm, paddingBottom: insets.bottom + spacing.sm },
       ]}
     >
-      <ListRow
-        leading={<Avatar name={user?.name} size={52} />}
-        title={user?.name ?? t("common.drawer.viewProfile")}
-        subtitle={user && formatPhoneNumber(user.phone)}
-        accessibilityHint={t("common.drawer.viewProfile")}
-        onPress={() => openPage("Account")}
-        style={styles.profile}
-      />
+      <DrawerProfile onPress={() => openPage("Account")} />
       <Divider />
       <View style={styles.pages}>
         {PAGES.map(({ name, icon }) => (
@@ -70,7 +61,6 @@ const DrawerContent = ({ state, navigation }) => {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.md },
-  profile: { paddingHorizontal: spacing.xs },
   pages: { flexGrow: 1 },
   language: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
 });

@@ -21,10 +21,10 @@ const RideOptions = ({ booking }) => {
       {hasEstimates && (
         <VehicleOptions options={quoteQuery.options} selectedVehicle={booking.vehicle} onSelect={booking.setVehicle} />
       )}
-      {option?.hasToll && <Notice tone="warning" icon="information-circle" message={t("ride.tollNotice")} />}
       <View>
         <PaymentRow checkout={checkout} />
         <PromoRow service="ride" promoCode={booking.promoCode} option={option} onChange={booking.setPromoCode} />
+        {option?.hasToll && <Notice tone="warning" icon="information-circle" message={t("ride.tollNotice")} />}
         <DriverNoteButton note={booking.pickupNote} onChange={booking.setPickupNote} />
       </View>
     </>

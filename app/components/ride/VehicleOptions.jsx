@@ -8,19 +8,20 @@ import SelectableCard from "../checkout/SelectableCard";
 import { BoundedText, Illustration, Skeleton } from "../ui";
 
 const VEHICLES = ["motorcycle", "car"];
-// Below this window height the cards leave out their pictures, to make room for the map and the payment method.
+// Below this window height the cards omit the picture and the undiscounted fare, to make room
+// for the map and the payment method.
 const MIN_ILLUSTRATED_HEIGHT = 640;
 
-const Estimate = ({ option }) => (
+const Estimate = ({ option, isCompact }) => (
   <>
-    <BoundedText variant="caption" color="textSecondary">
+    <BoundedText variant="caption" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
       {formatDistance(option.distanceKm)} · {formatDuration(option.durationSeconds)}
     </BoundedText>
-    <View style={styles.prices}>
+    <View style={styles.line}>
       <BoundedText variant="subtitle" weight="bold">
         {formatRupiah(option.total)}
       </BoundedText>
-      {option.discount > 0 && (
+      {option.discount > 0 && !isCompact && (
         <BoundedText aria-hidden variant="caption" color="textSecondary" style={styles.originalFare}>
           {formatRupiah(option.fare)}
         </BoundedText>
@@ -54,19 +55,17 @@ const VehicleOptions = ({ options, selectedVehicle, onSelect }) => {
             onSelect={() => onSelect(vehicle)}
           >
             {!isCompact && <Illustration name={vehicle} size={52} style={styles.illustration} />}
-            <BoundedText
-              variant={isCompact ? "bodyStrong" : "subtitle"}
-              numberOfLines={1}
-              style={isCompact && styles.compactTitle}
-            >
-              {t(`ride.vehicles.${vehicle}`)}
-            </BoundedText>
-            {option && <Estimate option={option} />}
-            {option?.hasToll && (
-              <BoundedText variant="caption" weight="medium" color="pending">
-                {t("ride.plusTolls")}
+            <View style={[styles.line, isCompact && styles.compactTitle]}>
+              <BoundedText variant={isCompact ? "bodyStrong" : "subtitle"} numberOfLines={1}>
+                {t(`ride.vehicles.${vehicle}`)}
               </BoundedText>
-            )}
+              {option?.hasToll && (
+                <BoundedText variant="caption" weight="medium" color="pending">
+                  {t("ride.plusTolls")}
+                </BoundedText>
+              )}
+            </View>
+            {option && <Estimate option={option} isCompact={isCompact} />}
             {!options && <EstimateSkeleton />}
             {isUnavailable && (
               <BoundedText variant="caption" color="textSecondary">
@@ -84,7 +83,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: spacing.md },
   illustration: { marginTop: -spacing.sm, marginBottom: spacing.xs },
   compactTitle: { marginRight: spacing.xl },
-  prices: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: spacing.xs },
+  line: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: spacing.xs },
   originalFare: { textDecorationLine: "line-through" },
   skeleton: { height: 42, justifyContent: "space-evenly" },
 });

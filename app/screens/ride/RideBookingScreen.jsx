@@ -23,7 +23,9 @@ const RideBookingScreen = ({ route }) => {
       updatedAt={walletQuery.dataUpdatedAt}
       header={<RouteStopsCard stops={stops} service="ride" />}
       footer={
-        <OrderButton checkout={checkout} title={t(`ride.confirm.${booking.vehicle}`)} onPress={booking.confirmRide} />
+        stops.dropoff && (
+          <OrderButton checkout={checkout} title={t(`ride.confirm.${booking.vehicle}`)} onPress={booking.confirmRide} />
+        )
       }
     >
       {stops.dropoff ? (

@@ -4,6 +4,8 @@ import { formatPhoneNumber, parsePhoneNumber } from "./phone";
 const SEPARATOR_PATTERN = /[\s.\-\u200b-\u2015\u202a-\u202e\u2066-\u2069]/g;
 const PHONE_PREFIX_LENGTH = 4;
 
+export const NO_BREAK_SPACE = "\u00A0";
+
 /** Returns the digits of a number that fits a provider's `numberFormat`, or null. A phone number starts with 08. */
 export const parseCustomerNumber = (text, { type, minLength, maxLength }) => {
   if (type === "phone") return parsePhoneNumber(text)?.replace("+62", "0") ?? null;
@@ -22,5 +24,5 @@ export const formatInGroups = (code, separator = " ") => code.replace(/(.{4})(?=
 
 export const formatCustomerNumber = ({ provider, customerNumber, secondaryId }) => {
   if (provider.numberFormat.type === "phone") return formatPhoneNumber(customerNumber);
-  return secondaryId ? `${customerNumber} (${secondaryId})` : formatInGroups(customerNumber);
+  return secondaryId ? `${customerNumber} (${secondaryId})` : formatInGroups(customerNumber, NO_BREAK_SPACE);
 };

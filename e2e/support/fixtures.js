@@ -13,6 +13,8 @@ import { deactivateUsers, LONG_NAME, registerUser } from "./users";
 
 const SCREENSHOT_DIRECTORY = path.join(__dirname, "../../screenshots");
 const EXTREME_FONT_SCALE = 1.3;
+// The browser draws a ring around the first control of a modal, which a phone does not.
+const HIDDEN_FOCUS_RING = ":focus-visible { outline: none }";
 
 const checkPage = async (page, errors) => {
   if (!page.isClosed()) {
@@ -87,7 +89,11 @@ export const test = base.extend({
     await use(async (name, targetPage = page) => {
       await waitForRender(targetPage);
       await expectNamedControls(targetPage);
-      await targetPage.screenshot({ path: path.join(directory, `${name}.png`), animations: "disabled" });
+      await targetPage.screenshot({
+        path: path.join(directory, `${name}.png`),
+        animations: "disabled",
+        style: HIDDEN_FOCUS_RING,
+      });
       capturedDirectories.add(directory);
     });
   },

@@ -13,6 +13,10 @@ const BillFields = ({ form, providers, lookupError, numberInputRef, onChange, on
   const { fields, provider, isProviderAutomatic, numberFormat } = form;
   const isPhone = numberFormat.type === "phone";
   const providerOptions = providers.map((option) => ({ value: option.code, label: getProviderName(t, option) }));
+  // Like a logo, the badge keeps its size: at a large font scale it would cover the last digits.
+  const operatorBadge = isProviderAutomatic && provider && (
+    <Badge tone="brand" label={provider.name} allowFontScaling={false} style={styles.operator} />
+  );
 
   return (
     <>
@@ -36,7 +40,7 @@ const BillFields = ({ form, providers, lookupError, numberInputRef, onChange, on
         autoComplete={isPhone ? "tel" : "off"}
         returnKeyType="done"
         onSubmitEditing={onSubmit}
-        suffix={isProviderAutomatic && provider && <Badge tone="brand" label={provider.name} style={styles.operator} />}
+        suffix={operatorBadge}
       />
       {isPhone && ownPhone && fields.numberText === "" && (
         <Button
@@ -50,6 +54,7 @@ const BillFields = ({ form, providers, lookupError, numberInputRef, onChange, on
       {provider?.hasSecondaryId && (
         <TextField
           label={t("bills.form.secondaryId")}
+          placeholder={t("bills.form.placeholders.secondaryId")}
           value={fields.secondaryIdText}
           onChangeText={(secondaryIdText) => onChange({ secondaryIdText })}
           error={form.secondaryIdError}

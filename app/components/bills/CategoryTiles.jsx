@@ -1,15 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { BILL_CATEGORIES } from "../../constants/billCategories";
 import { colors, radii, spacing } from "../../constants/theme";
 import { Illustration, Text, Touchable } from "../ui";
 import { getCategoryName } from "./describeBill";
 
+// The longest word of a category name fits in this width at a font scale of 1.
+const MIN_TILE_WIDTH = 68;
+
 const CategoryTiles = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
 
   return (
     <View style={styles.grid}>
@@ -18,7 +22,7 @@ const CategoryTiles = () => {
           key={category}
           label={getCategoryName(t, category)}
           onPress={() => navigation.navigate("BillForm", { category })}
-          style={[styles.tile, { backgroundColor: colors[tone] }]}
+          style={[styles.tile, { minWidth: MIN_TILE_WIDTH * fontScale, backgroundColor: colors[tone] }]}
         >
           <Illustration name={illustration} size={44} />
           <Text variant="caption" weight="semibold" align="center">
@@ -37,7 +41,7 @@ const styles = StyleSheet.create({
     flexBasis: "30%",
     alignItems: "center",
     gap: spacing.sm,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 2,
     paddingVertical: spacing.md,
     borderRadius: radii.lg,
   },

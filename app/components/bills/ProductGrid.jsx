@@ -25,9 +25,9 @@ const ProductCard = ({ product, isLoading, isDisabled, onPress }) => {
       {isLoading ? (
         <ActivityIndicator color={colors.brand} style={styles.spinner} />
       ) : (
-        <BoundedText variant="caption" weight="medium" color="brandText">
+        <Text variant="caption" weight="medium" color="brandText">
           {priceText}
-        </BoundedText>
+        </Text>
       )}
     </Card>
   );

@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
+import { spacing } from "../../constants/theme";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { formatPhoneNumber } from "../../utils/phone";
 import {
@@ -65,7 +66,12 @@ const RecipientStep = ({ form, payment, onSelect }) => {
     </>
   );
   const scanButton = (
-    <IconButton icon="scan" color="brand" label={t("payments.qr.scan")} onPress={() => navigation.replace("QrPay")} />
+    <IconButton
+      icon="qr-code-outline"
+      color="brand"
+      label={t("payments.qr.scan")}
+      onPress={() => navigation.replace("QrPay")}
+    />
   );
 
   return (
@@ -79,11 +85,18 @@ const RecipientStep = ({ form, payment, onSelect }) => {
         onChangeText={form.changePhoneText}
         onSubmitEditing={form.submitPhone}
       />
-      <QueryView query={form.recentQuery} skeleton={<ListSkeleton rowCount={3} hasGroupTitle />}>
+      <QueryView
+        query={form.recentQuery}
+        skeleton={<ListSkeleton rowCount={3} hasGroupTitle style={styles.skeleton} />}
+      >
         {({ items }) => <RecentRecipients recipients={items} onSelect={onSelect} />}
       </QueryView>
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  skeleton: { marginTop: -spacing.xl },
+});
 
 export default RecipientStep;

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
 
 import { colors, radii, spacing } from "../../constants/theme";
+import { NO_BREAK_SPACE } from "../../utils/customerNumbers";
 import CopyButton from "./CopyButton";
 import Text from "./Text";
 
 const MAX_LINE_LENGTH = 18;
-const NO_BREAK_SPACE = "\u00A0";
 
 /** Leaves only the middle space of `code` breakable, so that a wrapped code has lines of similar length. */
 const joinHalves = (code) => {

@@ -29,7 +29,7 @@ const OwnQrScreen = ({ navigation }) => {
           <ShareableView ref={cardRef}>
             <Card variant="plain" style={styles.card}>
               <Avatar name={name} size={56} />
-              <Text variant="subtitle" align="center">
+              <Text variant="subtitle" align="center" numberOfLines={2}>
                 {name}
               </Text>
               <View accessible role="img" aria-label={t("payments.qr.own.label")} style={styles.code}>

@@ -40,7 +40,11 @@ const ChangePinScreen = ({ navigation }) => {
               onForgotPress={() => navigation.replace("ResetPin")}
             />
           ) : (
-            <NewPinEntry title={currentPin ? t("security.pin.newTitle") : undefined} onSubmit={savePin} />
+            <NewPinEntry
+              title={currentPin ? t("security.pin.newTitle") : undefined}
+              onSubmit={savePin}
+              onCancel={() => navigation.goBack()}
+            />
           )
         }
       </QueryView>

@@ -1,11 +1,27 @@
 import math
 from datetime import time
 from itertools import pairwise
+from typing import Any
 from uuid import UUID
 
 from pydantic import FiniteFloat, TypeAdapter
-from sqlalchemy import ARRAY, ColumnElement, Float, Select, Text, cast, func, literal, literal_column, select, tuple_
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Float,
+    Select,
+    SQLColumnExpression,
+    Text,
+    cast,
+    func,
+    literal,
+    literal_column,
+    select,
+    tuple_,
+    union,
+)
 from sqlalchemy.orm import undefer
+from sqlalchemy.types import TypeEngine
 
 from serba.geo.distance import calculate_distance_meters
 from serba.geo.schemas import Coordinates
@@ -20,32 +36,67 @@ from serba.restaurants.service import is_within_delivery_radius, serialize_resta
 
 MAX_WORD_COUNT = 8
 MAX_MATCHED_DISH_COUNT = 2
+SCANNED_ROW_COUNT = 300
+TEXT_ARRAY = ARRAY(Text)
 DISTANCE_CURSOR = TypeAdapter(tuple[FiniteFloat, UUID])
 
 
-def match_words(words: list[str]) -> list[ColumnElement[bool]]:
+def inline_value(value: object, value_type: TypeEngine[Any] | None = None) -> ColumnElement[Any]:
+    """An inline value lets the planner estimate how many rows match it."""
+    return literal(value, value_type, literal_execute=True)
+
+
+def match_words(search_text: SQLColumnExpression[str], words: list[str]) -> list[ColumnElement[bool]]:
     """Each word must start a word of one name, in any order. `words` hold only letters and digits."""
-    # Inline patterns let the planner choose the trigram index for a rare word and the distance index for a common one.
-    if len(words) == 1:
-        return [Restaurant.search_text.like(literal(f"% {words[0]}%", literal_execute=True))]
-    patterns = [f"(?n) {first}.* {second}| {second}.* {first}" for first, second in pairwise(words)]
-    # Most menus have any two common words somewhere; the keys skip those in which they share no name.
-    pair_keys = cast(literal(build_pair_keys(pairwise(words)), ARRAY(Text), literal_execute=True), ARRAY(Text))
+    pair_patterns = [f"(?n) {first}.* {second}| {second}.* {first}" for first, second in pairwise(words)]
     return [
-        Restaurant.word_pair_keys.contains(pair_keys),
-        *(Restaurant.search_text.regexp_match(literal(pattern, literal_execute=True)) for pattern in patterns),
+        *(search_text.like(inline_value(f"% {word}%")) for word in words),
+        # IS TRUE keeps a pattern from the trigram index, which would return every menu that has both words anywhere.
+        *(search_text.regexp_match(inline_value(pattern)).is_(True) for pattern in pair_patterns),
     ]
 
 
-def select_nearest(origin: Coordinates, page: PageRequest) -> Select[Restaurant, float]:
+def select_nearest(origin: Coordinates, cuisine: Cuisine | None, page: PageRequest) -> Select[Restaurant, float]:
     """Select without a radius: PostgreSQL underestimates that condition, and would sort every row inside it."""
     center = func.point(math.radians(origin.lng), math.asinh(math.tan(math.radians(origin.lat))))
-    distance = literal_column(MERCATOR_POINT_SQL, Text).op("<->", return_type=Float())(center)
+    distance = literal_column(MERCATOR_POINT_SQL, Text).op("<->", return_type=Float())(center).label("distance")
     statement = select(Restaurant, distance).where(Restaurant.is_listed)
+    if cuisine:
+        statement = statement.where(Restaurant.cuisine == cuisine)
     if page.cursor:
         statement = statement.where(tuple_(distance, Restaurant.id) > decode_cursor(DISTANCE_CURSOR, page.cursor))
     # A second sort column would stop the GiST index from supplying the order, so the caller sorts the ties.
     return statement.order_by(distance).fetch(page.limit + 1, with_ties=True)
+
+
+def select_matches(nearest: Select[Restaurant, float], words: list[str], row_count: int) -> Select[Restaurant, float]:
+    """Scan the nearest restaurants, and use the text indexes only if that finds fewer than `row_count`.
+
+    The planner cannot choose between the two, because it takes the words of one dish name to be independent.
+    """
+    nearest_ids = nearest.with_only_columns(Restaurant.id, nearest.selected_columns.distance)
+    scanned = nearest_ids.add_columns(Restaurant.search_text).fetch(SCANNED_ROW_COUNT, with_ties=True).subquery()
+    scanned_matches = (
+        select(scanned.c.id, scanned.c.distance)
+        .where(*match_words(scanned.c.search_text, words))
+        .order_by(scanned.c.distance)
+        .fetch(row_count, with_ties=True)
+        .cte()
+    )
+    indexed_matches = nearest_ids.where(
+        select(func.count()).select_from(scanned_matches).scalar_subquery() < row_count,
+        # Most menus have any two common words somewhere; the keys skip those in which they share no name.
+        Restaurant.word_pair_keys.contains(
+            cast(inline_value(build_pair_keys(pairwise(words)), TEXT_ARRAY), TEXT_ARRAY)
+        ),
+        *match_words(Restaurant.search_text, words),
+    )
+    matches = union(select(scanned_matches), indexed_matches).subquery()
+    return (
+        select(Restaurant, matches.c.distance)
+        .join(matches, matches.c.id == Restaurant.id)
+        .options(undefer(Restaurant.search_text), undefer(Restaurant.dish_names))
+    )
 
 
 def serialize_result(
@@ -65,12 +116,9 @@ async def search_restaurants(
     words = split_words(query)[:MAX_WORD_COUNT]
     if query.strip() and not words:
         return Page(items=[])
-    statement = select_nearest(origin, page)
-    if cuisine:
-        statement = statement.where(Restaurant.cuisine == cuisine)
+    statement = select_nearest(origin, cuisine, page)
     if words:
-        statement = statement.where(*match_words(words))
-        statement = statement.options(undefer(Restaurant.search_text), undefer(Restaurant.dish_names))
+        statement = select_matches(statement, words, page.limit + 1)
 
     restaurants = {
         (distance, restaurant.id): restaurant

@@ -1,7 +1,6 @@
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import event
 
 from serba.drivers.models import DriverLastPosition
 from serba.drivers.positions import list_tracked_drivers
@@ -31,18 +30,6 @@ def send_location(clock):
         return await drain_socket(socket)
 
     return send_location
-
-
-@pytest.fixture
-def sql_statements(resources):
-    statements = []
-
-    def record_statement(connection, cursor, statement, *arguments):
-        statements.append(statement)
-
-    event.listen(resources.engine.sync_engine, "before_cursor_execute", record_statement)
-    yield statements
-    event.remove(resources.engine.sync_engine, "before_cursor_execute", record_statement)
 
 
 @pytest.mark.parametrize("transport", ["http", "socket"])

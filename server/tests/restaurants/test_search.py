@@ -1,6 +1,6 @@
 import pytest
-from sqlalchemy import event
 
+from serba.restaurants import search
 from tests.geo.grid_map import PICKUP, create_location
 
 
@@ -89,6 +89,16 @@ async def test_query_matches_words_of_one_name(create_restaurant, search_restaur
     assert [item["matchedDishNames"] for item in page["items"]] == expected_matches
 
 
+async def test_search_finds_matches_inside_and_beyond_the_scanned_rows(
+    create_restaurant, search_restaurants, monkeypatch
+):
+    monkeypatch.setattr(search, "SCANNED_ROW_COUNT", 2)
+    for east_meters, name in [(100, "Sate Satu"), (200, "Bakso Dua"), (300, "Sate Tiga")]:
+        await create_restaurant(name=name, location=create_location(east_meters=east_meters), dishes=[])
+
+    assert get_names(await search_restaurants(query="sate")) == ["Sate Satu", "Sate Tiga"]
+
+
 async def test_search_follows_renamed_dish(create_restaurant, search_restaurants):
     await create_restaurant(code="sari", dishes=[{"name": "Soto"}])
 
@@ -109,17 +119,12 @@ async def test_malformed_parameter_is_refused(search_restaurants, params):
 
 @pytest.mark.parametrize("restaurant_count", [1, 15])
 async def test_search_runs_two_statements_for_any_row_count(
-    create_restaurant, search_restaurants, resources, restaurant_count
+    create_restaurant, search_restaurants, sql_statements, restaurant_count
 ):
     for _ in range(restaurant_count):
         await create_restaurant()
-    statements = []
+    sql_statements.clear()
 
-    def record_statement(connection, cursor, statement, *args):
-        statements.append(statement)
-
-    event.listen(resources.engine.sync_engine, "before_cursor_execute", record_statement)
     page = await search_restaurants(query="nasi goreng")
-    event.remove(resources.engine.sync_engine, "before_cursor_execute", record_statement)
 
-    assert (len(page["items"]), len(statements)) == (restaurant_count, 2)
+    assert (len(page["items"]), len(sql_statements)) == (restaurant_count, 2)

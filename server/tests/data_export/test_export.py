@@ -29,6 +29,14 @@ async def test_export_of_a_new_user_holds_none_of_another_users_records(user_sce
     assert [name for name, section in export.items() if section] == ["exportedAt", "profile", "wallet", "sessions"]
 
 
+async def test_export_writes_times_in_utc(create_user):
+    user = await create_user()
+
+    export = (await user.get("/me/export")).json()
+
+    assert re.fullmatch(r"2027-01-15T03:00:00\.\d{6}Z", export["profile"]["createdAt"])
+
+
 async def test_sixth_export_in_an_hour_returns_429(create_user):
     user = await create_user()
     for _ in range(5):

@@ -1,4 +1,4 @@
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from serba.bills.catalogue import PROVIDERS_BY_CODE, BillCategory, list_providers
@@ -6,6 +6,8 @@ from serba.bills.errors import BillProductUnavailableError
 from serba.bills.models import BillProduct
 from serba.infrastructure.pagination import MAX_PAGE_SIZE
 from serba.infrastructure.unit_of_work import UnitOfWork
+
+PRODUCTS_BY_PROVIDERS = select(BillProduct).where(BillProduct.provider_code.in_(bindparam("provider_codes")))
 
 
 async def import_products(uow: UnitOfWork) -> None:
@@ -24,7 +26,7 @@ async def import_products(uow: UnitOfWork) -> None:
 async def list_products(uow: UnitOfWork, *, category: BillCategory, provider_code: str | None) -> list[BillProduct]:
     """Return products in the catalogue's provider order, cheapest first."""
     provider_codes = [provider.code for provider in list_providers(category) if provider_code in (None, provider.code)]
-    products = await uow.session.scalars(select(BillProduct).where(BillProduct.provider_code.in_(provider_codes)))
+    products = await uow.session.scalars(PRODUCTS_BY_PROVIDERS, {"provider_codes": provider_codes})
     sorted_products = sorted(products, key=lambda product: (provider_codes.index(product.provider_code), product.total))
     return sorted_products[:MAX_PAGE_SIZE]
 

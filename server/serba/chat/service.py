@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, or_, select, update
+from sqlalchemy import ColumnElement, Uuid, and_, bindparam, func, or_, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from serba.chat.errors import ChatClosedError
@@ -14,11 +14,13 @@ from serba.chat.schemas import (
     MessageResponse,
     ReadReceipt,
 )
-from serba.infrastructure.pagination import PageRequest, fetch_newest_first
+from serba.infrastructure.errors import NotFoundError
+from serba.infrastructure.pagination import PagedQuery, PageRequest
 from serba.infrastructure.rate_limits import RateLimit, consume_rate_limit
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.notifications.models import NotificationChannel
 from serba.notifications.service import NotificationTemplate, queue_notification
+from serba.orders.models import IS_ORDER_PARTY, Order
 from serba.orders.queries import get_party_order
 from serba.users.models import User
 
@@ -32,21 +34,34 @@ MESSAGE_RECEIVED = NotificationTemplate(
 )
 
 
-def match_unread_messages(user_id: UUID, order_id: UUID) -> ColumnElement[bool]:
+def match_unread_messages(
+    user_id: UUID | ColumnElement[UUID], order_id: UUID | ColumnElement[UUID]
+) -> ColumnElement[bool]:
     return and_(ChatMessage.order_id == order_id, ChatMessage.recipient_id == user_id, ChatMessage.read_at.is_(None))
 
 
+USER_ID, ORDER_ID = bindparam("user_id", type_=Uuid), bindparam("order_id", type_=Uuid)
+# Has no row for a user who is not a party of the order.
+UNREAD_COUNT = select(select(func.count()).where(match_unread_messages(USER_ID, ORDER_ID)).scalar_subquery()).where(
+    Order.id == ORDER_ID, IS_ORDER_PARTY
+)
+OWN_MESSAGES = PagedQuery(
+    select(ChatMessage).where(
+        ChatMessage.order_id == ORDER_ID, or_(ChatMessage.sender_id == USER_ID, ChatMessage.recipient_id == USER_ID)
+    ),
+    ChatMessage,
+)
+
+
 async def list_messages(uow: UnitOfWork, *, order_id: UUID, user_id: UUID, page: PageRequest) -> MessagePage:
-    await get_party_order(uow, order_id=order_id, user_id=user_id)
-    statement = select(ChatMessage).where(
-        ChatMessage.order_id == order_id, or_(ChatMessage.sender_id == user_id, ChatMessage.recipient_id == user_id)
-    )
-    messages, next_cursor = await fetch_newest_first(uow.session, statement, ChatMessage, page)
+    unread_count = await uow.session.scalar(UNREAD_COUNT, {"order_id": order_id, "user_id": user_id})
+    if unread_count is None:
+        raise NotFoundError(resource="order")
+    messages, next_cursor = await OWN_MESSAGES.fetch_page(uow.session, page, order_id=order_id, user_id=user_id)
     return MessagePage(
         items=[MessageResponse.model_validate(message) for message in messages],
         next_cursor=next_cursor,
-        unread_count=await uow.session.scalar(select(func.count()).where(match_unread_messages(user_id, order_id)))
-        or 0,
+        unread_count=unread_count,
     )
 
 

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from serba.auth.sessions import revoke_sessions
 from serba.deletion.blockers import list_blockers, match_investigated_user
@@ -28,19 +28,25 @@ from serba.wallet.postings import TransactionDetails, add_transaction, post_line
 
 GRACE_PERIOD = timedelta(days=14)
 
+ACCOUNT_WITH_DUE_TIME = (
+    select(UserAccount, DeletionRequest.due_at)
+    .outerjoin(DeletionRequest, DeletionRequest.user_id == UserAccount.user_id)
+    .where(UserAccount.user_id == bindparam("user_id"))
+)
+
 
 def get_forfeit_amount(account: UserAccount) -> int:
     return account.balance if account.balance < MIN_TRANSFER_AMOUNT else 0
 
 
 async def get_deletion_status(uow: UnitOfWork, user_id: UUID) -> DeletionStatus:
-    forfeit_amount = get_forfeit_amount(await uow.session.get_one(UserAccount, user_id))
-    request = await uow.session.get(DeletionRequest, user_id)
+    account, due_at = (await uow.session.execute(ACCOUNT_WITH_DUE_TIME, {"user_id": user_id})).one()
+    forfeit_amount = get_forfeit_amount(account)
     return DeletionStatus(
         blockers=await list_blockers(uow, user_id, forfeit_amount=forfeit_amount),
         forfeit_amount=forfeit_amount,
         grace_period_days=GRACE_PERIOD.days,
-        due_at=request.due_at if request else None,
+        due_at=due_at,
     )
 
 

@@ -2,24 +2,34 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, func, select
+from sqlalchemy import ARRAY, Uuid, and_, any_, bindparam, func, null, select, union_all
 
 from serba.dramas.models import Episode, Title, WatchProgress
 from serba.dramas.schemas import EpisodeResponse, ProgressResponse, TitleHighlights, TitleResponse
 from serba.infrastructure.errors import NotFoundError
-from serba.infrastructure.pagination import Page, PageRequest, fetch_newest_first
+from serba.infrastructure.pagination import Page, PagedQuery, PageRequest
 from serba.infrastructure.unit_of_work import UnitOfWork
 
 MAX_RECENT_TITLE_COUNT = 20
-VISIBLE_TITLES = select(Title).where(Title.is_published, Title.episodes.any())
-TITLE_BY_ID = VISIBLE_TITLES.where(Title.id == bindparam("id"))
-FEATURED_TITLE = VISIBLE_TITLES.order_by(Title.is_featured.desc(), Title.created_at.desc()).limit(1)
-RECENT_TITLES = (
-    VISIBLE_TITLES.join(WatchProgress, WatchProgress.title_id == Title.id)
-    .where(WatchProgress.user_id == bindparam("user_id"))
+IS_VISIBLE = and_(Title.is_published, Title.episodes.any())
+TITLE_PAGES = PagedQuery(select(Title).where(IS_VISIBLE), Title)
+TITLE_BY_ID = select(Title).where(IS_VISIBLE, Title.id == bindparam("id"))
+FEATURED_TITLE_ID = (
+    select(Title.id, null()).where(IS_VISIBLE).order_by(Title.is_featured.desc(), Title.created_at.desc()).limit(1)
+)
+LAST_WATCHED_AT = func.max(WatchProgress.watched_at).label("watched_at")
+RECENT_TITLE_IDS = (
+    select(Title.id, LAST_WATCHED_AT)
+    .join(WatchProgress, WatchProgress.title_id == Title.id)
+    .where(IS_VISIBLE, WatchProgress.user_id == bindparam("user_id"))
     .group_by(Title.id)
-    .order_by(func.max(WatchProgress.watched_at).desc())
+    .order_by(LAST_WATCHED_AT.desc())
     .limit(MAX_RECENT_TITLE_COUNT)
+)
+HIGHLIGHTS = union_all(RECENT_TITLE_IDS, FEATURED_TITLE_ID).subquery()
+# The featured title is the first row.
+HIGHLIGHTED_TITLES = (
+    select(Title).join(HIGHLIGHTS, HIGHLIGHTS.c.id == Title.id).order_by(HIGHLIGHTS.c.watched_at.desc().nulls_first())
 )
 IS_OWN_PROGRESS = and_(
     WatchProgress.user_id == bindparam("user_id"),
@@ -29,7 +39,7 @@ IS_OWN_PROGRESS = and_(
 EPISODES_WITH_PROGRESS = (
     select(Episode, WatchProgress)
     .outerjoin(WatchProgress, IS_OWN_PROGRESS)
-    .where(Episode.title_id.in_(bindparam("title_ids")))
+    .where(Episode.title_id == any_(bindparam("title_ids", type_=ARRAY(Uuid))))
     .order_by(Episode.no)
 )
 
@@ -64,7 +74,7 @@ async def serialize_titles(uow: UnitOfWork, user_id: UUID, titles: Sequence[Titl
 
 
 async def list_titles(uow: UnitOfWork, *, user_id: UUID, page: PageRequest) -> Page[TitleResponse]:
-    titles, next_cursor = await fetch_newest_first(uow.session, VISIBLE_TITLES, Title, page)
+    titles, next_cursor = await TITLE_PAGES.fetch_page(uow.session, page)
     return Page(items=await serialize_titles(uow, user_id, titles), next_cursor=next_cursor)
 
 
@@ -77,9 +87,8 @@ async def get_title(uow: UnitOfWork, *, user_id: UUID, title_id: UUID) -> TitleR
 
 async def get_highlights(uow: UnitOfWork, user_id: UUID) -> TitleHighlights:
     """Return the newest featured title (the newest title, if none is featured) and those that the user watched last."""
-    featured = await uow.session.scalar(FEATURED_TITLE)
-    if featured is None:
+    titles = (await uow.session.scalars(HIGHLIGHTED_TITLES, {"user_id": user_id})).all()
+    if not titles:
         return TitleHighlights(featured=None, recently_watched=[])
-    recent_titles = await uow.session.scalars(RECENT_TITLES, {"user_id": user_id})
-    responses = await serialize_titles(uow, user_id, [featured, *recent_titles])
+    responses = await serialize_titles(uow, user_id, titles)
     return TitleHighlights(featured=responses[0], recently_watched=responses[1:])

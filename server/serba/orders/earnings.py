@@ -2,35 +2,51 @@
 
 from collections.abc import Collection
 from datetime import date, timedelta
-from typing import NamedTuple
+from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select
-from sqlalchemy.orm import joinedload
+from sqlalchemy import Row, bindparam, select
+from sqlalchemy.orm import Bundle
 
 from serba.drivers.debt import get_debt_level
 from serba.infrastructure.clock import get_day_start
-from serba.infrastructure.pagination import Page, PageRequest, fetch_newest_first
+from serba.infrastructure.pagination import Page, PagedQuery, PageRequest
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.ledger.models import UserAccount
 from serba.orders.driver_schemas import DailyEarnings, EarningsResponse, EarningTotals, JobEarningResponse
 from serba.orders.models import JobEarning, Order
+from serba.orders.values import get_cash_amount
+from serba.pricing.fares import round_to_km
 
 DAYS_PER_WEEK = 7
 
-JOBS_WITH_ORDERS = select(JobEarning).options(
-    joinedload(JobEarning.order, innerjoin=True).load_only(
-        Order.kind,
-        Order.vehicle,
-        Order.payment_method,
-        Order.pickup_json,
-        Order.dropoff_json,
-        Order.distance_meters,
-        Order.subtotal,
-        Order.fare,
-        Order.discount,
-        raiseload=True,
-    )
+JOB_AMOUNTS_BY_PERIOD = select(JobEarning.created_at, JobEarning.earning, JobEarning.tip, JobEarning.cash_kept).where(
+    JobEarning.driver_id == bindparam("driver_id"),
+    JobEarning.created_at >= bindparam("start"),
+    JobEarning.created_at < bindparam("end"),
+)
+# Columns, because two ORM objects for each row would take twice as long.
+JOB_COLUMNS: Bundle[Any] = Bundle(
+    "job",
+    JobEarning.id,
+    JobEarning.created_at,
+    JobEarning.order_id,
+    JobEarning.earning,
+    JobEarning.tip,
+    JobEarning.cash_kept,
+    Order.kind,
+    Order.vehicle,
+    Order.payment_method,
+    Order.pickup_json["text"].astext.label("pickup_text"),
+    Order.dropoff_json["text"].astext.label("dropoff_text"),
+    Order.distance_meters,
+    Order.subtotal,
+    Order.fare,
+    Order.discount,
+    (Order.subtotal + Order.fare - Order.discount).label("order_total"),
+)
+JOBS_BY_DRIVER = PagedQuery(
+    select(JOB_COLUMNS).join_from(JobEarning, Order).where(JobEarning.driver_id == bindparam("driver_id")), JobEarning
 )
 
 
@@ -58,13 +74,8 @@ async def group_week_jobs(uow: UnitOfWork, driver_id: UUID, today: date) -> dict
     timezone = uow.settings.timezone
     monday = today - timedelta(days=today.weekday())
     jobs_by_day: dict[date, list[JobAmounts]] = {monday + timedelta(days=index): [] for index in range(DAYS_PER_WEEK)}
-    rows = await uow.session.execute(
-        select(JobEarning.created_at, JobEarning.earning, JobEarning.tip, JobEarning.cash_kept).where(
-            JobEarning.driver_id == driver_id,
-            JobEarning.created_at >= get_day_start(monday, timezone),
-            JobEarning.created_at < get_day_start(monday + timedelta(weeks=1), timezone),
-        )
-    )
+    start, end = get_day_start(monday, timezone), get_day_start(monday + timedelta(weeks=1), timezone)
+    rows = await uow.session.execute(JOB_AMOUNTS_BY_PERIOD, {"driver_id": driver_id, "start": start, "end": end})
     for created_at, earning, tip, cash_kept in rows:
         jobs_by_day[created_at.astimezone(timezone).date()].append(JobAmounts(earning, tip, cash_kept))
     return jobs_by_day
@@ -85,24 +96,23 @@ async def get_earnings(uow: UnitOfWork, driver_id: UUID) -> EarningsResponse:
     )
 
 
-def serialize_job_earning(job: JobEarning) -> JobEarningResponse:
-    order = job.order
+def serialize_job_earning(job: Row[*tuple[Any, ...]]) -> JobEarningResponse:
     return JobEarningResponse(
-        order_id=order.id,
-        kind=order.kind,
-        vehicle=order.vehicle,
-        payment_method=order.payment_method,
-        pickup_text=order.pickup.text,
-        dropoff_text=order.dropoff.text,
-        distance_km=order.distance_km,
-        fare=order.fare,
-        discount=order.discount,
-        commission=order.fare - job.earning,
+        order_id=job.order_id,
+        kind=job.kind,
+        vehicle=job.vehicle,
+        payment_method=job.payment_method,
+        pickup_text=job.pickup_text,
+        dropoff_text=job.dropoff_text,
+        distance_km=round_to_km(job.distance_meters),
+        fare=job.fare,
+        discount=job.discount,
+        commission=job.fare - job.earning,
         earning=job.earning,
         tip=job.tip,
         total=job.earning + job.tip,
-        cash_collected=order.cash_to_collect,
-        cash_advanced=order.cash_to_advance,
+        cash_collected=get_cash_amount(job.payment_method, job.order_total),
+        cash_advanced=get_cash_amount(job.payment_method, job.subtotal),
         cash_kept=job.cash_kept,
         wallet_change=job.earning + job.tip - job.cash_kept,
         created_at=job.created_at,
@@ -110,6 +120,5 @@ def serialize_job_earning(job: JobEarning) -> JobEarningResponse:
 
 
 async def list_job_earnings(uow: UnitOfWork, driver_id: UUID, page: PageRequest) -> Page[JobEarningResponse]:
-    statement = JOBS_WITH_ORDERS.where(JobEarning.driver_id == driver_id)
-    jobs, next_cursor = await fetch_newest_first(uow.session, statement, JobEarning, page)
+    jobs, next_cursor = await JOBS_BY_DRIVER.fetch_page(uow.session, page, driver_id=driver_id)
     return Page(items=[serialize_job_earning(job) for job in jobs], next_cursor=next_cursor)

@@ -2,7 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, bindparam, or_, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -20,6 +20,7 @@ from serba.orders.values import (
     PaymentMethod,
     RestaurantStatus,
     TimelineEntry,
+    get_cash_amount,
 )
 from serba.pricing.fares import calculate_earning, round_to_km
 from serba.pricing.schemas import OrderKind
@@ -64,7 +65,7 @@ class Order(Entity):
     vehicle: Mapped[Vehicle]
     status: Mapped[OrderStatus]
     version: Mapped[int]
-    timeline_json: Mapped[object] = mapped_column("timeline", JSONB)
+    timeline_json: Mapped[list[object]] = mapped_column("timeline", JSONB)
 
     pickup_json: Mapped[object] = mapped_column("pickup", JSONB)
     dropoff_json: Mapped[object] = mapped_column("dropoff", JSONB)
@@ -139,12 +140,12 @@ class Order(Entity):
 
     @property
     def cash_to_collect(self) -> int:
-        return self.total if self.payment_method == PaymentMethod.CASH else 0
+        return get_cash_amount(self.payment_method, self.total)
 
     @property
     def cash_to_advance(self) -> int:
         """What the driver pays the restaurant at pickup."""
-        return self.subtotal if self.payment_method == PaymentMethod.CASH else 0
+        return get_cash_amount(self.payment_method, self.subtotal)
 
     @property
     def distance_km(self) -> float:
@@ -152,7 +153,7 @@ class Order(Entity):
 
     @property
     def status_changed_at(self) -> datetime:
-        return self.timeline[-1].created_at
+        return TimelineEntry.model_validate(self.timeline_json[-1]).created_at
 
     @property
     def is_active(self) -> bool:
@@ -174,6 +175,9 @@ class Order(Entity):
         if self.driver_id is None:
             raise ValueError(f"order_id={self.id} with status={self.status} has no driver")
         return self.driver_id
+
+
+IS_ORDER_PARTY = or_(Order.user_id == bindparam("user_id"), Order.driver_id == bindparam("user_id"))
 
 
 class Offer(Entity):
@@ -218,5 +222,3 @@ class JobEarning(Entity):
     earning: Mapped[int]
     cash_kept: Mapped[int]
     tip: Mapped[int] = mapped_column(default=0)
-
-    order: Mapped[Order] = relationship(lazy="raise")

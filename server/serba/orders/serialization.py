@@ -1,6 +1,7 @@
 """An order as one party may see it."""
 
 from datetime import datetime
+from typing import Any
 
 from serba.infrastructure.clock import get_remaining_seconds
 from serba.infrastructure.resources import Resources
@@ -12,6 +13,7 @@ from serba.orders.values import OrderRole, OrderStatus, RestaurantStatus
 
 # Shared, because Pydantic would deep-copy a default value for every order.
 TIP_OPTIONS = TipOptions()
+COPIED_FIELD_NAMES = tuple(OrderFields.model_fields)
 
 
 def serialize_driver(order: Order) -> OrderDriver | None:
@@ -36,13 +38,16 @@ def serialize_handover(order: Order, role: OrderRole) -> Handover | None:
     )
 
 
-def add_customer_permissions(response: OrderResponse, order: Order, now: datetime) -> None:
-    response.can_cancel = rules.can_customer_cancel(order)
-    response.can_change_dropoff = rules.can_change_dropoff(order)
-    response.can_share = rules.can_share(order)
-    response.is_shared = response.can_share and order.share_token is not None
-    response.can_rate = rules.can_rate(order, now)
-    response.can_tip = rules.can_tip(order, now)
+def get_customer_permissions(order: Order, now: datetime) -> dict[str, Any]:
+    can_share = rules.can_share(order)
+    return {
+        "can_cancel": rules.can_customer_cancel(order),
+        "can_change_dropoff": rules.can_change_dropoff(order),
+        "can_share": can_share,
+        "is_shared": can_share and order.share_token is not None,
+        "can_rate": rules.can_rate(order, now),
+        "can_tip": rules.can_tip(order, now),
+    }
 
 
 def convert_to_driver_view(response: OrderResponse, order: Order, now: datetime) -> None:
@@ -68,7 +73,8 @@ def serialize_order(order: Order, role: OrderRole, now: datetime) -> OrderRespon
     search_deadline = order.search_deadline if is_searching else None
     awaits_restaurant = is_searching and order.restaurant_status == RestaurantStatus.PENDING
     response = OrderResponse(
-        **{name: getattr(order, name) for name in OrderFields.model_fields},
+        **{name: getattr(order, name) for name in COPIED_FIELD_NAMES},
+        **(get_customer_permissions(order, now) if role == OrderRole.CUSTOMER else {}),
         role=role,
         tip_options=TIP_OPTIONS,
         customer_name=order.customer.name,
@@ -80,9 +86,7 @@ def serialize_order(order: Order, role: OrderRole, now: datetime) -> OrderRespon
             get_remaining_seconds(rules.get_restaurant_deadline(order), now) if awaits_restaurant else None
         ),
     )
-    if role == OrderRole.CUSTOMER:
-        add_customer_permissions(response, order, now)
-    else:
+    if role == OrderRole.DRIVER:
         convert_to_driver_view(response, order, now)
     return response
 

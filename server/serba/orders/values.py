@@ -39,6 +39,10 @@ class PaymentMethod(StrEnum):
     CASH = "cash"
 
 
+def get_cash_amount(payment_method: PaymentMethod, amount: int) -> int:
+    return amount if payment_method == PaymentMethod.CASH else 0
+
+
 class RestaurantStatus(StrEnum):
     PENDING = "pending"
     CONFIRMED = "confirmed"

@@ -3,12 +3,12 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
 from serba.infrastructure.database import with_row_lock
 from serba.infrastructure.errors import NotFoundError
-from serba.infrastructure.pagination import Page, PageRequest, fetch_newest_first
+from serba.infrastructure.pagination import Page, PagedQuery, PageRequest
 from serba.infrastructure.rate_limits import RateLimit, consume_rate_limit
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.support.models import SupportMessage, SupportTicket, TicketStatus
@@ -18,16 +18,27 @@ from serba.support.subjects import get_subject
 MESSAGE_LIMIT = RateLimit("support_messages", max_count=30, window=timedelta(hours=1))
 MAX_LISTED_MESSAGE_COUNT = 100
 
+IS_OWN_TICKET = SupportTicket.user_id == bindparam("user_id")
+TICKETS_BY_USER = PagedQuery(select(SupportTicket).where(IS_OWN_TICKET), SupportTicket)
+OWN_TICKET = select(SupportTicket).where(IS_OWN_TICKET, SupportTicket.id == bindparam("id"))
+TICKET_ID_BY_SUBJECT = select(SupportTicket.id).where(
+    IS_OWN_TICKET, SupportTicket.subject_id == bindparam("subject_id")
+)
+LATEST_MESSAGES = (
+    select(SupportMessage)
+    .where(SupportMessage.ticket_id == bindparam("ticket_id"))
+    .order_by(SupportMessage.sequence_number.desc())
+    .limit(MAX_LISTED_MESSAGE_COUNT)
+)
+
 
 async def find_ticket_id(uow: UnitOfWork, *, user_id: UUID, subject_id: UUID) -> UUID | None:
-    return await uow.session.scalar(
-        select(SupportTicket.id).where(SupportTicket.user_id == user_id, SupportTicket.subject_id == subject_id)
-    )
+    return await uow.session.scalar(TICKET_ID_BY_SUBJECT, {"user_id": user_id, "subject_id": subject_id})
 
 
 async def get_ticket(uow: UnitOfWork, *, ticket_id: UUID, user_id: UUID) -> SupportTicket:
-    ticket = await uow.session.get(SupportTicket, ticket_id)
-    if ticket is None or ticket.user_id != user_id:
+    ticket = await uow.session.scalar(OWN_TICKET, {"id": ticket_id, "user_id": user_id})
+    if ticket is None:
         raise NotFoundError(resource="ticket")
     return ticket
 
@@ -41,15 +52,12 @@ async def lock_ticket(uow: UnitOfWork, ticket_id: UUID, *conditions: ColumnEleme
 
 
 async def list_tickets(uow: UnitOfWork, user_id: UUID, page: PageRequest) -> Page[TicketSummary]:
-    statement = select(SupportTicket).where(SupportTicket.user_id == user_id)
-    tickets, next_cursor = await fetch_newest_first(uow.session, statement, SupportTicket, page)
+    tickets, next_cursor = await TICKETS_BY_USER.fetch_page(uow.session, page, user_id=user_id)
     return Page(items=[TicketSummary.model_validate(ticket) for ticket in tickets], next_cursor=next_cursor)
 
 
 async def list_messages(uow: UnitOfWork, ticket_id: UUID) -> list[SupportMessage]:
-    statement = select(SupportMessage).where(SupportMessage.ticket_id == ticket_id)
-    newest_first = statement.order_by(SupportMessage.sequence_number.desc()).limit(MAX_LISTED_MESSAGE_COUNT)
-    return list(await uow.session.scalars(newest_first))[::-1]
+    return list(await uow.session.scalars(LATEST_MESSAGES, {"ticket_id": ticket_id}))[::-1]
 
 
 async def build_ticket_response(uow: UnitOfWork, ticket: SupportTicket) -> TicketResponse:

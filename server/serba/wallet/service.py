@@ -4,7 +4,7 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
 
 from serba.infrastructure.errors import NotFoundError
-from serba.infrastructure.pagination import Page, PageRequest, fetch_newest_first
+from serba.infrastructure.pagination import Page, PagedQuery, PageRequest
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.ledger.models import UserAccount
 from serba.wallet.freeze import get_frozen_seconds, get_payout_block_seconds
@@ -16,9 +16,15 @@ WALLET_BY_USER = (
     .outerjoin(WalletSecurity, WalletSecurity.user_id == UserAccount.user_id)
     .where(UserAccount.user_id == bindparam("user_id"))
 )
-TRANSACTIONS = select(WalletTransaction).options(joinedload(WalletTransaction.counterparty))
-OWN_TRANSACTION = TRANSACTIONS.where(
-    WalletTransaction.id == bindparam("id"), WalletTransaction.user_id == bindparam("user_id")
+USER_TRANSACTIONS = (
+    select(WalletTransaction)
+    .options(joinedload(WalletTransaction.counterparty))
+    .where(WalletTransaction.user_id == bindparam("user_id"))
+)
+OWN_TRANSACTION = USER_TRANSACTIONS.where(WalletTransaction.id == bindparam("id"))
+TRANSACTIONS_BY_USER = PagedQuery(USER_TRANSACTIONS, WalletTransaction)
+TRANSACTIONS_BY_TYPE = PagedQuery(
+    USER_TRANSACTIONS.where(WalletTransaction.type.in_(bindparam("types"))), WalletTransaction
 )
 
 
@@ -46,10 +52,8 @@ def serialize_transaction(transaction: WalletTransaction) -> TransactionResponse
 async def list_transactions(
     uow: UnitOfWork, *, user_id: UUID, types: list[TransactionType] | None, page: PageRequest
 ) -> Page[TransactionResponse]:
-    statement = TRANSACTIONS.where(WalletTransaction.user_id == user_id)
-    if types:
-        statement = statement.where(WalletTransaction.type.in_(types))
-    transactions, next_cursor = await fetch_newest_first(uow.session, statement, WalletTransaction, page)
+    query = TRANSACTIONS_BY_TYPE if types else TRANSACTIONS_BY_USER
+    transactions, next_cursor = await query.fetch_page(uow.session, page, user_id=user_id, types=types)
     return Page(items=[serialize_transaction(transaction) for transaction in transactions], next_cursor=next_cursor)
 
 

@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from serba.infrastructure.rate_limits import RateLimit, consume_rate_limit
 from serba.infrastructure.unit_of_work import UnitOfWork
@@ -14,6 +14,26 @@ from serba.wallet.transfers.schemas import RecipientResponse
 LOOKUP_LIMIT = RateLimit("recipient_lookups", max_count=20, window=timedelta(minutes=10))
 MAX_RECENT_RECIPIENTS = 8
 RECENT_TRANSFER_COUNT = 100
+
+RECENT_TRANSFERS = (
+    select(WalletTransaction.counterparty_id, WalletTransaction.created_at)
+    .where(
+        WalletTransaction.user_id == bindparam("sender_id"),
+        WalletTransaction.type == TransactionType.TRANSFER_OUT,
+        WalletTransaction.variant.is_distinct_from(QR_TRANSFER_VARIANT),
+    )
+    .order_by(WalletTransaction.created_at.desc())
+    .limit(RECENT_TRANSFER_COUNT)
+    .subquery()
+)
+RECENT_RECIPIENTS = (
+    select(User.phone, User.name)
+    .join(RECENT_TRANSFERS, RECENT_TRANSFERS.c.counterparty_id == User.id)
+    .where(User.phone.is_not(None), User.deletion_requested_at.is_(None))
+    .group_by(User.id)
+    .order_by(func.max(RECENT_TRANSFERS.c.created_at).desc())
+    .limit(MAX_RECENT_RECIPIENTS)
+)
 
 
 def mask_name(name: str) -> str:
@@ -38,23 +58,5 @@ async def look_up_recipient(uow: UnitOfWork, *, sender_id: UUID, phone: str) -> 
 
 
 async def list_recent_recipients(uow: UnitOfWork, sender_id: UUID) -> list[RecipientResponse]:
-    transfers = (
-        select(WalletTransaction.counterparty_id, WalletTransaction.created_at)
-        .where(
-            WalletTransaction.user_id == sender_id,
-            WalletTransaction.type == TransactionType.TRANSFER_OUT,
-            WalletTransaction.variant.is_distinct_from(QR_TRANSFER_VARIANT),
-        )
-        .order_by(WalletTransaction.created_at.desc())
-        .limit(RECENT_TRANSFER_COUNT)
-        .subquery()
-    )
-    rows = await uow.session.execute(
-        select(User.phone, User.name)
-        .join(transfers, transfers.c.counterparty_id == User.id)
-        .where(User.phone.is_not(None), User.deletion_requested_at.is_(None))
-        .group_by(User.id)
-        .order_by(func.max(transfers.c.created_at).desc())
-        .limit(MAX_RECENT_RECIPIENTS)
-    )
+    rows = await uow.session.execute(RECENT_RECIPIENTS, {"sender_id": sender_id})
     return [RecipientResponse(phone=phone, masked_name=mask_name(name)) for phone, name in rows]

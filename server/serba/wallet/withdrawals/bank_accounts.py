@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from serba.infrastructure.rate_limits import RateLimit, consume_rate_limit
 from serba.infrastructure.unit_of_work import UnitOfWork
@@ -14,6 +14,15 @@ from serba.wallet.withdrawals.schemas import BankAccountInquiry, BankAccountRequ
 
 INQUIRY_LIMIT = RateLimit("bank_account_inquiries", max_count=20, window=timedelta(hours=1))
 MAX_RECENT_ACCOUNTS = 3
+
+ACCOUNT_COLUMNS = (Withdrawal.bank, Withdrawal.account_number, Withdrawal.holder_name)
+RECENT_ACCOUNTS = (
+    select(*ACCOUNT_COLUMNS)
+    .where(Withdrawal.user_id == bindparam("user_id"), Withdrawal.status != TransactionStatus.FAILED)
+    .group_by(*ACCOUNT_COLUMNS)
+    .order_by(func.max(Withdrawal.created_at).desc())
+    .limit(MAX_RECENT_ACCOUNTS)
+)
 
 
 def is_same_name(first_name: str, second_name: str) -> bool:
@@ -37,12 +46,5 @@ async def inquire_bank_account(uow: UnitOfWork, *, user: User, request: BankAcco
 
 
 async def list_recent_accounts(uow: UnitOfWork, user_id: UUID) -> list[BankAccountResponse]:
-    columns = (Withdrawal.bank, Withdrawal.account_number, Withdrawal.holder_name)
-    rows = await uow.session.execute(
-        select(*columns)
-        .where(Withdrawal.user_id == user_id, Withdrawal.status != TransactionStatus.FAILED)
-        .group_by(*columns)
-        .order_by(func.max(Withdrawal.created_at).desc())
-        .limit(MAX_RECENT_ACCOUNTS)
-    )
+    rows = await uow.session.execute(RECENT_ACCOUNTS, {"user_id": user_id})
     return [BankAccountResponse.model_validate(row) for row in rows]

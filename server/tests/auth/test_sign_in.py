@@ -1,15 +1,15 @@
 import asyncio
-import json
 from collections import Counter
 
 import pytest
 from sqlalchemy import select
 
 from serba.auth.models import SmsCode
-from serba.infrastructure.settings import SERVER_DIRECTORY
+from tests.fixtures.codes import get_wrong_code
+from tests.fixtures.shared_data import TYPED_INPUTS
 
 PHONE = "+6281234500123"
-PHONE_CASES = json.loads((SERVER_DIRECTORY.parent / "test-data" / "typed-inputs.json").read_text())["phone_numbers"]
+PHONE_CASES = TYPED_INPUTS["phone_numbers"]
 
 
 @pytest.fixture
@@ -24,10 +24,6 @@ def request_code(client, providers):
 @pytest.fixture
 def verify_code(client):
     return lambda code: client.post("/auth/verify", json={"phone": PHONE, "code": code})
-
-
-def get_other_code(code):
-    return f"{(int(code) + 1) % 1_000_000:06}"
 
 
 @pytest.mark.parametrize("case", [case for case in PHONE_CASES if case["expected"]], ids=lambda case: case["input"])
@@ -68,7 +64,7 @@ async def test_code_is_stored_as_argon2_hash(request_code, open_uow):
 
 
 async def test_wrong_code_reports_attempts_left(request_code, verify_code):
-    response = await verify_code(get_other_code(await request_code()))
+    response = await verify_code(get_wrong_code(await request_code()))
 
     assert (response.status_code, response.json()["details"]) == (409, {"attemptsLeft": 4})
 
@@ -76,13 +72,13 @@ async def test_wrong_code_reports_attempts_left(request_code, verify_code):
 async def test_correct_code_is_refused_after_five_wrong_attempts(request_code, verify_code):
     code = await request_code()
     for _ in range(5):
-        await verify_code(get_other_code(code))
+        await verify_code(get_wrong_code(code))
 
     assert (await verify_code(code)).json()["code"] == "code_attempts_exceeded"
 
 
 async def test_only_five_of_twenty_parallel_attempts_are_evaluated(request_code, verify_code):
-    wrong_code = get_other_code(await request_code())
+    wrong_code = get_wrong_code(await request_code())
 
     responses = await asyncio.gather(*(verify_code(wrong_code) for _ in range(20)))
 

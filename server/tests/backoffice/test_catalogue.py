@@ -103,7 +103,7 @@ async def test_deleted_dish_leaves_menu(operator, create_restaurant, list_dishes
     assert [dish["id"] for dish in await list_dishes(restaurant)] == [str(restaurant.dishes[1].id)]
 
 
-async def test_created_key_opens_partner_api(operator, create_restaurant, client):
+async def test_created_key_authorizes_partner_api(operator, create_restaurant, client):
     headers = await create_key(operator, await create_restaurant())
 
     assert (await client.get("/partner/orders", headers=headers)).status_code == 200

@@ -1,12 +1,8 @@
 import pytest
 
+from tests.fixtures.codes import get_wrong_code
 from tests.fixtures.orders import get_order
 from tests.fixtures.safety import create_coded_parcel
-
-
-@pytest.fixture
-async def customer(create_user):
-    return await create_user(name="Siti Rahayu", balance=100_000)
 
 
 @pytest.fixture
@@ -20,7 +16,7 @@ async def locked_parcel(customer, create_driver, advance_order):
     driver = await create_driver()
     parcel = await create_coded_parcel(customer)
     await advance_order(parcel, driver, "picked_up")
-    wrong_code = "1111" if parcel["handover"]["code"] == "0000" else "0000"
+    wrong_code = get_wrong_code(parcel["handover"]["code"])
     for _ in range(5):
         await driver.set_status(parcel, "delivered", handoverCode=wrong_code)
     return parcel

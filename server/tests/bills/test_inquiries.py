@@ -104,17 +104,17 @@ async def test_bill_with_a_pending_payment_is_not_paid_again(bill_payer, clock):
 
 
 async def test_bill_paid_since_the_inquiry_is_not_paid_again(bill_payer, create_user, clock):
-    relative = await create_user(balance=500_000, pin=TEST_PIN)
-    inquiry = await create_inquiry(relative)
+    other_payer = await create_user(balance=500_000, pin=TEST_PIN)
+    inquiry = await create_inquiry(other_payer)
     await pay_inquiry(bill_payer, await create_inquiry(bill_payer))
     clock.advance(minutes=3)
 
-    assert (await pay_inquiry(relative, inquiry)).json()["code"] == "bill_inquiry_expired"
+    assert (await pay_inquiry(other_payer, inquiry)).json()["code"] == "bill_inquiry_expired"
 
 
 async def test_inquiry_made_after_a_payment_is_payable(bill_payer, create_user, clock):
-    relative = await create_user(balance=500_000, pin=TEST_PIN)
-    await pay_inquiry(relative, await create_inquiry(relative))
+    other_payer = await create_user(balance=500_000, pin=TEST_PIN)
+    await pay_inquiry(other_payer, await create_inquiry(other_payer))
     clock.advance(minutes=3)
 
     assert (await pay_inquiry(bill_payer, await create_inquiry(bill_payer))).status_code == 201

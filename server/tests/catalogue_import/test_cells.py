@@ -8,12 +8,12 @@ from serba.catalogue_import.cells import parse_date, parse_integer, parse_text, 
 @pytest.mark.parametrize(
     "cell", ["25000", "25.000", "25,000", "Rp 25.000", "Rp.25.000,-", "Rp\xa025.000,00", "IDR 25,000.00", 25000.0]
 )
-def test_integer_notations(cell):
+def test_each_integer_notation_is_parsed(cell):
     assert parse_integer(cell) == 25_000
 
 
 @pytest.mark.parametrize("cell", ["25,5", "25.000,50", "2.50.000", "0.250", "25rb", "25,000.000", 25.125, True])
-def test_fraction_or_unclear_integer_is_refused(cell):
+def test_fraction_or_ambiguous_integer_is_refused(cell):
     with pytest.raises(ValueError, match="whole number"):
         parse_integer(cell)
 
@@ -22,7 +22,7 @@ def test_fraction_or_unclear_integer_is_refused(cell):
     "cell",
     ["01/05/2027", "1-5-27", "2027-05-01", "1 Mei 2027", "01-May-27", datetime.combine(date(2027, 5, 1), time.min)],
 )
-def test_date_notations(cell):
+def test_each_date_notation_is_parsed(cell):
     assert parse_date(cell) == date(2027, 5, 1)
 
 
@@ -33,7 +33,7 @@ def test_month_first_or_impossible_date_is_refused(cell):
 
 
 @pytest.mark.parametrize("cell", ["21.30", "21:30:00", "9:30 PM", time(21, 30)])
-def test_time_notations(cell):
+def test_each_time_notation_is_parsed(cell):
     assert parse_time(cell) == time(21, 30)
 
 

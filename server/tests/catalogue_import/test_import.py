@@ -27,7 +27,7 @@ def run_command(resources):
 
 
 @pytest.mark.parametrize("stem", ["restaurants", "restaurants-indonesian-excel"])
-async def test_restaurants_with_menus(import_sample, select_rows, stem):
+async def test_restaurants_are_imported_with_menus(import_sample, select_rows, stem):
     await import_sample("restaurants", stem)
 
     assert await select_rows(
@@ -82,7 +82,7 @@ async def test_unknown_column_is_reported(import_sample, import_content):
     assert summary.endswith("Ignored columns: prise.")
 
 
-async def test_titles_with_episodes(import_sample, select_rows):
+async def test_titles_are_imported_with_episodes(import_sample, select_rows):
     await import_sample("titles")
 
     assert await select_rows(Episode.no, Episode.duration_s, Episode.hls_url) == [
@@ -91,7 +91,7 @@ async def test_titles_with_episodes(import_sample, select_rows):
     ]
 
 
-async def test_xlsx_with_cover_sheet_and_typed_cells(import_content, select_rows):
+async def test_xlsx_with_cover_sheet_and_typed_cells_is_imported(import_content, select_rows):
     workbook = openpyxl.Workbook()
     sheet = workbook.create_sheet()
     sheet.append(PROMO_HEADER.strip().split(","))
@@ -143,7 +143,7 @@ async def test_xlsx_with_corrupt_compressed_data_is_rejected(list_problems):
     assert "damaged" in problem.message
 
 
-async def test_every_bad_row_and_column_is_named(list_problems):
+async def test_every_invalid_row_and_column_is_named(list_problems):
     rows = "A,15/01/2027,Ok,20,1000,ride\n\nB,15/01/2027,,120,1000,ride\nC,besok,Ok,20,1000,taxi\n"
 
     problems = await list_problems("promos", f"Promo Januari\n{PROMO_HEADER}{rows}")

@@ -7,18 +7,8 @@ from tests.geo.grid_map import create_location
 
 
 @pytest.fixture
-async def customer(create_user):
-    return await create_user(balance=50_000)
-
-
-@pytest.fixture
-async def driver(create_driver):
-    return await create_driver()
-
-
-@pytest.fixture
-async def order(customer, driver, create_ride, advance_order):
-    return await advance_order(await create_ride(customer), driver, "accepted")
+async def order(start_ride):
+    return await start_ride("accepted")
 
 
 @pytest.fixture

@@ -3,7 +3,8 @@ from dataclasses import dataclass
 import pytest
 
 from dev.logins import TEST_PIN
-from tests.fixtures.orders import get_body, quote_parcel
+from tests.fixtures.orders import quote_parcel
+from tests.fixtures.responses import get_body
 from tests.geo.grid_map import TOLL_DROPOFF, create_location
 
 

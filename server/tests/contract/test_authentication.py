@@ -16,7 +16,7 @@ def create_bearer_header(token):
     return {"Authorization": f"Bearer {token}"}
 
 
-async def list_unrefused_operations(client, headers, *, own_scheme=None):
+async def find_non_401_statuses(client, headers, *, own_scheme=None):
     """Return the protected operations, other than those of `own_scheme`, that answer anything but 401."""
     statuses = {
         operation.id: (await client.request(operation.method, operation.placeholder_path, headers=headers)).status_code
@@ -57,21 +57,21 @@ def test_only_the_listed_paths_are_absent_from_the_openapi_file(session_app):
     ids=["no credential", "malformed token", "unsigned token", "wrong signature"],
 )
 async def test_invalid_credential_is_refused(client, headers):
-    assert await list_unrefused_operations(client, headers) == {}
+    assert await find_non_401_statuses(client, headers) == {}
 
 
 async def test_real_session_id_signed_with_another_key_is_refused(client, create_user):
     claims = jwt.decode((await create_user()).token, options={"verify_signature": False})
     token = jwt.encode(claims, jwt.Key.from_secret("k" * 32, TOKEN_ALGORITHM), TOKEN_ALGORITHM)
 
-    assert await list_unrefused_operations(client, create_bearer_header(token)) == {}
+    assert await find_non_401_statuses(client, create_bearer_header(token)) == {}
 
 
 async def test_revoked_session_is_refused(client, create_user):
     user = await create_user()
     await user.post("/auth/logout")
 
-    assert await list_unrefused_operations(client, create_bearer_header(user.token)) == {}
+    assert await find_non_401_statuses(client, create_bearer_header(user.token)) == {}
 
 
 async def test_revoked_partner_key_is_refused(client, create_restaurant, create_partner, open_uow):
@@ -79,22 +79,22 @@ async def test_revoked_partner_key_is_refused(client, create_restaurant, create_
     async with open_uow() as uow:
         await revoke_partner_keys(uow, partner.id)
 
-    assert await list_unrefused_operations(client, create_bearer_header(partner.token)) == {}
+    assert await find_non_401_statuses(client, create_bearer_header(partner.token)) == {}
 
 
-async def test_session_token_opens_no_other_role(client, create_driver):
+async def test_session_token_authorizes_no_other_scheme(client, create_driver):
     headers = create_bearer_header((await create_driver()).token)
 
-    assert await list_unrefused_operations(client, headers, own_scheme="SessionToken") == {}
+    assert await find_non_401_statuses(client, headers, own_scheme="SessionToken") == {}
 
 
-async def test_partner_key_opens_no_other_role(client, create_restaurant, create_partner):
+async def test_partner_key_authorizes_no_other_scheme(client, create_restaurant, create_partner):
     headers = create_bearer_header((await create_partner(await create_restaurant())).token)
 
-    assert await list_unrefused_operations(client, headers, own_scheme="PartnerKey") == {}
+    assert await find_non_401_statuses(client, headers, own_scheme="PartnerKey") == {}
 
 
-async def test_operator_cookie_opens_no_operation(client, operator):
+async def test_operator_cookie_authorizes_no_operation(client, operator):
     cookies = "; ".join(f"{name}={value}" for name, value in operator.client.cookies.items())
 
-    assert await list_unrefused_operations(client, {"Cookie": cookies}) == {}
+    assert await find_non_401_statuses(client, {"Cookie": cookies}) == {}

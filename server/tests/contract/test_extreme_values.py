@@ -9,10 +9,12 @@ import pytest
 from tests.contract.operations import OPERATIONS
 from tests.geo.grid_map import PICKUP
 
-each_extreme_time = pytest.mark.parametrize("timestamp", ["0001-01-01T00:00:00+23:59", "9999-12-31T23:59:59-23:59"])
+parametrize_extreme_timestamps = pytest.mark.parametrize(
+    "timestamp", ["0001-01-01T00:00:00+23:59", "9999-12-31T23:59:59-23:59"]
+)
 
 
-@each_extreme_time
+@parametrize_extreme_timestamps
 async def test_extreme_cursor_causes_no_server_error(create_user, timestamp):
     user = await create_user()
     cursor = urlsafe_b64encode(json.dumps([timestamp, str(uuid4())]).encode()).decode()
@@ -27,7 +29,7 @@ async def test_extreme_cursor_causes_no_server_error(create_user, timestamp):
     assert max(statuses.values()) < 500, statuses
 
 
-@each_extreme_time
+@parametrize_extreme_timestamps
 async def test_extreme_watch_time_leaves_the_title_readable(create_user, create_title, timestamp):
     user, title = await create_user(), await create_title()
 
@@ -36,7 +38,7 @@ async def test_extreme_watch_time_leaves_the_title_readable(create_user, create_
     assert (await user.get(f"/titles/{title.id}")).status_code == 200
 
 
-@each_extreme_time
+@parametrize_extreme_timestamps
 async def test_extreme_location_time_causes_no_server_error(create_driver, timestamp):
     driver = await create_driver()
 

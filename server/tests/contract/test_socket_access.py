@@ -7,14 +7,6 @@ LOCATION = {"lat": NEAR_PICKUP.lat, "lng": NEAR_PICKUP.lng, "recordedAt": "2027-
 CLIENT_MESSAGE_TYPES = {"ping", "driver:location"}
 
 
-async def list_event_types_until_pong(socket):
-    await socket.send_message("ping")
-    event_types = []
-    while (event_type := (await socket.receive_message())["type"]) != "pong":
-        event_types.append(event_type)
-    return event_types
-
-
 async def test_any_first_message_without_a_token_closes_with_4401(open_socket):
     close_codes = set()
 
@@ -63,4 +55,4 @@ async def test_unrelated_user_receives_no_event_of_other_users(
     await create_scenario()
 
     await customer_socket.receive_event("bill:update")
-    assert await list_event_types_until_pong(unrelated_user_socket) == []
+    assert await unrelated_user_socket.receive_pending_messages() == []

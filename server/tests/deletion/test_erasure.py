@@ -5,8 +5,8 @@ from serba.infrastructure.database import Base
 from serba.ledger.verification import find_ledger_violations
 from serba.notifications.sms_tasks import send_sms_outbox
 from serba.orders.rules import QUOTE_LIFETIME
-from tests.fixtures.orders import get_body
 from tests.fixtures.personal_data import PERSONAL_TEXTS
+from tests.fixtures.responses import get_body
 
 
 def has_personal_text(content):
@@ -24,7 +24,7 @@ async def find_personal_rows(resources):
     return rows_by_table
 
 
-async def find_lasting_redis_keys(resources, user):
+async def find_persistent_redis_keys(resources, user):
     """Return the keys that refer to the user and do not expire as soon as a quote does."""
     keys = []
     for key in await resources.redis.keys(resources.get_redis_key("*")):
@@ -67,7 +67,7 @@ async def test_erasure_leaves_no_personal_data(user_scenario, erase_user, resour
 
     assert await find_personal_rows(resources) == {}
     assert len(list_uploads(resources)) == upload_count - 1 == 1  # The other driver's licence stays.
-    assert await find_lasting_redis_keys(resources, user_scenario.user) == []
+    assert await find_persistent_redis_keys(resources, user_scenario.user) == []
     async with resources.create_session() as session:
         assert await find_ledger_violations(session) == []
 

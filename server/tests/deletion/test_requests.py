@@ -5,7 +5,8 @@ from sqlalchemy import text
 
 from dev.logins import TEST_PIN
 from serba.deletion.service import request_deletion
-from tests.fixtures.orders import get_refusal, place_order, quote_ride
+from tests.fixtures.orders import place_order, quote_ride
+from tests.fixtures.responses import get_refusal
 
 PATH = "/me/deletion-request"
 TOPUP = {"amount": 50_000, "method": "virtual_account"}
@@ -80,7 +81,7 @@ async def test_pending_withdrawal_blocks(payer, request_withdrawal):
     assert await list_blockers(payer) == [("pending_withdrawal", 500_000)]
 
 
-async def test_request_passes_a_drivers_open_offer_on(create_user, create_driver, create_ride):
+async def test_request_moves_open_offer_to_next_driver(create_user, create_driver, create_ride):
     nearest_driver = await create_driver()
     await create_ride(await create_user(), payment_method="cash")
     next_driver = await create_driver()
@@ -153,10 +154,10 @@ async def test_pending_driver_cannot_go_online(create_driver, sign_in_again):
 
 
 @pytest.fixture
-def race_with_request(open_uow):
+def send_during_deletion_request(open_uow):
     """Return the response of a call that starts before the user's deletion request commits."""
 
-    async def race_with_request(user, call):
+    async def send_during_deletion_request(user, call):
         async with open_uow() as uow:
             await request_deletion(uow, user.id, confirmed_forfeit_amount=0)
             task = asyncio.ensure_future(call)
@@ -165,30 +166,32 @@ def race_with_request(open_uow):
                 pass
         return await task
 
-    return race_with_request
+    return send_during_deletion_request
 
 
-async def test_order_racing_with_a_request_is_refused(create_user, race_with_request):
+async def test_order_racing_with_a_request_is_refused(create_user, send_during_deletion_request):
     user = await create_user()
 
-    response = await race_with_request(user, place_order(user, await quote_ride(user), "cash"))
+    response = await send_during_deletion_request(user, place_order(user, await quote_ride(user), "cash"))
 
     assert get_refusal(response) == (409, "deletion_pending")
 
 
-async def test_transfer_racing_with_a_request_moves_nothing(create_user, send_transfer, race_with_request):
+async def test_transfer_racing_with_a_request_moves_nothing(create_user, send_transfer, send_during_deletion_request):
     sender, recipient = await create_user(balance=50_000, pin=TEST_PIN), await create_user()
 
-    response = await race_with_request(recipient, send_transfer(sender, recipient))
+    response = await send_during_deletion_request(recipient, send_transfer(sender, recipient))
 
     assert response.is_client_error
     assert await sender.get_balance() == 50_000
 
 
-async def test_acceptance_racing_with_a_request_is_refused(create_user, create_driver, create_ride, race_with_request):
+async def test_acceptance_racing_with_a_request_is_refused(
+    create_user, create_driver, create_ride, send_during_deletion_request
+):
     driver = await create_driver()
     await create_ride(await create_user(), payment_method="cash")
 
-    response = await race_with_request(driver, driver.answer_offer("accept", await driver.get_offer()))
+    response = await send_during_deletion_request(driver, driver.answer_offer("accept", await driver.get_offer()))
 
     assert get_refusal(response) == (409, "offer_closed")

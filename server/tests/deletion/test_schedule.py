@@ -45,7 +45,7 @@ async def test_erased_phone_number_registers_a_new_account(pending_user, run_era
     assert (await create_user(phone=pending_user.phone)).id != pending_user.id
 
 
-async def test_money_that_arrives_postpones_erasure(pending_user, send_refund, run_erasure, is_erased):
+async def test_later_credit_postpones_erasure(pending_user, send_refund, run_erasure, is_erased):
     await send_refund(pending_user, 500)
 
     await run_erasure(days=14)
@@ -53,7 +53,7 @@ async def test_money_that_arrives_postpones_erasure(pending_user, send_refund, r
     assert not await is_erased(pending_user)
 
 
-async def test_money_that_arrives_alerts_operators(pending_user, send_refund, operator):
+async def test_later_credit_alerts_operators(pending_user, send_refund, operator):
     assert "Siti Rahayu" not in (await operator.get("/")).visible_text
 
     await send_refund(pending_user, 500)

@@ -1,4 +1,3 @@
-import json
 import os
 from io import BytesIO
 
@@ -9,10 +8,10 @@ from sqlalchemy import select
 from serba.drivers.errors import VehicleInUseError
 from serba.drivers.models import DriverVehicle
 from serba.drivers.service import approve_vehicle, reject_vehicle
-from serba.infrastructure.settings import SERVER_DIRECTORY
 from serba.infrastructure.storage import get_file_path
+from tests.fixtures.shared_data import TYPED_INPUTS
 
-PLATE_CASES = json.loads((SERVER_DIRECTORY.parent / "test-data" / "typed-inputs.json").read_text())["plates"]
+PLATE_CASES = TYPED_INPUTS["plates"]
 EXIF_CAMERA_MAKE = 0x010F
 
 

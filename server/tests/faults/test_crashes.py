@@ -26,7 +26,8 @@ from tests.faults.drivers import DriverClient
 from tests.faults.network import UnreliableNetwork
 from tests.faults.processes import wait_until
 from tests.faults.workload import WEIGHTS_BY_KIND, Workload
-from tests.fixtures.orders import get_body
+from tests.fixtures.payments import issue_credential
+from tests.fixtures.responses import get_body
 from tests.fixtures.restaurants import DEFAULT_RESTAURANT
 from tests.fixtures.users import SignedInUser
 from tests.geo.grid_map import PICKUP
@@ -46,10 +47,7 @@ RUN_TIMEOUT_SECONDS = 300 + OPERATION_COUNT // 5
 
 async def create_workload(cluster, vendor, create_user, seed):
     customers = [await create_user(balance=INITIAL_BALANCE, pin=TEST_PIN) for _ in range(CUSTOMER_COUNT)]
-    credentials = {
-        customer.id: get_body(await customer.put("/me/biometric-credential", {"pin": TEST_PIN}))["credential"]
-        for customer in customers
-    }
+    credentials = {customer.id: await issue_credential(customer) for customer in customers}
     async with open_unit_of_work(cluster.resources) as uow:
         restaurant_input = RestaurantInput(**DEFAULT_RESTAURANT, code="dapur", lat=PICKUP.lat, lng=PICKUP.lng)
         restaurant = await upsert_restaurant(uow, restaurant_input)

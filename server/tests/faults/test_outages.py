@@ -12,17 +12,20 @@ from serba.infrastructure.unit_of_work import open_unit_of_work
 from serba.users.service import lock_user
 from tests.faults.network import open_authenticated_socket
 from tests.faults.processes import wait_until
-from tests.fixtures.orders import get_refusal
+from tests.fixtures.responses import get_refusal
 
 pytestmark = pytest.mark.xdist_group("faults")
 
 LOCK_WAITER_COUNT = text("SELECT count(*) FROM pg_locks WHERE NOT granted")
 
 
-@pytest.fixture
-async def user(cluster, create_cluster_user):
-    """Starts whatever the previous test stopped."""
+@pytest.fixture(autouse=True)
+async def restart_stopped_processes(cluster):
     await cluster.start_processes(*cluster.processes)
+
+
+@pytest.fixture
+async def user(create_cluster_user):
     return await create_cluster_user()
 
 
@@ -76,7 +79,7 @@ async def test_events_reach_sockets_after_redis_returns(cluster, user, open_user
 
 
 @pytest.mark.parametrize("server_name", ["postgres", "redis"])
-async def test_periodic_tasks_resume_after_an_outage(cluster, user, server_name):
+async def test_periodic_tasks_resume_after_an_outage(cluster, server_name):
     await wait_for_next_task_run(cluster.resources)
     cluster.processes[server_name].kill()
     await cluster.start_processes(server_name)

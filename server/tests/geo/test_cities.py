@@ -1,6 +1,5 @@
 """Checks on the sample map, and on the Jakarta extract when MAP_TEST_EXTRACT gives its path."""
 
-import json
 import os
 from pathlib import Path
 
@@ -12,9 +11,8 @@ from serba.geo.places.service import search_places
 from serba.geo.routing import get_router
 from serba.geo.schemas import Coordinates, Vehicle
 from serba.geo.tiles.style import MIN_ZOOM
-from serba.infrastructure.settings import SERVER_DIRECTORY
+from tests.fixtures.shared_data import TYPED_INPUTS
 
-TYPED_INPUTS = json.loads((SERVER_DIRECTORY.parent / "test-data" / "typed-inputs.json").read_text())
 ORIGIN = Coordinates(**TYPED_INPUTS["place_query_origin"])
 
 
@@ -29,14 +27,14 @@ def import_city(settings, tmp_path_factory):
 
 
 @pytest.fixture(scope="module")
-def sample(import_city, tmp_path_factory):
+def sample_settings(import_city, tmp_path_factory):
     extract_path = tmp_path_factory.mktemp("extract") / "sample.osm.pbf"
     write_sample_extract(extract_path)
     return import_city(extract_path)
 
 
 @pytest.fixture(scope="module")
-def jakarta(import_city):
+def jakarta_settings(import_city):
     if not os.environ.get("MAP_TEST_EXTRACT"):
         pytest.skip("MAP_TEST_EXTRACT is not set")
     return import_city(Path(os.environ["MAP_TEST_EXTRACT"]))
@@ -54,7 +52,7 @@ def calculate_route(settings, queries, vehicle):
 # One test per city covers all queries, so that only one pytest-xdist worker imports the city for them.
 @pytest.mark.parametrize("city", ["sample", "jakarta"])
 def test_typed_queries_find_their_place_in_top_three(request, city):
-    settings = request.getfixturevalue(city)
+    settings = request.getfixturevalue(f"{city}_settings")
 
     missed_queries = [
         case["input"]
@@ -65,17 +63,17 @@ def test_typed_queries_find_their_place_in_top_three(request, city):
     assert missed_queries == []
 
 
-def test_sample_trip_from_gambir_to_grand_indonesia_is_four_kilometers(sample):
-    routes = [calculate_route(sample, ["stasiun gambir", "grand indonesia"], vehicle) for vehicle in Vehicle]
+def test_sample_trip_from_gambir_to_grand_indonesia_is_four_kilometers(sample_settings):
+    routes = [calculate_route(sample_settings, ["stasiun gambir", "grand indonesia"], vehicle) for vehicle in Vehicle]
 
     assert [round(route.distance_meters / 1000, 1) for route in routes] == [4.0, 4.0]
 
 
-def test_sample_has_toll_road_that_cars_prefer(sample):
-    assert calculate_route(sample, ["mal ciputra", "hotel bidakara"], Vehicle.CAR).has_toll
+def test_sample_has_toll_road_that_cars_prefer(sample_settings):
+    assert calculate_route(sample_settings, ["mal ciputra", "hotel bidakara"], Vehicle.CAR).has_toll
 
 
-def test_car_crosses_jakarta_at_city_traffic_speed(jakarta):
-    route = calculate_route(jakarta, ["stasiun gambir", "kota kasablanka"], Vehicle.CAR)
+def test_car_crosses_jakarta_at_city_traffic_speed(jakarta_settings):
+    route = calculate_route(jakarta_settings, ["stasiun gambir", "kota kasablanka"], Vehicle.CAR)
 
     assert 20 < route.distance_meters / route.duration_seconds * 3.6 < 32

@@ -3,11 +3,6 @@ import pytest
 from tests.geo.grid_map import OFF_ROAD, PICKUP, create_location
 
 
-@pytest.fixture
-async def user(create_user):
-    return await create_user()
-
-
 async def test_search_returns_name_address_and_distance(user):
     response = await user.get("/places", query="st gambir", lat=PICKUP.lat, lng=PICKUP.lng)
 

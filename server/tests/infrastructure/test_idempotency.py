@@ -1,14 +1,7 @@
 import asyncio
 
-import pytest
-
 PATH = "/wallet/topups"
 BODY = {"amount": 50_000, "method": "virtual_account"}
-
-
-@pytest.fixture
-async def user(create_user):
-    return await create_user()
 
 
 async def test_parallel_repeats_return_first_response(user):

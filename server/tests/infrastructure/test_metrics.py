@@ -1,3 +1,5 @@
+import re
+
 import pytest
 from pydantic import SecretStr
 
@@ -17,14 +19,21 @@ async def test_metrics_are_absent_without_a_configured_token(client):
     assert (await client.get("/metrics", headers={"Authorization": "Bearer None"})).status_code == 404
 
 
-async def test_session_token_does_not_open_metrics(get_metrics, create_user):
+async def test_session_token_does_not_authorize_metrics(get_metrics, create_user):
     assert (await get_metrics((await create_user()).token)).status_code == 404
 
 
 async def test_metrics_count_requests_by_route_template(client, get_metrics):
+    async def get_request_count():
+        prefix = '_count{method="GET",route="/orders/{order_id}",status="401"} '
+        match = re.search(re.escape(prefix) + r"(\S+)", (await get_metrics()).text)
+        return float(match[1]) if match else 0
+
+    initial_count = await get_request_count()
+
     await client.get("/orders/1")
 
-    assert '_count{method="GET",route="/orders/{order_id}",status="401"}' in (await get_metrics()).text
+    assert await get_request_count() == initial_count + 1
 
 
 async def test_metrics_report_the_last_success_of_a_task(resources, get_metrics):

@@ -8,7 +8,9 @@ from serba.ledger.service import calculate_balance
 from serba.orders.food import confirm_food_order
 from serba.orders.models import OrderIncident
 from serba.orders.tasks import check_due_orders
-from tests.fixtures.orders import get_body, place_order
+from tests.fixtures.orders import place_order
+from tests.fixtures.partner import quote_food
+from tests.fixtures.responses import get_body
 from tests.geo.grid_map import create_location
 
 # Within the 3 km that the base delivery fee of 8,000 covers.
@@ -16,23 +18,9 @@ FOOD_DROPOFF = create_location(north_meters=-2000, text="Rumah")
 
 
 @pytest.fixture
-async def customer(create_user):
-    return await create_user(balance=100_000)
-
-
-@pytest.fixture
 async def driver(create_driver):
+    """Has a balance that covers the commission of a cash order."""
     return await create_driver(balance=10_000)
-
-
-@pytest.fixture
-def start_ride(customer, driver, create_ride, advance_order):
-    """Take a 20,000 ride of `customer` with `driver` to `status`."""
-
-    async def start_ride(status, **ride_fields):
-        return await advance_order(await create_ride(customer, **ride_fields), driver, status)
-
-    return start_ride
 
 
 @pytest.fixture
@@ -73,14 +61,8 @@ class FoodScenario:
     restaurant: object
     open_uow: object
 
-    async def get_quote(self, qty=2, promo_code=None):
-        body = {
-            "restaurantId": str(self.restaurant.id),
-            "items": [{"menuItemId": str(self.restaurant.dishes[0].id), "qty": qty, "note": "Pedas"}],
-            "dropoff": FOOD_DROPOFF.model_dump(),
-            "promoCode": promo_code,
-        }
-        return get_body(await self.customer.post("/quotes/food", body))
+    async def get_quote(self, **fields):
+        return await quote_food(self.customer, self.restaurant, note="Pedas", dropoff=FOOD_DROPOFF, **fields)
 
     async def create_order(self, payment_method="wallet", **quote_fields):
         return get_body(await place_order(self.customer, await self.get_quote(**quote_fields), payment_method))

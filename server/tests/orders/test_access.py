@@ -2,7 +2,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.fixtures.orders import get_order, get_refusal
+from tests.fixtures.orders import get_order
+from tests.fixtures.responses import get_refusal
 from tests.geo.grid_map import DROPOFF
 
 CUSTOMER_REQUESTS = [

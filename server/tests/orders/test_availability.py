@@ -3,7 +3,7 @@ import asyncio
 import pytest
 
 from serba.orders.availability import reinstate_driver, suspend_driver
-from tests.fixtures.orders import get_refusal
+from tests.fixtures.responses import get_refusal
 from tests.geo.grid_map import create_location
 
 

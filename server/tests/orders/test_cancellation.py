@@ -2,7 +2,8 @@ import asyncio
 
 import pytest
 
-from tests.fixtures.orders import get_order, get_refusal, get_status, quote_ride
+from tests.fixtures.orders import get_order, get_status, quote_ride
+from tests.fixtures.responses import get_refusal
 from tests.geo.grid_map import PICKUP, create_location
 
 

@@ -2,7 +2,8 @@ import asyncio
 
 import pytest
 
-from tests.fixtures.orders import COURIER_CONTACTS, get_refusal, place_order, quote_parcel, quote_ride
+from tests.fixtures.orders import COURIER_CONTACTS, place_order, quote_parcel, quote_ride
+from tests.fixtures.responses import get_refusal
 
 
 async def count_orders(customer):

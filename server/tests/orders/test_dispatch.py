@@ -3,7 +3,9 @@ import asyncio
 import pytest
 
 from serba.orders.tasks import check_due_orders
-from tests.fixtures.orders import flush_redis, get_order, get_refusal, get_status, quote_ride
+from tests.fixtures.orders import get_order, get_status, quote_ride
+from tests.fixtures.redis_keys import flush_redis
+from tests.fixtures.responses import get_refusal
 from tests.geo.grid_map import PICKUP, create_location
 
 
@@ -226,7 +228,7 @@ async def test_search_continues_after_redis_flush(customer, create_driver, creat
 
 
 @pytest.fixture
-async def use_two_discounted_offers(customer, driver, create_promo, create_ride):
+async def exhausted_pair_limit(customer, driver, create_promo, create_ride):
     await create_promo()
     for _ in range(2):
         order = await create_ride(customer, promo_code="HEMAT20")
@@ -234,7 +236,7 @@ async def use_two_discounted_offers(customer, driver, create_promo, create_ride)
         await customer.post(f"/orders/{order['id']}/cancel")
 
 
-@pytest.mark.usefixtures("use_two_discounted_offers")
+@pytest.mark.usefixtures("exhausted_pair_limit")
 @pytest.mark.parametrize(("promo_code", "is_offered"), [("HEMAT20", False), (None, True)])
 async def test_pair_gets_two_discounted_offers_a_day(customer, driver, create_ride, promo_code, is_offered):
     await create_ride(customer, promo_code=promo_code)
@@ -242,7 +244,7 @@ async def test_pair_gets_two_discounted_offers_a_day(customer, driver, create_ri
     assert bool(await driver.get_offer()) is is_offered
 
 
-@pytest.mark.usefixtures("use_two_discounted_offers")
+@pytest.mark.usefixtures("exhausted_pair_limit")
 async def test_pair_limit_resets_at_jakarta_midnight(customer, driver, create_promo, create_ride, clock):
     clock.advance(hours=14)
     await create_promo()

@@ -2,7 +2,8 @@ import asyncio
 
 import pytest
 
-from tests.fixtures.orders import get_order, get_refusal, place_order
+from tests.fixtures.orders import get_order, place_order
+from tests.fixtures.responses import get_refusal
 from tests.geo.grid_map import create_location
 
 TWO_KM_SOUTH = create_location(0, -2000, "Sarinah")

@@ -2,7 +2,8 @@ import asyncio
 
 import pytest
 
-from tests.fixtures.orders import get_order, get_refusal
+from tests.fixtures.orders import get_order
+from tests.fixtures.responses import get_refusal
 
 
 def rate_order(customer, order, rating=5):

@@ -8,7 +8,8 @@ from serba.orders.errors import InvalidStatusTransitionError
 from serba.orders.food import confirm_food_order, mark_food_ready, reject_food_order
 from serba.orders.reviews import cancel_order_as_operator
 from serba.restaurants.models import MenuItem
-from tests.fixtures.orders import get_order, get_refusal, get_status, place_order
+from tests.fixtures.orders import get_order, get_status, place_order
+from tests.fixtures.responses import get_refusal
 
 
 @pytest.fixture

@@ -17,7 +17,7 @@ async def list_kinds(user, **params):
         ({"state": "past", "kind": "courier"}, []),
     ],
 )
-async def test_list_filters(customer, start_ride, create_parcel, params, expected_kinds):
+async def test_list_is_filtered_by_state_and_kind(customer, start_ride, create_parcel, params, expected_kinds):
     await start_ride("completed")
     await create_parcel(customer)
 

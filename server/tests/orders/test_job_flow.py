@@ -2,7 +2,8 @@ import asyncio
 
 import pytest
 
-from tests.fixtures.orders import get_order, get_refusal, get_status
+from tests.fixtures.orders import get_order, get_status
+from tests.fixtures.responses import get_refusal
 from tests.geo.grid_map import DROPOFF, create_location
 
 

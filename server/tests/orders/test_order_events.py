@@ -32,7 +32,7 @@ async def test_cancellation_withdraws_offer(customer, driver, create_ride, open_
     assert (event["orderId"], event["status"]) == (order["id"], "withdrawn")
 
 
-async def test_driver_learns_that_job_is_cancelled(customer, driver, start_ride, open_socket):
+async def test_driver_receives_cancellation_of_job(customer, driver, start_ride, open_socket):
     order = await start_ride("accepted")
     socket = await open_socket(driver)
 

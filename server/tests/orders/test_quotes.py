@@ -1,7 +1,8 @@
 import pytest
 
 from serba.orders import rules
-from tests.fixtures.orders import get_refusal, quote_parcel, quote_ride
+from tests.fixtures.orders import quote_parcel, quote_ride
+from tests.fixtures.responses import get_refusal
 from tests.geo.grid_map import DROPOFF, ISLAND, OFF_ROAD, PICKUP, TOLL_DROPOFF, TOLL_PICKUP, create_location
 
 

@@ -115,7 +115,7 @@ async def test_next_earning_repays_debt(driver, start_ride, charge_driver):
 @pytest.mark.parametrize(
     ("debt", "expected_level"), [(29_999, "owing"), (30_000, "warning"), (49_999, "warning"), (50_000, "restricted")]
 )
-async def test_debt_level(create_driver, charge_driver, debt, expected_level):
+async def test_debt_level_follows_debt_amount(create_driver, charge_driver, debt, expected_level):
     driver = await create_driver()
 
     await charge_driver(driver, debt)

@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 
 from serba.providers.errors import ProviderError
-from serba.providers.payment_gateway import ChargeRequest, HttpPaymentGateway
+from serba.providers.payment_gateway import ChargeRequest, HttpPaymentGateway, PayoutRequest
 from serba.providers.push import HttpPushSender, PushMessage
 from serba.providers.sms import HttpSmsSender, SmsMessage
 
@@ -69,8 +69,8 @@ async def test_slow_reply_raises_provider_error(provider_server):
         await HttpSmsSender(provider_server.create_client(timeout_seconds=0.05)).send_sms(SMS)
 
 
-async def test_reply_that_keeps_arriving_hits_the_overall_timeout(provider_server):
-    provider_server.is_reply_endless = True
+async def test_unterminated_reply_exceeds_the_overall_timeout(provider_server):
+    provider_server.is_reply_unterminated = True
 
     with pytest.raises(ProviderError, match="TimeoutError"):
         await HttpSmsSender(provider_server.create_client(timeout_seconds=0.3)).send_sms(SMS)
@@ -83,3 +83,15 @@ async def test_reply_for_another_reference_raises_provider_error(provider_server
 
     with pytest.raises(ProviderError, match="got a reply for"):
         await getattr(gateway, method_name)(CHARGE.reference)
+
+
+async def test_payout_is_posted_with_signature(provider_server):
+    request = PayoutRequest(reference=uuid4(), amount=50_000, bank="bca", account_number="0123456", holder_name="SARI")
+    provider_server.reply_body = {"reference": str(request.reference), "status": "pending"}
+
+    payout = await HttpPaymentGateway(provider_server.create_client()).create_payout(request)
+
+    assert payout.status == "pending"
+    assert provider_server.requests == [
+        {"path": "/payouts", "body": request.model_dump(mode="json"), "is_signed": True}
+    ]

@@ -44,7 +44,7 @@ async def test_refused_mail_raises_provider_error(sender, handler):
         await sender.send_mail(recipient="siti@example.com", subject="Halo", text="Isi")
 
 
-async def test_silent_server_hits_the_overall_timeout():
+async def test_unresponsive_server_exceeds_the_overall_timeout():
     with socket.create_server(("127.0.0.1", 0)) as listener:
         sender = SmtpMailSender(f"smtp://127.0.0.1:{listener.getsockname()[1]}", "halo@serba.test", timeout_seconds=0.1)
 

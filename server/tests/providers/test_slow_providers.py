@@ -22,7 +22,7 @@ class ProviderRequest:
     method_name: str
 
 
-each_provider_request = pytest.mark.parametrize(
+parametrize_provider_requests = pytest.mark.parametrize(
     "case",
     [
         ProviderRequest("/auth/code", {"phone": "081234500123"}, "sms", "send_sms"),
@@ -53,7 +53,7 @@ def intercept_call(providers):
     return intercept_call
 
 
-@each_provider_request
+@parametrize_provider_requests
 async def test_request_holds_no_connection_during_provider_call(payer, resources, intercept_call, case):
     connection_counts = []
 
@@ -67,7 +67,7 @@ async def test_request_holds_no_connection_during_provider_call(payer, resources
     assert (response.is_success, connection_counts) == (True, [0])
 
 
-@each_provider_request
+@parametrize_provider_requests
 async def test_provider_failure_returns_503_and_changes_no_wallet(payer, intercept_call, case):
     async def fail_call():
         raise ProviderError(case.provider_name, "TimeoutError")

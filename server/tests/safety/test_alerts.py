@@ -5,7 +5,7 @@ from sqlalchemy import select
 
 from serba.safety.erasure import erase_safety_data
 from serba.safety.models import SafetyAlert
-from tests.fixtures.orders import get_refusal
+from tests.fixtures.responses import get_refusal
 from tests.fixtures.safety import share_order
 
 CONTACT_PATH = "/me/emergency-contact"
@@ -40,7 +40,7 @@ async def test_own_number_is_refused_as_contact(customer):
     assert get_refusal(response) == (409, "own_emergency_contact")
 
 
-async def test_alert_texts_contact_with_plate_and_link(customer, ride, list_sms):
+async def test_alert_sends_sms_with_plate_and_link_to_contact(customer, ride, list_sms):
     await customer.put(CONTACT_PATH, CONTACT)
 
     await raise_alert(customer, ride)
@@ -72,7 +72,7 @@ async def test_simultaneous_alerts_send_one_sms(customer, ride, list_sms, list_a
     assert (len(await list_sms(CONTACT_PHONE)), len(await list_alerts())) == (1, 1)
 
 
-async def test_repeated_alert_texts_contact_added_since(customer, ride, list_sms):
+async def test_repeated_alert_sends_sms_to_contact_added_since(customer, ride, list_sms):
     await raise_alert(customer, ride)
     await customer.put(CONTACT_PATH, CONTACT)
 

@@ -5,7 +5,9 @@ from uuid import UUID
 import pytest
 
 from serba.orders.handover_codes import waive_handover_code
-from tests.fixtures.orders import get_order, get_refusal, get_status
+from tests.fixtures.codes import get_wrong_code
+from tests.fixtures.orders import get_order, get_status
+from tests.fixtures.responses import get_refusal
 from tests.fixtures.safety import RECIPIENT_PHONE, create_coded_parcel
 from tests.geo.grid_map import DROPOFF
 
@@ -24,7 +26,7 @@ def send_correct_code(driver, order, status="picked_up"):
 
 
 def send_wrong_code(driver, order):
-    return driver.set_status(order, "picked_up", handoverCode="1111" if order["handover"]["code"] == "0000" else "0000")
+    return driver.set_status(order, "picked_up", handoverCode=get_wrong_code(order["handover"]["code"]))
 
 
 async def lock_code(driver, order):
@@ -50,7 +52,7 @@ async def test_correct_code_starts_ride(driver, coded_ride):
     assert (order["status"], order["handover"]) == ("picked_up", None)
 
 
-async def test_repeated_correct_code_is_harmless(driver, coded_ride):
+async def test_repeated_correct_code_is_idempotent(driver, coded_ride):
     await send_correct_code(driver, coded_ride)
 
     assert (await send_correct_code(driver, coded_ride)).status_code == 200
@@ -76,7 +78,7 @@ async def test_parallel_wrong_codes_get_five_attempts(driver, coded_ride):
     assert codes == {"wrong_handover_code": 4, "handover_code_locked": 16}
 
 
-async def test_other_driver_cannot_use_up_attempts(customer, create_driver, coded_ride):
+async def test_other_driver_cannot_consume_attempts(customer, create_driver, coded_ride):
     response = await send_wrong_code(await create_driver(), coded_ride)
 
     assert response.status_code == 404
@@ -108,19 +110,24 @@ async def test_operator_override_lets_driver_continue(driver, coded_ride, open_u
     assert (await driver.set_status(coded_ride, "picked_up")).json()["status"] == "picked_up"
 
 
-async def test_parcel_needs_code_at_delivery(customer, driver, advance_order):
+@pytest.fixture
+async def coded_parcel(customer, driver, advance_order):
+    """The customer's view of a parcel whose driver is at the drop-off."""
     parcel = await create_coded_parcel(customer)
     await advance_order(parcel, driver, "picked_up")
     await driver.send_location(DROPOFF)
-
-    assert get_refusal(await driver.set_status(parcel, "delivered")) == (409, "handover_code_required")
-    assert (await send_correct_code(driver, parcel, "delivered")).json()["status"] == "completed"
+    return parcel
 
 
-async def test_recipient_gets_parcel_code_by_sms(customer, driver, advance_order, list_sms):
-    parcel = await create_coded_parcel(customer)
+async def test_parcel_is_not_delivered_without_code(driver, coded_parcel):
+    assert get_refusal(await driver.set_status(coded_parcel, "delivered")) == (409, "handover_code_required")
 
-    await advance_order(parcel, driver, "picked_up")
 
+async def test_correct_code_completes_parcel(driver, coded_parcel):
+    assert (await send_correct_code(driver, coded_parcel, "delivered")).json()["status"] == "completed"
+
+
+async def test_recipient_gets_parcel_code_by_sms(coded_parcel, list_sms):
     [text] = await list_sms(RECIPIENT_PHONE)
-    assert f"kode {parcel['handover']['code']}" in text
+
+    assert f"kode {coded_parcel['handover']['code']}" in text

@@ -4,7 +4,8 @@ from dataclasses import replace
 import pytest
 
 from serba.providers.errors import ProviderError
-from tests.fixtures.orders import get_order, get_refusal
+from tests.fixtures.orders import get_order
+from tests.fixtures.responses import get_refusal
 from tests.fixtures.safety import RECIPIENT_PHONE, share_order
 
 ENGLISH = {"Accept-Language": "en-US,en;q=0.9,id;q=0.8"}
@@ -81,7 +82,7 @@ async def test_link_ends_with_order(client, customer, driver, ride, advance_orde
     assert "Budi" not in page.text
 
 
-async def test_revoked_link_stays_dead_after_sharing_again(client, customer, ride):
+async def test_revoked_link_stays_invalid_after_sharing_again(client, customer, ride):
     revoked_url = await share_order(customer, ride)
     await customer.delete(f"/orders/{ride['id']}/share-link")
 

@@ -1,11 +1,9 @@
-from uuid import UUID
-
 import pytest
 
 from dev.logins import TEST_PIN
-from serba.support.replies import reply_to_ticket
-from tests.fixtures.orders import get_body
 from tests.fixtures.payments import QRIS_SAMPLES
+from tests.fixtures.responses import get_body
+from tests.fixtures.support import create_ticket
 
 
 async def get_summary(user, **params):
@@ -65,12 +63,10 @@ async def test_tip_counts_with_its_order(payer, complete_ride):
     assert (await get_summary(payer))["total"] == 23_000
 
 
-async def test_refund_lowers_the_spending(payer, complete_ride, open_uow):
-    order = await complete_ride(payer)
-    ticket = get_body(await payer.post("/support/tickets", {"subjectId": order["id"], "reason": "other", "text": "a"}))
+async def test_refund_lowers_the_spending(payer, complete_ride, answer_ticket):
+    ticket = await create_ticket(payer, await complete_ride(payer))
 
-    async with open_uow() as uow:
-        await reply_to_ticket(uow, UUID(ticket["id"]), text="Maaf", refund_amount=5_000)
+    await answer_ticket(ticket, 5_000)
 
     assert (await get_summary(payer))["total"] == 15_000
 

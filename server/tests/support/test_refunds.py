@@ -10,52 +10,36 @@ from serba.support.errors import RefundExceedsPaymentError
 from tests.fixtures.support import create_ticket
 
 
-@pytest.fixture
-async def customer(create_user):
-    return await create_user(balance=100_000)
-
-
-@pytest.fixture
-async def driver(create_driver):
-    return await create_driver()
-
-
-@pytest.fixture
-async def ticket(customer, driver, create_ride, advance_order):
-    """A report on a completed 20,000 wallet ride, which leaves the customer 80,000."""
-    return await create_ticket(customer, await advance_order(await create_ride(customer), driver, "completed"))
-
-
 async def report_payment(user):
     [payment] = await user.list_transactions(type="payment")
     return await create_ticket(user, payment)
 
 
-async def test_partial_refund_is_paid_by_platform(customer, driver, ticket, answer_ticket, open_uow):
-    await answer_ticket(ticket, 5_000)
+async def test_partial_refund_is_paid_by_platform(customer, driver, refundable_ticket, answer_ticket, open_uow):
+    await answer_ticket(refundable_ticket, 5_000)
 
     assert (await customer.get_balance(), await driver.get_balance()) == (85_000, 16_000)
     async with open_uow() as uow:
         assert await calculate_balance(uow, AccountType.COMPENSATION) == -5_000
 
 
-async def test_refunds_cannot_exceed_payment_in_total(ticket, answer_ticket):
-    await answer_ticket(ticket, 15_000)
+async def test_refunds_cannot_exceed_payment_in_total(refundable_ticket, answer_ticket):
+    await answer_ticket(refundable_ticket, 15_000)
 
     with pytest.raises(RefundExceedsPaymentError, match="refundable_amount=5000"):
-        await answer_ticket(ticket, 5_001)
+        await answer_ticket(refundable_ticket, 5_001)
 
 
-async def test_simultaneous_full_refunds_on_two_tickets_pay_once(customer, ticket, answer_ticket):
-    tickets = [ticket, await report_payment(customer)]
+async def test_simultaneous_full_refunds_on_two_tickets_pay_once(customer, refundable_ticket, answer_ticket):
+    tickets = [refundable_ticket, await report_payment(customer)]
 
-    await asyncio.gather(*(answer_ticket(each, 20_000) for each in tickets), return_exceptions=True)
+    await asyncio.gather(*(answer_ticket(ticket, 20_000) for ticket in tickets), return_exceptions=True)
 
     assert await customer.get_balance() == 100_000
 
 
-async def test_driver_ticket_is_not_refundable(driver, ticket, answer_ticket):
-    driver_ticket = await create_ticket(driver, {"id": ticket["refId"]})
+async def test_driver_ticket_is_not_refundable(driver, refundable_ticket, answer_ticket):
+    driver_ticket = await create_ticket(driver, {"id": refundable_ticket["refId"]})
 
     with pytest.raises(RefundExceedsPaymentError):
         await answer_ticket(driver_ticket, 1)

@@ -5,11 +5,6 @@ from tests.fixtures.support import create_ticket, report_problem
 
 
 @pytest.fixture
-async def customer(create_user):
-    return await create_user(balance=100_000)
-
-
-@pytest.fixture
 async def ride(customer, create_ride):
     return await create_ride(customer)
 

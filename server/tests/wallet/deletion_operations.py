@@ -11,7 +11,7 @@ async def record_final_payout(uow, user_id, amount):
     await service.record_final_payout(uow, user_id, amount=amount)
 
 
-async def erase_now(uow, user_id):
+async def erase_account(uow, user_id):
     await service.end_grace_period(uow, user_id)
     await uow.session.flush()
     await service.erase_account(uow, user_id)

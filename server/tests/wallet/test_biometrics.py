@@ -1,10 +1,7 @@
 import pytest
 
 from dev.logins import TEST_PIN
-
-
-async def issue_credential(user):
-    return (await user.put("/me/biometric-credential", {"pin": TEST_PIN})).json()["credential"]
+from tests.fixtures.payments import WRONG_PIN, enter_wrong_pins, issue_credential
 
 
 @pytest.fixture
@@ -17,7 +14,7 @@ async def test_credential_replaces_pin_in_transfer(payer, payee, send_transfer, 
 
 
 async def test_credential_requires_correct_pin(payer):
-    assert (await payer.put("/me/biometric-credential", {"pin": "902817"})).json()["code"] == "wrong_pin"
+    assert (await payer.put("/me/biometric-credential", {"pin": WRONG_PIN})).json()["code"] == "wrong_pin"
 
 
 async def test_other_users_credential_is_refused(create_user, payee, send_transfer, credential):
@@ -48,8 +45,7 @@ async def test_signing_out_revokes_credential(payer, payee, create_user, send_tr
 
 
 async def test_credential_does_not_bypass_freeze(payer, payee, send_transfer, credential):
-    for _ in range(5):
-        await payer.post("/me/pin/verify", {"pin": "902817"})
+    await enter_wrong_pins(payer, 5)
 
     assert (await send_transfer(payer, payee, biometricCredential=credential)).json()["code"] == "wallet_frozen"
 

@@ -18,7 +18,7 @@ async def test_pages_list_each_transaction_once_newest_first(user):
 
 
 @pytest.mark.parametrize(("types", "expected_count"), [("payment", 0), ("topup", 3), (["payment", "topup"], 3)])
-async def test_type_filter(user, types, expected_count):
+async def test_type_filter_lists_only_matching_transactions(user, types, expected_count):
     assert len(await user.list_transactions(type=types)) == expected_count
 
 

@@ -158,9 +158,9 @@ async def test_transfer_by_code_discloses_no_phone_number(payer, payee):
 
 
 async def test_transfer_limits_apply_to_users_code(payer, payee):
-    assert (await pay_qr_code(payer, await get_own_payload(payee), amount=9_999)).json()[
-        "code"
-    ] == "amount_below_minimum"
+    response = await pay_qr_code(payer, await get_own_payload(payee), amount=9_999)
+
+    assert response.json()["code"] == "amount_below_minimum"
 
 
 async def test_own_code_is_refused(payer):
@@ -171,6 +171,6 @@ async def test_users_code_with_added_fee_is_damaged(payer, payee):
     fields = decode_payload(await get_own_payload(payee))
     del fields["00"], fields["63"]
 
-    assert (await create_inquiry(payer, encode_payload(fields | {"55": "02", "56": "500"}))).json()[
-        "code"
-    ] == "qr_damaged"
+    response = await create_inquiry(payer, encode_payload(fields | {"55": "02", "56": "500"}))
+
+    assert response.json()["code"] == "qr_damaged"

@@ -2,7 +2,7 @@ from contextlib import suppress
 from decimal import Decimal
 
 import pytest
-from hypothesis import given, seed, settings
+from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from serba.wallet.qr.emv import calculate_crc, decode_fields, decode_payload, encode_fields, encode_payload
@@ -10,7 +10,7 @@ from serba.wallet.qr.errors import QrDamagedError, QrNotRecognizedError
 from serba.wallet.qr.qris import QrisCode, Tag, parse_qris
 from tests.fixtures.payments import QRIS_SAMPLES
 
-SAMPLES = pytest.mark.parametrize("sample", QRIS_SAMPLES.values(), ids=QRIS_SAMPLES.keys())
+parametrize_samples = pytest.mark.parametrize("sample", QRIS_SAMPLES.values(), ids=QRIS_SAMPLES.keys())
 STATIC_PAYLOAD = QRIS_SAMPLES["static"]["payload"]
 STATIC_FIELDS = {tag: value for tag, value in decode_payload(STATIC_PAYLOAD).items() if tag not in ("00", "63")}
 
@@ -27,7 +27,7 @@ def test_crc_matches_check_value():
     assert calculate_crc("123456789") == "29B1"
 
 
-@SAMPLES
+@parametrize_samples
 def test_sample_decodes_to_its_tags(sample):
     fields = decode_payload(sample["payload"])
 
@@ -36,7 +36,7 @@ def test_sample_decodes_to_its_tags(sample):
     assert tags == sample["tags"]
 
 
-@SAMPLES
+@parametrize_samples
 def test_sample_parses_to_expected_values(sample):
     expected = sample["expected"]
 
@@ -104,8 +104,7 @@ truncated_payloads = st.integers(0, len(STATIC_PAYLOAD)).map(lambda length: STAT
 arbitrary_payloads = st.text(st.characters(exclude_categories=())).map(lambda text: f"000201{text}")
 
 
-@seed(2027)
-@settings(max_examples=1000, deadline=None, database=None)
+@settings(max_examples=1000)
 @given(payloads_with_valid_crc | truncated_payloads | arbitrary_payloads)
 def test_parser_returns_code_or_raises_own_error(payload):
     with suppress(QrDamagedError, QrNotRecognizedError):

@@ -6,9 +6,7 @@ from sqlalchemy import text
 
 from dev.logins import TEST_PIN
 from serba.infrastructure.database import Base
-
-WRONG_PIN = "902817"
-NEW_PIN = "583920"
+from tests.fixtures.payments import NEW_PIN, WRONG_PIN, issue_credential
 
 
 @pytest.fixture
@@ -16,7 +14,7 @@ async def secret_flow(payer, payee, client, providers, send_transfer, caplog):
     """Send each kind of secret in accepted, refused and malformed requests. Return the secrets and the responses."""
     caplog.set_level(logging.DEBUG)
     caplog.set_level(logging.INFO, "sqlalchemy.engine")
-    credential = (await payer.put("/me/biometric-credential", {"pin": TEST_PIN})).json()["credential"]
+    credential = await issue_credential(payer)
     await client.post("/auth/code", json={"phone": payer.phone})
     code = providers.sms.find_latest_code(payer.phone)
     responses = [

@@ -46,11 +46,11 @@ class WalletMachine(RuleBasedStateMachine):
         self.models = [WalletModel(balance) for balance in INITIAL_BALANCES]
         self.deletion_models = {}
         self.user_ids = [
-            self.run(operations.register_user, f"+62813{next(phone_suffixes):08}", balance)
+            self.run_operation(operations.register_user, f"+62813{next(phone_suffixes):08}", balance)
             for balance in INITIAL_BALANCES
         ]
 
-    def run(self, operation, *arguments, expected_refusal=None):
+    def run_operation(self, operation, *arguments, expected_refusal=None):
         """Run `operation` in its own transaction, and assert that it is refused exactly when the model refuses."""
 
         async def run_transaction():
@@ -69,7 +69,7 @@ class WalletMachine(RuleBasedStateMachine):
     def create_topup(self, index, amount):
         model = self.models[index]
         refusal = model.find_topup_refusal(amount)
-        topup_id = self.run(operations.create_topup, self.user_ids[index], amount, expected_refusal=refusal)
+        topup_id = self.run_operation(operations.create_topup, self.user_ids[index], amount, expected_refusal=refusal)
         if refusal:
             return multiple()
         model.pending_topup_amount += amount
@@ -77,7 +77,7 @@ class WalletMachine(RuleBasedStateMachine):
 
     @rule(topup=topups, status=results)
     def finish_topup(self, topup, status):
-        self.run(operations.finish_topup, topup["id"], topup["amount"], status)
+        self.run_operation(operations.finish_topup, topup["id"], topup["amount"], status)
         if topup["status"] == "pending":
             topup["model"].pending_topup_amount -= topup["amount"]
         if topup["status"] != "success":
@@ -89,7 +89,7 @@ class WalletMachine(RuleBasedStateMachine):
         sender, recipient = self.models[sender_index], self.models[recipient_index]
         refusal = sender.find_transfer_refusal(recipient, amount)
         user_ids = self.user_ids[sender_index], self.user_ids[recipient_index]
-        self.run(operations.send_transfer, *user_ids, amount, expected_refusal=refusal)
+        self.run_operation(operations.send_transfer, *user_ids, amount, expected_refusal=refusal)
         if not refusal:
             sender.balance -= amount
             sender.sent_today += amount
@@ -99,7 +99,7 @@ class WalletMachine(RuleBasedStateMachine):
     def create_hold(self, index, amount):
         model = self.models[index]
         refusal = model.find_spending_refusal(amount)
-        hold_id = self.run(operations.create_hold, self.user_ids[index], amount, expected_refusal=refusal)
+        hold_id = self.run_operation(operations.create_hold, self.user_ids[index], amount, expected_refusal=refusal)
         if refusal:
             return multiple()
         model.add_hold(amount)
@@ -107,23 +107,25 @@ class WalletMachine(RuleBasedStateMachine):
 
     @rule(hold=consumes(holds))
     def capture_hold(self, hold):
-        self.run(operations.capture_hold, hold["id"])
+        self.run_operation(operations.capture_hold, hold["id"])
         hold["model"].held_amount -= hold["amount"]
 
     @rule(hold=consumes(holds))
     def release_hold(self, hold):
-        self.run(operations.release_hold, hold["id"])
+        self.run_operation(operations.release_hold, hold["id"])
         hold["model"].add_hold(-hold["amount"])
 
     @rule(index=user_indexes, amount=amounts)
     def credit_refund(self, index, amount):
-        self.run(operations.credit_refund, self.user_ids[index], amount)
+        self.run_operation(operations.credit_refund, self.user_ids[index], amount)
         self.models[index].balance += amount
 
     @rule(index=user_indexes, amount=st.integers(1_000, 100_000))
     def send_tip(self, index, amount):
         refusal = self.models[index].find_spending_refusal(amount)
-        self.run(operations.send_tip, self.user_ids[index], self.user_ids[index - 1], amount, expected_refusal=refusal)
+        self.run_operation(
+            operations.send_tip, self.user_ids[index], self.user_ids[index - 1], amount, expected_refusal=refusal
+        )
         if not refusal:
             self.models[index].balance -= amount
             self.models[index - 1].balance += amount
@@ -131,7 +133,7 @@ class WalletMachine(RuleBasedStateMachine):
     @rule(index=user_indexes, amount=amounts)
     def pay_merchant(self, index, amount):
         refusal = "amount_above_maximum" if amount > 10_000_000 else self.models[index].find_spending_refusal(amount)
-        self.run(operations.pay_merchant, self.user_ids[index], amount, expected_refusal=refusal)
+        self.run_operation(operations.pay_merchant, self.user_ids[index], amount, expected_refusal=refusal)
         if not refusal:
             self.models[index].balance -= amount
 
@@ -139,7 +141,9 @@ class WalletMachine(RuleBasedStateMachine):
     def create_withdrawal(self, index, amount):
         model = self.models[index]
         refusal = model.find_sending_refusal(amount)
-        withdrawal_id = self.run(operations.create_withdrawal, self.user_ids[index], amount, expected_refusal=refusal)
+        withdrawal_id = self.run_operation(
+            operations.create_withdrawal, self.user_ids[index], amount, expected_refusal=refusal
+        )
         if refusal:
             return multiple()
         model.add_hold(amount)
@@ -149,7 +153,7 @@ class WalletMachine(RuleBasedStateMachine):
     @rule(withdrawal=withdrawals, status=results)
     def finish_withdrawal(self, withdrawal, status):
         model, amount = withdrawal["model"], withdrawal["amount"]
-        self.run(operations.finish_withdrawal, withdrawal["id"], amount, status)
+        self.run_operation(operations.finish_withdrawal, withdrawal["id"], amount, status)
         if withdrawal["is_pending"] and status == "success":
             model.held_amount -= amount
         elif withdrawal["is_pending"]:
@@ -161,7 +165,7 @@ class WalletMachine(RuleBasedStateMachine):
     def pay_and_report_bill(self, index, status):
         model = self.models[index]
         refusal = model.find_spending_refusal(BILL_TOTAL)
-        ticket_id = self.run(
+        ticket_id = self.run_operation(
             support_operations.pay_and_report_bill, self.user_ids[index], status, expected_refusal=refusal
         )
         if refusal:
@@ -174,7 +178,7 @@ class WalletMachine(RuleBasedStateMachine):
     def refund_ticket(self, ticket, amounts):
         for amount in amounts:
             refusal = "refund_exceeds_payment" if amount > ticket["refundable_amount"] else None
-            self.run(support_operations.refund_ticket, ticket["id"], amount, expected_refusal=refusal)
+            self.run_operation(support_operations.refund_ticket, ticket["id"], amount, expected_refusal=refusal)
             if not refusal:
                 ticket["refundable_amount"] -= amount
                 ticket["model"].balance += amount
@@ -182,29 +186,31 @@ class WalletMachine(RuleBasedStateMachine):
     @rule(target=deletions, balance=st.sampled_from([0, 7_500]), late_amount=st.sampled_from([0, 20_000]))
     def request_deletion(self, balance, late_amount):
         """A new user forfeits `balance`, and then receives `late_amount`."""
-        user_id = self.run(operations.register_user, f"+62813{next(phone_suffixes):08}", balance)
-        self.run(deletion_operations.request_deletion, user_id, balance)
+        user_id = self.run_operation(operations.register_user, f"+62813{next(phone_suffixes):08}", balance)
+        self.run_operation(deletion_operations.request_deletion, user_id, balance)
         if late_amount:
-            self.run(operations.credit_refund, user_id, late_amount)
+            self.run_operation(operations.credit_refund, user_id, late_amount)
         model = self.deletion_models[user_id] = WalletModel(balance + late_amount)
         return {"user_id": user_id, "model": model, "forfeit_amount": balance}
 
     @rule(deletion=deletions, amount=st.sampled_from([7_500, 20_000, 27_500]))
     def record_final_payout(self, deletion, amount):
         refusal = None if amount == deletion["model"].balance else "partial_payout"
-        self.run(deletion_operations.record_final_payout, deletion["user_id"], amount, expected_refusal=refusal)
+        self.run_operation(
+            deletion_operations.record_final_payout, deletion["user_id"], amount, expected_refusal=refusal
+        )
         if not refusal:
             deletion["model"].balance = deletion["forfeit_amount"] = 0
 
     @rule(deletion=deletions)
     def erase_account(self, deletion):
-        self.run(deletion_operations.erase_now, deletion["user_id"])
+        self.run_operation(deletion_operations.erase_account, deletion["user_id"])
         if deletion["model"].balance <= deletion["forfeit_amount"]:
             deletion["model"].balance = deletion["forfeit_amount"] = 0
 
     @invariant()
     def check_totals(self):
-        wallets = [self.run(get_wallet, user_id) for user_id in [*self.user_ids, *self.deletion_models]]
+        wallets = [self.run_operation(get_wallet, user_id) for user_id in [*self.user_ids, *self.deletion_models]]
         models = [*self.models, *self.deletion_models.values()]
         expected_totals = [(model.balance, model.held_amount) for model in models]
         assert [(wallet.balance, wallet.held_amount) for wallet in wallets] == expected_totals
@@ -215,13 +221,7 @@ async def test_wallet_matches_model(resources):
     await refresh_products(resources)
     loop = asyncio.get_running_loop()
     # With 20 steps no user can exceed the rate limit of bank account inquiries.
-    machine_settings = settings(
-        max_examples=40,
-        stateful_step_count=20,
-        deadline=None,
-        derandomize=True,
-        suppress_health_check=list(HealthCheck),
-    )
+    machine_settings = settings(max_examples=40, stateful_step_count=20, suppress_health_check=list(HealthCheck))
 
     # Hypothesis is synchronous, so it runs in a thread and submits each transaction to the test's event loop.
     await asyncio.to_thread(

@@ -8,11 +8,6 @@ from serba.providers.payment_gateway import ChargeStatus
 WEBHOOK_PATH = "/webhooks/gateway/charges"
 
 
-@pytest.fixture
-async def user(create_user):
-    return await create_user()
-
-
 def request_topup(user, amount=100_000):
     return user.post("/wallet/topups", {"amount": amount, "method": "virtual_account"})
 
@@ -111,7 +106,7 @@ async def test_confirmation_sends_push(user, send_webhook, register_device, list
 
 
 @pytest.mark.parametrize(("amount", "status_code"), [(9_999, 409), (10_000, 201), (20_000_000, 201), (20_000_001, 409)])
-async def test_amount_limits(user, amount, status_code):
+async def test_amount_is_10000_to_20000000(user, amount, status_code):
     assert (await request_topup(user, amount)).status_code == status_code
 
 

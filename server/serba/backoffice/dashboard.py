@@ -36,7 +36,7 @@ async def sum_orders_of_today(uow: UnitOfWork) -> list[KindTotals]:
         func.count(),
         func.count().filter(is_completed),
         func.count().filter(Order.status.in_([OrderStatus.CANCELLED, OrderStatus.NO_DRIVER])),
-        func.coalesce(func.sum(Order.subtotal + Order.fare - Order.discount).filter(is_completed), 0),
+        func.coalesce(func.sum(Order.total).filter(is_completed), 0),
     ).where(Order.created_at >= get_day_start(uow.today, uow.settings.timezone))
     rows = await uow.session.execute(statement.group_by(Order.kind))
     totals_by_kind = {kind: KindTotals(kind, *map(int, numbers)) for kind, *numbers in rows}

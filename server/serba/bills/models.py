@@ -4,6 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from serba.bills.catalogue import PROVIDERS_BY_CODE, BillCategory, BillProvider
@@ -23,7 +24,7 @@ class PriceMixin:
     amount: Mapped[int]
     admin_fee: Mapped[int]
 
-    @property
+    @hybrid_property
     def total(self) -> int:
         return self.amount + self.admin_fee
 

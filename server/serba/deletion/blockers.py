@@ -23,7 +23,7 @@ def build_blocker_queries(
     now: datetime | SQLColumnExpression[datetime],
 ) -> dict[BlockerType, Select[UUID, int]]:
     """Each query selects the id and the amount of its blockers."""
-    orders = select(Order.id, Order.subtotal + Order.fare - Order.discount).where(IS_ACTIVE_ORDER)
+    orders = select(Order.id, Order.total).where(IS_ACTIVE_ORDER)
     return {
         BlockerType.BALANCE: select(UserAccount.user_id, UserAccount.balance).where(
             UserAccount.user_id == user_id, UserAccount.balance > forfeit_amount
@@ -37,7 +37,7 @@ def build_blocker_queries(
         BlockerType.PENDING_TOPUP: select(Topup.id, Topup.amount).where(
             Topup.user_id == user_id, Topup.status == TransactionStatus.PENDING, Topup.expires_at > now
         ),
-        BlockerType.PENDING_BILL: select(BillPayment.id, BillPayment.amount + BillPayment.admin_fee).where(
+        BlockerType.PENDING_BILL: select(BillPayment.id, BillPayment.total).where(
             BillPayment.user_id == user_id, BillPayment.status == BillPaymentStatus.PENDING
         ),
         BlockerType.PENDING_WITHDRAWAL: select(Withdrawal.hold_id, Withdrawal.amount).where(

@@ -4,6 +4,7 @@ from uuid import UUID
 from pydantic import TypeAdapter
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, bindparam, or_, text
 from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from serba.geo.schemas import Location, Vehicle
@@ -126,7 +127,7 @@ class Order(Entity):
     courier = Document[CourierDetail | None](TypeAdapter(CourierDetail | None))
     items = Document(TypeAdapter(list[CartLine]))
 
-    @property
+    @hybrid_property
     def total(self) -> int:
         return self.subtotal + self.fare - self.discount
 

@@ -31,7 +31,7 @@ from serba.wallet.refunds import sum_refunds
 
 
 def select_payments(user_id: ColumnElement[UUID]) -> Subquery:
-    order_amount = Order.subtotal + Order.fare - Order.discount + func.coalesce(Order.tip, 0)
+    order_amount = Order.total + func.coalesce(Order.tip, 0)
     orders = select(
         cast(Order.kind, Text).label("service"),
         (order_amount - sum_refunds(user_id, Order.id)).label("amount"),
@@ -40,7 +40,7 @@ def select_payments(user_id: ColumnElement[UUID]) -> Subquery:
     ).where(Order.user_id == user_id, Order.status == OrderStatus.COMPLETED)
     bills = select(
         literal(SpendingService.BILL.value),
-        BillPayment.amount + BillPayment.admin_fee - sum_refunds(user_id, BillPayment.id),
+        BillPayment.total - sum_refunds(user_id, BillPayment.id),
         literal(0),
         BillPayment.created_at,
     ).where(BillPayment.user_id == user_id, BillPayment.status == BillPaymentStatus.SUCCESS)

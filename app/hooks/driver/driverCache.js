@@ -1,4 +1,5 @@
-import { setJobOutcome } from "../../stores/driverModeStore";
+import { getOrder } from "../../api/generated/operations";
+import { setJobOutcome, useDriverModeStore } from "../../stores/driverModeStore";
 import { cacheOrder } from "../orders/orderCache";
 
 export const DRIVER_KEY = ["driver"];
@@ -9,17 +10,29 @@ export const getActiveJob = (queryClient) => queryClient.getQueryData(DRIVER_KEY
 
 export const refetchDriver = (queryClient) => queryClient.invalidateQueries({ queryKey: DRIVER_KEY });
 
-const getJobOutcome = ({ status, job }) => {
+const getJobOutcome = ({ id, status, job }) => {
   if (status === "completed") return { type: "completed", earning: job.earning };
-  return { type: status === "cancelled" ? "cancelled" : "review" };
+  return status === "cancelled" ? { type: "cancelled" } : { type: "review", orderId: id };
+};
+
+/** Finds out how a job ended while the socket was down. A driver who was unassigned can no longer read the order. */
+const fetchJobOutcome = async (orderId) => {
+  try {
+    return getJobOutcome(await getOrder({ orderId }));
+  } catch (error) {
+    return { type: error.status === 404 ? "unassigned" : "ended" };
+  }
 };
 
 /** Returns a driver response with the latest known version of its job, which an event may have delivered first. */
 export const mergeLatestJob = (queryClient, driver) => {
   const order = driver.activeJob && cacheOrder(queryClient, driver.activeJob);
   const activeJob = order?.job?.isActive ? order : null;
-  // The job ended while the socket was down.
-  if (!activeJob && getActiveJob(queryClient)) setJobOutcome({ type: "ended" });
+  const previousJob = getActiveJob(queryClient);
+  if (previousJob && !activeJob) {
+    setJobOutcome({ type: "ended" });
+    fetchJobOutcome(previousJob.id).then(setJobOutcome);
+  }
   return { ...driver, activeJob };
 };
 
@@ -43,6 +56,9 @@ export const applyJobUpdate = (queryClient, update) => {
   if (order.job?.isActive) {
     setJobOutcome(null);
     setActiveJob(queryClient, order);
+  } else if (useDriverModeStore.getState().jobOutcome?.orderId === order.id) {
+    // An operator has settled the order that was under review.
+    setJobOutcome(getJobOutcome(order));
   } else {
     endJob(queryClient, order.id, getJobOutcome(order));
   }

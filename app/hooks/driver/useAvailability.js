@@ -34,6 +34,13 @@ const useAvailabilityMutation = () => {
   });
 };
 
+const isApplied = ({ online, vehicle, services }, driver) => {
+  if (!online) return !driver.online;
+  const hasSameServices =
+    services.length === driver.services.length && services.every((service) => driver.services.includes(service));
+  return driver.online && driver.vehicle === vehicle && hasSameServices;
+};
+
 /** The vehicle and services that the driver works with. While offline, a choice is kept until going online. */
 export const useAvailability = (driver) => {
   const mutation = useAvailabilityMutation();
@@ -59,7 +66,8 @@ export const useAvailability = (driver) => {
     allowedServices,
     canGoOnline: Boolean(registration) && !driver.isSuspended,
     isPending: mutation.isPending,
-    error: mutation.error,
+    // A request whose response was lost may have been applied, which the refetched driver shows.
+    error: mutation.error && !isApplied(mutation.variables, driver) ? mutation.error : null,
     setOnline: (online) => submitAvailability(online ? { online, vehicle, services } : { online }),
     selectVehicle: (choice) => changeSelection({ vehicle: choice.vehicle, services: choice.services }),
     setServiceAccepted: (service, isAccepted) =>

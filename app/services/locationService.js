@@ -39,12 +39,12 @@ export const locationService = {
     return toPosition(lastKnown ?? (await getCurrentPosition()));
   },
 
-  /** Calls `onPosition` with each new position, and returns the function that stops watching. */
-  watchPosition: (onPosition, onError) => {
+  /** Calls `onPosition` with each new position, and returns the function that stops watching. A watch that fails delivers nothing. */
+  watchPosition: (onPosition) => {
     const subscriptionPromise = Location.watchPositionAsync(
       { accuracy: Location.Accuracy.High, timeInterval: WATCH_INTERVAL_MS, distanceInterval: 0 },
       (location) => onPosition(toPosition(location)),
-    ).catch((error) => onError?.(error));
+    ).catch(() => null);
     return () => subscriptionPromise.then((subscription) => subscription?.remove());
   },
 };

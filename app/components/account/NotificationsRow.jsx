@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
 
-import { usePushPermission } from "../../hooks/notifications/usePushRegistration";
+import { usePushPermission } from "../../hooks/notifications/usePushPermission";
 import { ListRow } from "../ui";
 
 const NotificationsRow = (rowProps) => {

@@ -2,12 +2,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { spacing } from "../../constants/theme";
+import { VEHICLES } from "../../constants/vehicles";
 import { formatRupiah } from "../../utils/money";
 import { formatDistance, formatDuration } from "../../utils/units";
 import SelectableCard from "../checkout/SelectableCard";
 import { BoundedText, Illustration, Skeleton } from "../ui";
 
-const VEHICLES = ["motorcycle", "car"];
 // Below this window height the cards omit the picture and the undiscounted fare, to make room
 // for the map and the payment method.
 const MIN_ILLUSTRATED_HEIGHT = 640;

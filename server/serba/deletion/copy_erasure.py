@@ -6,13 +6,12 @@ from sqlalchemy import and_, delete, literal, or_, select, union, update
 
 from serba.bills.models import BillPayment
 from serba.deletion.models import DeletionRequest
-from serba.deletion.references import select_counterparty_ids, select_shared_ref_ids
+from serba.deletion.references import select_counterparty_ids, select_party_order_ids, select_shared_ref_ids
 from serba.drivers.models import DriverVehicle
 from serba.infrastructure.database import Base
 from serba.infrastructure.idempotency_models import IdempotencyKey
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.notifications.models import PendingNotification
-from serba.orders.models import Order
 from serba.safety.models import SafetyAlert
 from serba.support.models import SupportTicket
 from serba.wallet.withdrawals.models import Withdrawal
@@ -28,7 +27,7 @@ async def erase_audit_texts(uow: UnitOfWork, user_id: UUID) -> None:
     entries = Base.metadata.tables["audit_entries"]
     target_ids = union(
         select(literal(user_id)),
-        select(Order.id).where(or_(Order.user_id == user_id, Order.driver_id == user_id)),
+        select_party_order_ids(user_id),
         select(DriverVehicle.id).where(DriverVehicle.driver_id == user_id),
         select(BillPayment.id).where(BillPayment.user_id == user_id),
         select(Withdrawal.id).where(Withdrawal.user_id == user_id),

@@ -4,10 +4,11 @@ from collections.abc import Awaitable, Callable
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import select
 
 from serba.bills.erasure import erase_bill_data
 from serba.deletion import account_erasure, copy_erasure, order_erasure
+from serba.deletion.references import select_party_order_ids
 from serba.dramas.progress import erase_watch_progress
 from serba.drivers.models import DriverProfile
 from serba.infrastructure.database import with_row_lock
@@ -58,7 +59,7 @@ RETAINED_TABLES = {
 
 async def lock_personal_data(uow: UnitOfWork, user_id: UUID) -> User:
     """Take the locks that other transactions take before the wallet's, in their order, to prevent deadlocks."""
-    orders = select(Order.id).where(or_(Order.user_id == user_id, Order.driver_id == user_id)).order_by(Order.id)
+    orders = select_party_order_ids(user_id).order_by(Order.id)
     await uow.session.execute(with_row_lock(orders))
     await uow.session.execute(with_row_lock(select(SupportTicket.id).where(SupportTicket.user_id == user_id)))
     await uow.session.execute(with_row_lock(select(DriverProfile.user_id).where(DriverProfile.user_id == user_id)))

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, Select, select, union
+from sqlalchemy import CompoundSelect, Select, or_, select, union
 
 from serba.orders.models import Offer, Order
 from serba.pricing.schemas import OrderKind
@@ -11,6 +11,10 @@ from serba.wallet.models import TransactionSource, WalletTransaction
 
 def select_order_ids(customer_id: UUID) -> Select[UUID]:
     return select(Order.id).where(Order.user_id == customer_id)
+
+
+def select_party_order_ids(user_id: UUID) -> Select[UUID]:
+    return select(Order.id).where(or_(Order.user_id == user_id, Order.driver_id == user_id))
 
 
 def select_shared_ref_ids(user_id: UUID) -> CompoundSelect[UUID]:

@@ -43,7 +43,7 @@ JOB_COLUMNS: Bundle[Any] = Bundle(
     Order.subtotal,
     Order.fare,
     Order.discount,
-    (Order.subtotal + Order.fare - Order.discount).label("order_total"),
+    Order.total.label("order_total"),
 )
 JOBS_BY_DRIVER = PagedQuery(
     select(JOB_COLUMNS).join_from(JobEarning, Order).where(JobEarning.driver_id == bindparam("driver_id")), JobEarning

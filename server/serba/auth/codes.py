@@ -4,7 +4,7 @@ import secrets
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import Select, delete, func, select, update
+from sqlalchemy import bindparam, delete, func, select, update
 
 from serba.auth.errors import CodeAttemptsExceededError, CodeExpiredError, WrongCodeError
 from serba.auth.models import SmsCode
@@ -30,16 +30,24 @@ SMS_TEMPLATES = {
     Language.ENGLISH: "{code} is your Serba code. It is valid for 5 minutes. Do not share it with anyone.",
 }
 
-
-def select_codes_newest_first(phone_hash: str) -> Select[SmsCode]:
-    return select(SmsCode).where(SmsCode.phone_hash == phone_hash).order_by(SmsCode.created_at.desc())
+CODES_NEWEST_FIRST = (
+    select(SmsCode).where(SmsCode.phone_hash == bindparam("phone_hash")).order_by(SmsCode.created_at.desc())
+)
+RECENT_CODES = CODES_NEWEST_FIRST.where(SmsCode.created_at > bindparam("start"))
+LOCK_LATEST_CODE = with_row_lock(CODES_NEWEST_FIRST.limit(1))
+UPDATE_UNUSED_CODE = (
+    update(SmsCode)
+    .where(SmsCode.id == bindparam("code_id"), SmsCode.used_at.is_(None))
+    .returning(SmsCode.id)
+    .execution_options(dml_strategy="core_only")
+)
 
 
 async def check_code_limit(uow: UnitOfWork, phone_hash: str) -> None:
     # A new number has no row to lock, so an advisory lock serializes its requests.
     await uow.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(phone_hash, 0))))
-    statement = select_codes_newest_first(phone_hash).where(SmsCode.created_at > uow.now - CODE_LIMIT_WINDOW)
-    recent_codes = (await uow.session.scalars(statement)).all()
+    parameters = {"phone_hash": phone_hash, "start": uow.now - CODE_LIMIT_WINDOW}
+    recent_codes = (await uow.session.scalars(RECENT_CODES, parameters)).all()
     if len(recent_codes) >= MAX_CODES_PER_WINDOW:
         retry_after_seconds = get_remaining_seconds(recent_codes[-1].created_at + CODE_LIMIT_WINDOW, uow.now)
         raise RateLimitedError(limit_name="codes_per_phone", retry_after_seconds=retry_after_seconds)
@@ -85,9 +93,8 @@ async def send_code(resources: Resources, *, phone: str, language: Language, cli
 
 async def check_code(uow: UnitOfWork, *, phone: str, code: str) -> UUID:
     """Evaluate one attempt under a row lock, in its own transaction so that a refusal cannot roll back the count."""
-    statement = select_codes_newest_first(compute_keyed_hash(uow.settings, phone)).limit(1)
     async with uow.resources.create_attempt_session.begin() as session:
-        sms_code = await session.scalar(with_row_lock(statement))
+        sms_code = await session.scalar(LOCK_LATEST_CODE, {"phone_hash": compute_keyed_hash(uow.settings, phone)})
         if sms_code is None or sms_code.used_at or uow.now >= sms_code.created_at + CODE_LIFETIME:
             raise CodeExpiredError()
         if sms_code.failed_attempt_count >= MAX_CODE_ATTEMPTS:
@@ -100,6 +107,5 @@ async def check_code(uow: UnitOfWork, *, phone: str, code: str) -> UUID:
 
 async def consume_code(uow: UnitOfWork, *, phone: str, code: str) -> None:
     code_id = await check_code(uow, phone=phone, code=code)
-    statement = update(SmsCode).where(SmsCode.id == code_id, SmsCode.used_at.is_(None)).values(used_at=uow.now)
-    if await uow.session.scalar(statement.returning(SmsCode.id)) is None:
+    if await uow.session.scalar(UPDATE_UNUSED_CODE, {"code_id": code_id, "used_at": uow.now}) is None:
         raise CodeExpiredError()

@@ -4,7 +4,7 @@ import secrets
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, or_, select
+from sqlalchemy import bindparam, func, or_, select
 
 from serba.bills.accounts import normalize_customer_number, parse_account
 from serba.bills.catalogue import get_provider
@@ -32,6 +32,16 @@ DUPLICATE_WINDOW = timedelta(minutes=2)
 # Crockford's Base32, which has no characters that look alike.
 REFERENCE_ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
 REFERENCE_LENGTH = 12
+
+RECENT_PAYMENTS = (
+    select(BillPayment)
+    .where(
+        BillPayment.customer_number == bindparam("customer_number"),
+        BillPayment.category == bindparam("category"),
+        or_(BillPayment.settled_at > bindparam("settled_after"), BillPayment.status == BillPaymentStatus.PENDING),
+    )
+    .order_by(BillPayment.created_at.desc())
+)
 
 
 async def build_product_payment(uow: UnitOfWork, request: BillPaymentRequest, product_code: str) -> BillPayment:
@@ -81,12 +91,12 @@ async def reject_duplicate_payment(uow: UnitOfWork, payment: BillPayment, inquir
     lock_name = f"bill:{payment.category}:{payment.customer_number}"
     await uow.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(lock_name, 0))))
     now = uow.now
-    statement = select(BillPayment).where(
-        BillPayment.customer_number == payment.customer_number,
-        BillPayment.category == payment.category,
-        or_(BillPayment.settled_at > now - INQUIRY_LIFETIME, BillPayment.status == BillPaymentStatus.PENDING),
-    )
-    for earlier_payment in await uow.session.scalars(statement.order_by(BillPayment.created_at.desc())):
+    parameters = {
+        "customer_number": payment.customer_number,
+        "category": payment.category,
+        "settled_after": now - INQUIRY_LIFETIME,
+    }
+    for earlier_payment in await uow.session.scalars(RECENT_PAYMENTS, parameters):
         if inquiry and earlier_payment.inquiry_id == inquiry.id:
             raise BillInquiryUsedError(inquiry_id=inquiry.id)
         remaining_seconds = get_remaining_seconds(earlier_payment.created_at + DUPLICATE_WINDOW, now)

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, BackgroundTasks, Query
+from fastapi import APIRouter, Query
 
 from serba.auth.dependencies import CurrentUser, IdempotencyDep
 from serba.bills import inquiries, payments, products, saved_bills, schemas
@@ -48,18 +48,14 @@ async def create_bill_inquiry(
 
 @router.post("/payments", status_code=201)
 async def create_bill_payment(
-    body: schemas.BillPaymentRequest,
-    user: CurrentUser,
-    uow: UnitOfWorkDep,
-    idempotency: IdempotencyDep,
-    background_tasks: BackgroundTasks,
+    body: schemas.BillPaymentRequest, user: CurrentUser, uow: UnitOfWorkDep, idempotency: IdempotencyDep
 ) -> schemas.BillPaymentResponse:
     await idempotency.claim_key(body)
     await authorize_payout(uow, user, pin=body.pin)
     payment = await payments.create_payment(uow, user_id=user.id, request=body)
-    # Runs after the commit and the response. If this process stops first, the periodic check sends the payment.
-    background_tasks.add_task(process_payment, uow.resources, payment.id, is_first_attempt=True)
-    return idempotency.store_response(schemas.BillPaymentResponse.model_validate(payment))
+    # If this process stops first, the periodic check sends the payment.
+    uow.run_after_response(lambda: process_payment(uow.resources, payment.id, is_first_attempt=True))
+    return await idempotency.store_response(schemas.BillPaymentResponse.model_validate(payment))
 
 
 @router.get("/payments")

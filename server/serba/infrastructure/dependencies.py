@@ -1,7 +1,7 @@
 from collections.abc import AsyncIterator
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import BackgroundTasks, Depends
 from starlette.requests import HTTPConnection
 
 from serba.infrastructure.resources import Resources
@@ -15,12 +15,14 @@ async def get_resources(connection: HTTPConnection) -> Resources:
     return resources
 
 
-async def provide_unit_of_work(connection: HTTPConnection) -> AsyncIterator[UnitOfWork]:
+async def provide_unit_of_work(
+    connection: HTTPConnection, background_tasks: BackgroundTasks
+) -> AsyncIterator[UnitOfWork]:
     """A GET or HEAD route gets no transaction, so it must neither write nor lock."""
     resources: Resources = connection.app.state.resources
     is_read = connection.scope.get("method") in READ_METHODS
     create_session = resources.create_read_session if is_read else resources.create_session
-    async with open_unit_of_work(resources, create_session) as uow:
+    async with open_unit_of_work(resources, create_session, background_tasks) as uow:
         yield uow
 
 

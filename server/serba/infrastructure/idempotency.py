@@ -4,6 +4,7 @@ from hashlib import sha256
 from uuid import UUID
 
 from pydantic import BaseModel
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from serba.infrastructure.errors import ConflictError
@@ -12,7 +13,13 @@ from serba.infrastructure.unit_of_work import UnitOfWork
 
 SECRET_FIELDS = {"pin", "biometric_credential"}
 
-INSERT_KEY = insert(IdempotencyKey).on_conflict_do_nothing().returning(IdempotencyKey)
+IS_REQUEST_KEY = (IdempotencyKey.user_id == bindparam("owner_id")) & (IdempotencyKey.key == bindparam("request_key"))
+RECORD_BY_KEY = select(IdempotencyKey).where(IS_REQUEST_KEY)
+# No object stands for a new key, so these two skip the ORM's bookkeeping.
+INSERT_KEY = (
+    insert(IdempotencyKey).on_conflict_do_nothing().returning(IdempotencyKey.key).execution_options(dml_strategy="raw")
+)
+UPDATE_RECORD = update(IdempotencyKey).where(IS_REQUEST_KEY).execution_options(dml_strategy="core_only")
 
 
 class IdempotencyKeyReusedError(ConflictError):
@@ -38,13 +45,17 @@ class Idempotency:
     path: str
     status_code: int
 
+    @property
+    def key_parameters(self) -> dict[str, object]:
+        return {"owner_id": self.user_id, "request_key": self.key}
+
     def compute_fingerprint(self, body: BaseModel) -> str:
         payload = json.dumps([self.path, body.model_dump(mode="json", exclude=SECRET_FIELDS)], sort_keys=True)
         return sha256(payload.encode()).hexdigest()
 
     async def replay_if_repeated(self, body: BaseModel) -> None:
         """End a repeated request without claiming the key. A route that calls a provider claims it after the call."""
-        first_record = await self.uow.session.get(IdempotencyKey, (self.user_id, self.key))
+        first_record = await self.uow.session.scalar(RECORD_BY_KEY, self.key_parameters)
         if first_record is None:
             return
         if first_record.request_fingerprint != self.compute_fingerprint(body):
@@ -60,13 +71,12 @@ class Idempotency:
             "request_fingerprint": self.compute_fingerprint(body),
             "status_code": self.status_code,
         }
-        record = await self.uow.session.scalar(INSERT_KEY, values)
-        if record is None:
+        if await self.uow.session.scalar(INSERT_KEY, values) is None:
             await self.replay_if_repeated(body)
             # The first record expired between the two statements.
             raise IdempotencyKeyReusedError(key=self.key)
-        self.record = record
 
-    def store_response[T: BaseModel](self, response: T) -> T:
-        self.record.response_body = response.model_dump(mode="json")
+    async def store_response[T: BaseModel](self, response: T) -> T:
+        values = {"response_body": response.model_dump(mode="json")}
+        await self.uow.session.execute(UPDATE_RECORD, self.key_parameters | values)
         return response

@@ -19,6 +19,8 @@ MEDIA_PATH = "/media"
 MAX_PHOTO_BYTES = 10 * 1024 * 1024
 MAX_IMAGE_PIXELS = 50_000_000
 IMAGE_FORMATS = ("JPEG", "PNG", "WEBP")
+# Encodes in half the time of Pillow's default of 4, into a file that is about 5% larger.
+WEBP_METHOD = 2
 COPY_CHUNK_BYTES = 1024 * 1024
 
 type Visibility = Literal["public", "private"]
@@ -55,7 +57,7 @@ def convert_image(content: bytes, max_side: int) -> BytesIO:
             if image.width * image.height > MAX_IMAGE_PIXELS:
                 raise InvalidImageError(max_pixels=MAX_IMAGE_PIXELS)
             image.thumbnail((max_side, max_side))
-            ImageOps.exif_transpose(image).convert("RGBA").save(output, "WEBP", quality=82)
+            ImageOps.exif_transpose(image).convert("RGBA").save(output, "WEBP", quality=82, method=WEBP_METHOD)
     except (OSError, SyntaxError, ValueError, Image.DecompressionBombError) as error:
         raise InvalidImageError(max_pixels=MAX_IMAGE_PIXELS) from error
     output.seek(0)

@@ -2,7 +2,7 @@ from collections.abc import Iterable
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import bindparam, func, insert, select
 
 from serba.infrastructure.database import with_row_lock
 from serba.infrastructure.unit_of_work import UnitOfWork
@@ -14,6 +14,8 @@ USER_ACCOUNT_TYPES = {AccountType.BALANCE, AccountType.HOLD, AccountType.COMMISS
 LOCK_ACCOUNTS = with_row_lock(
     select(UserAccount).where(UserAccount.user_id.in_(bindparam("user_ids"))).order_by(UserAccount.user_id)
 )
+# Entries never change and reference no other row, so they need neither objects nor a flush.
+INSERT_ENTRIES = insert(LedgerEntry).execution_options(dml_strategy="raw", autoflush=False)
 
 
 class Line(NamedTuple):
@@ -65,10 +67,12 @@ async def record_posting(uow: UnitOfWork, reference: str, lines: list[Line]) -> 
     for user_id, line in user_lines:
         apply_line(accounts[user_id], line)
     now = uow.now
-    uow.session.add_all(
-        LedgerEntry(reference=reference, line_index=index, created_at=now, **line._asdict())
+    entries = [
+        {"reference": reference, "line_index": index, "created_at": now, **line._asdict()}
         for index, line in enumerate(nonzero_lines)
-    )
+    ]
+    if entries:
+        await uow.session.execute(INSERT_ENTRIES, entries)
     return list(accounts.values())
 
 

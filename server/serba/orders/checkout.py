@@ -2,7 +2,7 @@
 
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import and_, bindparam, or_, select
 
 from serba.infrastructure.errors import InvalidRequestError
 from serba.infrastructure.unit_of_work import UnitOfWork
@@ -23,9 +23,9 @@ from serba.users.models import User
 from serba.users.phone_numbers import normalize_phone_number
 from serba.wallet.freeze import require_no_deletion_request
 
-ORDER_ID_BY_QUOTE = select(Order.id).where(Order.quote_id == bindparam("quote_id"))
-ACTIVE_ORDERS = select(Order.id, Order.kind, Order.review_requested_at).where(
-    Order.user_id == bindparam("user_id"), IS_ACTIVE_ORDER
+# The order that used the quote, and the customer's active orders.
+CONFLICTING_ORDERS = select(Order.id, Order.quote_id, Order.kind, Order.review_requested_at).where(
+    or_(Order.quote_id == bindparam("quote_id"), and_(Order.user_id == bindparam("user_id"), IS_ACTIVE_ORDER))
 )
 
 
@@ -94,18 +94,16 @@ def build_order(uow: UnitOfWork, customer: User, quote: Quote, request: OrderReq
     return order
 
 
-async def require_unused_quote(uow: UnitOfWork, quote_id: UUID) -> None:
-    if order_id := await uow.session.scalar(ORDER_ID_BY_QUOTE, {"quote_id": quote_id}):
-        raise errors.QuoteAlreadyUsedError(order_id=order_id)
-
-
-async def require_order_capacity(uow: UnitOfWork, customer_id: UUID, kind: OrderKind) -> None:
-    active_orders = (await uow.session.execute(ACTIVE_ORDERS, {"user_id": customer_id})).all()
-    for order_id, active_kind, review_requested_at in active_orders:
+async def require_no_conflicting_order(uow: UnitOfWork, quote: Quote) -> None:
+    orders = (await uow.session.execute(CONFLICTING_ORDERS, {"quote_id": quote.id, "user_id": quote.user_id})).all()
+    for order in orders:
+        if order.quote_id == quote.id:
+            raise errors.QuoteAlreadyUsedError(order_id=order.id)
+    for order in orders:
         # After a breakdown the customer needs another ride before an operator has closed the first.
-        if kind == active_kind == OrderKind.RIDE and review_requested_at is None:
-            raise errors.ActiveRideExistsError(order_id=order_id)
-    if len(active_orders) >= rules.MAX_ACTIVE_ORDER_COUNT:
+        if quote.kind == order.kind == OrderKind.RIDE and order.review_requested_at is None:
+            raise errors.ActiveRideExistsError(order_id=order.id)
+    if len(orders) >= rules.MAX_ACTIVE_ORDER_COUNT:
         raise errors.ActiveOrderLimitReachedError(max_count=rules.MAX_ACTIVE_ORDER_COUNT)
 
 
@@ -128,8 +126,7 @@ async def create_order(uow: UnitOfWork, customer: User, request: OrderRequest) -
     # The wallet lock serializes a customer's checkouts, also for cash.
     await lock_account(uow, customer.id)
     await require_no_deletion_request(uow, customer.id)
-    await require_unused_quote(uow, quote.id)
-    await require_order_capacity(uow, customer.id, order.kind)
+    await require_no_conflicting_order(uow, quote)
     if quote.restaurant_id:
         await verify_cart(uow, restaurant_id=quote.restaurant_id, lines=quote.items)
     await redeem_quoted_promo(uow, customer, quote, order.id)

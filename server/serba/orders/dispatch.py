@@ -73,7 +73,7 @@ def dispatch_after_commit(uow: UnitOfWork, order_id: UUID) -> None:
             if order := await try_lock_order(dispatch_uow, order_id):
                 await continue_search(dispatch_uow, order)
 
-    uow.run_after_commit(dispatch_order)
+    uow.run_after_response(dispatch_order)
 
 
 def start_search(uow: UnitOfWork, order: Order) -> None:

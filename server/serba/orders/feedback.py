@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import bindparam, update
 
 from serba.drivers.service import lock_driver
 from serba.infrastructure.unit_of_work import UnitOfWork
@@ -16,7 +16,11 @@ from serba.orders.queries import lock_order
 from serba.orders.settlement import describe_transaction
 from serba.orders.transitions import publish_order
 from serba.wallet.models import TransactionType
-from serba.wallet.postings import add_transaction, debit_wallet
+from serba.wallet.postings import add_transaction, post_lines, require_spendable_amount
+
+UPDATE_EARNING = (
+    update(JobEarning).where(JobEarning.order_id == bindparam("job_id")).execution_options(dml_strategy="core_only")
+)
 
 
 async def rate_order(uow: UnitOfWork, *, order_id: UUID, customer_id: UUID, rating: int) -> Order:
@@ -42,15 +46,13 @@ async def tip_order(uow: UnitOfWork, *, order_id: UUID, customer_id: UUID, amoun
     driver_id = order.get_driver_id()
     details = describe_transaction(order, TransactionType.TIP)
     await lock_accounts(uow, [customer_id, driver_id])
+    await require_spendable_amount(uow, customer_id, amount)
+
+    await uow.session.execute(UPDATE_EARNING, {"job_id": order.id, "tip": amount})
     add_transaction(uow, driver_id, amount, details)
-    await debit_wallet(
-        uow,
-        user_id=customer_id,
-        credit_lines=[Line(AccountType.BALANCE, amount, driver_id)],
-        reference=f"order:{order.id}:tip",
-        details=details,
-    )
-    await uow.session.execute(update(JobEarning).where(JobEarning.order_id == order.id).values(tip=amount))
+    add_transaction(uow, customer_id, -amount, details)
+    lines = [Line(AccountType.BALANCE, -amount, customer_id), Line(AccountType.BALANCE, amount, driver_id)]
+    await post_lines(uow, f"order:{order.id}:tip", lines)
     order.tip = amount
     publish_order(uow, order)
     notify_driver(uow, order, TIP_RECEIVED)

@@ -6,7 +6,6 @@ from sqlalchemy import ColumnElement, TextClause, bindparam, or_, select
 from sqlalchemy.orm import joinedload
 
 from serba.geo.schemas import Location
-from serba.infrastructure.database import with_row_lock
 from serba.infrastructure.errors import NotFoundError
 from serba.infrastructure.pagination import PageRequest, fetch_newest_first
 from serba.infrastructure.unit_of_work import UnitOfWork
@@ -52,11 +51,12 @@ async def get_party_order(uow: UnitOfWork, *, order_id: UUID, user_id: UUID) -> 
 async def try_lock_order(
     uow: UnitOfWork, order_id: UUID, *conditions: ColumnElement[bool], skip_locked: bool = False
 ) -> Order | None:
-    # Two statements, because a locking read that had to wait would return the joined rows of the earlier version.
-    lock_statement = with_row_lock(select(Order.id).where(Order.id == order_id, *conditions), skip_locked=skip_locked)
-    if await uow.session.scalar(lock_statement) is None:
-        return None
-    return await uow.session.scalar(ORDER_BY_ID, {"id": order_id})
+    statement = ORDER_BY_ID.where(*conditions).with_for_update(of=Order, key_share=True, skip_locked=skip_locked)
+    order = await uow.session.scalar(statement, {"id": order_id})
+    # A locking read that had to wait joins the rows of the earlier version, so it misses a newly assigned driver.
+    if order and order.driver_id and order.driver is None:
+        return await uow.session.scalar(ORDER_BY_ID, {"id": order_id})
+    return order
 
 
 async def lock_order(uow: UnitOfWork, order_id: UUID, *conditions: ColumnElement[bool]) -> Order:

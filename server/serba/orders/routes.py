@@ -29,7 +29,7 @@ async def create_order(
 ) -> OrderResponse:
     await idempotency.claim_key(body)
     order = await checkout.create_order(uow, user, body)
-    return idempotency.store_response(serialize_order(order, OrderRole.CUSTOMER, uow.now))
+    return await idempotency.store_response(serialize_order(order, OrderRole.CUSTOMER, uow.now))
 
 
 @router.get("/orders")
@@ -78,7 +78,7 @@ async def change_dropoff(
 ) -> OrderResponse:
     await idempotency.claim_key(body)
     order = await dropoff_changes.change_dropoff(uow, order_id=order_id, customer_id=user.id, quote_id=body.quote_id)
-    return idempotency.store_response(serialize_order(order, OrderRole.CUSTOMER, uow.now))
+    return await idempotency.store_response(serialize_order(order, OrderRole.CUSTOMER, uow.now))
 
 
 @router.post("/orders/{order_id}/rating")
@@ -93,4 +93,4 @@ async def tip_order(
 ) -> OrderResponse:
     await idempotency.claim_key(body)
     order = await feedback.tip_order(uow, order_id=order_id, customer_id=user.id, amount=body.amount)
-    return idempotency.store_response(serialize_order(order, OrderRole.CUSTOMER, uow.now))
+    return await idempotency.store_response(serialize_order(order, OrderRole.CUSTOMER, uow.now))

@@ -69,7 +69,10 @@ async def create_driver_lines(uow: UnitOfWork, order: Order, job_earning: JobEar
 async def complete_order(uow: UnitOfWork, order: Order) -> None:
     """Capture the hold, and pay the driver, the restaurant and the platform in one posting."""
     driver_id = order.get_driver_id()
-    await lock_accounts(uow, [order.user_id, driver_id])
+    # Without autoflush, one UPDATE of the order covers a delivery and its completion.
+    with uow.session.no_autoflush:
+        await lock_accounts(uow, [order.user_id, driver_id])
+        hold = await get_open_hold(uow, order.hold_id) if order.hold_id else None
     job_earning = JobEarning(
         order_id=order.id,
         driver_id=driver_id,
@@ -83,8 +86,8 @@ async def complete_order(uow: UnitOfWork, order: Order) -> None:
         Line(AccountType.PROMOTIONS, -order.discount),
         Line(AccountType.RESTAURANT, order.subtotal - order.cash_to_advance, order.restaurant_id),
     ]
-    if order.hold_id:
-        await capture_hold(uow, await get_open_hold(uow, order.hold_id), lines=lines)
+    if hold:
+        await capture_hold(uow, hold, lines=lines)
     else:
         await post_lines(uow, f"order:{order.id}:settlement", lines)
     uow.session.add(job_earning)

@@ -113,7 +113,7 @@ def publish_location_after_commit(uow: UnitOfWork, order: Order) -> None:
         for location in (await get_driver_locations(uow.resources, [order])).values():
             await publish_location(uow.resources, order, location)
 
-    uow.run_after_commit(publish_stored_location)
+    uow.run_after_response(publish_stored_location)
 
 
 async def get_job_position(uow: UnitOfWork, order: Order) -> Position:

@@ -4,7 +4,7 @@ from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from serba.geo.schemas import Coordinates
 from serba.infrastructure.schemas import Note, RequestModel, ResponseModel
@@ -16,6 +16,10 @@ from serba.restaurants.service import DELIVERY_RADIUS_KM, get_restaurant, is_wit
 
 MAX_LINE_QUANTITY = 50
 MAX_LINE_COUNT = 50
+
+AVAILABLE_DISHES = select(MenuItem).where(
+    MenuItem.restaurant_id == bindparam("restaurant_id"), MenuItem.id.in_(bindparam("dish_ids")), MenuItem.available
+)
 
 
 class CartItem(RequestModel):
@@ -55,10 +59,8 @@ async def get_open_restaurant(uow: UnitOfWork, restaurant_id: UUID) -> Restauran
 
 
 async def get_available_dishes(uow: UnitOfWork, restaurant_id: UUID, dish_ids: list[UUID]) -> dict[UUID, MenuItem]:
-    statement = select(MenuItem).where(
-        MenuItem.restaurant_id == restaurant_id, MenuItem.id.in_(dish_ids), MenuItem.available
-    )
-    dishes = {dish.id: dish for dish in await uow.session.scalars(statement)}
+    parameters = {"restaurant_id": restaurant_id, "dish_ids": dish_ids}
+    dishes = {dish.id: dish for dish in await uow.session.scalars(AVAILABLE_DISHES, parameters)}
     if unavailable_ids := [str(dish_id) for dish_id in dish_ids if dish_id not in dishes]:
         raise errors.DishUnavailableError(menu_item_ids=unavailable_ids)
     return dishes

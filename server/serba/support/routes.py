@@ -25,7 +25,7 @@ async def create_ticket(
 ) -> TicketResponse:
     await idempotency.claim_key(body)
     ticket = await tickets.create_ticket(uow, user.id, body)
-    return idempotency.store_response(await tickets.build_ticket_response(uow, ticket))
+    return await idempotency.store_response(await tickets.build_ticket_response(uow, ticket))
 
 
 @router.get("/tickets")
@@ -45,7 +45,7 @@ async def send_ticket_message(
 ) -> TicketResponse:
     await idempotency.claim_key(body)
     ticket = await tickets.send_message(uow, ticket_id=ticket_id, user_id=user.id, text=body.text)
-    return idempotency.store_response(await tickets.build_ticket_response(uow, ticket))
+    return await idempotency.store_response(await tickets.build_ticket_response(uow, ticket))
 
 
 @router.post("/tickets/{ticket_id}/read", status_code=204)

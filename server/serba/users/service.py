@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from serba.infrastructure.database import with_row_lock
 from serba.infrastructure.errors import NotFoundError
@@ -11,13 +11,21 @@ from serba.users.schemas import AddressRequest, ProfileUpdate
 
 MAX_ADDRESS_COUNT = 20
 
+USER_BY_PHONE = select(User).where(User.phone == bindparam("phone"))
+USER_BY_ID = select(User).where(User.id == bindparam("id")).execution_options(populate_existing=True)
+LOCK_USER = with_row_lock(USER_BY_ID)
+
 
 async def find_user_by_phone(uow: UnitOfWork, phone: str) -> User | None:
-    return await uow.session.scalar(select(User).where(User.phone == phone))
+    return await uow.session.scalar(USER_BY_PHONE, {"phone": phone})
+
+
+async def reload_user(uow: UnitOfWork, user_id: UUID) -> User:
+    return (await uow.session.scalars(USER_BY_ID, {"id": user_id})).one()
 
 
 async def lock_user(uow: UnitOfWork, user_id: UUID) -> User:
-    return (await uow.session.scalars(with_row_lock(select(User).where(User.id == user_id)))).one()
+    return (await uow.session.scalars(LOCK_USER, {"id": user_id})).one()
 
 
 def update_profile(user: User, update: ProfileUpdate) -> None:

@@ -9,7 +9,7 @@ from serba.infrastructure.clock import get_remaining_seconds
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.ledger.service import lock_account
 from serba.users.models import User
-from serba.wallet.errors import DeletionPendingError, WalletFrozenError, WalletSuspendedError
+from serba.wallet.errors import DeletionPendingError, PayoutsBlockedError, WalletFrozenError, WalletSuspendedError
 from serba.wallet.models import WalletSecurity
 from serba.wallet.schemas import WalletTotals, WalletUpdateEvent
 
@@ -44,11 +44,21 @@ def get_payout_block_seconds(security: WalletSecurity | None, now: datetime) -> 
     return get_remaining_seconds(blocked_until, now) if blocked_until else 0
 
 
+def check_pin_attempts_allowed(security: WalletSecurity | None, now: datetime) -> None:
+    if remaining_seconds := get_frozen_seconds(security, now):
+        raise WalletFrozenError(remaining_seconds=remaining_seconds)
+
+
 def check_wallet_active(security: WalletSecurity | None, now: datetime) -> None:
     if security and security.is_frozen_by_operator:
         raise WalletSuspendedError()
-    if remaining_seconds := get_frozen_seconds(security, now):
-        raise WalletFrozenError(remaining_seconds=remaining_seconds)
+    check_pin_attempts_allowed(security, now)
+
+
+def check_payouts_allowed(security: WalletSecurity | None, now: datetime) -> None:
+    check_wallet_active(security, now)
+    if remaining_seconds := get_payout_block_seconds(security, now):
+        raise PayoutsBlockedError(remaining_seconds=remaining_seconds)
 
 
 async def require_no_deletion_request(uow: UnitOfWork, user_id: UUID) -> None:

@@ -6,11 +6,17 @@ reference, so the ledger also refuses a second resolution.
 
 from uuid import UUID, uuid4
 
+from sqlalchemy import bindparam, select
+
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.ledger.models import AccountType
 from serba.ledger.service import Line
 from serba.wallet.models import TransactionStatus, WalletTransaction
 from serba.wallet.postings import TransactionDetails, add_transaction, post_lines, require_spendable_amount
+
+HOLD_BY_ID = (
+    select(WalletTransaction).where(WalletTransaction.id == bindparam("id")).execution_options(populate_existing=True)
+)
 
 
 def get_hold_lines(user_id: UUID, amount: int) -> list[Line]:
@@ -22,7 +28,7 @@ def get_resolution_reference(hold: WalletTransaction) -> str:
 
 
 async def get_open_hold(uow: UnitOfWork, hold_id: UUID) -> WalletTransaction:
-    hold = await uow.session.get_one(WalletTransaction, hold_id, populate_existing=True)
+    hold = (await uow.session.scalars(HOLD_BY_ID, {"id": hold_id})).one()
     if hold.status != TransactionStatus.PENDING:
         raise ValueError(f"hold_id={hold_id} is already resolved with status={hold.status}")
     return hold

@@ -93,4 +93,4 @@ class WalletTransaction(Entity):
     note: Mapped[str | None]
     counterparty_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
 
-    counterparty: Mapped[User | None] = relationship(foreign_keys=[counterparty_id], lazy="raise")
+    counterparty: Mapped[User | None] = relationship(foreign_keys=[counterparty_id], lazy="raise_on_sql")

@@ -10,7 +10,12 @@ from serba.users.models import User
 from serba.users.service import lock_user
 from serba.wallet.biometrics import revoke_credentials
 from serba.wallet.errors import CurrentPinRequiredError, PinNotSetError, WalletFrozenError, WeakPinError, WrongPinError
-from serba.wallet.freeze import get_frozen_seconds, lock_wallet_security
+from serba.wallet.freeze import (
+    check_payouts_allowed,
+    check_pin_attempts_allowed,
+    get_frozen_seconds,
+    lock_wallet_security,
+)
 
 MAX_PIN_ATTEMPTS = 5
 FREEZE_DURATION = timedelta(minutes=30)
@@ -23,14 +28,18 @@ def check_pin_strength(pin: str) -> None:
         raise WeakPinError()
 
 
-async def verify_pin(uow: UnitOfWork, user: User, pin: str) -> None:
-    """Evaluate one attempt under a row lock, in its own transaction so that a refusal cannot roll back the count."""
-    if user.pin_hash is None:
-        raise PinNotSetError()
+async def verify_pin(uow: UnitOfWork, user: User, pin: str, *, is_payout: bool = False) -> None:
+    """Evaluate one attempt under a row lock, in its own transaction so that a refusal cannot roll back the count.
+
+    With `is_payout`, a wallet that may not pay out is refused first, which uses no attempt.
+    """
     async with uow.resources.create_attempt_session.begin() as session:
         security = await lock_wallet_security(session, user.id)
-        if remaining_seconds := get_frozen_seconds(security, uow.now):
-            raise WalletFrozenError(remaining_seconds=remaining_seconds)
+        if is_payout:
+            check_payouts_allowed(security, uow.now)
+        check_pin_attempts_allowed(security, uow.now)
+        if user.pin_hash is None:
+            raise PinNotSetError()
         if await verify_secret(uow.settings, pin, user.pin_hash):
             security.failed_pin_count = 0
             return

@@ -1,10 +1,8 @@
-import asyncio
-
 import pytest
-from sqlalchemy import text
 
 from dev.logins import TEST_PIN
 from serba.deletion.service import request_deletion
+from tests.fixtures.locks import start_blocked_call
 from tests.fixtures.orders import place_order, quote_ride
 from tests.fixtures.responses import get_refusal
 
@@ -160,10 +158,7 @@ def send_during_deletion_request(open_uow):
     async def send_during_deletion_request(user, call):
         async with open_uow() as uow:
             await request_deletion(uow, user.id, confirmed_forfeit_amount=0)
-            task = asyncio.ensure_future(call)
-            waiting_locks = text("SELECT 1 FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))")
-            while not task.done() and not await uow.session.scalar(waiting_locks):
-                pass
+            task = await start_blocked_call(uow, call)
         return await task
 
     return send_during_deletion_request

@@ -1,5 +1,3 @@
-from uuid import uuid4
-
 from sqlalchemy.dialects.postgresql import insert
 
 from serba.infrastructure.unit_of_work import UnitOfWork
@@ -14,21 +12,24 @@ from serba.wallet.qr.models import QrMerchant, QrPayment
 from serba.wallet.qr.schemas import QrInquiryRequest
 from serba.wallet.transfers.service import create_transfer
 
+INSERT_PAYMENT = (
+    insert(QrPayment).on_conflict_do_nothing().returning(QrPayment.id).execution_options(dml_strategy="raw")
+)
+
 
 async def pay_merchant(uow: UnitOfWork, payer: User, merchant: QrMerchant, inquiry: Inquiry) -> WalletTransaction:
-    statement = insert(QrPayment).values(
-        id=uuid4(),
-        created_at=uow.now,
-        user_id=payer.id,
-        merchant_id=merchant.id,
-        amount=inquiry.amount,
-        tip=inquiry.tip,
-        fee=inquiry.fee,
-        bill_number=inquiry.code.bill_number,
-        dynamic_code_hash=inquiry.dynamic_code_hash,
-    )
+    values = {
+        "created_at": uow.now,
+        "user_id": payer.id,
+        "merchant_id": merchant.id,
+        "amount": inquiry.amount,
+        "tip": inquiry.tip,
+        "fee": inquiry.fee,
+        "bill_number": inquiry.code.bill_number,
+        "dynamic_code_hash": inquiry.dynamic_code_hash,
+    }
     # The insert waits for a concurrent payment of the same dynamic code to commit or roll back.
-    payment_id = await uow.session.scalar(statement.on_conflict_do_nothing().returning(QrPayment.id))
+    payment_id = await uow.session.scalar(INSERT_PAYMENT, values)
     if payment_id is None:
         raise QrAlreadyPaidError()
     return await debit_wallet(

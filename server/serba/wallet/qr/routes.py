@@ -29,4 +29,4 @@ async def create_qr_payment(
     await idempotency.claim_key(body)
     await authorize_payout(uow, user, pin=body.pin, biometric_credential=body.biometric_credential)
     debit = await payments.pay_code(uow, payer=user, request=body)
-    return idempotency.store_response(await get_receipt(uow, user_id=user.id, transaction_id=debit.id))
+    return await idempotency.store_response(await get_receipt(uow, user_id=user.id, transaction_id=debit.id))

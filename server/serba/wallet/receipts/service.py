@@ -9,17 +9,20 @@ from serba.wallet.withdrawals.models import Withdrawal
 from serba.wallet.withdrawals.schemas import BankAccountResponse
 
 
-def serialize_receipt(transaction: WalletTransaction) -> PaymentReceipt:
-    """Leave out the details of the source, of which a transfer has none."""
-    return PaymentReceipt(**dict(serialize_transaction(transaction)))
+def serialize_receipt(transaction: WalletTransaction, source: QrPayment | Withdrawal | None = None) -> PaymentReceipt:
+    """`source` is the row that `transaction.ref_id` identifies, if a receipt shows details of it."""
+    return PaymentReceipt(
+        **dict(serialize_transaction(transaction)),
+        qr_payment=QrPaymentDetails.model_validate(source) if isinstance(source, QrPayment) else None,
+        bank_account=BankAccountResponse.model_validate(source) if isinstance(source, Withdrawal) else None,
+    )
 
 
 async def get_receipt(uow: UnitOfWork, *, user_id: UUID, transaction_id: UUID) -> PaymentReceipt:
     transaction = await get_transaction(uow, user_id=user_id, transaction_id=transaction_id)
-    receipt = serialize_receipt(transaction)
-    if transaction.source == TransactionSource.QR_PAYMENT:
-        receipt.qr_payment = QrPaymentDetails.model_validate(await uow.session.get_one(QrPayment, transaction.ref_id))
-    if transaction.source == TransactionSource.WITHDRAWAL:
-        withdrawal = await uow.session.get_one(Withdrawal, transaction.ref_id)
-        receipt.bank_account = BankAccountResponse.model_validate(withdrawal)
-    return receipt
+    match transaction.source:
+        case TransactionSource.QR_PAYMENT:
+            return serialize_receipt(transaction, await uow.session.get_one(QrPayment, transaction.ref_id))
+        case TransactionSource.WITHDRAWAL:
+            return serialize_receipt(transaction, await uow.session.get_one(Withdrawal, transaction.ref_id))
+    return serialize_receipt(transaction)

@@ -25,7 +25,7 @@ async def create_topup(
     topup = await service.request_charge(uow, user_id=user.id, request=body)
     await idempotency.claim_key(body)
     await service.record_topup(uow, topup)
-    return idempotency.store_response(service.serialize_topup(topup, uow.now))
+    return await idempotency.store_response(service.serialize_topup(topup, uow.now))
 
 
 @router.get("/wallet/topups/{topup_id}")

@@ -41,4 +41,4 @@ async def create_transfer(
     await authorize_payout(uow, user, pin=body.pin, biometric_credential=body.biometric_credential)
     recipient = await find_user_by_phone(uow, phone)
     debit = await service.create_transfer(uow, sender=user, recipient=recipient, amount=body.amount, note=body.note)
-    return idempotency.store_response(serialize_receipt(debit))
+    return await idempotency.store_response(serialize_receipt(debit))

@@ -9,6 +9,7 @@ from serba.ledger.service import Line, lock_account, lock_accounts
 from serba.notifications.models import NotificationChannel
 from serba.notifications.service import NotificationTemplate, format_rupiah, queue_notification
 from serba.users.models import User
+from serba.users.service import reload_user
 from serba.wallet.balance_cap import calculate_receivable_amount
 from serba.wallet.limits import require_transfer_limits
 from serba.wallet.models import TransactionSource, TransactionType, WalletTransaction
@@ -33,7 +34,7 @@ async def lock_and_check_transfer(uow: UnitOfWork, sender: User, recipient: User
 
     if recipient:
         # A deletion request may have committed while this transaction waited for the lock.
-        await uow.session.refresh(recipient)
+        recipient = await reload_user(uow, recipient.id)
     recipient = require_recipient(recipient, sender.id)
     if amount > await calculate_receivable_amount(uow, await lock_account(uow, recipient.id)):
         raise RecipientCapExceededError()

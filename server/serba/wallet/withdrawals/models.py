@@ -3,10 +3,10 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, text
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from serba.infrastructure.database import Entity
-from serba.wallet.models import TransactionStatus
+from serba.wallet.models import TransactionStatus, WalletTransaction
 
 
 class Bank(StrEnum):
@@ -39,3 +39,5 @@ class Withdrawal(Entity):
     # The gateway reported the opposite of the final status, so an operator must reconcile it.
     has_conflicting_result: Mapped[bool] = mapped_column(default=False)
     next_check_at: Mapped[datetime]
+
+    hold: Mapped[WalletTransaction] = relationship(lazy="raise")

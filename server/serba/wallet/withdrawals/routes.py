@@ -6,7 +6,7 @@ from serba.providers.payment_gateway import PayoutStatus
 from serba.wallet.authorization import authorize_payout
 from serba.wallet.gateway_webhooks import verify_gateway_signature
 from serba.wallet.receipts.schemas import PaymentReceipt
-from serba.wallet.receipts.service import get_receipt
+from serba.wallet.receipts.service import serialize_receipt
 from serba.wallet.withdrawals import bank_accounts, service
 from serba.wallet.withdrawals.models import Bank
 from serba.wallet.withdrawals.schemas import (
@@ -38,7 +38,7 @@ async def create_withdrawal(
     account = await bank_accounts.inquire_bank_account(uow, user=user, request=body)
     await idempotency.claim_key(body)
     withdrawal = await service.create_withdrawal(uow, user=user, account=account, request=body)
-    return idempotency.store_response(await get_receipt(uow, user_id=user.id, transaction_id=withdrawal.hold_id))
+    return await idempotency.store_response(serialize_receipt(withdrawal.hold, withdrawal))
 
 
 @router.post("/webhooks/gateway/payouts", status_code=204, dependencies=[Depends(verify_gateway_signature)])

@@ -51,12 +51,11 @@ async def create_withdrawal(
         TransactionType.WITHDRAWAL, TransactionSource.WITHDRAWAL, ref_id=uuid4(), variant=account.bank
     )
     hold = await create_hold(uow, user_id=user.id, amount=request.amount, details=details)
-    await uow.session.flush()
     withdrawal = Withdrawal(
         id=details.ref_id,
         created_at=uow.now,
         user_id=user.id,
-        hold_id=hold.id,
+        hold=hold,
         amount=request.amount,
         bank=account.bank,
         account_number=account.account_number,

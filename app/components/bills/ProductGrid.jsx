@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { colors, radii, spacing } from "../../constants/theme";
 import { useBillProducts } from "../../hooks/bills/useBillCatalogue";
 import { formatRupiah } from "../../utils/money";
-import { BoundedText, Card, EmptyState, QueryView, SectionHeader, Skeleton, SkeletonGroup } from "../ui";
+import { BoundedText, Card, EmptyState, QueryView, SectionHeader, Skeleton, SkeletonGroup, Text } from "../ui";
 
 const CARD_HEIGHT = 76;
 const SKELETON_CARD_COUNT = 6;

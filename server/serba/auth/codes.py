@@ -4,13 +4,13 @@ import secrets
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, func, select, update
+from sqlalchemy import bindparam, delete, select, update
 
 from serba.auth.errors import CodeAttemptsExceededError, CodeExpiredError, WrongCodeError
 from serba.auth.models import SmsCode
 from serba.auth.schemas import CodeResponse
 from serba.infrastructure.clock import get_remaining_seconds
-from serba.infrastructure.database import with_row_lock
+from serba.infrastructure.database import acquire_advisory_lock, with_row_lock
 from serba.infrastructure.errors import RateLimitedError
 from serba.infrastructure.hashing import compute_keyed_hash, hash_secret, verify_secret
 from serba.infrastructure.rate_limits import RateLimit, consume_rate_limit, get_client_network
@@ -44,8 +44,7 @@ UPDATE_UNUSED_CODE = (
 
 
 async def check_code_limit(uow: UnitOfWork, phone_hash: str) -> None:
-    # A new number has no row to lock, so an advisory lock serializes its requests.
-    await uow.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(phone_hash, 0))))
+    await acquire_advisory_lock(uow.session, phone_hash)
     parameters = {"phone_hash": phone_hash, "start": uow.now - CODE_LIMIT_WINDOW}
     recent_codes = (await uow.session.scalars(RECENT_CODES, parameters)).all()
     if len(recent_codes) >= MAX_CODES_PER_WINDOW:

@@ -40,7 +40,7 @@ async def update_address(
     address_id: UUID, body: AddressRequest, user: CurrentUser, uow: UnitOfWorkDep
 ) -> AddressResponse:
     address = await service.get_address(uow, user_id=user.id, address_id=address_id)
-    service.update_address(address, body)
+    address.assign_values(dict(body))
     return AddressResponse.model_validate(address)
 
 

@@ -1,11 +1,9 @@
-"""The column and the actions that restaurants and QR merchants share, as the parties that Serba owes money."""
+"""The actions that restaurants and QR merchants share, as the parties that Serba owes money."""
 
 from datetime import date
-from typing import Annotated, Any, Self
+from typing import Annotated, Self
 
 from pydantic import Field, model_validator
-from sqlalchemy import ScalarSelect, func, select
-from sqlalchemy.orm import InstrumentedAttribute
 from starlette.responses import Response
 
 from serba.backoffice.actions import Action
@@ -15,7 +13,7 @@ from serba.backoffice.forms import FormError
 from serba.backoffice.statements import create_statement
 from serba.infrastructure.schemas import Amount, Name, RequestModel
 from serba.infrastructure.unit_of_work import UnitOfWork
-from serba.ledger.models import AccountType, LedgerEntry
+from serba.ledger.models import AccountType
 from serba.ledger.payouts import PayoutTooLargeError, RepeatedPayoutError, record_payout
 from serba.restaurants.models import Restaurant
 from serba.wallet.qr.models import QrMerchant
@@ -40,11 +38,6 @@ class StatementForm(RequestModel):
         if not 0 <= (self.last_day - self.first_day).days < MAX_STATEMENT_DAYS:
             raise ValueError("The last day must be on or after the first day, and at most a year later.")
         return self
-
-
-def select_owed_amount(account_type: AccountType, owner_id: InstrumentedAttribute[Any]) -> ScalarSelect[Any]:
-    statement = select(func.coalesce(func.sum(LedgerEntry.amount), 0))
-    return statement.where(LedgerEntry.account_type == account_type, LedgerEntry.owner_id == owner_id).scalar_subquery()
 
 
 def get_account_type(payee: Payee) -> AccountType:

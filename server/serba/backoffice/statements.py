@@ -11,6 +11,7 @@ from serba.catalogue_import.workbooks import create_workbook
 from serba.infrastructure.clock import get_day_start
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.ledger.models import AccountType, LedgerEntry
+from serba.ledger.service import select_balance
 from serba.wallet.models import WalletTransaction
 
 HEADERS = ("Time", "Name", "Description", "Reference", "Amount (Rp)", "Balance (Rp)")
@@ -42,7 +43,7 @@ async def create_statement(
     start = get_day_start(first_day, timezone)
     end = get_day_start(last_day + timedelta(days=1), timezone)
     is_owned = (LedgerEntry.account_type == account_type) & (LedgerEntry.owner_id == owner_id)
-    opening_statement = select(func.sum(LedgerEntry.amount)).where(is_owned, LedgerEntry.created_at < start)
+    opening_statement = select_balance(account_type, owner_id).where(LedgerEntry.created_at < start)
     balance = int(await uow.session.scalar(opening_statement) or 0)
     entries = await uow.session.execute(
         select(LedgerEntry.created_at, LedgerEntry.reference, LedgerEntry.amount, WalletTransaction.ref_id)

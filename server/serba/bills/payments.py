@@ -4,7 +4,7 @@ import secrets
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, func, or_, select
+from sqlalchemy import bindparam, or_, select
 
 from serba.bills.accounts import normalize_customer_number, parse_account
 from serba.bills.catalogue import get_provider
@@ -20,6 +20,7 @@ from serba.bills.models import BillInquiry, BillPayment, BillPaymentStatus
 from serba.bills.products import get_product
 from serba.bills.schemas import BillPaymentRequest
 from serba.infrastructure.clock import get_remaining_seconds
+from serba.infrastructure.database import acquire_advisory_lock
 from serba.infrastructure.errors import InvalidRequestError, NotFoundError
 from serba.infrastructure.pagination import PageRequest, fetch_newest_first
 from serba.infrastructure.unit_of_work import UnitOfWork
@@ -88,8 +89,7 @@ def reject_outdated_inquiry(inquiry: BillInquiry, earlier_payment: BillPayment) 
 
 async def reject_duplicate_payment(uow: UnitOfWork, payment: BillPayment, inquiry: BillInquiry | None) -> None:
     """Compare with every user's payments of the number. The lock serializes them until the transaction ends."""
-    lock_name = f"bill:{payment.category}:{payment.customer_number}"
-    await uow.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(lock_name, 0))))
+    await acquire_advisory_lock(uow.session, f"bill:{payment.category}:{payment.customer_number}")
     now = uow.now
     parameters = {
         "customer_number": payment.customer_number,

@@ -4,7 +4,6 @@ import asyncio
 from datetime import datetime
 from itertools import batched
 
-from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from serba.catalogue_import.drafts import parse_drafts
@@ -12,6 +11,7 @@ from serba.catalogue_import.errors import ImportRejectedError
 from serba.catalogue_import.formats import FORMATS, ImportKind
 from serba.catalogue_import.tables import read_table
 from serba.catalogue_import.writer import BATCH_SIZE, CatalogueWriter
+from serba.infrastructure.database import acquire_advisory_lock
 
 
 async def import_catalogue(
@@ -22,7 +22,7 @@ async def import_catalogue(
     table = await asyncio.to_thread(read_table, file_name, content, writer.format)
     drafts = await asyncio.to_thread(parse_drafts, table, writer.format, writer.problems)
     # Simultaneous imports of one kind would both create the same records.
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(f"catalogue_import:{kind}"))))
+    await acquire_advisory_lock(session, f"catalogue_import:{kind}")
     for batch in batched(drafts.items(), BATCH_SIZE):
         await writer.stage_batch(batch)
     if writer.problems:

@@ -1,6 +1,5 @@
 """Changes to the catalogue. The natural keys are a title's slug and an episode's number, so saves can be repeated."""
 
-import asyncio
 from typing import BinaryIO
 from uuid import UUID, uuid4
 
@@ -9,7 +8,7 @@ from sqlalchemy import select
 from serba.dramas.errors import InvalidEpisodeSourceError, InvalidVideoError
 from serba.dramas.models import Episode, Title
 from serba.dramas.schemas import EpisodeInput, TitleInput
-from serba.infrastructure.storage import delete_file, save_file, save_image
+from serba.infrastructure.storage import delete_file_after_commit, save_file, save_image
 from serba.infrastructure.unit_of_work import UnitOfWork
 
 MAX_POSTER_SIDE = 900
@@ -17,16 +16,10 @@ MP4_SIGNATURE = b"ftyp"
 MP4_HEADER_BYTES = 8
 
 
-def delete_file_after_commit(uow: UnitOfWork, key: str | None) -> None:
-    if key:
-        uow.run_after_commit(lambda: asyncio.to_thread(delete_file, uow.settings, key))
-
-
 async def save_title(uow: UnitOfWork, fields: TitleInput) -> Title:
     title = await uow.session.scalar(select(Title).where(Title.slug == fields.slug))
     title = title or Title(id=uuid4(), created_at=uow.now)
-    for name, value in fields:
-        setattr(title, name, value)
+    title.assign_values(dict(fields))
     uow.session.add(title)
     return title
 

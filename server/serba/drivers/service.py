@@ -14,7 +14,7 @@ from serba.geo.schemas import Vehicle
 from serba.infrastructure.database import with_row_lock
 from serba.infrastructure.errors import NotFoundError
 from serba.infrastructure.rate_limits import RateLimit, consume_rate_limit
-from serba.infrastructure.storage import delete_file, save_image
+from serba.infrastructure.storage import delete_file_after_commit, save_image
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.notifications.models import NotificationChannel
 from serba.notifications.service import NotificationTemplate, queue_notification
@@ -86,12 +86,9 @@ async def register_vehicle(uow: UnitOfWork, user: User, request: VehicleRegistra
 
 
 async def delete_vehicle(uow: UnitOfWork, registration: DriverVehicle) -> None:
-    async def delete_photo() -> None:
-        delete_file(uow.settings, registration.licence_photo_key)
-
     await uow.session.delete(registration)
     await uow.session.flush()
-    uow.run_after_commit(delete_photo)
+    delete_file_after_commit(uow, registration.licence_photo_key)
 
 
 async def lock_vehicle(uow: UnitOfWork, vehicle_id: UUID) -> tuple[DriverProfile, DriverVehicle]:

@@ -1,4 +1,4 @@
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Mapping
 from contextlib import asynccontextmanager
 from datetime import datetime
 from enum import StrEnum
@@ -6,7 +6,7 @@ from typing import Any, ClassVar
 from uuid import UUID, uuid4
 
 from pydantic_core import from_json
-from sqlalchemy import BigInteger, DateTime, Enum, MetaData, Select, Text, event
+from sqlalchemy import BigInteger, DateTime, Enum, MetaData, Select, Text, bindparam, event, func, select
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.engine import AdaptedConnection
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
@@ -16,6 +16,8 @@ CONNECT_TIMEOUT_SECONDS = 5
 MAX_PREPARED_STATEMENT_COUNT = 500
 # Without it, a query to a host that has disappeared waits for the kernel's 15 minutes of retransmissions.
 TCP_USER_TIMEOUT_MILLISECONDS = 10_000
+
+ACQUIRE_ADVISORY_LOCK = select(func.pg_advisory_xact_lock(func.hashtextextended(bindparam("name"), 0)))
 
 
 def get_enum_values(enum_class: type[StrEnum]) -> list[str]:
@@ -39,6 +41,10 @@ class Base(DeclarativeBase):
         dict[str, Any]: JSONB,
         StrEnum: Enum(StrEnum, native_enum=False, length=32, values_callable=get_enum_values),
     }
+
+    def assign_values(self, values: Mapping[str, object]) -> None:
+        for attribute_name, value in values.items():
+            setattr(self, attribute_name, value)
 
 
 class Entity(Base):
@@ -89,3 +95,8 @@ def with_row_lock[T](statement: Select[T], *, skip_locked: bool = False) -> Sele
     FOR NO KEY UPDATE does not block inserts that reference a locked row.
     """
     return statement.with_for_update(key_share=True, skip_locked=skip_locked).execution_options(populate_existing=True)
+
+
+async def acquire_advisory_lock(session: AsyncSession, name: str) -> None:
+    """Serialize the transactions that use `name`, where no row exists to lock. The lock ends with the transaction."""
+    await session.execute(ACQUIRE_ADVISORY_LOCK, {"name": name})

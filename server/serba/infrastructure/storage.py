@@ -14,6 +14,7 @@ from starlette.types import Scope
 
 from serba.infrastructure.errors import InvalidInputError
 from serba.infrastructure.settings import Settings
+from serba.infrastructure.unit_of_work import UnitOfWork
 
 MEDIA_PATH = "/media"
 MAX_PHOTO_BYTES = 10 * 1024 * 1024
@@ -79,5 +80,6 @@ async def save_image(settings: Settings, content: bytes, *, max_side: int, visib
     return await save_file(settings, image_file, suffix=".webp", visibility=visibility)
 
 
-def delete_file(settings: Settings, key: str) -> None:
-    get_file_path(settings, key).unlink(missing_ok=True)
+def delete_file_after_commit(uow: UnitOfWork, key: str | None) -> None:
+    if key:
+        uow.run_after_commit(lambda: asyncio.to_thread(get_file_path(uow.settings, key).unlink, missing_ok=True))

@@ -2,8 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
-
+from serba.infrastructure.database import acquire_advisory_lock
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.ledger.models import AccountType, LedgerEntry
 from serba.ledger.service import Line, calculate_balance, record_posting
@@ -22,8 +21,8 @@ class RepeatedPayoutError(ValueError):
 async def record_payout(
     uow: UnitOfWork, account_type: AccountType, owner_id: UUID, *, amount: int, bank_reference: str
 ) -> None:
-    # These accounts have no row to lock. Only payouts lower their balance, so only payouts need to wait.
-    await uow.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(f"payout:{owner_id}"))))
+    # Only payouts lower the balance of these accounts, so only payouts need to wait.
+    await acquire_advisory_lock(uow.session, f"payout:{owner_id}")
     reference = f"payout:{owner_id}:{bank_reference.upper()}"
     if await uow.session.get(LedgerEntry, (reference, 0)):
         raise RepeatedPayoutError(f"bank_reference={bank_reference} is already recorded")

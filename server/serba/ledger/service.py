@@ -2,7 +2,7 @@ from collections.abc import Iterable
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, insert, select
+from sqlalchemy import Select, SQLColumnExpression, bindparam, func, insert, select
 
 from serba.infrastructure.database import with_row_lock
 from serba.infrastructure.unit_of_work import UnitOfWork
@@ -76,9 +76,12 @@ async def record_posting(uow: UnitOfWork, reference: str, lines: list[Line]) -> 
     return list(accounts.values())
 
 
-async def calculate_balance(uow: UnitOfWork, account_type: AccountType, owner_id: UUID | None = None) -> int:
+def select_balance(account_type: AccountType, owner_id: UUID | SQLColumnExpression[UUID] | None) -> Select[int]:
     """Sum the entries of an account that has no stored balance."""
-    statement = select(func.sum(LedgerEntry.amount)).where(
+    return select(func.coalesce(func.sum(LedgerEntry.amount), 0)).where(
         LedgerEntry.account_type == account_type, LedgerEntry.owner_id == owner_id
     )
-    return int(await uow.session.scalar(statement) or 0)
+
+
+async def calculate_balance(uow: UnitOfWork, account_type: AccountType, owner_id: UUID | None = None) -> int:
+    return int(await uow.session.scalar(select_balance(account_type, owner_id)) or 0)

@@ -35,5 +35,4 @@ async def get_restaurant_order(uow: UnitOfWork, *, restaurant_id: UUID, order_id
 
 
 def update_menu_item(menu_item: MenuItem, update: MenuItemUpdate) -> None:
-    for field_name, value in update.model_dump(by_alias=False, exclude_none=True).items():
-        setattr(menu_item, field_name, value)
+    menu_item.assign_values(update.model_dump(by_alias=False, exclude_none=True))

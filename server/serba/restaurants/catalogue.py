@@ -9,7 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from serba.infrastructure.database import with_row_lock
-from serba.infrastructure.storage import save_image
+from serba.infrastructure.storage import delete_file_after_commit, save_image
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.restaurants.models import MenuItem, PhotoMixin, Restaurant
 from serba.restaurants.schemas import MenuItemInput, RestaurantInput
@@ -34,8 +34,7 @@ async def refresh_search_texts(session: AsyncSession, restaurants: Sequence[Rest
     for restaurant_id, dish_name in await session.execute(statement.order_by(MenuItem.sort_order)):
         dish_names[restaurant_id].append(dish_name)
     for restaurant in restaurants:
-        for column_name, value in build_search_values(restaurant.name, dish_names[restaurant.id]).items():
-            setattr(restaurant, column_name, value)
+        restaurant.assign_values(build_search_values(restaurant.name, dish_names[restaurant.id]))
 
 
 async def upsert_restaurant(uow: UnitOfWork, restaurant_input: RestaurantInput) -> Restaurant:
@@ -54,20 +53,26 @@ async def upsert_menu_items(uow: UnitOfWork, restaurant: Restaurant, inputs: Seq
     dishes_by_code = {dish.code: dish for dish in await uow.session.scalars(statement)}
     for dish_input in inputs:
         dish = dishes_by_code.setdefault(dish_input.code, MenuItem(restaurant_id=restaurant.id, created_at=uow.now))
-        for field_name, value in dish_input:
-            setattr(dish, field_name, value)
+        dish.assign_values(dict(dish_input))
         uow.session.add(dish)
     await refresh_search_texts(uow.session, [restaurant])
     return [dishes_by_code[dish_input.code] for dish_input in inputs]
 
 
+def delete_photo_files(uow: UnitOfWork, owner: PhotoMixin) -> None:
+    delete_file_after_commit(uow, owner.photo_key)
+    delete_file_after_commit(uow, owner.thumbnail_key)
+
+
 async def delete_menu_item(uow: UnitOfWork, dish: MenuItem) -> None:
     restaurant = await uow.session.get_one(Restaurant, dish.restaurant_id)
+    delete_photo_files(uow, dish)
     await uow.session.delete(dish)
     await refresh_search_texts(uow.session, [restaurant])
 
 
 async def set_photo(uow: UnitOfWork, owner: PhotoMixin, content: bytes) -> None:
     """Store a restaurant's or dish's photo at the two sizes that the app shows."""
+    delete_photo_files(uow, owner)
     owner.photo_key = await save_image(uow.settings, content, max_side=PHOTO_MAX_SIDE, visibility="public")
     owner.thumbnail_key = await save_image(uow.settings, content, max_side=THUMBNAIL_MAX_SIDE, visibility="public")

@@ -58,8 +58,3 @@ async def create_address(uow: UnitOfWork, *, user_id: UUID, request: AddressRequ
     uow.session.add(address)
     await uow.session.flush()
     return address
-
-
-def update_address(address: Address, request: AddressRequest) -> None:
-    for field_name, value in request:
-        setattr(address, field_name, value)

@@ -6,17 +6,18 @@ from starlette.responses import Response
 from serba.backoffice.actions import Action
 from serba.backoffice.columns import Column, create_reference_column, create_user_column
 from serba.backoffice.forms import require_unique_key
-from serba.backoffice.payees import PAYEE_ACTIONS, select_owed_amount
+from serba.backoffice.payees import PAYEE_ACTIONS
 from serba.backoffice.record_view import MenuSection, RecordView, RelatedList, Tab
 from serba.backoffice.rendering import render_page
 from serba.backoffice.urls import BASE_PATH
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.ledger.models import AccountType
+from serba.ledger.service import select_balance
 from serba.wallet.qr.merchants import build_merchant_payload, upsert_merchant
 from serba.wallet.qr.models import QrMerchant, QrPayment
 from serba.wallet.qr.schemas import MerchantInput
 
-OWED_AMOUNT = select_owed_amount(AccountType.MERCHANT, QrMerchant.id)
+OWED_AMOUNT = select_balance(AccountType.MERCHANT, QrMerchant.id).scalar_subquery()
 MERCHANT_LABELS = {"nmid": "NMID", "is_active": "Accepts Serba"}
 
 

@@ -6,13 +6,14 @@ from serba.backoffice.actions import Action, ActionResult
 from serba.backoffice.columns import Column, create_link_getter
 from serba.backoffice.forms import PhotoUpload, extract_input, require_unique_key
 from serba.backoffice.imports import ImportableView, create_import_action
-from serba.backoffice.payees import PAYEE_ACTIONS, select_owed_amount
+from serba.backoffice.payees import PAYEE_ACTIONS
 from serba.backoffice.record_view import MenuSection, RecordView, RelatedList, Tab
 from serba.backoffice.urls import get_details_url
 from serba.backoffice.views.order_views import OrderView
 from serba.catalogue_import.formats import ImportKind
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.ledger.models import AccountType
+from serba.ledger.service import select_balance
 from serba.orders.models import Order
 from serba.partner.keys import create_partner_key, revoke_partner_keys
 from serba.partner.models import PartnerKey
@@ -20,7 +21,7 @@ from serba.restaurants.catalogue import delete_menu_item, set_photo, upsert_menu
 from serba.restaurants.models import MenuItem, Restaurant
 from serba.restaurants.schemas import MenuItemInput, RestaurantInput
 
-OWED_AMOUNT = select_owed_amount(AccountType.RESTAURANT, Restaurant.id)
+OWED_AMOUNT = select_balance(AccountType.RESTAURANT, Restaurant.id).scalar_subquery()
 DISH_COUNT = select(func.count()).where(MenuItem.restaurant_id == Restaurant.id).scalar_subquery()
 RESTAURANT_NAME = select(Restaurant.name).where(Restaurant.id == MenuItem.restaurant_id).scalar_subquery()
 RESTAURANT_LABELS = {"lat": "Latitude", "lng": "Longitude", "is_listed": "Listed in the app"}

@@ -13,8 +13,7 @@ async def upsert_merchant(uow: UnitOfWork, merchant_input: MerchantInput) -> QrM
     """Register a merchant, or update the one with the same NMID."""
     merchant = await uow.session.scalar(select(QrMerchant).where(QrMerchant.nmid == merchant_input.nmid))
     merchant = merchant or QrMerchant(created_at=uow.now)
-    for field_name, value in merchant_input:
-        setattr(merchant, field_name, value)
+    merchant.assign_values(dict(merchant_input))
     uow.session.add(merchant)
     await uow.session.flush()
     return merchant

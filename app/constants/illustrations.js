@@ -14,7 +14,6 @@ export const ILLUSTRATIONS = {
   clapperboard: require("../../assets/illustrations/clapperboard.webp"),
   electricity: require("../../assets/illustrations/electricity.webp"),
   envelope: require("../../assets/illustrations/envelope.webp"),
-  flag: require("../../assets/illustrations/flag.webp"),
   gamepad: require("../../assets/illustrations/gamepad.webp"),
   gas: require("../../assets/illustrations/gas.webp"),
   globe: require("../../assets/illustrations/globe.webp"),

@@ -73,5 +73,5 @@ export const formatOrderHint = (order) => {
 /** Returns why an order was cancelled or found no driver, with the reason that was given. */
 export const formatCancellationCause = ({ status, cancelCause, cancelReason }) => {
   const cause = i18n.t(`tracking.causes.${cancelCause ?? status}`);
-  return cancelReason ? `${cause} ${i18n.t("tracking.reason", { reason: cancelReason })}` : cause;
+  return cancelReason ? `${cause}\n${i18n.t("tracking.reason", { reason: cancelReason })}` : cause;
 };

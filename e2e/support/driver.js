@@ -4,7 +4,7 @@ import { expect } from "@playwright/test";
 
 import { getButton } from "./controls";
 
-const PHOTO_PATH = path.join(__dirname, "../../assets/icon.png");
+const PHOTO_PATH = path.join(__dirname, "licence.png");
 
 export const getOnlineSwitch = (page, t) => page.getByRole("switch", { name: t("driver.online") });
 

@@ -15,7 +15,7 @@ const JobOutcomeCard = () => {
   return (
     <Card aria-live="polite" style={styles.card}>
       <ListRow
-        illustration={isCompleted ? "celebration" : "flag"}
+        illustration={isCompleted ? "celebration" : "receipt"}
         tone={isCompleted ? "success" : "pending"}
         title={t(`driver.outcomes.${outcome.type}.title`)}
         subtitle={t(`driver.outcomes.${outcome.type}.message`, { earning: outcome.earning })}

@@ -17,7 +17,10 @@ const TodayEarningsCard = () => {
         illustration="moneyBag"
         tone="success"
         title={today ? formatRupiah(today.total) : t("driver.earnings.title")}
-        subtitle={[t("driver.earnings.totals.today"), today && t("driver.earnings.jobCount", { count: today.jobCount })]
+        subtitle={[
+          t("driver.earnings.periods.today"),
+          today && t("driver.earnings.jobCount", { count: today.jobCount }),
+        ]
           .filter(Boolean)
           .join(" · ")}
         onPress={() => navigation.navigate("Earnings")}

@@ -42,6 +42,7 @@ const MapScreen = ({ map, leading = "back", header, footer, updatedAt, maxInitia
     }),
     [headerHeight, footerHeight, snapPoints, snapIndex],
   );
+  const isContentClipped = contentHeight > snapPoints[snapIndex];
 
   return (
     <View onLayout={handleScreenLayout} style={styles.screen}>
@@ -64,7 +65,7 @@ const MapScreen = ({ map, leading = "back", header, footer, updatedAt, maxInitia
         </MapSheet>
       </MountOnFocus>
       <View onLayout={handleFooterLayout} style={[styles.footer, { paddingBottom: safeArea.bottom + spacing.md }]}>
-        {footer ? <View style={styles.footerContent}>{footer}</View> : null}
+        {footer ? <View style={[styles.footerContent, isContentClipped && styles.footerDivider]}>{footer}</View> : null}
       </View>
     </View>
   );
@@ -84,6 +85,7 @@ const styles = StyleSheet.create({
   banner: { borderRadius: radii.md },
   footer: { position: "absolute", bottom: 0, width: "100%", backgroundColor: colors.page },
   footerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  footerDivider: { boxShadow: `0 -1px 0 ${colors.border}` },
 });
 
 export default MapScreen;

@@ -28,7 +28,7 @@ const SummaryContent = ({ earnings }) => {
       {earnings[period].jobCount > 0 && <EarningsBreakdown totals={earnings[period]} />}
       {earnings.week.total > 0 && (
         <OrderSection title={t("driver.earnings.chart")} variant="outlined">
-          <BarChart bars={earnings.days.map(toBar)} formatValue={formatRupiah} />
+          <BarChart bars={earnings.days.map(toBar)} formatValue={formatRupiah} style={styles.chart} />
         </OrderSection>
       )}
     </>
@@ -54,6 +54,7 @@ const EarningsSummary = ({ query, showsFailure }) => (
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.lg, paddingBottom: spacing.sm },
+  chart: { marginTop: spacing.md },
 });
 
 export default EarningsSummary;

@@ -19,7 +19,7 @@ const JobEarningSheet = ({ job, onClose }) => {
       <View>
         <DetailRow label={formatFareLabel(job)} value={formatRupiah(job.fare)} />
         <DetailRow label={t("driver.earnings.commission")} value={formatSignedRupiah(-job.commission)} />
-        <DetailRow label={t("orders.detail.tip")} value={formatRupiah(job.tip)} />
+        {job.tip > 0 && <DetailRow label={t("orders.detail.tip")} value={formatRupiah(job.tip)} />}
         <Divider />
         <DetailRow isStrong label={t("driver.earnings.earning")} value={formatRupiah(job.total)} />
         <WalletChangeRows cashKept={job.cashKept} walletChange={job.walletChange} />

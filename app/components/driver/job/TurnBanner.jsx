@@ -7,6 +7,7 @@ import { useRemainingRoute } from "../../../hooks/driver/useRemainingRoute";
 import { formatDuration } from "../../../utils/units";
 import { BoundedText, Icon, ListRow, ModalSheet, Text, Touchable } from "../../ui";
 import { describeRouteStep, formatMeters } from "./describeRouteStep";
+import ManeuverIcon from "./ManeuverIcon";
 
 const RouteStepsSheet = ({ route, onClose }) => {
   const { t } = useTranslation();
@@ -16,9 +17,10 @@ const RouteStepsSheet = ({ route, onClose }) => {
       <Text color="textSecondary">{`${formatMeters(route.distanceMeters)} · ${formatDuration(route.durationSeconds)}`}</Text>
       <View>
         {route.steps.map((step, index) => {
-          const { icon, instruction } = describeRouteStep(step);
+          const { maneuver, instruction } = describeRouteStep(step);
           const distance = step.distanceMeters > 0 ? formatMeters(step.distanceMeters) : undefined;
-          return <ListRow key={index} hasDivider icon={icon} title={instruction} value={distance} />;
+          const icon = <ManeuverIcon maneuver={maneuver} size={26} color="brand" />;
+          return <ListRow key={index} hasDivider leading={icon} title={instruction} value={distance} />;
         })}
       </View>
     </ModalSheet>
@@ -34,7 +36,7 @@ const TurnBanner = ({ order }) => {
   const [departure, nextStep] = route?.steps ?? [];
   if (!nextStep) return null;
 
-  const { icon, instruction } = describeRouteStep(nextStep);
+  const { maneuver, instruction } = describeRouteStep(nextStep);
   const distance = formatMeters(departure.distanceMeters);
   return (
     <>
@@ -43,9 +45,9 @@ const TurnBanner = ({ order }) => {
         onPress={() => setIsSheetOpen(true)}
         style={styles.banner}
       >
-        <Icon name={icon} size={28} color="textInverse" />
+        <ManeuverIcon maneuver={maneuver} size={36} color="textInverse" />
         <View style={styles.texts}>
-          <BoundedText variant="subtitle" weight="bold" color="textInverse">
+          <BoundedText variant="title" color="textInverse">
             {distance}
           </BoundedText>
           <BoundedText variant="label" color="textInverse" numberOfLines={3}>
@@ -64,7 +66,7 @@ const styles = StyleSheet.create({
     alignSelf: "stretch",
     flexDirection: "row",
     alignItems: "center",
-    gap: spacing.md,
+    gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.lg,

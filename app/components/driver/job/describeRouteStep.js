@@ -1,17 +1,6 @@
 import i18n from "../../../locales";
 import { formatDistance } from "../../../utils/units";
 
-const ICONS_BY_MANEUVER = {
-  depart: "arrow-up",
-  straight: "arrow-up",
-  left: "arrow-undo",
-  right: "arrow-redo",
-  keepLeft: "arrow-undo-outline",
-  keepRight: "arrow-redo-outline",
-  uturn: "return-down-back",
-  roundabout: "sync",
-  arrive: "flag",
-};
 const MANEUVERS_BY_TYPE = { depart: "depart", arrive: "arrive", roundabout: "roundabout", rotary: "roundabout" };
 const MANEUVERS_BY_MODIFIER = {
   left: "left",
@@ -29,13 +18,11 @@ export const formatMeters = (distanceMeters) => {
   return roundedMeters < 1000 ? `${roundedMeters} m` : formatDistance(distanceMeters / 1000);
 };
 
-/** Returns the icon and the instruction of a step of the routing engine. */
+/** Returns the maneuver and the instruction of a step of the routing engine. */
 export const describeRouteStep = ({ maneuverType, maneuverModifier, streetName }) => {
   const maneuver = MANEUVERS_BY_TYPE[maneuverType] ?? MANEUVERS_BY_MODIFIER[maneuverModifier] ?? "straight";
   const action = i18n.t(`driver.route.maneuvers.${maneuver}`);
   const hasStreet = Boolean(streetName) && maneuver !== "arrive";
-  return {
-    icon: ICONS_BY_MANEUVER[maneuver],
-    instruction: hasStreet ? i18n.t("driver.route.onStreet", { action, streetName }) : action,
-  };
+  const values = { action, streetName: streetName.replace(/^Jalan /, "Jl. "), context: maneuver };
+  return { maneuver, instruction: hasStreet ? i18n.t("driver.route.onStreet", values) : action };
 };

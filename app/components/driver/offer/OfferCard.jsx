@@ -27,9 +27,9 @@ const OfferCard = ({ offer, remainingSeconds }) => {
       style={[styles.card, { paddingBottom: insets.bottom + spacing.lg }]}
     >
       <ScrollView contentContainerStyle={styles.content}>
-        <View style={styles.row}>
+        <OfferBadges offer={offer} />
+        <View style={[styles.row, styles.fareRow]}>
           <View style={styles.summary}>
-            <OfferBadges offer={offer} />
             <AmountText role="heading" aria-label={t("driver.offer.title", { fare: offer.fare })}>
               {formatRupiah(offer.fare)}
             </AmountText>
@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
   },
   content: { gap: spacing.md },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  fareRow: { marginTop: -spacing.sm },
   summary: { flex: 1, gap: 2 },
   decline: { flexGrow: 1 },
   accept: { flexGrow: 3 },

@@ -19,7 +19,7 @@ from serba.orders.quote_store import Parcel, get_valid_quote, save_quotes
 from serba.orders.quotes import build_quote, serialize_quote
 from serba.orders.rules import can_change_dropoff
 from serba.orders.settlement import hold_order_total
-from serba.orders.tracking import find_route, get_job_position, publish_location_after_commit
+from serba.orders.tracking import find_route, get_job_position, schedule_location_event
 from serba.orders.transitions import publish_order
 from serba.orders.values import OrderStatus
 from serba.promos.redemptions import recalculate_discount
@@ -88,6 +88,6 @@ async def change_dropoff(uow: UnitOfWork, *, order_id: UUID, customer_id: UUID, 
         publish_offer(uow, offer, order)
     await hold_order_total(uow, order)
     publish_order(uow, order)
-    publish_location_after_commit(uow, order)
+    schedule_location_event(uow, order)
     notify_driver(uow, order, DROPOFF_CHANGED)
     return order

@@ -20,7 +20,7 @@ from serba.orders.queries import lock_order
 from serba.orders.schemas import OrderReference, OrderUnassignedEvent
 from serba.orders.settlement import complete_order
 from serba.orders.sharing import notify_parcel_recipient
-from serba.orders.tracking import get_next_stop_location, publish_location_after_commit
+from serba.orders.tracking import get_next_stop_location, schedule_location_event
 from serba.orders.transitions import queue_for_review, record_incident, set_order_status
 from serba.orders.values import CancelCause, IncidentType, OfferStatus, OrderStatus, PaymentMethod
 from serba.users.models import User
@@ -57,7 +57,7 @@ async def accept_offer(uow: UnitOfWork, *, offer_id: UUID, driver: User) -> Orde
     order.driver_rating = profile.rating
     set_order_status(uow, order, OrderStatus.ACCEPTED)
     close_offer(uow, offer, OfferStatus.ACCEPTED)
-    publish_location_after_commit(uow, order)
+    schedule_location_event(uow, order)
     return order
 
 
@@ -111,7 +111,7 @@ async def set_job_status(uow: UnitOfWork, *, order_id: UUID, driver_id: UUID, re
     set_order_status(uow, order, request.status)
     if request.status == OrderStatus.DELIVERED and order.payment_method == PaymentMethod.WALLET:
         await complete_order(uow, order)
-    publish_location_after_commit(uow, order)
+    schedule_location_event(uow, order)
     return order
 
 

@@ -106,7 +106,7 @@ async def report_location(resources: Resources, driver: OnlineDriver, report: Lo
         await publish_location(resources, driver.job, describe_location(resources, driver.job, position))
 
 
-def publish_location_after_commit(uow: UnitOfWork, order: Order) -> None:
+def schedule_location_event(uow: UnitOfWork, order: Order) -> None:
     """Give the customer the position and arrival time for a new status without waiting for the next report."""
 
     async def publish_stored_location() -> None:

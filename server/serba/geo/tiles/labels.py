@@ -1,4 +1,4 @@
-"""The size and the picture of one label. All values are in pixels."""
+"""The size and the image of one label. All values are in pixels."""
 
 import math
 from dataclasses import dataclass
@@ -74,22 +74,22 @@ class Label:
 
 def draw_label(tile: Image.Image, label: Label, tile_left: int, tile_top: int) -> None:
     """Paste the label at whole world pixels, so that its parts in neighbouring tiles join exactly."""
-    picture = _render_label(label)
+    image = _render_label(label)
     x, y = label.center
-    position = (round(x - picture.width / 2) - tile_left, round(y - picture.height / 2) - tile_top)
-    tile.paste(picture, position, picture)
+    position = (round(x - image.width / 2) - tile_left, round(y - image.height / 2) - tile_top)
+    tile.paste(image, position, image)
 
 
 def _render_label(label: Label) -> Image.Image:
-    picture = Image.new("RGBA", label.size, (*ImageColor.getrgb(HALO_COLOR), 0))
-    draw = ImageDraw.Draw(picture)
+    image = Image.new("RGBA", label.size, (*ImageColor.getrgb(HALO_COLOR), 0))
+    draw = ImageDraw.Draw(image)
     top = HALO_WIDTH
     if label.icon:
-        picture.paste(_render_icon(label.icon), (picture.width // 2 - ICON_RADIUS, 0))
+        image.paste(_render_icon(label.icon), (image.width // 2 - ICON_RADIUS, 0))
         top += 2 * ICON_RADIUS
     for line_index, line in enumerate(label.lines):
         draw.text(
-            (picture.width // 2, round(top + (line_index + 0.5) * label.font.line_height)),
+            (image.width // 2, round(top + (line_index + 0.5) * label.font.line_height)),
             line,
             fill=LABEL_COLOR,
             font=load_font(label.font),
@@ -97,7 +97,7 @@ def _render_label(label: Label) -> Image.Image:
             stroke_width=HALO_WIDTH,
             stroke_fill=HALO_COLOR,
         )
-    return picture.rotate(-math.degrees(label.angle), Image.Resampling.BICUBIC, expand=True)
+    return image.rotate(-math.degrees(label.angle), Image.Resampling.BICUBIC, expand=True)
 
 
 @cache
@@ -107,6 +107,6 @@ def _render_icon(icon: Icon) -> Image.Image:
     radius = ICON_RADIUS * scale
     disc = Image.new("RGBA", (2 * radius, 2 * radius))
     ImageDraw.Draw(disc).circle((radius, radius), radius - 1, icon.color, HALO_COLOR, HALO_WIDTH * scale)
-    picture = disc.reduce(scale)
-    ImageDraw.Draw(picture).text((ICON_RADIUS, ICON_RADIUS), icon.glyph, HALO_COLOR, load_font(ICON_FONT), "mm")
-    return picture
+    image = disc.reduce(scale)
+    ImageDraw.Draw(image).text((ICON_RADIUS, ICON_RADIUS), icon.glyph, HALO_COLOR, load_font(ICON_FONT), "mm")
+    return image

@@ -1,6 +1,8 @@
 from datetime import timedelta
 from uuid import UUID, uuid4
 
+from sqlalchemy import bindparam, select
+
 from serba.bills.accounts import CustomerAccount, parse_account
 from serba.bills.catalogue import get_provider
 from serba.bills.errors import (
@@ -20,6 +22,8 @@ from serba.providers.errors import ProviderError
 INQUIRY_LIFETIME = timedelta(minutes=15)
 # An inquiry reveals an account holder's name, so a user cannot scan numbers.
 INQUIRY_RATE_LIMIT = RateLimit("bill_inquiry", max_count=30, window=timedelta(minutes=10))
+
+OWN_INQUIRY = select(BillInquiry).where(BillInquiry.id == bindparam("id"), BillInquiry.user_id == bindparam("user_id"))
 
 
 async def inquire_account(
@@ -79,8 +83,8 @@ async def create_inquiry(uow: UnitOfWork, *, user_id: UUID, request: BillInquiry
 
 
 async def get_valid_inquiry(uow: UnitOfWork, *, user_id: UUID, inquiry_id: UUID) -> BillInquiry:
-    inquiry = await uow.session.get(BillInquiry, inquiry_id)
-    if inquiry is None or inquiry.user_id != user_id:
+    inquiry = await uow.session.scalar(OWN_INQUIRY, {"id": inquiry_id, "user_id": user_id})
+    if inquiry is None:
         raise NotFoundError(resource="bill_inquiry")
     if uow.now >= inquiry.expires_at:
         raise BillInquiryExpiredError(inquiry_id=inquiry_id)

@@ -5,7 +5,7 @@ Take the promo's lock after the order's and the wallets' locks.
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import Select, bindparam, delete, select
 
 from serba.infrastructure.database import with_row_lock
 from serba.infrastructure.unit_of_work import UnitOfWork
@@ -17,16 +17,17 @@ from serba.promos.rules import calculate_discount
 from serba.promos.service import compute_phone_hash, evaluate_promo
 from serba.users.models import User
 
+SHARED_PROMOS = select(Promo).with_for_update(read=True, key_share=True).execution_options(populate_existing=True)
+SHARED_PROMO_BY_ID = SHARED_PROMOS.where(Promo.id == bindparam("id"))
+SHARED_PROMO_BY_CODE = SHARED_PROMOS.where(Promo.code == bindparam("code"), Promo.valid_date == bindparam("day"))
 
-async def lock_promo(uow: UnitOfWork, *conditions: ColumnElement[bool]) -> Promo | None:
+
+async def lock_promo(uow: UnitOfWork, statement: Select[Promo], **parameters: object) -> Promo | None:
     """FOR KEY SHARE holds back only an operator's change, so orders wait for each other only under a quota."""
-    statement = select(Promo).where(*conditions)
-    promo = await uow.session.scalar(
-        statement.with_for_update(read=True, key_share=True).execution_options(populate_existing=True)
-    )
+    promo = await uow.session.scalar(statement, parameters)
     if promo is None or promo.total_quota is None:
         return promo
-    return await uow.session.scalar(with_row_lock(statement))
+    return await uow.session.scalar(with_row_lock(statement), parameters)
 
 
 async def redeem_promo(
@@ -35,7 +36,7 @@ async def redeem_promo(
     """Record one use and return the discount, or raise the refusal."""
     today = uow.today
     await lock_account(uow, user.id)
-    promo = await lock_promo(uow, Promo.code == code, Promo.valid_date == today)
+    promo = await lock_promo(uow, SHARED_PROMO_BY_CODE, code=code, day=today)
     # A separate statement sees the redemptions that were committed while the lock was awaited.
     evaluation = await evaluate_promo(uow, user=user, code=code, service=service, total=total)
     if evaluation.error:
@@ -55,7 +56,7 @@ async def release_promo(uow: UnitOfWork, order_id: UUID) -> None:
     promo_id = await uow.session.scalar(
         delete(PromoRedemption).where(PromoRedemption.order_id == order_id).returning(PromoRedemption.promo_id)
     )
-    promo = await lock_promo(uow, Promo.id == promo_id) if promo_id else None
+    promo = await lock_promo(uow, SHARED_PROMO_BY_ID, id=promo_id) if promo_id else None
     if promo and promo.total_quota is not None:
         promo.redemption_count -= 1
 

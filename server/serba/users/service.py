@@ -12,16 +12,11 @@ from serba.users.schemas import AddressRequest, ProfileUpdate
 MAX_ADDRESS_COUNT = 20
 
 USER_BY_PHONE = select(User).where(User.phone == bindparam("phone"))
-USER_BY_ID = select(User).where(User.id == bindparam("id")).execution_options(populate_existing=True)
-LOCK_USER = with_row_lock(USER_BY_ID)
+LOCK_USER = with_row_lock(select(User).where(User.id == bindparam("id")))
 
 
 async def find_user_by_phone(uow: UnitOfWork, phone: str) -> User | None:
     return await uow.session.scalar(USER_BY_PHONE, {"phone": phone})
-
-
-async def reload_user(uow: UnitOfWork, user_id: UUID) -> User:
-    return (await uow.session.scalars(USER_BY_ID, {"id": user_id})).one()
 
 
 async def lock_user(uow: UnitOfWork, user_id: UUID) -> User:

@@ -3,14 +3,15 @@
 from dataclasses import replace
 from uuid import uuid4
 
+from sqlalchemy import bindparam, select
+
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.ledger.models import AccountType
 from serba.ledger.service import Line, lock_account, lock_accounts
 from serba.notifications.models import NotificationChannel
 from serba.notifications.service import NotificationTemplate, format_rupiah, queue_notification
 from serba.users.models import User
-from serba.users.service import reload_user
-from serba.wallet.balance_cap import calculate_receivable_amount
+from serba.wallet.balance_cap import PENDING_TOPUP_AMOUNT, get_receivable_amount
 from serba.wallet.limits import require_transfer_limits
 from serba.wallet.models import TransactionSource, TransactionType, WalletTransaction
 from serba.wallet.postings import TransactionDetails, add_transaction, post_lines, require_spendable_amount
@@ -25,6 +26,12 @@ TRANSFER_RECEIVED = NotificationTemplate(
     english=("Transfer received", "{sender_name} sent you {amount}."),
 )
 
+RECIPIENT_STATE = (
+    select(User, PENDING_TOPUP_AMOUNT.scalar_subquery())
+    .where(User.id == bindparam("user_id"))
+    .execution_options(populate_existing=True)
+)
+
 
 async def lock_and_check_transfer(uow: UnitOfWork, sender: User, recipient: User | None, amount: int) -> User:
     await lock_accounts(uow, [sender.id, recipient.id] if recipient else [sender.id])
@@ -32,11 +39,13 @@ async def lock_and_check_transfer(uow: UnitOfWork, sender: User, recipient: User
     await require_transfer_limits(uow, sender.id, amount)
     await require_spendable_amount(uow, sender.id, amount)
 
+    pending_topup_amount = None
     if recipient:
-        # A deletion request may have committed while this transaction waited for the lock.
-        recipient = await reload_user(uow, recipient.id)
+        # Read the user again: a deletion request may have committed while this transaction waited for the lock.
+        parameters = {"user_id": recipient.id, "now": uow.now}
+        recipient, pending_topup_amount = (await uow.session.execute(RECIPIENT_STATE, parameters)).one()
     recipient = require_recipient(recipient, sender.id)
-    if amount > await calculate_receivable_amount(uow, await lock_account(uow, recipient.id)):
+    if amount > get_receivable_amount(await lock_account(uow, recipient.id), pending_topup_amount):
         raise RecipientCapExceededError()
     return recipient
 

@@ -2,17 +2,19 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../constants/theme";
+import { useIsNarrow } from "../../hooks/useIsNarrow";
 import { formatPhoneNumber } from "../../utils/phone";
 import { Avatar, Card, Icon, Text } from "../ui";
 
 const ProfileCard = ({ user, onPress }) => {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
 
   return (
     <Card variant="plain" label={`${t("account.profile.edit")}, ${user.name}`} onPress={onPress} style={styles.card}>
-      <Avatar name={user.name} size={64} />
+      <Avatar name={user.name} size={isNarrow ? 44 : 64} />
       <View style={styles.texts}>
-        <Text variant="subtitle" numberOfLines={2}>
+        <Text variant={isNarrow ? "bodyStrong" : "subtitle"} numberOfLines={3}>
           {user.name}
         </Text>
         <Text variant="label" weight="regular" color="textSecondary">

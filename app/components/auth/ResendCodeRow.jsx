@@ -5,7 +5,7 @@ import { spacing } from "../../constants/theme";
 import { useRemainingSeconds } from "../../hooks/useRemainingSeconds";
 import { Button, CountdownRing, Text } from "../ui";
 
-const RING_SIZE = 68;
+const RING_SIZE = 44;
 
 const ResendCodeRow = ({ resendAt, resendDelaySeconds, isPending, onResendPress }) => {
   const { t } = useTranslation();

@@ -7,6 +7,7 @@ import { BoundedText, IconBox, Text } from "../ui";
 const MAX_ARTWORK_SIZE = 320;
 // The header, the texts at a large font scale and the footer.
 const RESERVED_HEIGHT = 410;
+const TILE_RADIUS_RATIO = 0.09;
 const TILE_LAYOUTS = [
   { scale: 0.42, position: { top: "6%", left: "4%", transform: [{ rotate: "-8deg" }] } },
   { scale: 0.36, position: { top: "22%", right: "0%", transform: [{ rotate: "9deg" }] } },
@@ -27,7 +28,7 @@ const WelcomePage = ({ page, isCurrent }) => {
               key={tile.illustration}
               {...tile}
               size={artworkSize * TILE_LAYOUTS[index].scale}
-              style={[styles.tile, TILE_LAYOUTS[index].position]}
+              style={[styles.tile, TILE_LAYOUTS[index].position, { borderRadius: artworkSize * TILE_RADIUS_RATIO }]}
             />
           ))}
         </View>
@@ -52,7 +53,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xxl,
   },
   artwork: { marginBottom: spacing.xl, borderRadius: radii.full, backgroundColor: colors.brandSurface },
-  tile: { position: "absolute", borderRadius: radii.sheet, borderWidth: 4, borderColor: colors.page },
+  tile: { position: "absolute", borderWidth: 4, borderColor: colors.page },
 });
 
 export default WelcomePage;

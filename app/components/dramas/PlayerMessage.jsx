@@ -19,7 +19,7 @@ const PlayerMessage = ({ title, message, actionIcon, actionTitle, onActionPress 
 
 const styles = StyleSheet.create({
   message: { alignItems: "center", gap: spacing.xs, paddingHorizontal: spacing.xxl },
-  action: { marginTop: spacing.md },
+  action: { marginTop: spacing.md, paddingHorizontal: spacing.xxxl },
 });
 
 export default PlayerMessage;

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { radii, spacing } from "../../constants/theme";
+import { useIsNarrow } from "../../hooks/useIsNarrow";
 import { Badge, SectionHeader, Skeleton, Text, Touchable } from "../ui";
 import ContinueWatchingCard from "./ContinueWatchingCard";
 import TitleBanner, { getBannerHeight } from "./TitleBanner";
@@ -12,11 +13,12 @@ const TitleHighlights = ({ query }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const { featured, unfinishedTitles = [] } = query.data ?? {};
 
   return (
     <View style={styles.sections}>
-      {query.isPending && <Skeleton height={getBannerHeight(width)} radius={radii.xl} />}
+      {query.isPending && <Skeleton height={getBannerHeight(width, isNarrow)} radius={radii.xl} />}
       {featured && (
         <Touchable
           label={`${t("dramas.featured")}: ${featured.name}`}

@@ -12,7 +12,7 @@ export const describeTitleFacts = (t, title) =>
       : t("dramas.episodeCount", { count: title.episodes.length }),
   ]
     .filter(Boolean)
-    .join(" · ");
+    .join("\u00A0· ");
 
 export const getEpisodeName = (t, { no, name }) => (name ? `${no}. ${name}` : t("dramas.episode", { no }));
 

@@ -14,7 +14,7 @@ const CartLineRow = ({ dish, line, isSoldOut, onQuantityChange, onPress }) => {
   const control = isSoldOut ? (
     <Button
       variant="small"
-      title={t("common.delete")}
+      title={t("food.remove")}
       label={t("food.removeDish", { name: dish.name })}
       onPress={() => onQuantityChange(0)}
     />

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { radii, spacing } from "../../constants/theme";
 import { MAX_LINE_QUANTITY } from "../../stores/cartStore";
@@ -10,10 +10,12 @@ import { Button, ModalSheet, Notice, Stepper, Text, TextField } from "../ui";
 import FoodPhoto from "./FoodPhoto";
 
 const MAX_NOTE_LENGTH = 200;
+const PHOTO_HEIGHT_RATIO = 0.28;
 
 /** Edits the quantity and note of a dish. `onSave({qty, note})` resolves to whether the cart was changed. */
 const DishSheet = ({ dish, line, unavailableReason, onSave, onClose }) => {
   const { t } = useTranslation();
+  const photoHeight = useWindowDimensions().height * PHOTO_HEIGHT_RATIO;
   const savedNote = line?.note ?? "";
   const [qty, setQty] = useState(line?.qty ?? 1);
   const [note, setNote] = useState(savedNote);
@@ -35,16 +37,19 @@ const DishSheet = ({ dish, line, unavailableReason, onSave, onClose }) => {
     );
 
   return (
-    <ModalSheet isVisible title={dish.name} onClose={handleClose} footer={!unavailableReason && saveButton}>
-      <View style={styles.summary}>
-        <FoodPhoto path={dish.photoUrl} illustrationSize={72} style={styles.photo} />
-        <View style={styles.details}>
-          {dish.description ? <Text color="textSecondary">{dish.description}</Text> : null}
-          <Text variant="subtitle">{formatRupiah(dish.price)}</Text>
-          {!unavailableReason && (
-            <Stepper label={dish.name} value={qty} min={line ? 0 : 1} max={MAX_LINE_QUANTITY} onChange={setQty} />
-          )}
-        </View>
+    <ModalSheet isVisible onClose={handleClose} footer={!unavailableReason && saveButton}>
+      <FoodPhoto path={dish.photoUrl} illustrationSize={72} style={[styles.photo, { height: photoHeight }]} />
+      <View>
+        <Text role="heading" variant="title">
+          {dish.name}
+        </Text>
+        {dish.description ? <Text color="textSecondary">{dish.description}</Text> : null}
+      </View>
+      <View style={styles.priceRow}>
+        <Text variant="subtitle">{formatRupiah(dish.price)}</Text>
+        {!unavailableReason && (
+          <Stepper label={dish.name} value={qty} min={line ? 0 : 1} max={MAX_LINE_QUANTITY} onChange={setQty} />
+        )}
       </View>
       {unavailableReason ? (
         <Notice tone="warning" message={unavailableReason} />
@@ -63,9 +68,14 @@ const DishSheet = ({ dish, line, unavailableReason, onSave, onClose }) => {
 };
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: "row", alignItems: "flex-start", gap: spacing.lg, marginBottom: spacing.xs },
-  photo: { width: "42%", aspectRatio: 1, borderRadius: radii.xl },
-  details: { flex: 1, alignItems: "flex-start", gap: spacing.sm },
+  photo: { borderRadius: radii.xl },
+  priceRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: spacing.sm,
+  },
 });
 
 export default DishSheet;

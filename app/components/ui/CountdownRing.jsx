@@ -5,14 +5,16 @@ import Svg, { Circle } from "react-native-svg";
 import { colors } from "../../constants/theme";
 import Text from "./Text";
 
-const STROKE_WIDTH = 7;
+const STROKE_RATIO = 0.09;
+const MIN_LARGE_SIZE = 64;
 
 const CountdownRing = ({ remainingSeconds, totalSeconds, size = 76, style }) => {
   const { t } = useTranslation();
   const seconds = Math.max(0, Math.ceil(remainingSeconds));
-  const radius = (size - STROKE_WIDTH) / 2;
+  const strokeWidth = Math.round(size * STROKE_RATIO);
+  const radius = (size - strokeWidth) / 2;
   const circumference = 2 * Math.PI * radius;
-  const circleProps = { cx: size / 2, cy: size / 2, r: radius, strokeWidth: STROKE_WIDTH, fill: "none" };
+  const circleProps = { cx: size / 2, cy: size / 2, r: radius, strokeWidth, fill: "none" };
 
   return (
     <View
@@ -32,7 +34,7 @@ const CountdownRing = ({ remainingSeconds, totalSeconds, size = 76, style }) => 
           />
         </Svg>
       </View>
-      <Text variant={size >= 100 ? "display" : "heading"} allowFontScaling={false}>
+      <Text variant={size >= MIN_LARGE_SIZE ? "heading" : "bodyStrong"} allowFontScaling={false}>
         {seconds}
       </Text>
     </View>

@@ -35,7 +35,7 @@ const Screen = ({
     >
       <View style={[styles.fill, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         {hasHeader && <Header title={title} leading={leading} onBack={onBack} trailing={headerRight} />}
-        <OfflineBanner updatedAt={updatedAt ?? cacheTimestamp} style={styles.banner} />
+        <OfflineBanner updatedAt={updatedAt ?? cacheTimestamp} style={hasHeader && styles.banner} />
         <CacheTimestampContext value={setCacheTimestamp}>
           {isScrollable ? (
             <ScrollView

@@ -10,6 +10,7 @@ const SectionHeader = ({ title, actionTitle, onActionPress, isOverline = false, 
       role="heading"
       variant={isOverline ? "overline" : "subtitle"}
       color={isOverline ? "textSecondary" : "text"}
+      numberOfLines={2}
       style={styles.title}
     >
       {title}

@@ -1,11 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { colors, radii, spacing } from "../../constants/theme";
+import { useIsNarrow } from "../../hooks/useIsNarrow";
 import { Icon, Text, Touchable } from "../ui";
-
-const MIN_INLINE_WIDTH = 360;
 
 const ACTIONS = [
   { routeName: "TopUp", icon: "add-circle", titleKey: "common.topUp" },
@@ -16,8 +15,7 @@ const ACTIONS = [
 const WalletActions = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_INLINE_WIDTH;
+  const isStacked = useIsNarrow();
 
   return (
     <View style={styles.actions}>

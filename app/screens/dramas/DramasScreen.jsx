@@ -7,17 +7,18 @@ import TitleHighlights from "../../components/dramas/TitleHighlights";
 import { EmptyState, QueryList, Screen, Skeleton, SkeletonGroup } from "../../components/ui";
 import { radii, spacing } from "../../constants/theme";
 import { useTitleHighlights, useTitles } from "../../hooks/dramas/useTitles";
+import { useIsNarrow } from "../../hooks/useIsNarrow";
 
-const COLUMN_COUNT = 3;
 const COLUMN_GAP = 10;
 const SKELETON_POSTER_COUNT = 6;
 
 const DramasScreen = () => {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
+  const columnCount = useIsNarrow() ? 2 : 3;
   const titlesQuery = useTitles();
   const highlightsQuery = useTitleHighlights();
-  const cardWidth = Math.floor((width - 2 * spacing.lg - (COLUMN_COUNT - 1) * COLUMN_GAP) / COLUMN_COUNT);
+  const cardWidth = Math.floor((width - 2 * spacing.lg - (columnCount - 1) * COLUMN_GAP) / columnCount);
   const hasHeader = titlesQuery.isPending || titlesQuery.data?.length > 0;
   const refetchCatalogue = () => Promise.all([titlesQuery.refetch(), highlightsQuery.refetch()]);
 
@@ -32,8 +33,10 @@ const DramasScreen = () => {
   return (
     <Screen title={t("dramas.title")}>
       <QueryList
+        // A FlatList cannot change numColumns while it is mounted.
+        key={columnCount}
         query={titlesQuery}
-        numColumns={COLUMN_COUNT}
+        numColumns={columnCount}
         columnWrapperStyle={styles.row}
         gap={spacing.md}
         header={hasHeader && <TitleHighlights query={highlightsQuery} />}

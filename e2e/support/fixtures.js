@@ -9,6 +9,7 @@ import { skipImminentMidnight } from "./clock";
 import { writeContactSheets } from "./contactSheets";
 import { emulateFontScale } from "./fontScale";
 import { collectErrors, expectNamedControls } from "./pageChecks";
+import { APP_URL } from "./servers";
 import { deactivateUsers, LONG_NAME, registerUser } from "./users";
 
 const SCREENSHOT_DIRECTORY = path.join(__dirname, "../../screenshots");
@@ -92,7 +93,8 @@ export const test = base.extend({
       await targetPage.screenshot({
         path: path.join(directory, `${name}.png`),
         animations: "disabled",
-        style: HIDDEN_FOCUS_RING,
+        // The back office's content security policy rejects an injected style.
+        style: targetPage.url().startsWith(APP_URL) ? HIDDEN_FOCUS_RING : undefined,
       });
       capturedDirectories.add(directory);
     });

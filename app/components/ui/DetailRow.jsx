@@ -1,18 +1,31 @@
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../constants/theme";
 import Text from "./Text";
 
-const DetailRow = ({ label, value, valueColor, isStrong = false, style }) => (
-  <View accessible style={[styles.row, style]}>
-    <Text variant={isStrong ? "subtitle" : "body"} color={isStrong ? "text" : "textSecondary"}>
-      {label}
-    </Text>
-    <Text variant={isStrong ? "subtitle" : "body"} weight={isStrong ? "bold" : "medium"} color={valueColor}>
-      {value}
-    </Text>
-  </View>
-);
+const ROW_PADDING = 6;
+
+const DetailRow = ({ label, value, valueColor, isStrong = false, style }) => {
+  const [isStacked, setIsStacked] = useState(false);
+
+  return (
+    <View accessible style={[styles.row, style]}>
+      <Text variant={isStrong ? "subtitle" : "body"} color={isStrong ? "text" : "textSecondary"}>
+        {label}
+      </Text>
+      <Text
+        variant={isStrong ? "subtitle" : "body"}
+        weight={isStrong ? "bold" : "medium"}
+        color={valueColor}
+        align={isStacked ? "left" : "right"}
+        onLayout={({ nativeEvent }) => setIsStacked(nativeEvent.layout.y > 2 * ROW_PADDING)}
+      >
+        {value}
+      </Text>
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   // A value that does not fit beside its label moves below it, so that an amount never breaks between digits.
@@ -21,7 +34,7 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     justifyContent: "space-between",
     columnGap: spacing.md,
-    paddingVertical: 6,
+    paddingVertical: ROW_PADDING,
   },
 });
 

@@ -5,6 +5,7 @@ import { spacing } from "../../constants/theme";
 import { formatDateTime } from "../../utils/dates";
 import { formatPhoneNumber } from "../../utils/phone";
 import { AmountText, Badge, Card, DetailRow, IconBox, ModalSheet, Text } from "../ui";
+import BillStatusBadge from "./BillStatusBadge";
 import { describeTransaction } from "./describeTransaction";
 import TransactionActions from "./TransactionActions";
 
@@ -31,7 +32,11 @@ const TransactionSheet = ({ transaction, onClose }) => {
           {description.title}
         </Text>
         <AmountText color={description.amountColor}>{description.amountText}</AmountText>
-        <Badge label={description.statusText} tone={description.statusTone} style={styles.badge} />
+        {transaction.type === "payment" && transaction.source === "bill" ? (
+          <BillStatusBadge paymentId={transaction.refId} style={styles.badge} />
+        ) : (
+          <Badge label={description.statusText} tone={description.statusTone} style={styles.badge} />
+        )}
         {description.explanation ? (
           <Text variant="caption" color="textSecondary" align="center">
             {description.explanation}

@@ -1,11 +1,13 @@
 import { useTranslation } from "react-i18next";
 
-import { EmptyState, PermissionNotice } from "../ui";
+import { EmptyState, ErrorState, PermissionNotice } from "../ui";
 
 const MissingAddressState = ({ delivery }) => {
   const { t } = useTranslation();
   const title = t("food.address.missing");
   const actionTitle = t("food.address.choose");
+  const { failedLookup } = delivery;
+  if (failedLookup) return <ErrorState error={failedLookup.error} onRetry={failedLookup.refetch} />;
 
   return delivery.isLocationDenied ? (
     <PermissionNotice

@@ -27,6 +27,7 @@ export const useRouteStops = (initialStops) => {
     isComplete: Boolean(pickup && dropoff),
     isLocating: currentLocation.isLoading,
     isLocationDenied: currentLocation.isDenied,
+    failedLookup: currentLocation.failedLookup,
     choosePickup,
     chooseDropoff,
     setDropoff,

@@ -9,7 +9,7 @@ export const useDeliveryAddress = () => {
   const pickAddress = usePickAddress();
   const storedAddress = useCartStore((cart) => cart.address);
   const isChosen = useCartStore((cart) => cart.isAddressChosen);
-  const { location, isLoading, isDenied } = useCurrentLocation({ isEnabled: !isChosen });
+  const { location, isLoading, isDenied, failedLookup } = useCurrentLocation({ isEnabled: !isChosen });
   const address = location ?? (isLoading ? null : storedAddress);
 
   useEffect(() => {
@@ -21,5 +21,5 @@ export const useDeliveryAddress = () => {
     if (chosenAddress) chooseDeliveryAddress(chosenAddress);
   };
 
-  return { address, isLocating: isLoading, isLocationDenied: isDenied, chooseAddress };
+  return { address, isLocating: isLoading, isLocationDenied: isDenied, failedLookup, chooseAddress };
 };

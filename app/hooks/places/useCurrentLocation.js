@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useMemo } from "react";
 
+import { isRefusal } from "../../api/ApiError";
 import { toLocation } from "../../utils/places";
 import { useCurrentPosition } from "./useCurrentPosition";
 import { useLocationPermission } from "./useLocationPermission";
@@ -8,6 +9,7 @@ import { usePlaceAt } from "./usePlaceAt";
 /**
  * Provides the device's position as `location` (`{text, lat, lng}`), and asks for the permission if it was never
  * asked. `location` stays undefined if the position or its address cannot be found; the user then chooses one.
+ * `failedLookup` is the query of the address while it has failed for a reason that a retry can remove.
  */
 export const useCurrentLocation = ({ isEnabled }) => {
   const { status, requestPermission } = useLocationPermission();
@@ -25,5 +27,6 @@ export const useCurrentLocation = ({ isEnabled }) => {
     location: useMemo(() => place && toLocation(place), [place]),
     isLoading: isEnabled && (isLoadingPosition || placeQuery.isLoading),
     isDenied: status === "denied",
+    failedLookup: placeQuery.isError && !isRefusal(placeQuery.error) ? placeQuery : null,
   };
 };

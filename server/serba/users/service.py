@@ -46,8 +46,13 @@ async def get_address(uow: UnitOfWork, *, user_id: UUID, address_id: UUID) -> Ad
 
 
 async def create_address(uow: UnitOfWork, *, user_id: UUID, request: AddressRequest) -> Address:
+    """Return an identical address if there is one, so that a retry after a lost response adds no duplicate."""
     await lock_user(uow, user_id)
-    if len(await list_addresses(uow, user_id)) >= MAX_ADDRESS_COUNT:
+    addresses = await list_addresses(uow, user_id)
+    for address in addresses:
+        if all(getattr(address, field_name) == value for field_name, value in request):
+            return address
+    if len(addresses) >= MAX_ADDRESS_COUNT:
         raise AddressLimitReachedError(max_count=MAX_ADDRESS_COUNT)
     address = Address(user_id=user_id, created_at=uow.now, **dict(request))
     uow.session.add(address)

@@ -30,8 +30,16 @@ async def test_address_of_other_user_cannot_be_deleted(user, create_user):
     assert (response.status_code, await list_labels(user)) == (404, ["Rumah"])
 
 
+async def test_repeated_request_adds_no_duplicate(user):
+    await user.post("/me/addresses", ADDRESS)
+
+    await user.post("/me/addresses", ADDRESS)
+
+    assert await list_labels(user) == ["Rumah"]
+
+
 async def test_twenty_first_address_is_refused(user):
-    for _ in range(20):
-        await user.post("/me/addresses", ADDRESS)
+    for index in range(20):
+        await user.post("/me/addresses", ADDRESS | {"label": f"Alamat {index}"})
 
     assert (await user.post("/me/addresses", ADDRESS)).json()["code"] == "address_limit_reached"

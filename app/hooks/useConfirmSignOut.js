@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { setAvailability } from "../api/generated/operations";
 import { confirmAction, showDialog } from "../stores/dialogStore";
+import { showToast } from "../stores/toastStore";
 import { useSignOut } from "./auth/useSignOut";
 import { DRIVER_KEY } from "./driver/driverCache";
 
@@ -26,8 +27,11 @@ export const useConfirmSignOut = () => {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    // If this fails, the server still stops offering orders once the driver's locations stop.
-    if (driver?.online) await Promise.allSettled([setAvailability({ body: { online: false } })]);
+    if (driver?.online) {
+      showToast({ message: t("common.signingOut") });
+      // If this fails, the server still stops offering orders once the driver's locations stop.
+      await Promise.allSettled([setAvailability({ body: { online: false } })]);
+    }
     await signOut();
   };
 };

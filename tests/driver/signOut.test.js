@@ -23,6 +23,14 @@ test("an online driver goes offline when signing out", async () => {
   expect(fakeApi.getRequests("setAvailability")).toMatchObject([{ body: { online: false } }]);
 });
 
+test("an online driver sees that signing out has started", async () => {
+  await startSignOut(ONLINE_FIELDS);
+
+  await pressButton("Sign out");
+
+  expect(await screen.findByText("Signing out…")).toBeOnTheScreen();
+});
+
 test("a driver cannot sign out during a job", async () => {
   await startSignOut({ ...ONLINE_FIELDS, activeJob: buildJob("accepted") });
 

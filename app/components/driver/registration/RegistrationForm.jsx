@@ -9,6 +9,8 @@ import { Button, EmptyState, Notice, Screen } from "../../ui";
 import LicencePhotoField from "./LicencePhotoField";
 import VehicleFields from "./VehicleFields";
 
+const RESULTS_BY_APPROVAL = { pending: "submitted", approved: "approved" };
+
 const findRegistration = (registrations, type) => registrations.find(({ vehicle }) => vehicle === type);
 
 const listOpenVehicles = (registrations) =>
@@ -41,12 +43,11 @@ const RegistrationForm = ({ registrations, vehicle }) => {
   const initialVehicle = vehicle ?? openVehicles[0];
   const form = useRegistrationForm(findRegistration(registrations, initialVehicle) ?? { vehicle: initialVehicle });
   const registration = findRegistration(registrations, form.values.vehicle);
-  // After a lost response, the refetched registration shows that the upload arrived.
-  const isSubmitted = registration?.approval === "pending";
   const isFormShown = openVehicles.includes(form.values.vehicle);
   useDiscardConfirmation(form.isEdited && isFormShown, "driver.registration.discard");
 
-  if (!isFormShown) return <RegistrationResult state={isSubmitted ? "submitted" : "complete"} />;
+  // After a lost response, the refetched registration shows that the upload arrived.
+  if (!isFormShown) return <RegistrationResult state={RESULTS_BY_APPROVAL[registration?.approval] ?? "complete"} />;
 
   const footer = (
     <>

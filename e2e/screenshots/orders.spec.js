@@ -35,6 +35,7 @@ test("history and details", async ({ page, t, api, createUser, openApp, capture,
   await advanceOrder(ride, driver, "completed");
   await navigate(page, "Home");
   await expectVisibleText(page, t("orders.rate"));
+  await expect(page.getByRole("alert")).toBeHidden();
   await capture("home-several");
 
   await navigate(page, "Orders");

@@ -29,6 +29,8 @@ scenario("safety sheet", async ({ page, browser, t, user, driver, openApp, captu
   await capture("03-contact-invalid");
   await page.getByLabel(t("safety.contact.phone")).fill("0811 2222 3333");
   await getButton(page, t("common.save")).click();
+  await expect(page.getByText(t("safety.contact.saved"))).toBeVisible();
+  await expect(page.getByText(t("safety.contact.saved"))).toBeHidden();
 
   const confirmButton = page.getByRole("button", { name: t("safety.alert.confirm"), exact: true });
   await getButton(page, t("safety.alert.send")).click();
@@ -64,6 +66,7 @@ scenario("code entry", async ({ page, browser, t, user, driver, openApp, capture
   await capture("08-code-wrong");
   await enterHandoverCode(page, t, wrongCode);
   await expect(page.getByRole("textbox")).toBeHidden();
+  await expect(getButton(page, t("driver.job.actions.picked_up"))).toHaveAttribute("aria-busy", "false");
   await capture("09-code-locked");
 
   await runAsOperator(browser, async (operatorPage) => {

@@ -17,7 +17,7 @@ const DriverCard = ({ driver, variant = "filled" }) => {
       <Avatar name={name} size={46} />
       <View style={styles.details}>
         <View style={styles.texts}>
-          <Text variant="bodyStrong" numberOfLines={2}>
+          <Text variant="bodyStrong" numberOfLines={1}>
             {name}
           </Text>
           <View style={styles.ratingRow}>

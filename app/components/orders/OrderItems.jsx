@@ -13,7 +13,7 @@ const OrderItems = ({ order, variant }) => {
     <OrderSection title={t("orders.detail.items")} variant={variant}>
       {order.food.items.map(({ name, qty, price, note }, index) => (
         <View accessible key={index} style={styles.row}>
-          <Text weight="semibold" color="brandText">
+          <Text weight="semibold" color="brandText" style={styles.quantity}>
             {qty}×
           </Text>
           <View style={styles.texts}>
@@ -33,6 +33,7 @@ const OrderItems = ({ order, variant }) => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: spacing.sm, paddingVertical: 6 },
+  quantity: { minWidth: spacing.xxl },
   texts: { flex: 1 },
 });
 

@@ -31,6 +31,7 @@ const PastOrderCard = ({ order }) => {
         <Button
           variant="small"
           title={title}
+          style={styles.action}
           accessibilityHint={food ? pickup.text : dropoff.text}
           onPress={openBookingForm}
         />
@@ -42,7 +43,8 @@ const PastOrderCard = ({ order }) => {
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingBottom: spacing.md },
   summary: { gap: spacing.xs },
-  footer: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", gap: spacing.sm },
+  footer: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  action: { marginLeft: "auto" },
   badge: { alignSelf: "center" },
 });
 

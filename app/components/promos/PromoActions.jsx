@@ -5,20 +5,22 @@ import { spacing } from "../../constants/theme";
 import { Button, CopyButton } from "../ui";
 import { isPromoUsable, PROMO_SERVICES } from "./promoServices";
 
-/** `onUse(route, params)` opens a service's booking screen with the code applied. */
-const PromoActions = ({ promo, onUse }) => {
+/** `onUse(route, params)` opens a service's booking screen with the code applied. `isProminent` is for a sheet. */
+const PromoActions = ({ promo, isProminent = false, onUse }) => {
   const { t } = useTranslation();
   if (!isPromoUsable(promo)) return null;
 
+  const hasOneService = promo.services.length === 1;
+  const isPrimary = isProminent && hasOneService;
   return (
     <View style={styles.actions}>
       {promo.services.map((service) => (
         <Button
           key={service}
-          variant="small"
-          title={t(promo.services.length === 1 ? "promos.useNow" : `promos.useFor.${service}`)}
+          variant={isPrimary ? "primary" : "small"}
+          title={t(hasOneService ? "promos.useNow" : `promos.useFor.${service}`)}
           onPress={() => onUse(PROMO_SERVICES[service].route, { promoCode: promo.code })}
-          style={styles.action}
+          style={isPrimary ? styles.primaryAction : styles.action}
         />
       ))}
       <CopyButton variant="link" text={promo.code} title={t("promos.copyCode")} style={styles.action} />
@@ -29,6 +31,7 @@ const PromoActions = ({ promo, onUse }) => {
 const styles = StyleSheet.create({
   actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   action: { flexGrow: 1, minWidth: "45%" },
+  primaryAction: { width: "100%" },
 });
 
 export default PromoActions;

@@ -6,6 +6,7 @@ import { Gradient, Illustration, Text } from "../ui";
 import { getPromoArtwork } from "./promoServices";
 
 export const PROMO_BANNER_HEIGHT = 116;
+const ILLUSTRATION_SIZE = 68;
 
 const PromoBanner = ({ promo, style }) => {
   const { t } = useTranslation();
@@ -14,6 +15,7 @@ const PromoBanner = ({ promo, style }) => {
   return (
     <Gradient name={gradient} style={[styles.banner, style]}>
       <View style={styles.circle} />
+      <Illustration name={illustration} size={ILLUSTRATION_SIZE} style={styles.illustration} />
       <View style={styles.texts}>
         <Text variant="subtitle" weight="bold" color="textInverse" numberOfLines={3}>
           {promo.title}
@@ -21,13 +23,12 @@ const PromoBanner = ({ promo, style }) => {
         <Text variant="label" weight="regular" color="textInverse">
           {t("promos.upTo", { amount: promo.maxDiscount })}
         </Text>
-        <View style={styles.code}>
-          <Text variant="caption" weight="bold">
-            {promo.code}
-          </Text>
-        </View>
       </View>
-      <Illustration name={illustration} size={68} />
+      <View style={styles.code}>
+        <Text variant="caption" weight="bold" numberOfLines={1} adjustsFontSizeToFit>
+          {promo.code}
+        </Text>
+      </View>
     </Gradient>
   );
 };
@@ -35,9 +36,8 @@ const PromoBanner = ({ promo, style }) => {
 const styles = StyleSheet.create({
   banner: {
     minHeight: PROMO_BANNER_HEIGHT,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.sm,
+    justifyContent: "space-between",
+    gap: spacing.md,
     padding: spacing.lg,
     borderRadius: radii.xl,
     overflow: "hidden",
@@ -52,11 +52,11 @@ const styles = StyleSheet.create({
     backgroundColor: colors.translucent,
     opacity: 0.5,
   },
-  texts: { flex: 1 },
+  illustration: { position: "absolute", top: spacing.xxl, right: spacing.lg },
+  texts: { marginRight: ILLUSTRATION_SIZE + spacing.sm },
   code: {
     alignSelf: "flex-start",
     maxWidth: "100%",
-    marginTop: spacing.md,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radii.sm,

@@ -55,7 +55,7 @@ const PromoCarousel = () => {
         <ModalSheet isVisible title={t("promos.details")} onClose={() => setOpenPromoId(null)} style={styles.sheet}>
           <PromoBanner promo={openPromo} />
           <PromoTerms promo={openPromo} />
-          <PromoActions promo={openPromo} onUse={handleUse} />
+          <PromoActions isProminent promo={openPromo} onUse={handleUse} />
         </ModalSheet>
       )}
     </View>

@@ -9,7 +9,7 @@ import { formatDistance } from "../../utils/units";
 import ReportProblemLink from "../help/ReportProblemLink";
 import OrderStops from "../orders/OrderStops";
 import OrderTimeline from "../orders/OrderTimeline";
-import { Divider, Notice, ReceiptCard, Screen } from "../ui";
+import { Button, Divider, Notice, ReceiptCard, Screen } from "../ui";
 import FeedbackActions from "./FeedbackActions";
 import OrderDetailsLink from "./OrderDetailsLink";
 import RatingStars from "./RatingStars";
@@ -27,14 +27,17 @@ const CompletedOrder = ({ query }) => {
     if (navigation.isFocused()) navigation.goBack();
   };
   const feedback = useFeedback(order, { onSubmitted: handleSubmitted });
+  const closeScreen = () => navigation.goBack();
+  const skipButton = <Button variant="link" title={t("tracking.feedback.skip")} onPress={closeScreen} />;
 
   return (
     <Screen
       isScrollable
       isGrouped
       title={formatServiceName(order)}
+      headerRight={(order.canRate || order.canTip) && skipButton}
       updatedAt={query.dataUpdatedAt}
-      footer={<FeedbackActions order={order} feedback={feedback} onClose={() => navigation.goBack()} />}
+      footer={<FeedbackActions order={order} feedback={feedback} onClose={closeScreen} />}
     >
       <ReceiptCard
         status="success"

@@ -13,16 +13,13 @@ const FeedbackActions = ({ order, feedback, onClose }) => {
       <ErrorNotice error={ratingError} />
       <PaymentNotice payment={feedback.tipPayment} />
       {order.canRate || order.canTip ? (
-        <>
-          <Button
-            title={t(tipAmount ? "tracking.feedback.submitWithTip" : "tracking.feedback.submit")}
-            price={tipAmount}
-            isDisabled={!feedback.canSubmit}
-            isLoading={feedback.isPending}
-            onPress={feedback.submitFeedback}
-          />
-          <Button variant="link" title={t("tracking.feedback.skip")} onPress={onClose} />
-        </>
+        <Button
+          title={t(tipAmount ? "tracking.feedback.submitWithTip" : "tracking.feedback.submit")}
+          price={tipAmount}
+          isDisabled={!feedback.canSubmit}
+          isLoading={feedback.isPending}
+          onPress={feedback.submitFeedback}
+        />
       ) : (
         <Button title={t("common.done")} onPress={onClose} />
       )}

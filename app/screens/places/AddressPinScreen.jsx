@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import Map from "../../components/map/Map";
 import PlaceRow from "../../components/places/PlaceRow";
-import { Button, ErrorNotice, ListSkeleton, Screen } from "../../components/ui";
+import { Button, ErrorNotice, ListSkeleton, Screen, Text } from "../../components/ui";
 import { spacing } from "../../constants/theme";
 import { useTileSource } from "../../hooks/map/useTileSource";
 import { useLocateUser } from "../../hooks/places/useLocateUser";
@@ -66,6 +66,9 @@ const AddressPinScreen = ({ navigation, route }) => {
       footer={<Button title={t("places.confirmPin")} isDisabled={!placeQuery.data} onPress={handleConfirm} />}
     >
       <Map focusPoints={focusPoint && [focusPoint]} centerPin={centerPin} />
+      <Text variant="caption" color="textSecondary" style={styles.hint}>
+        {t("places.pinHint")}
+      </Text>
       <View aria-live="polite" style={styles.address}>
         <PinAddress placeQuery={placeQuery} />
       </View>
@@ -74,7 +77,8 @@ const AddressPinScreen = ({ navigation, route }) => {
 };
 
 const styles = StyleSheet.create({
-  address: { minHeight: 96, justifyContent: "center", paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  hint: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  address: { minHeight: 88, justifyContent: "center", paddingHorizontal: spacing.lg },
 });
 
 export default AddressPinScreen;

@@ -48,8 +48,9 @@ const AddressSearchScreen = ({ navigation, route }) => {
             label={t(isLocating ? "places.locating" : "places.currentLocation")}
             isDisabled={isLocating}
             onPress={locateUser}
+            style={styles.shortcut}
           />
-          <Chip icon="map" label={t("places.chooseOnMap")} onPress={openMap} />
+          <Chip icon="map" label={t("places.chooseOnMap")} onPress={openMap} style={styles.shortcut} />
         </View>
       </View>
       {isSearching ? (
@@ -83,6 +84,7 @@ const AddressSearchScreen = ({ navigation, route }) => {
 const styles = StyleSheet.create({
   controls: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   shortcuts: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  shortcut: { flexGrow: 1, paddingHorizontal: spacing.sm },
   suggestions: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
 });
 

@@ -1,7 +1,6 @@
 import math
 from datetime import time
 from itertools import pairwise
-from typing import Any
 from uuid import UUID
 
 from pydantic import FiniteFloat, TypeAdapter
@@ -12,7 +11,6 @@ from sqlalchemy import (
     Select,
     SQLColumnExpression,
     Text,
-    cast,
     func,
     literal,
     literal_column,
@@ -21,7 +19,6 @@ from sqlalchemy import (
     union,
 )
 from sqlalchemy.orm import undefer
-from sqlalchemy.types import TypeEngine
 
 from serba.geo.distance import calculate_distance_meters
 from serba.geo.schemas import Coordinates
@@ -37,22 +34,21 @@ from serba.restaurants.service import is_within_delivery_radius, serialize_resta
 MAX_WORD_COUNT = 8
 MAX_MATCHED_DISH_COUNT = 2
 SCANNED_ROW_COUNT = 300
-TEXT_ARRAY = ARRAY(Text)
 DISTANCE_CURSOR = TypeAdapter(tuple[FiniteFloat, UUID])
 
 
-def inline_value(value: object, value_type: TypeEngine[Any] | None = None) -> ColumnElement[Any]:
+def inline_pattern(pattern: str) -> ColumnElement[str]:
     """An inline value lets the planner estimate how many rows match it."""
-    return literal(value, value_type, literal_execute=True)
+    return literal(pattern, literal_execute=True)
 
 
 def match_words(search_text: SQLColumnExpression[str], words: list[str]) -> list[ColumnElement[bool]]:
     """Each word must start a word of one name, in any order. `words` hold only letters and digits."""
     pair_patterns = [f"(?n) {first}.* {second}| {second}.* {first}" for first, second in pairwise(words)]
     return [
-        *(search_text.like(inline_value(f"% {word}%")) for word in words),
+        *(search_text.like(inline_pattern(f"% {word}%")) for word in words),
         # IS TRUE keeps a pattern from the trigram index, which would return every menu that has both words anywhere.
-        *(search_text.regexp_match(inline_value(pattern)).is_(True) for pattern in pair_patterns),
+        *(search_text.regexp_match(inline_pattern(pattern)).is_(True) for pattern in pair_patterns),
     ]
 
 
@@ -85,12 +81,13 @@ def select_matches(nearest: Select[Restaurant, float], words: list[str], row_cou
     )
     indexed_matches = nearest_ids.where(
         select(func.count()).select_from(scanned_matches).scalar_subquery() < row_count,
-        # Most menus have any two common words somewhere; the keys skip those in which they share no name.
-        Restaurant.word_pair_keys.contains(
-            cast(inline_value(build_pair_keys(pairwise(words)), TEXT_ARRAY), TEXT_ARRAY)
-        ),
         *match_words(Restaurant.search_text, words),
     )
+    # Most menus have any two common words somewhere; the keys skip those in which they share no name.
+    if pair_keys := build_pair_keys(pairwise(words)):
+        # The subquery hides the values from the planner, which would scan the table for a frequent key.
+        hidden_keys = select(literal(pair_keys, ARRAY(Text))).scalar_subquery()
+        indexed_matches = indexed_matches.where(Restaurant.word_pair_keys.contains(hidden_keys))
     matches = union(select(scanned_matches), indexed_matches).subquery()
     return (
         select(Restaurant, matches.c.distance)

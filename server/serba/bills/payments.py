@@ -22,7 +22,7 @@ from serba.bills.schemas import BillPaymentRequest
 from serba.infrastructure.clock import get_remaining_seconds
 from serba.infrastructure.database import acquire_advisory_lock
 from serba.infrastructure.errors import InvalidRequestError, NotFoundError
-from serba.infrastructure.pagination import PageRequest, fetch_newest_first
+from serba.infrastructure.pagination import PagedQuery, PageRequest
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.ledger.models import AccountType
 from serba.ledger.service import Line
@@ -34,6 +34,7 @@ DUPLICATE_WINDOW = timedelta(minutes=2)
 REFERENCE_ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
 REFERENCE_LENGTH = 12
 
+PAYMENTS_BY_USER = PagedQuery(select(BillPayment).where(BillPayment.user_id == bindparam("user_id")), BillPayment)
 RECENT_PAYMENTS = (
     select(BillPayment)
     .where(
@@ -146,5 +147,4 @@ async def get_payment(uow: UnitOfWork, *, user_id: UUID, payment_id: UUID) -> Bi
 
 
 async def list_payments(uow: UnitOfWork, *, user_id: UUID, page: PageRequest) -> tuple[list[BillPayment], str | None]:
-    statement = select(BillPayment).where(BillPayment.user_id == user_id)
-    return await fetch_newest_first(uow.session, statement, BillPayment, page)
+    return await PAYMENTS_BY_USER.fetch_page(uow.session, page, user_id=user_id)

@@ -73,18 +73,3 @@ class PagedQuery[T: Entity]:
             return rows, None
         last_row = rows[page.limit - 1]
         return rows[: page.limit], encode_cursor(CREATION_CURSOR, (last_row.created_at, last_row.id))
-
-
-async def fetch_newest_first[T: Entity](
-    session: AsyncSession, statement: Select[T], model: type[T], page: PageRequest
-) -> tuple[list[T], str | None]:
-    """Return one page of rows and the next cursor. The table needs an index that ends in (created_at, id)."""
-    if page.cursor:
-        statement = statement.where(tuple_(model.created_at, model.id) < decode_cursor(CREATION_CURSOR, page.cursor))
-    rows = list(
-        await session.scalars(statement.order_by(model.created_at.desc(), model.id.desc()).limit(page.limit + 1))
-    )
-    if len(rows) <= page.limit:
-        return rows, None
-    last_row = rows[page.limit - 1]
-    return rows[: page.limit], encode_cursor(CREATION_CURSOR, (last_row.created_at, last_row.id))

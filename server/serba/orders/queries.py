@@ -1,15 +1,16 @@
 from collections import Counter
+from functools import cache
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, TextClause, bindparam, or_, select
+from sqlalchemy import ColumnElement, TextClause, bindparam, select
 from sqlalchemy.orm import joinedload
 
 from serba.geo.schemas import Location
 from serba.infrastructure.errors import NotFoundError
-from serba.infrastructure.pagination import PageRequest, fetch_newest_first
+from serba.infrastructure.pagination import PagedQuery, PageRequest
 from serba.infrastructure.unit_of_work import UnitOfWork
-from serba.orders.models import IS_ACTIVE_JOB, IS_ACTIVE_ORDER, Order
+from serba.orders.models import IS_ACTIVE_JOB, IS_ACTIVE_ORDER, IS_ORDER_PARTY, Order
 from serba.orders.schemas import FrequentDestination
 from serba.orders.values import ACTIVE_STATUSES, OrderRole, OrderStatus
 from serba.pricing.schemas import OrderKind
@@ -23,9 +24,7 @@ type OrderState = Literal["active", "past"]
 
 ORDERS_WITH_PARTIES = select(Order).options(joinedload(Order.customer, innerjoin=True), joinedload(Order.driver))
 ORDER_BY_ID = ORDERS_WITH_PARTIES.where(Order.id == bindparam("id")).execution_options(populate_existing=True)
-PARTY_ORDER_BY_ID = ORDER_BY_ID.where(
-    or_(Order.user_id == bindparam("user_id"), Order.driver_id == bindparam("user_id"))
-)
+PARTY_ORDER_BY_ID = ORDER_BY_ID.where(IS_ORDER_PARTY)
 ACTIVE_JOB_BY_DRIVER = ORDERS_WITH_PARTIES.where(Order.driver_id == bindparam("driver_id"), IS_ACTIVE_JOB)
 
 RECENT_DROPOFFS = (
@@ -75,15 +74,20 @@ def match_state(state: OrderState) -> ColumnElement[bool] | TextClause:
     return IS_ACTIVE_ORDER if state == "active" else Order.status.not_in(ACTIVE_STATUSES)
 
 
-async def list_orders(
-    uow: UnitOfWork, *, customer_id: UUID, state: OrderState | None, kind: OrderKind | None, page: PageRequest
-) -> tuple[list[Order], str | None]:
-    statement = ORDERS_WITH_PARTIES.where(Order.user_id == customer_id)
+@cache
+def build_history_query(state: OrderState | None, kind: OrderKind | None) -> PagedQuery[Order]:
+    statement = ORDERS_WITH_PARTIES.where(Order.user_id == bindparam("user_id"))
     if state:
         statement = statement.where(match_state(state))
     if kind:
         statement = statement.where(Order.kind == kind)
-    return await fetch_newest_first(uow.session, statement, Order, page)
+    return PagedQuery(statement, Order)
+
+
+async def list_orders(
+    uow: UnitOfWork, *, customer_id: UUID, state: OrderState | None, kind: OrderKind | None, page: PageRequest
+) -> tuple[list[Order], str | None]:
+    return await build_history_query(state, kind).fetch_page(uow.session, page, user_id=customer_id)
 
 
 async def list_frequent_destinations(uow: UnitOfWork, customer_id: UUID) -> list[FrequentDestination]:

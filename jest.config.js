@@ -1,3 +1,5 @@
+process.env.TZ = "Asia/Jakarta";
+
 const createProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,

@@ -3,11 +3,11 @@ import { Linking } from "react-native";
 
 import AccountScreen from "../../app/screens/account/AccountScreen";
 import {
-  apiError,
+  buildApiError,
+  buildNetworkError,
   enterText,
   fakeApi,
   getCurrentRoute,
-  networkError,
   pressButton,
   renderApp,
   renderScreen,
@@ -33,7 +33,7 @@ describe("profile", () => {
   });
 
   test("a failed save keeps the typed name", async () => {
-    fakeApi.on("updateProfile", networkError());
+    fakeApi.on("updateProfile", buildNetworkError());
     await editName("Dewi Lestari");
 
     await pressButton("Save");
@@ -76,7 +76,7 @@ describe("export", () => {
   });
 
   test("a refusal is shown and nothing is shared", async () => {
-    fakeApi.on("exportData", apiError(429, "rate_limited", { retryAfterSeconds: 600 }));
+    fakeApi.on("exportData", buildApiError(429, "rate_limited", { retryAfterSeconds: 600 }));
     const { services } = await renderScreen(AccountScreen);
 
     await pressButton(/Export my data/);

@@ -1,18 +1,19 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import DeleteAccountScreen from "../../app/screens/account/DeleteAccountScreen";
 import { getSession } from "../../app/stores/sessionStore";
 import {
-  apiError,
+  buildApiError,
   buildModel,
+  buildNetworkError,
   fakeApi,
   fakeSocketServer,
   getCurrentRoute,
-  networkError,
   pressButton,
   pressButtonWithoutWaiting,
   renderApp,
   renderScreen,
+  setSwitch,
   TEST_USER,
 } from "../support";
 
@@ -54,7 +55,7 @@ test("a small balance must be forfeited before the request", async () => {
   await renderStatus({ forfeitAmount: 7_500 });
   expect(getSubmitButton()).toBeDisabled();
 
-  await fireEvent(screen.getByRole("switch", { name: "I give up my Rp7.500" }), "valueChange", true);
+  await setSwitch("I give up my Rp7.500", true);
   await confirmDeletion();
 
   expect(fakeApi.getRequests("requestDeletion")).toMatchObject([{ body: { forfeitAmount: 7_500 } }]);
@@ -63,7 +64,7 @@ test("a small balance must be forfeited before the request", async () => {
 test("consent does not carry over to a changed balance", async () => {
   stubStatus({ forfeitAmount: 7_500 });
   await renderApp({ route: { name: "DeleteAccount" } });
-  await fireEvent(await screen.findByRole("switch", { name: "I give up my Rp7.500" }), "valueChange", true);
+  await setSwitch("I give up my Rp7.500", true);
   stubStatus({ forfeitAmount: 9_500 });
 
   await fakeSocketServer.emit("wallet:update", buildModel("WalletTotals"));
@@ -74,7 +75,7 @@ test("consent does not carry over to a changed balance", async () => {
 
 test("a refused request keeps the session and shows the new blocker", async () => {
   await renderStatus();
-  fakeApi.on("requestDeletion", apiError(409, "deletion_blocked"));
+  fakeApi.on("requestDeletion", buildApiError(409, "deletion_blocked"));
   stubStatus({ blockers: [{ type: "balance", amount: 50_000, refId: REF_ID }] });
 
   await confirmDeletion();
@@ -87,7 +88,7 @@ test("a refused request keeps the session and shows the new blocker", async () =
 test("a failed cancellation keeps the prompt and shows the cause", async () => {
   stubStatus({ dueAt: "2027-01-29T05:00:00Z" });
   fakeApi.on("getProfile", { ...TEST_USER, deletionRequestedAt: "2027-01-15T05:00:00Z" });
-  fakeApi.on("cancelDeletion", networkError());
+  fakeApi.on("cancelDeletion", buildNetworkError());
   await renderApp();
 
   await pressButton("Keep my account");

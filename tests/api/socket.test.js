@@ -3,7 +3,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { socket } from "../../app/api/socket";
 import { SOCKET_HANDLERS } from "../../app/hooks/socketHandlers";
 import { getSession } from "../../app/stores/sessionStore";
-import { advanceTime, apiError, fakeApi, fakeSocketServer, renderApp, setAppState, setOffline } from "../support";
+import { advanceTime, buildApiError, fakeApi, fakeSocketServer, renderApp, setAppState, setOffline } from "../support";
 
 const handleTestEvent = jest.fn();
 SOCKET_HANDLERS.push({ "test:event": (data) => handleTestEvent(data) });
@@ -13,17 +13,12 @@ const renderConnectedApp = async () => {
   await fakeSocketServer.waitForConnection();
 };
 
-const leaveAndReturn = async () => {
+const cycleAppState = async () => {
   await setAppState("background");
   await setAppState("active");
 };
 
 afterEach(() => Math.random.mockRestore?.());
-
-beforeEach(() => {
-  jest.useFakeTimers();
-  handleTestEvent.mockClear();
-});
 
 test("the first message carries the session token", async () => {
   await renderConnectedApp();
@@ -48,7 +43,7 @@ test("replayed events reach their handler in order", async () => {
 test("ten background cycles leave one socket that delivers each event once", async () => {
   await renderConnectedApp();
 
-  for (let cycle = 0; cycle < 10; cycle += 1) await leaveAndReturn();
+  for (let cycle = 0; cycle < 10; cycle += 1) await cycleAppState();
   await fakeSocketServer.emit("test:event", {});
 
   expect(fakeSocketServer.getOpenConnections()).toHaveLength(1);
@@ -135,7 +130,7 @@ test("send works again once the network returns", async () => {
 
 test("close code 4401 for a revoked session signs out", async () => {
   await renderConnectedApp();
-  fakeApi.on("getProfile", apiError(401, "unauthorized"));
+  fakeApi.on("getProfile", buildApiError(401, "unauthorized"));
 
   await fakeSocketServer.closeConnections(4401);
 

@@ -3,7 +3,16 @@ import { act } from "@testing-library/react-native";
 
 import { createTopup } from "../../app/api/generated/operations";
 import { useIdempotentMutation } from "../../app/hooks/useIdempotentMutation";
-import { advanceTime, apiError, fakeApi, networkError, renderAppHook, setOffline, timeoutError } from "../support";
+import {
+  advanceTime,
+  buildApiError,
+  buildNetworkError,
+  buildTimeoutError,
+  fakeApi,
+  renderAppHook,
+  setOffline,
+  TEST_PIN,
+} from "../support";
 
 const BODY = { amount: 50_000, method: "virtual_account" };
 const STORED_RESPONSE = { statusCode: 201, body: { amount: 50_000 } };
@@ -19,7 +28,7 @@ const renderMutation = () =>
   );
 
 const submitAndSettle = async (result) => {
-  await act(async () => void result.current.submitRequest({ body: BODY, pin: "147258" }));
+  await act(async () => void result.current.submitRequest({ body: BODY, pin: TEST_PIN }));
   await advanceTime(5_000);
 };
 
@@ -28,9 +37,7 @@ const listSentKeys = () => fakeApi.getRequests("createTopup").map((request) => r
 const dumpStorage = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 
 beforeEach(() => {
-  jest.useFakeTimers();
-  onSuccess.mockClear();
-  fakeApi.on("getStoredResponse", apiError(404, "not_found"));
+  fakeApi.on("getStoredResponse", buildApiError(404, "not_found"));
 });
 
 test("a double tap sends one request", async () => {
@@ -71,11 +78,11 @@ test("the PIN is never stored", async () => {
 
   await submitAndSettle(result);
 
-  expect(await dumpStorage()).not.toContain("147258");
+  expect(await dumpStorage()).not.toContain(TEST_PIN);
 });
 
 test("a refusal is reported without a lookup", async () => {
-  fakeApi.on("createTopup", apiError(409, "balance_cap_exceeded"));
+  fakeApi.on("createTopup", buildApiError(409, "balance_cap_exceeded"));
   const { result } = await renderMutation();
 
   await submitAndSettle(result);
@@ -85,7 +92,7 @@ test("a refusal is reported without a lookup", async () => {
 });
 
 test("a timeout enters the checking state", async () => {
-  fakeApi.on("createTopup", timeoutError());
+  fakeApi.on("createTopup", buildTimeoutError());
   fakeApi.on("getStoredResponse", () => new Promise(() => {}));
   const { result } = await renderMutation();
 
@@ -95,9 +102,9 @@ test("a timeout enters the checking state", async () => {
 });
 
 test.each([
-  ["timeout", timeoutError()],
-  ["lost connection", networkError()],
-  ["503", apiError(503, "service_unavailable")],
+  ["timeout", buildTimeoutError()],
+  ["lost connection", buildNetworkError()],
+  ["503", buildApiError(503, "service_unavailable")],
 ])("a %s on a request that succeeded ends in success", async (_, failure) => {
   fakeApi.on("createTopup", failure);
   fakeApi.on("getStoredResponse", STORED_RESPONSE);
@@ -109,7 +116,7 @@ test.each([
 });
 
 test("a retry after a timeout reuses the key", async () => {
-  fakeApi.on("createTopup", timeoutError());
+  fakeApi.on("createTopup", buildTimeoutError());
   const { result } = await renderMutation();
 
   await submitAndSettle(result);
@@ -120,10 +127,10 @@ test("a retry after a timeout reuses the key", async () => {
 });
 
 test("a refused retry reports the success of the earlier request", async () => {
-  fakeApi.on("createTopup", timeoutError());
+  fakeApi.on("createTopup", buildTimeoutError());
   const { result } = await renderMutation();
   await submitAndSettle(result);
-  fakeApi.on("createTopup", apiError(409, "idempotency_key_reused"));
+  fakeApi.on("createTopup", buildApiError(409, "idempotency_key_reused"));
   fakeApi.on("getStoredResponse", STORED_RESPONSE);
 
   await submitAndSettle(result);
@@ -132,8 +139,8 @@ test("a refused retry reports the success of the earlier request", async () => {
 });
 
 test("an unreachable server leaves the outcome unknown", async () => {
-  fakeApi.on("createTopup", timeoutError());
-  fakeApi.on("getStoredResponse", networkError());
+  fakeApi.on("createTopup", buildTimeoutError());
+  fakeApi.on("getStoredResponse", buildNetworkError());
   const { result } = await renderMutation();
 
   await submitAndSettle(result);
@@ -142,8 +149,8 @@ test("an unreachable server leaves the outcome unknown", async () => {
 });
 
 test("an unknown outcome resolves when the network returns", async () => {
-  fakeApi.on("createTopup", timeoutError());
-  fakeApi.on("getStoredResponse", networkError());
+  fakeApi.on("createTopup", buildTimeoutError());
+  fakeApi.on("getStoredResponse", buildNetworkError());
   const { result } = await renderMutation();
   await submitAndSettle(result);
   await setOffline(true);

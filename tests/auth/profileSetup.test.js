@@ -1,13 +1,14 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import {
+  buildNetworkError,
   enterPin,
   enterText,
   fakeApi,
   getCurrentRoute,
-  networkError,
   pressButton,
   renderApp,
+  TEST_PIN,
   TEST_SESSION,
   TEST_USER,
 } from "../support";
@@ -59,7 +60,7 @@ test("the name is saved without extra spaces", async () => {
 });
 
 test("a failed save keeps the typed name", async () => {
-  fakeApi.on("updateProfile", networkError());
+  fakeApi.on("updateProfile", buildNetworkError());
   await openProfileSetup();
 
   await submitName("Sari");
@@ -69,7 +70,7 @@ test("a failed save keeps the typed name", async () => {
 });
 
 test("two different PINs are not sent", async () => {
-  await submitPins("147258", "147259");
+  await submitPins(TEST_PIN, "147259");
 
   expect(screen.getByText(/PINs don't match/)).toBeOnTheScreen();
   expect(fakeApi.getRequests("setPin")).toEqual([]);

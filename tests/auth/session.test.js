@@ -5,7 +5,7 @@ import { getProfile, getWallet } from "../../app/api/generated/operations";
 import { createUserStore } from "../../app/stores/createUserStore";
 import { endSession, startSession } from "../../app/stores/sessionLifecycle";
 import { getSession } from "../../app/stores/sessionStore";
-import { advanceTime, apiError, fakeApi, networkError, renderApp, setAppState, TEST_USER } from "../support";
+import { advanceTime, buildApiError, buildNetworkError, fakeApi, renderApp, setAppState, TEST_USER } from "../support";
 
 const useDraftStore = createUserStore(() => ({ text: "" }), { name: "draft" });
 
@@ -18,18 +18,17 @@ const switchUser = ({ secureStore }) =>
   });
 
 const renderWithCachedBalance = async () => {
-  jest.useFakeTimers();
   fakeApi.on("getWallet", { balance: 248_500 });
   const app = await renderApp();
   await screen.findByText("Rp248.500");
   await advanceTime(3_000);
-  fakeApi.on("getWallet", networkError());
+  fakeApi.on("getWallet", buildNetworkError());
   return app;
 };
 
 test("a 401 signs the user out", async () => {
   await renderApp();
-  fakeApi.on("getProfile", apiError(401, "unauthorized"));
+  fakeApi.on("getProfile", buildApiError(401, "unauthorized"));
 
   await act(() => Promise.allSettled([getProfile()]));
 
@@ -43,7 +42,7 @@ test("a late 401 for the previous user leaves the next user signed in", async ()
   const request = getWallet();
   await switchUser(services);
 
-  respond(apiError(401, "unauthorized"));
+  respond(buildApiError(401, "unauthorized"));
 
   await expect(request).rejects.toMatchObject({ code: "unauthorized" });
   expect(getSession().token).toBe("second-token");

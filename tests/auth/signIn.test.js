@@ -3,11 +3,11 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import typedInputs from "../../test-data/typed-inputs.json";
 import {
   advanceTime,
-  apiError,
+  buildApiError,
   buildModel,
+  buildNetworkError,
   enterText,
   fakeApi,
-  networkError,
   pressButton,
   renderApp,
   TEST_USER,
@@ -90,7 +90,7 @@ test("reopening code entry for the same number requests no second code", async (
 });
 
 test("the hourly limit shows the remaining minutes", async () => {
-  fakeApi.on("requestCode", apiError(429, "rate_limited", { retryAfterSeconds: 1_410 }));
+  fakeApi.on("requestCode", buildApiError(429, "rate_limited", { retryAfterSeconds: 1_410 }));
   await renderApp({ session: null });
 
   await submitPhone();
@@ -99,7 +99,6 @@ test("the hourly limit shows the remaining minutes", async () => {
 });
 
 test("Resend is absent before 60 s", async () => {
-  jest.useFakeTimers();
   await openCodeEntry();
 
   await advanceTime(58_000);
@@ -108,7 +107,6 @@ test("Resend is absent before 60 s", async () => {
 });
 
 test("Resend requests a new code after 60 s", async () => {
-  jest.useFakeTimers();
   await openCodeEntry();
   await advanceTime(61_000);
 
@@ -126,7 +124,7 @@ test("a pasted code with spaces is submitted as six digits", async () => {
 });
 
 test("a wrong code shows the attempts left", async () => {
-  fakeApi.on("verifyCode", apiError(409, "wrong_code", { attemptsLeft: 3 }));
+  fakeApi.on("verifyCode", buildApiError(409, "wrong_code", { attemptsLeft: 3 }));
   await openCodeEntry();
 
   await enterText("Verification code", "111111");
@@ -135,7 +133,7 @@ test("a wrong code shows the attempts left", async () => {
 });
 
 test("a network failure keeps the typed code", async () => {
-  fakeApi.on("verifyCode", networkError());
+  fakeApi.on("verifyCode", buildNetworkError());
   await openCodeEntry();
 
   await enterText("Verification code", "482913");

@@ -3,7 +3,7 @@ import { act, waitFor } from "@testing-library/react-native";
 import { useSignOut } from "../../app/hooks/auth/useSignOut";
 import { startSession } from "../../app/stores/sessionLifecycle";
 import { getSession } from "../../app/stores/sessionStore";
-import { apiError, fakeApi, networkError, renderAppHook, setOffline } from "../support";
+import { buildApiError, buildNetworkError, fakeApi, renderAppHook, setOffline } from "../support";
 
 const listSentTokens = () => fakeApi.getRequests("signOut").map(({ headers }) => headers.Authorization);
 
@@ -20,13 +20,13 @@ const reconnect = async () => {
 };
 
 test("a sign-out that fails still ends the session on the device", async () => {
-  await signOut(networkError());
+  await signOut(buildNetworkError());
 
   expect(getSession()).toBeNull();
 });
 
 test("a failed sign-out is repeated when the network returns", async () => {
-  await signOut(networkError());
+  await signOut(buildNetworkError());
 
   await reconnect();
 
@@ -34,7 +34,7 @@ test("a failed sign-out is repeated when the network returns", async () => {
 });
 
 test("a failed sign-out is repeated after a restart", async () => {
-  const { restartApp } = await signOut(networkError());
+  const { restartApp } = await signOut(buildNetworkError());
 
   await restartApp();
 
@@ -42,9 +42,9 @@ test("a failed sign-out is repeated after a restart", async () => {
 });
 
 test("a repeated sign-out leaves the next user signed in", async () => {
-  const { services } = await signOut(networkError());
+  const { services } = await signOut(buildNetworkError());
   await act(() => startSession(services.secureStore, { token: "second-token", needsProfileSetup: false }));
-  fakeApi.on("signOut", apiError(401, "unauthorized"));
+  fakeApi.on("signOut", buildApiError(401, "unauthorized"));
 
   await reconnect();
 
@@ -54,7 +54,7 @@ test("a repeated sign-out leaves the next user signed in", async () => {
 
 test.each([
   ["revoked", {}],
-  ["no longer accepts", apiError(401, "unauthorized")],
+  ["no longer accepts", buildApiError(401, "unauthorized")],
 ])("a token that the server %s is deleted from the device", async (_, response) => {
   const { services } = await signOut(response);
 

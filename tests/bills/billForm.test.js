@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import BillFormScreen from "../../app/screens/bills/BillFormScreen";
 import {
-  apiError,
+  buildApiError,
   enterPin,
   enterText,
   fakeApi,
@@ -10,8 +10,9 @@ import {
   pressButton,
   renderScreen,
   setOffline,
+  TEST_PIN,
 } from "../support";
-import { buildPayment, GAS_PROVIDER, PROVIDERS } from "./billFixtures";
+import { buildPayment, GAS_PROVIDER, PROVIDERS } from "./billModels";
 
 const INQUIRY_ID = "0b9d2c1e-51a7-4f0a-8a57-3a1d6d2b7c44";
 const GAS_ACCOUNT = { provider: GAS_PROVIDER, customerNumber: "0110014601", secondaryId: null };
@@ -28,7 +29,7 @@ const checkGasBill = async (customerNumber = "0110 0146-01") => {
 const payGasBill = async () => {
   await checkGasBill();
   await pressButton("Pay, Rp90.500");
-  await enterPin("147258");
+  await enterPin(TEST_PIN);
 };
 
 beforeEach(() => {
@@ -65,7 +66,7 @@ test.each([
   [409, "bill_already_paid", /already paid/],
   [503, "biller_unavailable", /provider is unavailable/],
 ])("the refusal %d %s has its own message", async (status, code, expectedMessage) => {
-  fakeApi.on("createBillInquiry", apiError(status, code));
+  fakeApi.on("createBillInquiry", buildApiError(status, code));
 
   await checkGasBill();
 
@@ -77,12 +78,12 @@ test("paying an inquiry opens the receipt", async () => {
 
   await payGasBill();
 
-  expect(fakeApi.getRequests("createBillPayment")[0].body).toMatchObject({ inquiryId: INQUIRY_ID, pin: "147258" });
+  expect(fakeApi.getRequests("createBillPayment")[0].body).toMatchObject({ inquiryId: INQUIRY_ID, pin: TEST_PIN });
   expect(getCurrentRoute().name).toBe("BillReceipt");
 });
 
 test("an expired inquiry returns to the filled form", async () => {
-  fakeApi.on("createBillPayment", apiError(409, "bill_inquiry_expired"));
+  fakeApi.on("createBillPayment", buildApiError(409, "bill_inquiry_expired"));
 
   await payGasBill();
 

@@ -2,8 +2,8 @@ import { screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 
 import BillReceiptScreen from "../../app/screens/bills/BillReceiptScreen";
-import { advanceTime, fakeApi, fakeSocketServer, networkError, pressButton, renderScreen } from "../support";
-import { buildPayment } from "./billFixtures";
+import { advanceTime, buildNetworkError, fakeApi, fakeSocketServer, pressButton, renderScreen } from "../support";
+import { buildPayment } from "./billModels";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -47,7 +47,6 @@ test("a refund states its cause and the returned total", async () => {
 });
 
 test("polling finds the result", async () => {
-  jest.useFakeTimers();
   await renderReceipt(PENDING_PAYMENT);
   fakeApi.on("getBillPayment", PAID_PAYMENT);
 
@@ -57,7 +56,6 @@ test("polling finds the result", async () => {
 });
 
 test("after 10 minutes polling stops and the payment stays pending", async () => {
-  jest.useFakeTimers();
   await renderReceipt(PENDING_PAYMENT);
   // React refuses more than 50 renders in one act, and a minute has 20 polls.
   for (let minute = 0; minute < 10; minute += 1) await advanceTime(60_000);
@@ -70,7 +68,6 @@ test("after 10 minutes polling stops and the payment stays pending", async () =>
 });
 
 test("a socket event settles the receipt", async () => {
-  jest.useFakeTimers();
   await renderReceipt(PENDING_PAYMENT);
   await screen.findByText("Payment in progress");
 
@@ -81,11 +78,10 @@ test("a socket event settles the receipt", async () => {
 });
 
 test("the receipt is shown after a restart without a network", async () => {
-  jest.useFakeTimers();
   const { restartApp } = await renderReceipt(PAID_PAYMENT);
   await screen.findByText("Payment successful");
   await advanceTime(5000);
-  fakeApi.on("getBillPayment", networkError());
+  fakeApi.on("getBillPayment", buildNetworkError());
 
   await restartApp();
 

@@ -2,16 +2,16 @@ import { screen } from "@testing-library/react-native";
 
 import BillsScreen from "../../app/screens/bills/BillsScreen";
 import {
-  apiError,
+  buildApiError,
   buildModel,
+  buildNetworkError,
   enterText,
   fakeApi,
-  networkError,
   pressButton,
   pressButtonWithoutWaiting,
   renderScreen,
 } from "../support";
-import { GAS_PROVIDER } from "./billFixtures";
+import { GAS_PROVIDER } from "./billModels";
 
 const SAVED_BILL = buildModel("SavedBillResponse", {
   provider: GAS_PROVIDER,
@@ -37,7 +37,7 @@ test("a renamed bill appears in the list", async () => {
 });
 
 test("a failed save keeps the nickname", async () => {
-  fakeApi.on("saveBill", networkError());
+  fakeApi.on("saveBill", buildNetworkError());
 
   await enterText("Nickname", "Shop");
   await pressButton("Save");
@@ -57,7 +57,7 @@ test("a bill is deleted after confirmation", async () => {
 });
 
 test("deleting a bill that is already deleted succeeds", async () => {
-  fakeApi.on("deleteSavedBill", apiError(404, "not_found"));
+  fakeApi.on("deleteSavedBill", buildApiError(404, "not_found"));
   fakeApi.on("listSavedBills", { items: [] });
 
   await pressButtonWithoutWaiting("Delete number");

@@ -3,15 +3,15 @@ import { screen, waitFor } from "@testing-library/react-native";
 import ChatScreen from "../../app/screens/chat/ChatScreen";
 import {
   buildModel,
+  buildNetworkError,
+  buildTimeoutError,
   enterText,
   fakeApi,
   fakeSocketServer,
-  networkError,
   pressButton,
   renderScreen,
   setAppState,
   TEST_USER,
-  timeoutError,
 } from "../support";
 import { buildOrder, DRIVER_ID, ORDER_ID } from "../support/buildOrder";
 import { renderTracking } from "../tracking/renderTracking";
@@ -19,7 +19,7 @@ import { renderTracking } from "../tracking/renderTracking";
 const buildMessage = (fields) =>
   buildModel("MessageResponse", { orderId: ORDER_ID, senderId: DRIVER_ID, text: "Saya di depan", ...fields });
 
-const storeOwnMessage = ({ body }) => buildMessage({ ...body, senderId: TEST_USER.id });
+const buildOwnMessage = ({ body }) => buildMessage({ ...body, senderId: TEST_USER.id });
 
 const renderChat = async ({ order = buildOrder("accepted"), messages = [] } = {}) => {
   fakeApi.on("getOrder", order);
@@ -39,11 +39,11 @@ test("a message is pending until the server confirms it", async () => {
 });
 
 test("a failed message is sent again with the same clientId", async () => {
-  fakeApi.on("sendMessage", networkError());
+  fakeApi.on("sendMessage", buildNetworkError());
   await renderChat();
   await pressButton("One moment, please");
   await screen.findByText("Not sent");
-  fakeApi.on("sendMessage", storeOwnMessage);
+  fakeApi.on("sendMessage", buildOwnMessage);
 
   await pressButton("Send again");
 
@@ -53,12 +53,12 @@ test("a failed message is sent again with the same clientId", async () => {
 });
 
 test("a message whose response was lost is confirmed by its event, once", async () => {
-  fakeApi.on("sendMessage", timeoutError());
+  fakeApi.on("sendMessage", buildTimeoutError());
   await renderChat();
   await pressButton("One moment, please");
   await screen.findByText("Not sent");
 
-  await fakeSocketServer.emit("chat:message", storeOwnMessage(fakeApi.getRequests("sendMessage")[0]));
+  await fakeSocketServer.emit("chat:message", buildOwnMessage(fakeApi.getRequests("sendMessage")[0]));
 
   await screen.findByLabelText(/, Sent$/);
   expect(screen.getAllByLabelText(/^You: /)).toHaveLength(1);

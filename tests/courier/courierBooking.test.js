@@ -2,10 +2,11 @@ import { screen } from "@testing-library/react-native";
 
 import CourierBookingScreen from "../../app/screens/courier/CourierBookingScreen";
 import { advanceTime, enterText, fakeApi, getCurrentRoute, pressButton, renderScreen } from "../support";
+import { GAMBIR_STATION, GRAND_INDONESIA } from "../support/locations";
 
 const STOPS = {
-  pickup: { text: "Stasiun Gambir", lat: -6.17525, lng: 106.8307 },
-  dropoff: { text: "Grand Indonesia", lat: -6.19505, lng: 106.8221 },
+  pickup: GAMBIR_STATION,
+  dropoff: GRAND_INDONESIA,
 };
 const CONFIRM_LABEL = "Book courier, Rp20.000";
 
@@ -72,7 +73,6 @@ test("a weight above 20 kg shows the limits and disables Confirm", async () => {
 });
 
 test("a new weight disables Confirm until it is quoted", async () => {
-  jest.useFakeTimers();
   await renderBooking();
 
   await enterText("Weight", "2,5");

@@ -8,14 +8,14 @@ import DramaPlayerScreen from "../../app/screens/dramas/DramaPlayerScreen";
 import { uploadWatchPositions } from "../../app/stores/watchPositionStore";
 import {
   advanceTime,
+  buildNetworkError,
   fakeApi,
   getCurrentRoute,
-  networkError,
   pressButton,
   renderScreen,
   setAppState,
 } from "../support";
-import { buildProgress, buildTitle, TITLE_ID } from "./titleFixtures";
+import { buildProgress, buildTitle, TITLE_ID } from "./titleModels";
 
 jest.mock("expo-screen-orientation", () => ({
   lockAsync: jest.fn(async () => {}),
@@ -88,7 +88,7 @@ test("the position is saved when the app leaves the foreground", async () => {
 });
 
 test("a position that failed to upload is used after a restart", async () => {
-  fakeApi.on("saveWatchProgress", networkError());
+  fakeApi.on("saveWatchProgress", buildNetworkError());
   const { restartApp } = await openPlayer();
   await emitPlaybackPositions(300, 420);
 
@@ -99,7 +99,7 @@ test("a position that failed to upload is used after a restart", async () => {
 });
 
 test("a position that failed to upload is sent again until it succeeds", async () => {
-  fakeApi.on("saveWatchProgress", networkError());
+  fakeApi.on("saveWatchProgress", buildNetworkError());
   await openPlayer();
   await emitPlaybackPositions(300, 420);
   fakeApi.on("saveWatchProgress", {});
@@ -122,7 +122,6 @@ test("a retry after a playback error continues where it stopped", async () => {
 });
 
 test("the next episode starts after a countdown", async () => {
-  jest.useFakeTimers();
   await openPlayer();
 
   await emitEvent("playToEnd");
@@ -133,7 +132,6 @@ test("the next episode starts after a countdown", async () => {
 });
 
 test("the screen is landscape only while the player is open", async () => {
-  lockAsync.mockClear();
   await openPlayer();
 
   await pressButton("Back");

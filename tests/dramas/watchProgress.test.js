@@ -1,5 +1,5 @@
 import { formatPosition, getCurrentEpisode, getStartPosition, mergeProgress } from "../../app/utils/watchProgress";
-import { buildProgress, buildTitle, TITLE_ID } from "./titleFixtures";
+import { buildProgress, buildTitle, TITLE_ID } from "./titleModels";
 
 test.each([
   ["2020-01-01T17:00:01+07:00", 120],

@@ -3,7 +3,7 @@ import "../../app/tasks/driverLocationTask";
 import * as TaskManager from "expo-task-manager";
 
 import { deviceServices } from "../../app/services/deviceServices";
-import { apiError, fakeApi, networkError } from "../support";
+import { buildApiError, buildNetworkError, fakeApi } from "../support";
 
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
 jest.mock("../../app/services/deviceServices", () => ({
@@ -17,23 +17,21 @@ jest.mock("../../app/services/deviceServices", () => ({
 const [[, executeTask]] = TaskManager.defineTask.mock.calls;
 const { backgroundLocation, secureStore } = deviceServices;
 
+// The task keeps the time of its last report between tests, so the clock never moves back.
 let nowMs = Date.parse("2027-01-11T02:00:00Z");
 
 const runTask = (elapsedMs = 5_000) => {
   nowMs += elapsedMs;
-  jest.spyOn(Date, "now").mockReturnValue(nowMs);
+  jest.setSystemTime(nowMs);
   return executeTask({
     data: { locations: [{ timestamp: nowMs, coords: { latitude: -6.2, longitude: 106.8, heading: 90 } }] },
   });
 };
 
 beforeEach(() => {
-  backgroundLocation.stopUpdates.mockClear();
   secureStore.getItem.mockResolvedValue(JSON.stringify({ id: "session", token: "stored-token" }));
   fakeApi.on("sendDriverLocation", null);
 });
-
-afterEach(() => Date.now.mockRestore());
 
 test("sends the position over HTTP with the stored token while the app is not mounted", async () => {
   await runTask();
@@ -63,7 +61,7 @@ test.each([
   [409, "driver_offline"],
   [401, "unauthorized"],
 ])("stops after a %i %s", async (status, code) => {
-  fakeApi.on("sendDriverLocation", apiError(status, code));
+  fakeApi.on("sendDriverLocation", buildApiError(status, code));
 
   await runTask();
 
@@ -71,7 +69,7 @@ test.each([
 });
 
 test("keeps running after a network error", async () => {
-  fakeApi.on("sendDriverLocation", networkError());
+  fakeApi.on("sendDriverLocation", buildNetworkError());
 
   await runTask();
 

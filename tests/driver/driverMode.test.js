@@ -1,25 +1,12 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
-import { apiError, fakeApi, fakeSocketServer, pressButton, renderApp } from "../support";
+import { buildApiError, fakeApi, fakeSocketServer, pressButton, pressRadio, renderApp, setSwitch } from "../support";
 import { FOOD_FIELDS, PARCEL_FIELDS } from "../support/buildOrder";
 import { createFakeLocationService, TEST_POSITION } from "../support/fakeMapServices";
 import { buildDriver, buildJob, ONLINE_FIELDS, stubDriver } from "./driverModels";
+import { renderJob } from "./renderDriver";
 
 const ROUTE = { name: "DriverMode" };
-
-const switchOnline = async () => {
-  const onlineSwitch = await screen.findByLabelText("Online");
-  await act(async () => fireEvent(onlineSwitch, "valueChange", true));
-};
-
-const chooseReason = async (name) => fireEvent.press(await screen.findByRole("radio", { name: new RegExp(name) }));
-
-const renderJob = async (status, fields) => {
-  stubDriver({ ...ONLINE_FIELDS, activeJob: buildJob(status, fields) });
-  const app = await renderApp();
-  await screen.findByText("Finish your order before going offline.");
-  return app.services;
-};
 
 test("goes online with the chosen services and the phone's position", async () => {
   stubDriver();
@@ -27,7 +14,7 @@ test("goes online with the chosen services and the phone's position", async () =
   await renderApp({ route: ROUTE });
 
   await pressButton("Parcel");
-  await switchOnline();
+  await setSwitch("Online", true);
 
   expect(await screen.findByText("Waiting for orders")).toBeOnTheScreen();
   const { lat, lng } = TEST_POSITION;
@@ -40,7 +27,7 @@ test("does not go online without location access", async () => {
   stubDriver();
   await renderApp({ route: ROUTE, services: { location: createFakeLocationService({ permission: "denied" }) } });
 
-  await switchOnline();
+  await setSwitch("Online", true);
   await pressButton("Not now");
 
   expect(await screen.findByText(/You need location to go online/)).toBeOnTheScreen();
@@ -60,7 +47,6 @@ test("keeps the screen on until the job ends", async () => {
 });
 
 test("a double tap sets one status", async () => {
-  jest.useFakeTimers();
   await renderJob("accepted");
   fakeApi.on("setJobStatus", buildJob("arrived_pickup"));
 
@@ -72,10 +58,10 @@ test("a double tap sets one status", async () => {
 
 test("far from the stop, the status is sent again with a reason", async () => {
   await renderJob("accepted");
-  fakeApi.on("setJobStatus", apiError(409, "too_far_from_stop", { distanceMeters: 820 }));
+  fakeApi.on("setJobStatus", buildApiError(409, "too_far_from_stop", { distanceMeters: 820 }));
 
   await pressButton("I've arrived");
-  await chooseReason("The map pin is wrong");
+  await pressRadio(/The map pin is wrong/);
   await pressButton("Continue anyway");
 
   expect(fakeApi.getRequests("setJobStatus").at(-1).body).toEqual({
@@ -90,7 +76,7 @@ test("cancels with a reason", async () => {
   fakeApi.on("cancelJob", null);
 
   await pressButton("Cancel order");
-  await chooseReason("My vehicle has a problem");
+  await pressRadio(/My vehicle has a problem/);
   await pressButton("Yes, cancel");
 
   expect(await screen.findByText("Order reassigned")).toBeOnTheScreen();
@@ -101,7 +87,7 @@ test("reports a problem after the pickup", async () => {
   await renderJob("picked_up", PARCEL_FIELDS);
 
   await pressButton("Report a problem");
-  await chooseReason("The recipient isn't there");
+  await pressRadio(/The recipient isn't there/);
   await pressButton("Send report");
 
   expect(fakeApi.getRequests("reportJobProblem")).toMatchObject([{ body: { problem: "recipient_absent" } }]);

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import EarningsScreen from "../../app/screens/driver/EarningsScreen";
-import { buildModel, fakeApi, getCurrentRoute, networkError, pressButton, renderScreen } from "../support";
+import { buildModel, buildNetworkError, fakeApi, getCurrentRoute, pressButton, renderScreen } from "../support";
 
 const TOTALS = { jobCount: 2, earning: 32_000, tips: 0, total: 32_000, cashKept: 20_000, walletChange: 12_000 };
 
@@ -66,8 +66,8 @@ test("commission debt leads to a top-up of that amount", async () => {
 });
 
 test("a failed read shows Try again and no amount", async () => {
-  fakeApi.on("getEarnings", networkError());
-  fakeApi.on("listJobEarnings", networkError());
+  fakeApi.on("getEarnings", buildNetworkError());
+  fakeApi.on("listJobEarnings", buildNetworkError());
 
   await renderScreen(EarningsScreen);
 

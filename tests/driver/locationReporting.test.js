@@ -2,11 +2,18 @@ import { act, waitFor } from "@testing-library/react-native";
 
 import { getDriverPosition, OWN_POSITION_KEY } from "../../app/stores/driverPositionStore";
 import { endSession } from "../../app/stores/sessionLifecycle";
-import { advanceTime, apiError, fakeApi, fakeSocketServer, renderScreen, setAppState } from "../support";
+import {
+  advanceTime,
+  buildApiError,
+  EmptyScreen,
+  fakeApi,
+  fakeSocketServer,
+  renderScreen,
+  setAppState,
+} from "../support";
 import { TEST_POSITION } from "../support/fakeMapServices";
-import { ONLINE_FIELDS, stubDriver } from "./driverModels";
-
-const EmptyScreen = () => null;
+import { stubDriver } from "./driverModels";
+import { renderOnlineDriver } from "./renderDriver";
 
 const listSocketReports = () =>
   fakeSocketServer.receivedMessages.filter(({ type }) => type === "driver:location").map(({ data }) => data);
@@ -17,15 +24,7 @@ const createPosition = (second, fields) => ({
   ...fields,
 });
 
-const renderOnlineDriver = async () => {
-  stubDriver(ONLINE_FIELDS);
-  const app = await renderScreen(EmptyScreen);
-  await waitFor(() => expect(app.services.backgroundLocation.isRunning).toBe(true));
-  return app.services;
-};
-
 beforeEach(() => {
-  jest.useFakeTimers();
   fakeApi.on("sendDriverLocation", null);
 });
 
@@ -90,7 +89,7 @@ test("reports stop when the server answers that the driver is offline", async ()
   const { backgroundLocation } = await renderOnlineDriver();
   await setAppState("background");
   stubDriver();
-  fakeApi.on("sendDriverLocation", apiError(409, "driver_offline"));
+  fakeApi.on("sendDriverLocation", buildApiError(409, "driver_offline"));
 
   await advanceTime(5_000);
   await waitFor(() => expect(backgroundLocation.isRunning).toBe(false));

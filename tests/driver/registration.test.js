@@ -1,9 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import DriverRegistrationScreen from "../../app/screens/driver/DriverRegistrationScreen";
-import { parsePlate } from "../../app/utils/plates";
-import typedInputs from "../../test-data/typed-inputs.json";
-import { apiError, enterText, fakeApi, pressButton, renderScreen } from "../support";
+import { buildApiError, enterText, fakeApi, pressButton, renderScreen } from "../support";
 import { buildDriver, MOTORCYCLE, stubDriver } from "./driverModels";
 
 const PHOTO = { uri: "file:///licence.jpg", name: "licence.jpg", type: "image/jpeg" };
@@ -20,10 +18,6 @@ const submitForm = async () => {
   await pressButton("Camera");
   await pressButton("Send registration");
 };
-
-test.each(typedInputs.plates)("parsePlate reads $input", ({ input, expected }) => {
-  expect(parsePlate(input)).toBe(expected);
-});
 
 test("a sent registration waits for approval", async () => {
   fakeApi.on("registerVehicle", buildDriver({ vehicles: [{ ...MOTORCYCLE, approval: "pending" }] }));
@@ -44,7 +38,7 @@ test("an empty form names each missing field and sends nothing", async () => {
 });
 
 test("a refused photo keeps the typed values", async () => {
-  fakeApi.on("registerVehicle", apiError(422, "invalid_image"));
+  fakeApi.on("registerVehicle", buildApiError(422, "invalid_image"));
   await renderRegistration();
 
   await submitForm();

@@ -2,7 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import CheckoutScreen from "../../app/screens/food/CheckoutScreen";
 import { useCartStore } from "../../app/stores/cartStore";
-import { apiError, buildModel, enterText, fakeApi, pressButton, renderScreen, setOffline } from "../support";
+import { buildApiError, buildModel, enterText, fakeApi, pressButton, renderScreen, setOffline } from "../support";
 import { buildLine, fillCart, FRIED_RICE, ICED_TEA, MENU, RESTAURANT } from "./foodModels";
 
 const LINE = buildLine(FRIED_RICE);
@@ -25,10 +25,6 @@ const renderCheckout = async (quote, lines = [LINE]) => {
 
 const getOrderButton = () => screen.getByRole("button", { name: /^Order/ });
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
-
 test("shows the server's subtotal, delivery fee and total", async () => {
   await renderCheckout(QUOTE);
 
@@ -43,7 +39,7 @@ test("a changed price is shown on its line", async () => {
 });
 
 test("a sold-out dish blocks the order and offers its removal", async () => {
-  const refusal = apiError(409, "dish_unavailable", { menuItemIds: [ICED_TEA.id] });
+  const refusal = buildApiError(409, "dish_unavailable", { menuItemIds: [ICED_TEA.id] });
 
   await renderCheckout(refusal, [LINE, buildLine(ICED_TEA)]);
 
@@ -54,8 +50,8 @@ test("a sold-out dish blocks the order and offers its removal", async () => {
 test("a restaurant that closes after the quote blocks the order", async () => {
   await renderCheckout(QUOTE);
   await screen.findByRole("button", { name: "Order, Rp33.000" });
-  fakeApi.on("createOrder", apiError(409, "restaurant_closed"));
-  fakeApi.on("createFoodQuote", apiError(409, "restaurant_closed"));
+  fakeApi.on("createOrder", buildApiError(409, "restaurant_closed"));
+  fakeApi.on("createFoodQuote", buildApiError(409, "restaurant_closed"));
 
   await pressButton(/^Order/);
   await pressButton("OK");

@@ -2,8 +2,8 @@ import { act } from "@testing-library/react-native";
 
 import { chooseDeliveryAddress, replaceCart } from "../../app/stores/cartStore";
 import { buildModel } from "../support";
+import { GAMBIR_STATION } from "../support/locations";
 
-const ADDRESS = { text: "Stasiun Gambir", lat: -6.17525, lng: 106.8307 };
 export const RESTAURANT = buildModel("RestaurantResponse", {
   name: "Dapur Bu Sari",
   isOpen: true,
@@ -29,6 +29,6 @@ export const buildLine = ({ id, name, price }, fields) => ({
 
 export const fillCart = (lines, restaurant = RESTAURANT) =>
   act(async () => {
-    chooseDeliveryAddress(ADDRESS);
+    chooseDeliveryAddress(GAMBIR_STATION);
     replaceCart(restaurant, lines);
   });

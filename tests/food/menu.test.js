@@ -16,10 +16,6 @@ const renderMenu = (menu = MENU, params = {}) => {
 
 const getCartLines = () => useCartStore.getState().lines;
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
-
 test("the cart bar sums the added dishes", async () => {
   await renderMenu();
 

@@ -16,10 +16,6 @@ const renderList = async (params) => {
 
 const listSentValues = (name) => fakeApi.getRequests("listRestaurants").map((request) => request.query[name]);
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
-
 test("a restaurant shows its cuisine, distance and status", async () => {
   await renderList();
 

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import HelpTicketScreen from "../../app/screens/help/HelpTicketScreen";
 import ReportProblemScreen from "../../app/screens/help/ReportProblemScreen";
 import {
-  apiError,
+  buildApiError,
   enterText,
   fakeApi,
   getCurrentRoute,
@@ -22,7 +22,7 @@ const renderReport = async (params) => {
 };
 
 const sendReport = async () => {
-  await fireEvent.press(screen.getByText("Wrong amount"));
+  fireEvent.press(screen.getByText("Wrong amount"));
   await enterText("Tell us what happened", " I paid twice ");
   await pressButton("Send report");
 };
@@ -63,7 +63,7 @@ test("asks for a reason and a description before sending", async () => {
 });
 
 test("keeps the text when the report is refused", async () => {
-  fakeApi.on("createTicket", apiError(429, "rate_limited", { retryAfterSeconds: 600 }));
+  fakeApi.on("createTicket", buildApiError(429, "rate_limited", { retryAfterSeconds: 600 }));
   await renderReport({ orderId: ORDER_ID });
 
   await sendReport();

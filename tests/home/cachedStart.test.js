@@ -3,7 +3,6 @@ import { screen } from "@testing-library/react-native";
 import { advanceTime, fakeApi, renderApp } from "../support";
 
 test("Home shows its services and the cached balance while every request is pending", async () => {
-  jest.useFakeTimers();
   fakeApi.on("getWallet", { balance: 248_500 });
   const { restartApp } = await renderApp();
   await screen.findByText("Rp248.500");

@@ -3,7 +3,7 @@ import { act, screen } from "@testing-library/react-native";
 import HomeScreen from "../../app/screens/home/HomeScreen";
 import { navigateToDrawer } from "../../app/navigation/navigationRef";
 import { buildJob, ONLINE_FIELDS, stubDriver } from "../driver/driverModels";
-import { fakeApi, getCurrentRoute, networkError, pressButton, renderApp, renderScreen } from "../support";
+import { buildNetworkError, fakeApi, getCurrentRoute, pressButton, renderApp, renderScreen } from "../support";
 
 test.each([
   ["Ride", "RideBooking"],
@@ -24,9 +24,9 @@ test.each([
 });
 
 test("pressing a balance that failed to load retries", async () => {
-  fakeApi.on("getWallet", networkError());
+  fakeApi.on("getWallet", buildNetworkError());
   await renderScreen(HomeScreen);
-  await screen.findByText(/Tap to try again/, {}, { timeout: 5000 });
+  await screen.findByText(/Tap to try again/);
   fakeApi.on("getWallet", { balance: 248_500 });
 
   await pressButton(/Tap to try again/);

@@ -1,7 +1,7 @@
 import { Component } from "react";
 import { View } from "react-native";
 
-// Stands in for the native views: it keeps the region and the marker coordinates that they were told to show.
+// Fakes of the native views, which store the last region and marker coordinates that they received.
 
 export default class MapView extends Component {
   region = this.props.initialRegion;

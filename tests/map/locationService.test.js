@@ -29,7 +29,6 @@ test("reports the heading -1 as null", async () => {
 });
 
 test("rejects when no position arrives within the timeout", async () => {
-  jest.useFakeTimers();
   Location.getLastKnownPositionAsync.mockResolvedValue(null);
   Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
 

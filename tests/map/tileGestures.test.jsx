@@ -3,7 +3,7 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 
 import Map from "../../app/components/map/Map";
 import { advanceTime, renderScreen } from "../support";
-import { tileDriver } from "./mapDrivers";
+import { tileHarness } from "./rendererHarnesses";
 
 jest.mock("react-native-maps", () => require("./fakeReactNativeMaps"));
 
@@ -15,8 +15,8 @@ const ANIMATION_MS = 1_000;
 
 const MapTestScreen = () => <Map markers={MARKERS} />;
 
-const getPickupPoint = () => tileDriver.getMarkerPoint("Pickup point");
-const getMarkerGap = () => tileDriver.getMarkerPoint("Drop-off point").y - getPickupPoint().y;
+const getPickupPoint = () => tileHarness.getMarkerPoint("Pickup point");
+const getMarkerGap = () => tileHarness.getMarkerPoint("Drop-off point").y - getPickupPoint().y;
 
 const performGesture = async (testId, events) => {
   await act(async () => fireGestureHandler(getByGestureTestId(testId), events));
@@ -30,7 +30,6 @@ const pinchMap = (scale, { x, y }) =>
   );
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   await renderScreen(MapTestScreen);
   await advanceTime(ANIMATION_MS);
 });

@@ -26,7 +26,6 @@ test("the tap that started the app is reported as opened", () => {
 
 test("a reported tap is cleared, so that the next user's session does not repeat it", () => {
   Notifications.getLastNotificationResponse.mockReturnValue(LAUNCH_RESPONSE);
-  Notifications.clearLastNotificationResponse.mockClear();
 
   pushService.onMessage(jest.fn());
 

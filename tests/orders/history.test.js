@@ -2,20 +2,28 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import OrderDetailScreen from "../../app/screens/orders/OrderDetailScreen";
 import OrderListScreen from "../../app/screens/orders/OrderListScreen";
-import { fakeApi, getCurrentRoute, networkError, pressButton, renderApp, renderScreen, setOffline } from "../support";
+import {
+  buildNetworkError,
+  fakeApi,
+  getCurrentRoute,
+  pressButton,
+  renderApp,
+  renderScreen,
+  setOffline,
+} from "../support";
 import { buildOrder, FOOD_FIELDS, ORDER_ID, PARCEL_FIELDS } from "../support/buildOrder";
 
 const RIDE = buildOrder("completed", { promoCode: "HEMAT20" });
 const FOOD = buildOrder("completed", { ...FOOD_FIELDS, id: "1c2d3e4f-5a6b-4c7d-8e9f-0a1b2c3d4e50" });
 const PARCEL = buildOrder("completed", PARCEL_FIELDS);
 
-const servePastOrders = (orders) =>
+const stubPastOrders = (orders) =>
   fakeApi.on("listOrders", ({ query }) => ({
     items: orders.filter(({ kind }) => query.state === "past" && (!query.kind || query.kind === kind)),
   }));
 
 test("an empty history offers a first booking", async () => {
-  servePastOrders([]);
+  stubPastOrders([]);
   await renderScreen(OrderListScreen);
 
   await pressButton("Book a ride");
@@ -24,7 +32,7 @@ test("an empty history offers a first booking", async () => {
 });
 
 test("a filter lists only its service", async () => {
-  servePastOrders([RIDE, FOOD]);
+  stubPastOrders([RIDE, FOOD]);
   await renderScreen(OrderListScreen);
   await screen.findByText("Motorcycle");
 
@@ -47,8 +55,8 @@ test("the end of the list loads the next page", async () => {
 });
 
 test("a listed order's details open offline", async () => {
-  servePastOrders([RIDE]);
-  fakeApi.on("getOrder", networkError());
+  stubPastOrders([RIDE]);
+  fakeApi.on("getOrder", buildNetworkError());
   await renderApp({ route: { name: "Main", params: { screen: "Orders" } } });
   await screen.findByText("Completed");
   await setOffline(true);
@@ -63,7 +71,7 @@ test.each([
   ["CourierBooking", PARCEL, { dropoff: PARCEL.dropoff, courier: PARCEL.courier }],
   ["Menu", FOOD, { restaurantId: FOOD.food.restaurantId, repeatItems: FOOD.food.items, repeatAddress: FOOD.dropoff }],
 ])("Order again opens %s with the order's choices", async (name, order, params) => {
-  servePastOrders([order]);
+  stubPastOrders([order]);
   await renderScreen(OrderListScreen);
 
   await pressButton("Order again");
@@ -72,7 +80,7 @@ test.each([
 });
 
 test("retrying a food order that found no driver keeps its promo code", async () => {
-  servePastOrders([buildOrder("no_driver", { ...FOOD_FIELDS, promoCode: "KENYANG30" })]);
+  stubPastOrders([buildOrder("no_driver", { ...FOOD_FIELDS, promoCode: "KENYANG30" })]);
   await renderScreen(OrderListScreen);
 
   await pressButton("Try again");

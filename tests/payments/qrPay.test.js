@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import QrPayScreen from "../../app/screens/payments/QrPayScreen";
-import { apiError, enterText, fakeApi, pressButton, renderScreen, setOffline } from "../support";
+import { buildApiError, enterText, fakeApi, pressButton, renderScreen, setOffline } from "../support";
 import { createFakeCamera } from "../support/fakeSecurityServices";
 
 const STATIC_INQUIRY = {
@@ -25,10 +25,10 @@ const scanCode = async (payload = "payload") => {
 };
 
 test.each([
-  [apiError(422, "qr_damaged"), /damaged/],
-  [apiError(422, "qr_not_recognized"), /isn't a payment code/],
-  [apiError(409, "qr_currency_unsupported"), /foreign currency/],
-  [apiError(409, "qr_already_paid"), /already been paid/],
+  [buildApiError(422, "qr_damaged"), /damaged/],
+  [buildApiError(422, "qr_not_recognized"), /isn't a payment code/],
+  [buildApiError(409, "qr_currency_unsupported"), /foreign currency/],
+  [buildApiError(409, "qr_already_paid"), /already been paid/],
   [{ ...STATIC_INQUIRY, isPayable: false }, "Warung Bu Tini doesn't accept Serba yet."],
 ])("an unusable code has its own message (%#)", async (response, message) => {
   fakeApi.on("createQrInquiry", response);
@@ -40,7 +40,7 @@ test.each([
 });
 
 test("a code that stays in view is sent once", async () => {
-  fakeApi.on("createQrInquiry", apiError(422, "qr_damaged"));
+  fakeApi.on("createQrInquiry", buildApiError(422, "qr_damaged"));
   await renderScanner();
   await scanCode();
   await screen.findByText(/damaged/);

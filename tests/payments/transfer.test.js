@@ -4,22 +4,22 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import TransferScreen from "../../app/screens/payments/TransferScreen";
 import { setBiometricEnabled } from "../../app/stores/securityStore";
 import {
-  apiError,
+  buildApiError,
   buildModel,
+  buildNetworkError,
   enterPin,
   enterText,
   fakeApi,
   fakeSocketServer,
   getCurrentRoute,
-  networkError,
   pressButton,
   renderScreen,
   setOffline,
+  TEST_PIN,
   TEST_SESSION,
   TEST_USER,
 } from "../support";
 
-const PIN = "147258";
 const RECIPIENT = { phone: "+6281234567890", maskedName: "De** Le*****" };
 const LIMITS = { minAmount: 10_000, maxAmount: 10_000_000, dailyLimit: 20_000_000, remainingAmount: 3_000_000 };
 
@@ -59,11 +59,11 @@ test("an invalid number is not looked up", async () => {
 test("a typed 50.000 is sent as 50000 with the PIN", async () => {
   await openPinSheet();
 
-  await enterPin(PIN);
+  await enterPin(TEST_PIN);
 
   await waitForReceipt();
   expect(fakeApi.getRequests("createTransfer").map(({ body }) => body)).toEqual([
-    { recipientPhone: RECIPIENT.phone, amount: 50_000, note: "", pin: PIN },
+    { recipientPhone: RECIPIENT.phone, amount: 50_000, note: "", pin: TEST_PIN },
   ]);
 });
 
@@ -103,10 +103,10 @@ test("offline, sending is disabled", async () => {
 });
 
 test("a refusal that is not about the PIN closes the sheet and shows its reason", async () => {
-  fakeApi.on("createTransfer", apiError(409, "recipient_cap_exceeded"));
+  fakeApi.on("createTransfer", buildApiError(409, "recipient_cap_exceeded"));
   await openPinSheet();
 
-  await enterPin(PIN);
+  await enterPin(TEST_PIN);
 
   expect(await screen.findByText(/over their balance limit/)).toBeOnTheScreen();
   expect(screen.queryByText("Enter your PIN")).toBeNull();
@@ -136,37 +136,37 @@ test("a user without a PIN creates one and the transfer continues", async () => 
   await openPinSheet();
   await screen.findByText("Create a PIN");
 
-  await enterPin(PIN + PIN);
+  await enterPin(TEST_PIN + TEST_PIN);
 
   await waitForReceipt();
+  expect(fakeApi.getRequests("setPin")).toMatchObject([{ body: { pin: TEST_PIN } }]);
 });
 
 test("a revoked biometric credential falls back to the PIN", async () => {
-  fakeApi.on("createTransfer", ({ body }) => (body.pin ? {} : apiError(409, "biometric_credential_invalid")));
+  fakeApi.on("createTransfer", ({ body }) => (body.pin ? {} : buildApiError(409, "biometric_credential_invalid")));
   const { services } = await submitAmount("50.000");
   services.biometrics.credential = "revoked-credential";
   await act(async () => setBiometricEnabled(true));
   await pressButton("Send, Rp50.000");
   await screen.findByText(/Biometrics changed/);
 
-  await enterPin(PIN);
+  await enterPin(TEST_PIN);
 
   await waitForReceipt();
+  expect(fakeApi.getRequests("createTransfer").at(-1).body.pin).toBe(TEST_PIN);
 });
 
 test("AsyncStorage receives neither the PIN nor the session token, also when the outcome is unknown", async () => {
-  fakeApi.on("createTransfer", networkError());
+  fakeApi.on("createTransfer", buildNetworkError());
   await openPinSheet();
 
-  await enterPin(PIN);
+  await enterPin(TEST_PIN);
 
   await screen.findAllByText(/Checking the result/);
-  await waitFor(() => expect(JSON.stringify(AsyncStorage.setItem.mock.calls)).toMatch(/transferLimits/), {
-    timeout: 10_000,
-  });
+  await waitFor(() => expect(JSON.stringify(AsyncStorage.setItem.mock.calls)).toMatch(/transferLimits/));
   const writtenText = JSON.stringify(AsyncStorage.setItem.mock.calls);
   expect(writtenText).toMatch(/idempotency:transfer/);
-  expect(writtenText).not.toMatch(new RegExp(`\\b${PIN}\\b|${TEST_SESSION.token}`));
+  expect(writtenText).not.toMatch(new RegExp(`\\b${TEST_PIN}\\b|${TEST_SESSION.token}`));
 });
 
 test("an incoming transfer is announced", async () => {

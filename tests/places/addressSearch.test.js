@@ -5,19 +5,19 @@ import { navigationRef } from "../../app/navigation/navigationRef";
 import { createAddressRequest } from "../../app/stores/addressRequestStore";
 import {
   advanceTime,
-  apiError,
+  buildApiError,
   buildModel,
+  buildNetworkError,
   enterText,
   fakeApi,
   getCurrentRoute,
-  networkError,
   pressButton,
   pressButtonWithoutWaiting,
   renderApp,
 } from "../support";
 import { createFakeLocationService } from "../support/fakeMapServices";
+import { MONAS } from "../support/locations";
 
-const MONAS = { name: "Monumen Nasional", address: "Gambir", lat: -6.1754, lng: 106.8272 };
 const MONAS_LOCATION = { text: "Monumen Nasional", lat: -6.1754, lng: 106.8272 };
 const SEARCH_LABEL = "Search a place or street";
 
@@ -47,7 +47,6 @@ test("resolves to the chosen search result", async () => {
 });
 
 test("sends one search, near the user, after a pause in typing", async () => {
-  jest.useFakeTimers();
   await renderSearch();
 
   for (const text of ["mo", "mon", "monas "]) await enterText(SEARCH_LABEL, text);
@@ -67,12 +66,12 @@ test("resolves to null when the user goes back", async () => {
 });
 
 test("a failed search offers a retry and does not claim that nothing was found", async () => {
-  fakeApi.on("searchPlaces", networkError());
+  fakeApi.on("searchPlaces", buildNetworkError());
   await renderSearch();
 
   await enterText(SEARCH_LABEL, "monas");
 
-  expect(await screen.findByRole("button", { name: "Try again" }, { timeout: 10_000 })).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: "Try again" })).toBeOnTheScreen();
   expect(screen.queryByText("No places found")).toBeNull();
 });
 
@@ -138,7 +137,7 @@ test("a pin on the map resolves to its address and closes both screens", async (
 });
 
 test("a pin far from any road cannot be confirmed", async () => {
-  fakeApi.on("reverseGeocode", apiError(409, "point_too_far_from_road"));
+  fakeApi.on("reverseGeocode", buildApiError(409, "point_too_far_from_road"));
   await renderSearch();
 
   await pressButton("Use map");

@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import {
-  apiError,
+  buildApiError,
   buildModel,
   enterText,
   fakeApi,
@@ -9,8 +9,8 @@ import {
   pressButtonWithoutWaiting,
   renderApp,
 } from "../support";
+import { MONAS } from "../support/locations";
 
-const MONAS = { name: "Monumen Nasional", address: "Gambir", lat: -6.1754, lng: 106.8272 };
 const OFFICE = buildModel("AddressResponse", { label: "Kantor", text: "Jalan Thamrin 1", lat: -6.19, lng: 106.82 });
 
 const renderAddresses = (items) => {
@@ -19,14 +19,14 @@ const renderAddresses = (items) => {
   return renderApp({ route: { name: "SavedAddresses" } });
 };
 
-const startAdding = async () => {
+const openNewAddressForm = async () => {
   await renderAddresses([]);
   await pressButtonWithoutWaiting("Add address");
   await pressButton("My location");
 };
 
 test("saves a new address with its label and note", async () => {
-  await startAdding();
+  await openNewAddressForm();
 
   await enterText("Name", " Kampus ");
   await enterText("Note for the driver", "Gerbang utara");
@@ -38,7 +38,7 @@ test("saves a new address with its label and note", async () => {
 });
 
 test("requires a label", async () => {
-  await startAdding();
+  await openNewAddressForm();
 
   await pressButton("Save");
 
@@ -47,8 +47,8 @@ test("requires a label", async () => {
 });
 
 test("keeps the form when the server refuses the address", async () => {
-  fakeApi.on("createAddress", apiError(409, "address_limit_reached", { maxCount: 20 }));
-  await startAdding();
+  fakeApi.on("createAddress", buildApiError(409, "address_limit_reached", { maxCount: 20 }));
+  await openNewAddressForm();
 
   await enterText("Name", "Kampus");
   await pressButton("Save");
@@ -82,7 +82,7 @@ test("removes an address from the list after a confirmation", async () => {
 });
 
 test("closes the sheet of an address that is already deleted", async () => {
-  fakeApi.on("deleteAddress", apiError(404, "not_found"));
+  fakeApi.on("deleteAddress", buildApiError(404, "not_found"));
   await renderAddresses([OFFICE]);
   await pressButton(/Jalan Thamrin 1/);
 

@@ -1,7 +1,7 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import PromoRow from "../../app/components/promos/PromoRow";
-import { apiError, buildModel, enterText, fakeApi, pressButton, renderScreen } from "../support";
+import { buildApiError, buildModel, enterText, fakeApi, pressButton, pressRadio, renderScreen } from "../support";
 
 const buildOffer = (code, fields) =>
   buildModel("PromoOffer", { promo: buildModel("PromoResponse", { code }), ...fields });
@@ -37,8 +37,7 @@ test("choosing a promo reports its code", async () => {
   const onChange = await renderRow();
   await pressButton(/Use a promo/);
 
-  const radio = await screen.findByRole("radio", { name: /HEMAT20/ });
-  await act(async () => fireEvent.press(radio));
+  await pressRadio(/HEMAT20/);
 
   expect(onChange).toHaveBeenCalledWith("HEMAT20");
 });
@@ -52,7 +51,7 @@ test("the picker says why a promo does not apply", async () => {
 });
 
 test("a refused code stays in the field with the reason", async () => {
-  fakeApi.on("getPromoDiscount", apiError(409, "promo_unknown"));
+  fakeApi.on("getPromoDiscount", buildApiError(409, "promo_unknown"));
   await renderRow();
   await pressButton(/Use a promo/);
 

@@ -5,9 +5,9 @@ import PromoListScreen from "../../app/screens/promos/PromoListScreen";
 import {
   advanceTime,
   buildModel,
+  buildNetworkError,
   fakeApi,
   getCurrentRoute,
-  networkError,
   pressButton,
   renderScreen,
   setOffline,
@@ -44,11 +44,10 @@ test("Use now opens the promo's service with its code", async () => {
 });
 
 test("cached promos are hidden offline once their day has ended", async () => {
-  jest.useFakeTimers();
   stubPromos(PROMO);
   await renderScreen(PromoListScreen);
   await screen.findByText("HEMAT20");
-  fakeApi.on("listPromos", networkError());
+  fakeApi.on("listPromos", buildNetworkError());
   await setOffline(true);
 
   await advanceTime(61_000);
@@ -57,7 +56,6 @@ test("cached promos are hidden offline once their day has ended", async () => {
 });
 
 test("the next day's promos replace today's at midnight", async () => {
-  jest.useFakeTimers();
   stubPromos(PROMO);
   await renderScreen(PromoListScreen);
   await screen.findByText("HEMAT20");

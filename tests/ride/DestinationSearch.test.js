@@ -2,20 +2,20 @@ import { screen } from "@testing-library/react-native";
 
 import DestinationSearch from "../../app/components/ride/DestinationSearch";
 import { buildModel, fakeApi, getCurrentRoute, pressButton, renderScreen } from "../support";
+import { GAMBIR_STATION } from "../support/locations";
 
 const HOME = { text: "Jalan Kebon Kacang 12", lat: -6.19, lng: 106.81 };
-const STATION = { text: "Stasiun Gambir", lat: -6.17525, lng: 106.8307 };
 
 beforeEach(() => {
   fakeApi.on("listAddresses", { items: [buildModel("AddressResponse", { ...HOME, label: "Rumah" })] });
   fakeApi.on("listFrequentDestinations", {
-    items: [HOME, STATION].map((location) => ({ ...location, orderCount: 3 })),
+    items: [HOME, GAMBIR_STATION].map((location) => ({ ...location, orderCount: 3 })),
   });
 });
 
 test.each([
   ["Rumah", HOME],
-  ["Stasiun Gambir", STATION],
+  ["Stasiun Gambir", GAMBIR_STATION],
 ])("the shortcut %s opens a ride with its drop-off", async (title, expectedDropoff) => {
   await renderScreen(DestinationSearch);
 

@@ -1,6 +1,13 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { apiError, enterText, fakeApi, networkError, pressButton, pressButtonWithoutWaiting } from "../support";
+import {
+  buildApiError,
+  buildNetworkError,
+  enterText,
+  fakeApi,
+  pressButton,
+  pressButtonWithoutWaiting,
+} from "../support";
 import { buildOrder, FOOD_FIELDS } from "../support/buildOrder";
 import { renderTracking } from "../tracking/renderTracking";
 
@@ -45,7 +52,7 @@ test("dials 112", async () => {
 });
 
 test("points to 112 when an alert fails", async () => {
-  fakeApi.on("raiseSafetyAlert", networkError());
+  fakeApi.on("raiseSafetyAlert", buildNetworkError());
   await openSheet();
 
   await pressButtonWithoutWaiting("Send emergency alert");
@@ -64,7 +71,7 @@ test("saves a contact's number in E.164", async () => {
 });
 
 test("keeps the input when a contact is refused", async () => {
-  fakeApi.on("saveEmergencyContact", apiError(409, "own_emergency_contact"));
+  fakeApi.on("saveEmergencyContact", buildApiError(409, "own_emergency_contact"));
   await openSheet();
 
   await saveContact("0812 3450 0123");

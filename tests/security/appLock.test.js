@@ -5,7 +5,16 @@ import { create } from "zustand";
 import { ModalSheet } from "../../app/components/ui";
 import { setBiometricEnabled, setLockDeferred, useSecurityStore } from "../../app/stores/securityStore";
 import { showToast } from "../../app/stores/toastStore";
-import { apiError, enterPin, fakeApi, pressButton, renderScreen, setAppState, setOffline } from "../support";
+import {
+  buildApiError,
+  enterPin,
+  fakeApi,
+  pressButton,
+  renderScreen,
+  setAppState,
+  setOffline,
+  TEST_PIN,
+} from "../support";
 
 const MINUTE_MS = 60_000;
 const LOCK_TITLE = "Serba is locked";
@@ -14,21 +23,20 @@ const useSheetState = create(() => ({ isVisible: false }));
 
 const ContentScreen = () => <ModalSheet isVisible={useSheetState().isVisible} title="Rate your driver" />;
 
-const launchWithBiometrics = async (status = "failed") => {
+const renderWithBiometrics = async (status = "failed") => {
   const app = await renderScreen(ContentScreen);
   Object.assign(app.services.biometrics, { availability: "available", credential: "credential", status });
   await act(async () => setBiometricEnabled(true));
   return app;
 };
 
-const leaveAndReturn = async (minutes) => {
+const returnFromBackground = async (minutes) => {
   await setAppState("background");
   jest.setSystemTime(Date.now() + minutes * MINUTE_MS);
   await setAppState("active");
 };
 
 beforeEach(() => {
-  jest.useFakeTimers();
   useSheetState.setState({ isVisible: false });
 });
 
@@ -37,9 +45,9 @@ test.each([
   [5, true],
   [-60, true],
 ])("after %i minutes in the background, locked is %s", async (minutes, isLocked) => {
-  await launchWithBiometrics();
+  await renderWithBiometrics();
 
-  await leaveAndReturn(minutes);
+  await returnFromBackground(minutes);
 
   expect(screen.queryByText(LOCK_TITLE) !== null).toBe(isLocked);
 });
@@ -47,14 +55,14 @@ test.each([
 test("without biometrics the app never locks", async () => {
   await renderScreen(ContentScreen);
 
-  await leaveAndReturn(60);
+  await returnFromBackground(60);
 
   expect(screen.queryByText(LOCK_TITLE)).toBeNull();
 });
 
 (Platform.OS === "android" ? test : test.skip)("Android Back does not dismiss the lock", async () => {
-  await launchWithBiometrics();
-  await leaveAndReturn(6);
+  await renderWithBiometrics();
+  await returnFromBackground(6);
 
   await act(async () => screen.UNSAFE_getByType(Modal).props.onRequestClose());
 
@@ -62,8 +70,8 @@ test("without biometrics the app never locks", async () => {
 });
 
 test("a toast is not shown above the lock", async () => {
-  await launchWithBiometrics();
-  await leaveAndReturn(6);
+  await renderWithBiometrics();
+  await returnFromBackground(6);
 
   await act(async () => showToast({ message: "Dewi sent you Rp50.000" }));
 
@@ -71,8 +79,8 @@ test("a toast is not shown above the lock", async () => {
 });
 
 test("a sheet that opens during the lock waits for the unlock", async () => {
-  const { services } = await launchWithBiometrics();
-  await leaveAndReturn(6);
+  const { services } = await renderWithBiometrics();
+  await returnFromBackground(6);
   await act(async () => useSheetState.setState({ isVisible: true }));
   expect(screen.queryByText("Rate your driver", { includeHiddenElements: true })).toBeNull();
   services.biometrics.status = "matched";
@@ -83,13 +91,13 @@ test("a sheet that opens during the lock waits for the unlock", async () => {
 });
 
 test("enabling biometrics hides the app switcher's preview", async () => {
-  const { services } = await launchWithBiometrics();
+  const { services } = await renderWithBiometrics();
 
   expect(services.screenPrivacy.hidePreview).toHaveBeenCalledTimes(1);
 });
 
 test("a cold start after 6 minutes is locked", async () => {
-  const { restartApp } = await launchWithBiometrics();
+  const { restartApp } = await renderWithBiometrics();
   jest.setSystemTime(Date.now() + 6 * MINUTE_MS);
 
   await restartApp();
@@ -98,8 +106,8 @@ test("a cold start after 6 minutes is locked", async () => {
 });
 
 test("restarting a locked app does not unlock it", async () => {
-  const { restartApp } = await launchWithBiometrics();
-  await leaveAndReturn(6);
+  const { restartApp } = await renderWithBiometrics();
+  await returnFromBackground(6);
 
   await restartApp();
 
@@ -107,9 +115,9 @@ test("restarting a locked app does not unlock it", async () => {
 });
 
 test("biometrics unlock offline", async () => {
-  const { services } = await launchWithBiometrics();
+  const { services } = await renderWithBiometrics();
   await setOffline(true);
-  await leaveAndReturn(6);
+  await returnFromBackground(6);
   services.biometrics.status = "matched";
 
   await pressButton("Use biometrics");
@@ -118,19 +126,19 @@ test("biometrics unlock offline", async () => {
 });
 
 test("offline, the PIN fallback says that it needs the network", async () => {
-  await launchWithBiometrics();
+  await renderWithBiometrics();
   await setOffline(true);
 
-  await leaveAndReturn(6);
+  await returnFromBackground(6);
 
   expect(screen.getByText(/needs an internet connection/)).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "1" })).toBeDisabled();
 });
 
 test("a wrong PIN keeps the lock", async () => {
-  fakeApi.on("verifyPin", apiError(409, "wrong_pin", { attemptsLeft: 4 }));
-  await launchWithBiometrics();
-  await leaveAndReturn(6);
+  fakeApi.on("verifyPin", buildApiError(409, "wrong_pin", { attemptsLeft: 4 }));
+  await renderWithBiometrics();
+  await returnFromBackground(6);
 
   await enterPin("902817");
 
@@ -139,8 +147,8 @@ test("a wrong PIN keeps the lock", async () => {
 });
 
 test("changed enrolment keeps the lock and asks for the PIN", async () => {
-  const { restartApp } = await launchWithBiometrics("invalidated");
-  await leaveAndReturn(6);
+  const { restartApp } = await renderWithBiometrics("invalidated");
+  await returnFromBackground(6);
 
   await restartApp();
 
@@ -149,19 +157,19 @@ test("changed enrolment keeps the lock and asks for the PIN", async () => {
 
 test("after changed enrolment, the PIN unlocks and turns biometrics off", async () => {
   fakeApi.on("verifyPin");
-  await launchWithBiometrics("invalidated");
-  await leaveAndReturn(6);
+  await renderWithBiometrics("invalidated");
+  await returnFromBackground(6);
 
-  await enterPin("147258");
+  await enterPin(TEST_PIN);
 
   expect(await screen.findByText(/Biometrics were turned off/)).toBeOnTheScreen();
   expect(useSecurityStore.getState()).toMatchObject({ isBiometricEnabled: false, isLockDue: false });
 });
 
 test("the lock waits until a driver goes offline", async () => {
-  await launchWithBiometrics();
+  await renderWithBiometrics();
   await act(async () => setLockDeferred(true));
-  await leaveAndReturn(6);
+  await returnFromBackground(6);
   expect(screen.queryByText(LOCK_TITLE)).toBeNull();
 
   await act(async () => setLockDeferred(false));

@@ -1,10 +1,22 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import BiometricSwitchRow from "../../app/components/security/BiometricSwitchRow";
 import ChangePinScreen from "../../app/screens/security/ChangePinScreen";
 import ResetPinScreen from "../../app/screens/security/ResetPinScreen";
-import { apiError, enterPin, enterText, fakeApi, networkError, pressButton, renderScreen } from "../support";
+import {
+  buildApiError,
+  buildNetworkError,
+  enterPin,
+  enterText,
+  fakeApi,
+  pressButton,
+  renderScreen,
+  setSwitch,
+  TEST_PIN,
+} from "../support";
 import { createFakeBiometrics } from "../support/fakeSecurityServices";
+
+const SWITCH_LABEL = "Fingerprint or face";
 
 const SwitchScreen = () => <BiometricSwitchRow />;
 
@@ -16,12 +28,9 @@ const renderSwitch = async (state) => {
   return biometrics;
 };
 
-const setSwitch = (isOn) =>
-  act(async () => fireEvent(screen.getByLabelText("Fingerprint or face"), "valueChange", isOn));
-
 const enableBiometrics = async () => {
-  await setSwitch(true);
-  await enterPin("147258");
+  await setSwitch(SWITCH_LABEL, true);
+  await enterPin(TEST_PIN);
 };
 
 test.each([
@@ -55,7 +64,7 @@ test("disabling biometrics removes the credential from the device and the server
   await enableBiometrics();
   await screen.findByText("Biometrics are on.");
 
-  await setSwitch(false);
+  await setSwitch(SWITCH_LABEL, false);
 
   expect(biometrics.credential).toBeNull();
   expect(fakeApi.getRequests("deleteBiometricCredential")).toHaveLength(1);
@@ -66,24 +75,24 @@ test("changing the PIN sends the current and the new one", async () => {
   fakeApi.on("setPin");
   await renderScreen(ChangePinScreen);
 
-  await enterPin("147258");
+  await enterPin(TEST_PIN);
   await screen.findByText("Create a new PIN");
   await enterPin("583920583920");
 
   await screen.findByText("Your new PIN is active.");
-  expect(fakeApi.getRequests("setPin")[0].body).toEqual({ pin: "583920", currentPin: "147258" });
+  expect(fakeApi.getRequests("setPin")[0].body).toEqual({ pin: "583920", currentPin: TEST_PIN });
 });
 
 test("a PIN change whose response was lost can be repeated", async () => {
   fakeApi.on("verifyPin");
-  fakeApi.on("setPin", networkError());
+  fakeApi.on("setPin", buildNetworkError());
   await renderScreen(ChangePinScreen);
-  await enterPin("147258");
+  await enterPin(TEST_PIN);
   await screen.findByText("Create a new PIN");
   await enterPin("583920583920");
   await screen.findByText(/We can't connect/);
   fakeApi.on("setPin", ({ body }) =>
-    body.currentPin === "583920" ? {} : apiError(409, "wrong_pin", { attemptsLeft: 4 }),
+    body.currentPin === "583920" ? {} : buildApiError(409, "wrong_pin", { attemptsLeft: 4 }),
   );
 
   await enterPin("583920583920");
@@ -91,7 +100,7 @@ test("a PIN change whose response was lost can be repeated", async () => {
   expect(await screen.findByText("Your new PIN is active.")).toBeOnTheScreen();
 });
 
-const startReset = async () => {
+const startPinReset = async () => {
   fakeApi.on("requestCode", { resendInSeconds: 60 });
   await renderScreen(ResetPinScreen);
   await screen.findByRole("button", { name: "Continue", disabled: false });
@@ -99,8 +108,8 @@ const startReset = async () => {
 };
 
 test("a reset with a wrong code shows the reason", async () => {
-  fakeApi.on("resetPin", apiError(409, "wrong_code", { attemptsLeft: 4 }));
-  await startReset();
+  fakeApi.on("resetPin", buildApiError(409, "wrong_code", { attemptsLeft: 4 }));
+  await startPinReset();
   await enterPin("583920583920");
 
   await enterText("Verification code", "482913");
@@ -109,7 +118,7 @@ test("a reset with a wrong code shows the reason", async () => {
 });
 
 test.each(["111111", "123456", "567890", "654321"])("a reset refuses the PIN %s before an SMS is sent", async (pin) => {
-  await startReset();
+  await startPinReset();
 
   await enterPin(pin);
 

@@ -1,5 +1,6 @@
 import { buildModel } from "./buildModel";
 import { TEST_USER } from "./fakeApi";
+import { GAMBIR_STATION, GRAND_INDONESIA } from "./locations";
 
 export const ORDER_ID = "0b1f6c7e-52a4-4f0d-8a31-6f3d9c2e7a10";
 export const DRIVER_ID = "c4d2a9e1-7b35-4c68-9f02-1e8a5b3d6c20";
@@ -31,8 +32,8 @@ export const buildOrder = (status, fields) => {
     isActive,
     createdAt: CREATED_AT,
     timeline: statuses.map((entry) => ({ status: entry, createdAt: CREATED_AT })),
-    pickup: { text: "Stasiun Gambir", lat: -6.17525, lng: 106.8307 },
-    dropoff: { text: "Grand Indonesia", lat: -6.19505, lng: 106.8221 },
+    pickup: GAMBIR_STATION,
+    dropoff: GRAND_INDONESIA,
     polyline: "hbud@{jpkSvzBvt@",
     distanceKm: 4,
     paymentMethod: "wallet",

@@ -25,7 +25,7 @@ export const resetDevice = () => {
   });
 };
 
-/** Changes what the device reports. Use networkError() to make requests fail as well. */
+/** Changes what the device reports. Use buildNetworkError() to make requests fail as well. */
 export const setOffline = (isOffline) =>
   act(async () => {
     isConnected = !isOffline;

@@ -6,6 +6,8 @@ import { getOperation, getSuccessStatus, operations, reportViolation, validateVa
 
 const JSON_SCHEMA_POINTER = "content/application~1json/schema";
 
+export const TEST_PIN = "147258";
+
 export const TEST_USER = {
   id: "7b0c6a52-3f0e-4c4b-9d55-0c1f6e2a9a01",
   phone: "+6281234500123",
@@ -20,9 +22,10 @@ class Failure {
   }
 }
 
-export const apiError = (status, code, details = {}) => new Failure({ status, body: { code, message: code, details } });
-export const networkError = () => new Failure({ axiosCode: AxiosError.ERR_NETWORK });
-export const timeoutError = () => new Failure({ axiosCode: AxiosError.ETIMEDOUT });
+export const buildApiError = (status, code, details = {}) =>
+  new Failure({ status, body: { code, message: code, details } });
+export const buildNetworkError = () => new Failure({ axiosCode: AxiosError.ERR_NETWORK });
+export const buildTimeoutError = () => new Failure({ axiosCode: AxiosError.ETIMEDOUT });
 
 const handlers = new Map();
 const requests = [];
@@ -83,7 +86,7 @@ const handleRequest = async (config) => {
 /** Replaces the HTTP transport, and checks both directions against server/openapi.json. */
 export const fakeApi = {
   /**
-   * `response` is the body's fields (missing required ones are filled in), a failure such as apiError(), or a function
+   * `response` is the body's fields (missing required ones are filled in), a failure such as buildApiError(), or a function
    * from the request to either. An operation without a response stays pending.
    */
   on(operationId, response = {}) {

@@ -1,6 +1,16 @@
 export { buildModel } from "./buildModel";
 export { setAppState, setOffline } from "./device";
-export { apiError, fakeApi, networkError, TEST_USER, timeoutError } from "./fakeApi";
+export { buildApiError, buildNetworkError, buildTimeoutError, fakeApi, TEST_PIN, TEST_USER } from "./fakeApi";
 export { fakeSocketServer } from "./fakeSocketServer";
-export { advanceTime, enterPin, enterText, pressButton, pressButtonWithoutWaiting } from "./interactions";
-export { getCurrentRoute, renderApp, renderAppHook, renderScreen, TEST_SESSION } from "./render";
+export {
+  advanceTime,
+  enterPin,
+  enterText,
+  pressButton,
+  pressButtonWithoutWaiting,
+  pressRadio,
+  setSwitch,
+} from "./interactions";
+export { EmptyScreen, getCurrentRoute, renderApp, renderAppHook, renderScreen, TEST_SESSION } from "./render";
+export { buildApiError as apiError, buildNetworkError as networkError } from "./fakeApi";
+export { buildTimeoutError as timeoutError } from "./fakeApi";

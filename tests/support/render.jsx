@@ -18,7 +18,7 @@ export const TEST_SESSION = { token: "test-token", needsProfileSetup: false };
 
 const SUBJECT_ROUTE_NAME = "Subject";
 const Stack = createNativeStackNavigator();
-const EmptyScreen = () => null;
+export const EmptyScreen = () => null;
 
 const SingleScreenNavigator = ({ component, params }) => {
   useSocketConnection();

@@ -9,6 +9,8 @@ import { resetDevice } from "./device";
 import { fakeApi } from "./fakeApi";
 import { fakeSocketServer } from "./fakeSocketServer";
 
+const START_TIME = new Date("2027-01-11T09:41:00+07:00");
+
 configure({ asyncUtilTimeout: 10_000 });
 
 // The cache's garbage collection timers would keep the Jest process alive.
@@ -21,9 +23,8 @@ timeoutManager.setTimeoutProvider({
 });
 
 beforeEach(async () => {
-  // Tests run the whole app, whose list, debounce and storage timers fire between a test's steps, and they wait for
-  // results with findBy and waitFor. Testing Library still enables the flag inside each act().
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  jest.useFakeTimers({ now: START_TIME });
+  jest.clearAllMocks();
   useSessionStore.setState({ session: null });
   resetUserStores();
   await AsyncStorage.clear();

@@ -1,12 +1,10 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
-import { apiError, enterText, fakeApi, getCurrentRoute, pressButton } from "../support";
+import { buildApiError, enterText, fakeApi, getCurrentRoute, pressButton, pressRadio } from "../support";
 import { buildOrder } from "../support/buildOrder";
 import { renderTracking } from "./renderTracking";
 
 const RATED_ORDER = buildOrder("completed", { version: 7, rating: 4, canRate: false });
-
-const chooseFourStars = () => fireEvent.press(screen.getByRole("radio", { name: "4 out of 5 stars" }));
 
 beforeEach(async () => {
   fakeApi.on("rateOrder", RATED_ORDER);
@@ -18,7 +16,7 @@ test("no rating or tip is preselected", () => {
 });
 
 test("a rating without a tip moves no money", async () => {
-  chooseFourStars();
+  await pressRadio("4 out of 5 stars");
   await pressButton("Send");
 
   await waitFor(() => expect(getCurrentRoute().name).toBe("Main"));
@@ -46,9 +44,9 @@ test("a tip above the limit is refused beside the field", async () => {
 });
 
 test("a tip above the balance keeps the rating and offers a top-up", async () => {
-  fakeApi.on("tipOrder", apiError(409, "insufficient_balance", { missingAmount: 3_000 }));
+  fakeApi.on("tipOrder", buildApiError(409, "insufficient_balance", { missingAmount: 3_000 }));
 
-  chooseFourStars();
+  await pressRadio("4 out of 5 stars");
   await pressButton("Rp5.000");
   await pressButton("Send with tip, Rp5.000");
 

@@ -1,14 +1,15 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import {
   advanceTime,
-  apiError,
+  buildApiError,
+  buildNetworkError,
   enterText,
   fakeApi,
   fakeSocketServer,
   getCurrentRoute,
-  networkError,
   pressButton,
+  pressRadio,
   setAppState,
   setOffline,
 } from "../support";
@@ -96,7 +97,6 @@ describe("driver location", () => {
   });
 
   test("shows Reconnecting after 30 s without a location", async () => {
-    jest.useFakeTimers();
     await renderTracking(buildOrder("accepted"));
     await fakeSocketServer.emit("driver:location", buildDriverLocation(0));
 
@@ -128,7 +128,7 @@ describe("cancellation", () => {
     fakeApi.on("cancelOrder", buildOrder("cancelled", { cancelCause: "customer", version: 3 }));
     await openReasons();
 
-    fireEvent.press(screen.getByRole("radio", { name: /Another reason/ }));
+    await pressRadio(/Another reason/);
     await enterText("Tell us more (optional)", " Hujan deras ");
     await pressButton("Yes, cancel");
 
@@ -137,10 +137,10 @@ describe("cancellation", () => {
   });
 
   test("a failed request keeps the chosen reason", async () => {
-    fakeApi.on("cancelOrder", networkError());
+    fakeApi.on("cancelOrder", buildNetworkError());
     await openReasons();
 
-    fireEvent.press(screen.getByRole("radio", { name: /My plans changed/ }));
+    await pressRadio(/My plans changed/);
     await pressButton("Yes, cancel");
 
     expect(await screen.findByRole("alert")).toBeOnTheScreen();
@@ -148,7 +148,7 @@ describe("cancellation", () => {
   });
 
   test("a refusal is explained and shows the current status", async () => {
-    fakeApi.on("cancelOrder", apiError(409, "order_not_cancellable"));
+    fakeApi.on("cancelOrder", buildApiError(409, "order_not_cancellable"));
     await openReasons();
     fakeApi.on("getOrder", buildOrder("arrived_pickup"));
 

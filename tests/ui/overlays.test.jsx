@@ -6,9 +6,7 @@ import { ModalSheet } from "../../app/components/ui";
 import { navigationRef } from "../../app/navigation/navigationRef";
 import { confirmAction, showDialog } from "../../app/stores/dialogStore";
 import { showToast } from "../../app/stores/toastStore";
-import { advanceTime, pressButton, renderScreen } from "../support";
-
-const EmptyScreen = () => null;
+import { advanceTime, EmptyScreen, pressButton, renderScreen } from "../support";
 
 const pressAndroidBack = () => act(async () => fireEvent(screen.UNSAFE_getAllByType(Modal).at(-1), "requestClose"));
 
@@ -82,8 +80,6 @@ describe("dialog", () => {
 });
 
 describe("toast", () => {
-  beforeEach(() => jest.useFakeTimers());
-
   test("the next one appears after 3 seconds", async () => {
     await renderScreen(EmptyScreen);
     await act(async () => ["First", "Second"].forEach((message) => showToast({ message })));
@@ -124,6 +120,7 @@ test.each([
   await renderScreen(() => <ModalSheet isVisible onClose={onClose} />);
 
   await act(async () => fireGestureHandler(getByGestureTestId("sheet-drag"), [{ translationY, velocityY: 0 }]));
+  await advanceTime(0);
 
   expect(onClose).toHaveBeenCalledTimes(callCount);
 });

@@ -2,11 +2,8 @@ import i18n from "../../app/locales";
 import { formatDayLabel, formatTime, formatUpdatedAt } from "../../app/utils/dates";
 
 beforeEach(async () => {
-  jest.useFakeTimers({ now: new Date("2027-01-11T09:41:00") });
   await i18n.changeLanguage("id");
 });
-
-afterEach(() => jest.useRealTimers());
 
 test.each([
   ["id", "09.41"],

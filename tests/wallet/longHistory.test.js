@@ -4,7 +4,6 @@ import WalletScreen from "../../app/screens/wallet/WalletScreen";
 import { advanceTime, buildModel, fakeApi, renderScreen } from "../support";
 
 test("a history of 1,000 rows mounts only the first ones", async () => {
-  jest.useFakeTimers();
   const transaction = buildModel("TransactionResponse", { type: "payment", source: "food", title: "Dapur Bu Sari" });
   const items = Array.from({ length: 1_000 }, (_, index) => ({
     ...transaction,

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import SpendingScreen from "../../app/screens/wallet/SpendingScreen";
 import WalletScreen from "../../app/screens/wallet/WalletScreen";
-import { fakeApi, networkError, pressButton, renderScreen } from "../support";
+import { buildNetworkError, fakeApi, pressButton, renderScreen } from "../support";
 
 const JANUARY = {
   month: "2027-01",
@@ -25,7 +25,7 @@ test("Wallet shows the month's total and the promo savings", async () => {
 });
 
 test("a failed read does not claim that nothing was spent", async () => {
-  fakeApi.on("getSpendingSummary", networkError());
+  fakeApi.on("getSpendingSummary", buildNetworkError());
 
   await renderScreen(SpendingScreen);
 

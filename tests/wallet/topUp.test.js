@@ -1,14 +1,15 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { navigationRef } from "../../app/navigation/navigationRef";
 import TopUpScreen from "../../app/screens/wallet/TopUpScreen";
 import {
-  apiError,
+  buildApiError,
   buildModel,
   enterText,
   fakeApi,
   getCurrentRoute,
   pressButton,
+  pressRadio,
   renderScreen,
   setOffline,
 } from "../support";
@@ -25,7 +26,7 @@ test("sends the chosen amount, method and channel", async () => {
   await renderScreen(TopUpScreen);
 
   await pressButton("Rp100.000");
-  fireEvent.press(screen.getByRole("radio", { name: /Convenience store/ }));
+  await pressRadio(/Convenience store/);
   await pressButton("Indomaret");
   await pressButton("Continue, Rp100.000");
 
@@ -68,7 +69,10 @@ test.each([
 });
 
 test("shows the server's refusal and keeps the amount", async () => {
-  fakeApi.on("createTopup", apiError(409, "balance_cap_exceeded", { availableAmount: 20_000, balanceCap: 20_000_000 }));
+  fakeApi.on(
+    "createTopup",
+    buildApiError(409, "balance_cap_exceeded", { availableAmount: 20_000, balanceCap: 20_000_000 }),
+  );
   await renderScreen(TopUpScreen);
 
   await enterText("Amount", "50000");

@@ -20,8 +20,6 @@ const renderTopup = async (fields) => {
   await screen.findByText("Rp100.000");
 };
 
-beforeEach(() => jest.useFakeTimers());
-
 test("copies the payment code without spaces", async () => {
   await renderTopup();
 

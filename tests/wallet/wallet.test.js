@@ -5,10 +5,10 @@ import WalletScreen from "../../app/screens/wallet/WalletScreen";
 import {
   advanceTime,
   buildModel,
+  buildNetworkError,
   fakeApi,
   fakeSocketServer,
   getCurrentRoute,
-  networkError,
   pressButton,
   renderScreen,
   setOffline,
@@ -26,7 +26,6 @@ const renderHistory = (...items) => {
 const emitWalletUpdate = () => fakeSocketServer.emit("wallet:update", buildModel("WalletTotals"));
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: new Date("2027-01-11T09:41:00") });
   fakeApi.on("getWallet", { balance: 248_500 });
 });
 
@@ -59,7 +58,7 @@ describe("balance", () => {
   });
 
   test("a failed read without a cache shows no amount", async () => {
-    fakeApi.on("getWallet", networkError());
+    fakeApi.on("getWallet", buildNetworkError());
 
     await renderHistory();
 
@@ -70,7 +69,7 @@ describe("balance", () => {
   test("a failed refetch keeps the cached amount and dates it", async () => {
     await renderHistory();
     await screen.findByText("Rp248.500");
-    fakeApi.on("getWallet", networkError());
+    fakeApi.on("getWallet", buildNetworkError());
 
     await emitWalletUpdate();
 
@@ -161,7 +160,7 @@ describe("history", () => {
   });
 
   test("a failed read offers a retry in place of the empty state", async () => {
-    fakeApi.on("listTransactions", networkError());
+    fakeApi.on("listTransactions", buildNetworkError());
     await renderScreen(WalletScreen);
     await screen.findByText("Couldn't load this");
     fakeApi.on("listTransactions", { items: [] });

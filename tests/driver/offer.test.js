@@ -2,26 +2,16 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import {
   advanceTime,
-  apiError,
+  buildApiError,
+  buildNetworkError,
   fakeApi,
   fakeSocketServer,
   getCurrentRoute,
-  networkError,
   pressButton,
-  renderScreen,
   setAppState,
 } from "../support";
 import { buildJob, buildOffer, ONLINE_FIELDS, stubDriver } from "./driverModels";
-
-const OtherScreen = () => null;
-
-const renderOnlineDriver = async () => {
-  stubDriver(ONLINE_FIELDS);
-  fakeApi.on("getOffer", { offer: null });
-  const app = await renderScreen(OtherScreen);
-  await waitFor(() => expect(app.services.backgroundLocation.isRunning).toBe(true));
-  return app;
-};
+import { renderOnlineDriver } from "./renderDriver";
 
 const emitOffer = async (fields) => {
   await fakeSocketServer.emit("order:offer", buildOffer(fields));
@@ -29,6 +19,8 @@ const emitOffer = async (fields) => {
 };
 
 const waitForCardToClose = () => waitFor(() => expect(screen.queryByTestId("offer-card")).toBeNull());
+
+beforeEach(() => fakeApi.on("getOffer", { offer: null }));
 
 test("shows the fare, the earning and the pickup distance over another screen", async () => {
   await renderOnlineDriver();
@@ -67,7 +59,7 @@ test("declining closes the card and tells the server", async () => {
 test("accepting a stale offer closes the card with the reason", async () => {
   await renderOnlineDriver();
   await emitOffer();
-  fakeApi.on("acceptOffer", apiError(409, "offer_closed"));
+  fakeApi.on("acceptOffer", buildApiError(409, "offer_closed"));
 
   await pressButton("Accept");
 
@@ -78,7 +70,7 @@ test("accepting a stale offer closes the card with the reason", async () => {
 test("a lost response to Accept still opens the job", async () => {
   await renderOnlineDriver();
   await emitOffer();
-  fakeApi.on("acceptOffer", networkError());
+  fakeApi.on("acceptOffer", buildNetworkError());
   stubDriver({ ...ONLINE_FIELDS, activeJob: buildJob("accepted") });
 
   await pressButton("Accept");
@@ -87,13 +79,14 @@ test("a lost response to Accept still opens the job", async () => {
 });
 
 test("the card closes at the deadline without an event", async () => {
-  jest.useFakeTimers();
   await renderOnlineDriver();
   await emitOffer({ expiresInSeconds: 4 });
 
   await advanceTime(4_250);
+  // The effect that closes the offer notifies the card through a zero-delay timer.
+  await advanceTime(0);
 
-  await waitForCardToClose();
+  expect(screen.queryByTestId("offer-card")).toBeNull();
 });
 
 test("an offer that was missed appears after a reconnect", async () => {
@@ -108,7 +101,7 @@ test("an offer that was missed appears after a reconnect", async () => {
 
 test("an offer in the background adds no local notification to the server's push", async () => {
   fakeApi.on("registerPushToken");
-  const { services } = await renderOnlineDriver();
+  const services = await renderOnlineDriver();
   await waitFor(() => expect(fakeApi.getRequests("registerPushToken")).not.toEqual([]));
   await setAppState("background");
 
@@ -118,8 +111,8 @@ test("an offer in the background adds no local notification to the server's push
 });
 
 test("an offer in the background shows one local notification when push is not registered", async () => {
-  fakeApi.on("registerPushToken", networkError());
-  const { services } = await renderOnlineDriver();
+  fakeApi.on("registerPushToken", buildNetworkError());
+  const services = await renderOnlineDriver();
   await setAppState("background");
 
   await emitOffer();

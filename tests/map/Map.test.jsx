@@ -7,7 +7,7 @@ import { MapInsetsContext } from "../../app/components/map/MapInsetsContext";
 import { setDriverPosition } from "../../app/stores/driverPositionStore";
 import { advanceTime, pressButton, renderScreen } from "../support";
 import { TEST_TILE_SOURCE } from "../support/fakeMapServices";
-import { nativeDriver, tileDriver, VIEWPORT } from "./mapDrivers";
+import { nativeHarness, tileHarness, VIEWPORT } from "./rendererHarnesses";
 
 jest.mock("react-native-maps", () => require("./fakeReactNativeMaps"));
 
@@ -25,9 +25,7 @@ const moveDriver = async (position) => {
   await advanceTime(ANIMATION_MS);
 };
 
-beforeEach(() => jest.useFakeTimers());
-
-describe.each([tileDriver, nativeDriver])("$name", ({ renderer, getMarkerPoint, getTileUrl, pan }) => {
+describe.each([tileHarness, nativeHarness])("$name", ({ renderer, getMarkerPoint, getTileUrl, pan }) => {
   const renderMap = async (props, { sheetHeight = 0, services } = {}) => {
     const insets = { top: 0, bottom: sheetHeight, controlsBottom: sheetHeight };
     const MapTestScreen = () => (

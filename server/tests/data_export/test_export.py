@@ -1,7 +1,7 @@
 import re
 
-from tests.fixtures.orders import get_refusal
 from tests.fixtures.personal_data import PERSONAL_TEXTS
+from tests.fixtures.responses import get_refusal
 
 
 async def test_export_holds_the_records_of_every_feature(user_scenario):

@@ -5,19 +5,11 @@ import pytest
 from serba.drivers.models import DriverLastPosition
 from serba.drivers.positions import list_tracked_drivers
 from serba.drivers.tasks import save_driver_positions
-from tests.fixtures.orders import NEAR_PICKUP, flush_redis, get_order
+from tests.fixtures.orders import NEAR_PICKUP, get_order
+from tests.fixtures.redis_keys import flush_redis
 from tests.geo.grid_map import create_location
 
 POINT = create_location(500)
-
-
-async def drain_socket(socket):
-    """Return the messages that arrive before the answer to a ping."""
-    await socket.send_message("ping")
-    messages = []
-    while (message := await socket.receive_message())["type"] != "pong":
-        messages.append(message)
-    return messages
 
 
 @pytest.fixture
@@ -27,7 +19,7 @@ def send_location(clock):
         await socket.send_message(
             "driver:location", {"lat": location.lat, "lng": location.lng, "recordedAt": recorded_at}
         )
-        return await drain_socket(socket)
+        return await socket.receive_pending_messages()
 
     return send_location
 
@@ -51,8 +43,10 @@ async def test_arrival_time_falls_as_driver_approaches(customer, driver, start_r
     for east_meters in (2000, 500):
         await driver.send_location(create_location(east_meters))
 
-    far, near = [(await socket.receive_event("driver:location"))["etaSeconds"] for _ in range(2)]
-    assert far > near > 0
+    first_eta_seconds, second_eta_seconds = [
+        (await socket.receive_event("driver:location"))["etaSeconds"] for _ in range(2)
+    ]
+    assert first_eta_seconds > second_eta_seconds > 0
 
 
 async def test_out_of_order_position_is_ignored(customer, driver, start_ride, open_socket, send_location):
@@ -77,7 +71,7 @@ async def test_future_device_time_blocks_reports_for_at_most_30_seconds(customer
     assert (await get_order(customer, order))["driverLocation"]["lng"] == POINT.lng
 
 
-async def test_parked_driver_who_repeats_one_report_gets_offers(customer, driver, create_ride, clock):
+async def test_stationary_driver_who_repeats_one_report_gets_offers(customer, driver, create_ride, clock):
     recorded_at = clock.now()
     for _ in range(2):
         await driver.send_location(recorded_at=recorded_at)

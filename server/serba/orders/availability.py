@@ -12,7 +12,7 @@ from serba.drivers.schemas import AvailabilityRequest, DriverUpdateEvent, Vehicl
 from serba.drivers.service import find_vehicle, lock_driver
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.ledger.models import UserAccount
-from serba.orders.dispatch import dispatch_after_commit
+from serba.orders.dispatch import schedule_dispatch
 from serba.orders.driver_schemas import DriverResponse
 from serba.orders.errors import DriverHasActiveJobError
 from serba.orders.models import IS_ACTIVE_JOB, Offer, Order
@@ -65,7 +65,7 @@ async def set_driver_offline(uow: UnitOfWork, profile: DriverProfile) -> None:
         raise DriverHasActiveJobError(order_id=job.id)
     if offer := await lock_open_offer(uow, Offer.driver_id == profile.user_id):
         close_offer(uow, offer, OfferStatus.WITHDRAWN)
-        dispatch_after_commit(uow, offer.order_id)
+        schedule_dispatch(uow, offer.order_id)
     profile.online = False
     uow.run_after_commit(lambda: remove_positions(uow.resources, [profile.user_id]))
 

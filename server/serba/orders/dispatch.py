@@ -65,7 +65,7 @@ async def continue_search(uow: UnitOfWork, order: Order) -> None:
         order.next_check_at = min(uow.now + SEARCH_RETRY_INTERVAL, order.search_deadline)
 
 
-def dispatch_after_commit(uow: UnitOfWork, order_id: UUID) -> None:
+def schedule_dispatch(uow: UnitOfWork, order_id: UUID) -> None:
     """Send the next offer without waiting for the periodic task, which takes over if this call is lost."""
 
     async def dispatch_order() -> None:
@@ -80,4 +80,4 @@ def start_search(uow: UnitOfWork, order: Order) -> None:
     now = uow.now
     order.search_deadline = now + SEARCH_TIMEOUT
     order.next_check_at = now + SEARCH_RETRY_INTERVAL
-    dispatch_after_commit(uow, order.id)
+    schedule_dispatch(uow, order.id)

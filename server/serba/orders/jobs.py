@@ -11,7 +11,7 @@ from serba.infrastructure.errors import NotFoundError
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.orders import errors, rules
 from serba.orders.cancellation import cancel_locked_order
-from serba.orders.dispatch import dispatch_after_commit, start_search
+from serba.orders.dispatch import schedule_dispatch, start_search
 from serba.orders.driver_schemas import JobProblemRequest, JobStatusRequest
 from serba.orders.handover_codes import check_handover_code, consume_handover_code
 from serba.orders.models import Offer, Order
@@ -67,7 +67,7 @@ async def decline_offer(uow: UnitOfWork, *, offer_id: UUID, driver_id: UUID) -> 
     if offer is None:
         raise errors.OfferClosedError(offer_id=offer_id)
     close_offer(uow, offer, OfferStatus.DECLINED)
-    dispatch_after_commit(uow, order_id)
+    schedule_dispatch(uow, order_id)
 
 
 async def check_stop_distance(uow: UnitOfWork, order: Order, request: JobStatusRequest) -> None:

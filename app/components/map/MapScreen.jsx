@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, spacing } from "../../constants/theme";
 import { BackButton, MenuButton, OfflineBanner } from "../ui";
 import { MapInsetsContext } from "./MapInsetsContext";
-import MapSheet, { getSnapPoints, INITIAL_SNAP_INDEX } from "./MapSheet";
+import MapSheet, { getSnapPoints, HANDLE_HEIGHT, INITIAL_SNAP_INDEX } from "./MapSheet";
 import MountOnFocus from "./MountOnFocus";
 
 const ESTIMATED_CONTENT_HEIGHT = 280;
@@ -42,7 +42,7 @@ const MapScreen = ({ map, leading = "back", header, footer, updatedAt, maxInitia
     }),
     [headerHeight, footerHeight, snapPoints, snapIndex],
   );
-  const isContentClipped = contentHeight > snapPoints[snapIndex];
+  const isContentClipped = contentHeight + HANDLE_HEIGHT - snapPoints[snapIndex] > spacing.xs;
 
   return (
     <View onLayout={handleScreenLayout} style={styles.screen}>

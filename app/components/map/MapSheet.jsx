@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { colors, radii, shadows, spacing } from "../../constants/theme";
 import SheetGrabber from "../ui/SheetGrabber";
 
-const HANDLE_HEIGHT = 24;
+export const HANDLE_HEIGHT = 24;
 const COLLAPSED_HEIGHT = 88;
 // The sheet and the footer together initially cover at most this share of the screen.
 const MAX_INITIAL_COVERAGE = 0.6;

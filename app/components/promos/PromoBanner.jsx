@@ -8,7 +8,7 @@ import { getPromoArtwork } from "./promoServices";
 export const PROMO_BANNER_HEIGHT = 116;
 const ILLUSTRATION_SIZE = 68;
 
-const PromoBanner = ({ promo, style }) => {
+const PromoBanner = ({ promo, maxTitleLines, style }) => {
   const { t } = useTranslation();
   const { gradient, illustration } = getPromoArtwork(promo);
 
@@ -17,7 +17,7 @@ const PromoBanner = ({ promo, style }) => {
       <View style={styles.circle} />
       <Illustration name={illustration} size={ILLUSTRATION_SIZE} style={styles.illustration} />
       <View style={styles.texts}>
-        <Text variant="subtitle" weight="bold" color="textInverse" numberOfLines={3}>
+        <Text variant="subtitle" weight="bold" color="textInverse" numberOfLines={maxTitleLines}>
           {promo.title}
         </Text>
         <Text variant="label" weight="regular" color="textInverse">
@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
   circle: {
     position: "absolute",
     right: -spacing.xxxl,
-    bottom: -spacing.xxxl,
+    top: 0,
     width: 150,
     height: 150,
     borderRadius: radii.full,

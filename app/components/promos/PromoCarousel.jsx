@@ -46,7 +46,7 @@ const PromoCarousel = () => {
       >
         {promos?.map((promo) => (
           <Touchable key={promo.id} onPress={() => setOpenPromoId(promo.id)} style={{ width: bannerWidth }}>
-            <PromoBanner promo={promo} style={styles.banner} />
+            <PromoBanner promo={promo} maxTitleLines={3} style={styles.banner} />
           </Touchable>
         ))}
         {!promos && <Skeleton width={bannerWidth} height={PROMO_BANNER_HEIGHT} radius={radii.xl} />}

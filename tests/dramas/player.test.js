@@ -4,6 +4,7 @@ import { lockAsync } from "expo-screen-orientation";
 import { useVideoPlayer } from "expo-video";
 import { useState } from "react";
 
+import { navigationRef } from "../../app/navigation/navigationRef";
 import DramaPlayerScreen from "../../app/screens/dramas/DramaPlayerScreen";
 import { uploadWatchPositions } from "../../app/stores/watchPositionStore";
 import {
@@ -129,6 +130,16 @@ test("the next episode starts after a countdown", async () => {
 
   expect(getCurrentRoute().params.episodeNo).toBe(2);
   expect(getSavedPositions()).toEqual([600]);
+});
+
+test("the next episode does not start beneath another screen", async () => {
+  await openPlayer();
+  await emitEvent("playToEnd");
+
+  await act(async () => navigationRef.navigate("Chat"));
+  await advanceTime(9000);
+
+  expect(navigationRef.getRootState().routes.at(-2).params.episodeNo).toBe(1);
 });
 
 test("the screen is landscape only while the player is open", async () => {

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -11,11 +12,13 @@ const NextEpisodeCountdown = ({ episode, onPlay }) => {
   const { t } = useTranslation();
   const [deadlineMs] = useState(() => Date.now() + COUNTDOWN_MS);
   const seconds = useRemainingSeconds(deadlineMs);
+  // A notification can open a screen above the player, and the episode must not play beneath it.
+  const isFocused = useIsFocused();
 
   const handleElapsed = useEffectEvent(onPlay);
   useEffect(() => {
-    if (seconds === 0) handleElapsed();
-  }, [seconds]);
+    if (seconds === 0 && isFocused) handleElapsed();
+  }, [seconds, isFocused]);
 
   return (
     <PlayerMessage

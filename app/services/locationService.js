@@ -39,7 +39,7 @@ export const locationService = {
     return toPosition(lastKnown ?? (await getCurrentPosition()));
   },
 
-  /** Calls `onPosition` with each new position, and returns the function that stops watching. A watch that fails delivers nothing. */
+  /** Calls `onPosition` with each new position, or never if the watch fails. Returns the function that stops it. */
   watchPosition: (onPosition) => {
     const subscriptionPromise = Location.watchPositionAsync(
       { accuracy: Location.Accuracy.High, timeInterval: WATCH_INTERVAL_MS, distanceInterval: 0 },

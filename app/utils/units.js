@@ -4,6 +4,12 @@ export const formatDecimal = (value) => value.toFixed(1).replace(".", i18n.t("co
 
 export const formatDistance = (distanceKm) => `${formatDecimal(distanceKm)} km`;
 
+/** Formats a distance under 1 km in steps of 10 m. */
+export const formatMeters = (distanceMeters) => {
+  const roundedMeters = Math.round(distanceMeters / 10) * 10;
+  return roundedMeters < 1000 ? `${roundedMeters} m` : formatDistance(distanceMeters / 1000);
+};
+
 export const formatDuration = (durationSeconds) => {
   const totalMinutes = Math.max(1, Math.round(durationSeconds / 60));
   const hours = Math.floor(totalMinutes / 60);

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
+import { formatMeters } from "../../../utils/units";
 import ReasonSheet from "../../orders/ReasonSheet";
-import { formatMeters } from "./describeRouteStep";
 
 const REASONS = ["wrongPin", "customerAsked", "weakGps", "other"];
 

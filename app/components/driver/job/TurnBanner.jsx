@@ -4,9 +4,9 @@ import { StyleSheet, View } from "react-native";
 
 import { colors, radii, shadows, spacing } from "../../../constants/theme";
 import { useRemainingRoute } from "../../../hooks/driver/useRemainingRoute";
-import { formatDuration } from "../../../utils/units";
+import { formatDuration, formatMeters } from "../../../utils/units";
 import { BoundedText, Icon, ListRow, ModalSheet, Text, Touchable } from "../../ui";
-import { describeRouteStep, formatMeters } from "./describeRouteStep";
+import { describeRouteStep } from "./describeRouteStep";
 import ManeuverIcon from "./ManeuverIcon";
 
 const RouteStepsSheet = ({ route, onClose }) => {

@@ -1,5 +1,4 @@
 import i18n from "../../../locales";
-import { formatDistance } from "../../../utils/units";
 
 const MANEUVERS_BY_TYPE = { depart: "depart", arrive: "arrive", roundabout: "roundabout", rotary: "roundabout" };
 const MANEUVERS_BY_MODIFIER = {
@@ -10,12 +9,6 @@ const MANEUVERS_BY_MODIFIER = {
   "sharp right": "right",
   "slight right": "keepRight",
   uturn: "uturn",
-};
-
-/** Formats a distance under 1 km in steps of 10 m. */
-export const formatMeters = (distanceMeters) => {
-  const roundedMeters = Math.round(distanceMeters / 10) * 10;
-  return roundedMeters < 1000 ? `${roundedMeters} m` : formatDistance(distanceMeters / 1000);
 };
 
 /** Returns the maneuver and the instruction of a step of the routing engine. */

@@ -24,7 +24,7 @@ TWO_DIGIT_YEAR_BASE = 2000
 
 def parse_multiline_text(cell: object) -> str:
     if cell in ERROR_CODES:
-        raise ValueError("The cell's formula has an error")
+        raise ValueError("The cell's formula has an error or no result. Correct it in Excel and save the file again")
     if isinstance(cell, date | time | timedelta):
         raise ValueError("Excel stored this as a date or time. Format the cell as text and type it again")
     text = str(int(cell) if isinstance(cell, float) and cell.is_integer() else cell)

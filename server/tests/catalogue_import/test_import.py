@@ -1,6 +1,7 @@
 import asyncio
 from datetime import date, time
 from io import BytesIO
+from zipfile import ZipFile
 
 import openpyxl
 import pytest
@@ -116,6 +117,15 @@ def create_workbook(*sheets):
     return output.getvalue()
 
 
+def store_formula_result(content, formula, result):
+    """Add the result that Excel would store, which openpyxl cannot write."""
+    with ZipFile(BytesIO(content)) as source, ZipFile(output := BytesIO(), "w") as target:
+        for name in source.namelist():
+            xml = source.read(name).decode()
+            target.writestr(name, xml.replace(f"<f>{formula}</f><v />", f"<f>{formula}</f><v>{result}</v>"))
+    return output.getvalue()
+
+
 async def test_xlsx_with_two_tables_is_rejected(list_problems):
     header = ["slug", "name", "synopsis"]
     content = create_workbook([header, ["senja", "Senja", "Kisah"]], [header, ["orbit", "Orbit", "Misi"]])
@@ -123,6 +133,22 @@ async def test_xlsx_with_two_tables_is_rejected(list_problems):
     [problem] = await list_problems("titles", content, "titles.xlsx")
 
     assert "2 sheets have a header row" in problem.message
+
+
+async def test_xlsx_formula_without_result_is_rejected(list_problems):
+    content = create_workbook([["slug", "name", "synopsis"], ["senja", "Senja", "=B2"]])
+
+    [problem] = await list_problems("titles", content, "titles.xlsx")
+
+    assert str(problem).startswith("Row 2, column synopsis: The cell's formula has an error or no result")
+
+
+async def test_xlsx_formula_is_imported_as_its_result(import_content, select_rows):
+    content = create_workbook([["slug", "name", "synopsis"], ["senja", "Senja", "Kisah"], ["orbit", "=1+1", "Misi"]])
+
+    await import_content("titles", store_formula_result(content, "1+1", "2"), "titles.xlsx")
+
+    assert sorted(await select_rows(Title.name)) == [("2",), ("Senja",)]
 
 
 async def test_xlsx_escaped_carriage_return_is_decoded(import_content, select_rows):

@@ -56,7 +56,7 @@ test("the cached balance shows after a restart without a network", async () => {
   expect(await screen.findByText("Rp248.500")).toBeOnTheScreen();
 });
 
-test("the stored balance outlasts a failed refetch", async () => {
+test("the stored balance survives a failed refetch", async () => {
   const { restartApp } = await renderWithCachedBalance();
   await setAppState("background");
   await setAppState("active");
@@ -106,7 +106,7 @@ test("signing out leaves nothing of the user on the device", async () => {
   expect(await services.secureStore.getItem("session")).toBeNull();
 });
 
-test("the server learns the app's language", async () => {
+test("the app's language is sent to the server", async () => {
   fakeApi.on("getProfile", { ...TEST_USER, language: "id" });
 
   await renderApp();

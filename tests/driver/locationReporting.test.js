@@ -28,7 +28,7 @@ beforeEach(() => {
   fakeApi.on("sendDriverLocation", null);
 });
 
-test("a parked phone sends its location every 5 s", async () => {
+test("a stationary phone sends its location every 5 s", async () => {
   await renderOnlineDriver();
 
   for (let index = 0; index < 18; index += 1) await advanceTime(5_000);

@@ -1,28 +1,31 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
-import { apiError, fakeApi, fakeSocketServer, networkError, renderApp, setAppState } from "../support";
+import {
+  buildApiError,
+  buildNetworkError,
+  fakeApi,
+  fakeSocketServer,
+  renderApp,
+  setAppState,
+  setSwitch,
+} from "../support";
 import { buildJob, ONLINE_FIELDS, stubDriver } from "./driverModels";
+import { renderJob } from "./renderDriver";
 
-const renderJob = async () => {
-  stubDriver({ ...ONLINE_FIELDS, activeJob: buildJob("accepted") });
-  await renderApp();
-  await screen.findByText("Finish your order before going offline.");
+/** The server no longer lists the job, which the app still shows. */
+const renderEndingJob = async () => {
+  await renderJob("accepted");
   await fakeSocketServer.waitForConnection();
   stubDriver(ONLINE_FIELDS);
-};
-
-const switchOnline = async () => {
-  const onlineSwitch = await screen.findByLabelText("Online");
-  await act(async () => fireEvent(onlineSwitch, "valueChange", true));
 };
 
 test.each([
   ["Order cancelled", buildJob("cancelled")],
   ["You earned Rp16.000", buildJob("completed")],
-  ["Order reassigned", apiError(404, "not_found")],
-  ["Your last order has ended", networkError()],
+  ["Order reassigned", buildApiError(404, "not_found")],
+  ["Your last order has ended", buildNetworkError()],
 ])("a job that ended in the background shows: %s", async (expectedText, orderResponse) => {
-  await renderJob();
+  await renderEndingJob();
   fakeApi.on("getOrder", orderResponse);
 
   await setAppState("background");
@@ -31,8 +34,8 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
-test("the notice of a review gives way to its result", async () => {
-  await renderJob();
+test("the result of a review replaces its notice", async () => {
+  await renderEndingJob();
   await fakeSocketServer.emit("order:status", buildJob("picked_up", { isUnderReview: true, job: { isActive: false } }));
   await screen.findByText("The Serba team took over");
 
@@ -45,11 +48,11 @@ test("going online shows no error when only the response was lost", async () => 
   stubDriver();
   fakeApi.on("setAvailability", () => {
     stubDriver(ONLINE_FIELDS);
-    return networkError();
+    return buildNetworkError();
   });
   await renderApp({ route: { name: "DriverMode" } });
 
-  await switchOnline();
+  await setSwitch("Online", true);
 
   await screen.findByText("Waiting for orders");
   expect(screen.queryByText(/We can't connect/)).toBeNull();

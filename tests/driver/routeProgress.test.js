@@ -27,7 +27,7 @@ const ROUTE = {
 
 const listManeuvers = (route) => route.steps.map((step) => step.maneuverType);
 
-test("the distance to the next turn shrinks with each position, without a new route", async () => {
+test("the distance to the next turn decreases with each position, without a new route", async () => {
   stubDriver({ ...ONLINE_FIELDS, activeJob: buildJob("accepted") });
   fakeApi.on("getOrderRoute", ROUTE);
   const { services } = await renderApp();

@@ -37,6 +37,6 @@ test("the form opens Tracking while that order is active", async () => {
 test("the form takes a new booking once that order has ended", async () => {
   await openBookingForm("completed");
 
-  expect(await screen.findByRole("button", { name: "Book Motorcycle, Rp20.000", disabled: false })).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: "Book bike, Rp20.000", disabled: false })).toBeOnTheScreen();
   expect(getCurrentRoute().name).toBe("RideBooking");
 });

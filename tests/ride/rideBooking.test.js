@@ -1,26 +1,26 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { navigationRef } from "../../app/navigation/navigationRef";
 import RideBookingScreen from "../../app/screens/ride/RideBookingScreen";
 import {
   advanceTime,
-  apiError,
+  buildApiError,
   buildModel,
+  buildNetworkError,
+  buildTimeoutError,
   enterText,
   fakeApi,
   getCurrentRoute,
-  networkError,
   pressButton,
   pressButtonWithoutWaiting,
+  pressRadio,
   renderScreen,
   setOffline,
-  timeoutError,
 } from "../support";
+import { ORDER_ID } from "../support/buildOrder";
 import { createFakeLocationService } from "../support/fakeMapServices";
+import { GAMBIR_STATION, GRAND_INDONESIA } from "../support/locations";
 
-const PICKUP = { text: "Stasiun Gambir", lat: -6.17525, lng: 106.8307 };
-const DROPOFF = { text: "Grand Indonesia", lat: -6.19505, lng: 106.8221 };
-const ORDER_ID = "0a0c6a52-3f0e-4c4b-9d55-0c1f6e2a9a01";
 const CAR_QUOTE_ID = "1a0c6a52-3f0e-4c4b-9d55-0c1f6e2a9a01";
 const CONFIRM_LABEL = "Book bike, Rp20.000";
 
@@ -37,12 +37,10 @@ const MOTORCYCLE = buildOption({ vehicle: "motorcycle", fare: 20_000, total: 20_
 const CAR = buildOption({ quoteId: CAR_QUOTE_ID, vehicle: "car", fare: 33_000, total: 33_000, hasToll: true });
 
 const renderBooking = (params, options) =>
-  renderScreen(RideBookingScreen, { params: { pickup: PICKUP, dropoff: DROPOFF, ...params }, ...options });
-
-const pressRadio = async (name) => {
-  const radio = await screen.findByRole("radio", { name });
-  await act(async () => fireEvent.press(radio));
-};
+  renderScreen(RideBookingScreen, {
+    params: { pickup: GAMBIR_STATION, dropoff: GRAND_INDONESIA, ...params },
+    ...options,
+  });
 
 const getOrderBodies = () => fakeApi.getRequests("createOrder").map(({ body }) => body);
 
@@ -60,12 +58,12 @@ test("shows the estimate of each vehicle", async () => {
 });
 
 test("uses the current location as the pickup", async () => {
-  fakeApi.on("reverseGeocode", { name: PICKUP.text, lat: PICKUP.lat, lng: PICKUP.lng });
+  fakeApi.on("reverseGeocode", { name: GAMBIR_STATION.text, lat: GAMBIR_STATION.lat, lng: GAMBIR_STATION.lng });
 
   await renderBooking({ pickup: undefined });
   await screen.findByRole("button", { name: CONFIRM_LABEL });
 
-  expect(fakeApi.getRequests("createRideQuote")[0].body.pickup).toEqual(PICKUP);
+  expect(fakeApi.getRequests("createRideQuote")[0].body.pickup).toEqual(GAMBIR_STATION);
 });
 
 test("asks for a manual pickup when location is denied", async () => {
@@ -130,7 +128,7 @@ test("leaves only Home and Tracking on the stack after booking", async () => {
 });
 
 test("an insufficient balance leads to a top-up of the missing amount", async () => {
-  fakeApi.on("createOrder", apiError(409, "insufficient_balance", { balance: 5_000, missingAmount: 15_000 }));
+  fakeApi.on("createOrder", buildApiError(409, "insufficient_balance", { balance: 5_000, missingAmount: 15_000 }));
   await renderBooking();
 
   await pressButton(CONFIRM_LABEL);
@@ -140,7 +138,7 @@ test("an insufficient balance leads to a top-up of the missing amount", async ()
 });
 
 test("a frozen wallet offers cash, and waits for another confirmation", async () => {
-  fakeApi.on("createOrder", apiError(409, "wallet_frozen", { remainingSeconds: 600 }));
+  fakeApi.on("createOrder", buildApiError(409, "wallet_frozen", { remainingSeconds: 600 }));
   await renderBooking();
 
   await pressButton(CONFIRM_LABEL);
@@ -151,7 +149,7 @@ test("a frozen wallet offers cash, and waits for another confirmation", async ()
 });
 
 test("a promo that is refused at order time can be removed", async () => {
-  fakeApi.on("createOrder", apiError(409, "promo_limit_reached"));
+  fakeApi.on("createOrder", buildApiError(409, "promo_limit_reached"));
   await renderBooking({ promoCode: "HEMAT20" });
 
   await pressButton(CONFIRM_LABEL);
@@ -161,7 +159,7 @@ test("a promo that is refused at order time can be removed", async () => {
 });
 
 test("an active ride leads to its tracking", async () => {
-  fakeApi.on("createOrder", apiError(409, "active_ride_exists", { orderId: ORDER_ID }));
+  fakeApi.on("createOrder", buildApiError(409, "active_ride_exists", { orderId: ORDER_ID }));
   await renderBooking();
 
   await pressButton(CONFIRM_LABEL);
@@ -171,7 +169,7 @@ test("an active ride leads to its tracking", async () => {
 });
 
 test("an expired quote shows the new total without ordering again", async () => {
-  fakeApi.on("createOrder", apiError(409, "quote_expired"));
+  fakeApi.on("createOrder", buildApiError(409, "quote_expired"));
   await renderBooking();
   await screen.findByRole("button", { name: CONFIRM_LABEL });
   fakeApi.on("createRideQuote", { options: [{ ...MOTORCYCLE, fare: 22_500, total: 22_500 }] });
@@ -184,7 +182,6 @@ test("an expired quote shows the new total without ordering again", async () => 
 });
 
 test("replaces a quote before it expires", async () => {
-  jest.useFakeTimers();
   fakeApi.on("createRideQuote", { options: [{ ...MOTORCYCLE, expiresInSeconds: 35 }] });
   await renderBooking();
   await screen.findByRole("button", { name: CONFIRM_LABEL });
@@ -196,7 +193,7 @@ test("replaces a quote before it expires", async () => {
 });
 
 test("says that it is checking after a timeout", async () => {
-  fakeApi.on("createOrder", timeoutError());
+  fakeApi.on("createOrder", buildTimeoutError());
   await renderBooking();
 
   await pressButtonWithoutWaiting(CONFIRM_LABEL);
@@ -214,7 +211,7 @@ test("disables Confirm when the device goes offline", async () => {
 });
 
 test("a pickup far from any road offers to change the pickup", async () => {
-  fakeApi.on("createRideQuote", apiError(409, "point_too_far_from_road", { pointIndex: 0 }));
+  fakeApi.on("createRideQuote", buildApiError(409, "point_too_far_from_road", { pointIndex: 0 }));
   await renderBooking();
 
   await pressButtonWithoutWaiting("Change address");
@@ -223,8 +220,7 @@ test("a pickup far from any road offers to change the pickup", async () => {
 });
 
 test("a failed quote can be retried", async () => {
-  jest.useFakeTimers();
-  fakeApi.on("createRideQuote", networkError());
+  fakeApi.on("createRideQuote", buildNetworkError());
   await renderBooking();
   await advanceTime(2_000);
   fakeApi.on("createRideQuote", { options: [MOTORCYCLE, CAR] });

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import WalletScreen from "../../app/screens/wallet/WalletScreen";
-import { buildPayment } from "../bills/billFixtures";
+import { buildPayment } from "../bills/billModels";
 import { buildModel, fakeApi, pressButton, renderScreen } from "../support";
 
 const DEBIT = buildModel("TransactionResponse", { type: "payment", source: "bill", status: "success", amount: 64_000 });

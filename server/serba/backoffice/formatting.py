@@ -8,10 +8,11 @@ from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.notifications.service import format_rupiah
 
 SHORT_ID_LENGTH = 8
+IRREGULAR_LABELS = {"topup": "Top-up", "qr_payment": "QR payment", "tickets": "Help request"}
 
 
 def format_label(name: str) -> str:
-    return name.replace("_", " ").replace("-", " ").capitalize()
+    return IRREGULAR_LABELS.get(name) or name.replace("_", " ").replace("-", " ").capitalize()
 
 
 def format_short_id(record_id: UUID) -> str:
@@ -31,7 +32,7 @@ def format_value(uow: UnitOfWork, value: object) -> str:
         case StrEnum():
             return format_label(value)
         case datetime():
-            return f"{value.astimezone(uow.settings.timezone):%d %b %Y, %H.%M}"
+            return f"{value.astimezone(uow.settings.timezone):%d %b %Y, %H:%M}"
         case date():
             return f"{value:%d %b %Y}"
         case list():

@@ -180,12 +180,9 @@
   margin-bottom: 4px;
   border-radius: 12px;
 }
-.action-form {
-  max-width: 760px;
-}
 .fields {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(280px, 100%), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(max(280px, 45%), 100%), 1fr));
   gap: 16px 24px;
 }
 .field-checkbox {

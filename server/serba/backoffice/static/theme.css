@@ -86,6 +86,9 @@ h1 {
 .form-check-input {
   border-color: var(--input-border);
 }
+.form-control::placeholder {
+  color: var(--text-secondary);
+}
 .form-check-input[type="checkbox"] {
   border-radius: 4px;
 }

@@ -6,7 +6,7 @@
 {% block content %}
 {% set messages = error.messages if error else {} %}
 {% if summary_rows %}<section class="card">{{ render_table(model_view, summary_rows) }}</section>{% endif %}
-<form class="card action-form" method="post" enctype="multipart/form-data">
+<form class="card" method="post" enctype="multipart/form-data">
   {{ render_csrf_field(request) }}
   <input type="hidden" name="submission_id" value="{{ submission_id }}" />
   <div class="card-body">

@@ -1,7 +1,7 @@
 {% extends "layout.html" %}
 {% block title %}{{ page.action.label }}{% endblock %}
 {% block content %}
-<section class="card action-form">
+<section class="card">
   <div class="card-body">
     <p>{{ result.message }}</p>
     <output class="secret">{{ result.secret }}</output>

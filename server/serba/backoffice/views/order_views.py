@@ -65,7 +65,7 @@ class OrderView(RecordView, model=Order):
     name = "Order"
     icon = "receipt"
     menu_section = MenuSection.OPERATIONS
-    search_hint = "Order id, customer name or phone"
+    search_hint = "Order ID, customer name or phone"
     empty_message = "No orders here."
     tabs = (
         Tab("all", "All"),

@@ -34,7 +34,7 @@ class WithdrawalView(RecordView, model=Withdrawal):
     name = "Withdrawal"
     icon = "building-bank"
     menu_section = MenuSection.FINANCE
-    search_hint = "Id, name or phone"
+    search_hint = "ID, name or phone"
     empty_message = "No withdrawals here."
     tabs = (
         Tab("all", "All"),

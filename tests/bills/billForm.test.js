@@ -118,7 +118,7 @@ test("paying is disabled while offline", async () => {
 test("the number's prefix selects the operator's products", async () => {
   await renderForm("mobile_credit");
 
-  await enterText("Phone number", "+62 817");
+  await enterText("Mobile number", "+62 817");
 
   expect(await screen.findByRole("button", { name: "Rp25.000, Pay Rp26.000" })).toBeOnTheScreen();
   expect(screen.getByText("XL")).toBeOnTheScreen();
@@ -127,7 +127,7 @@ test("the number's prefix selects the operator's products", async () => {
 test("an unknown prefix is explained", async () => {
   await renderForm("mobile_credit");
 
-  await enterText("Phone number", "0211");
+  await enterText("Mobile number", "0211");
 
   expect(screen.getByText(/don't know this number's operator/)).toBeOnTheScreen();
 });

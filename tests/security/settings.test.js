@@ -83,6 +83,18 @@ test("changing the PIN sends the current and the new one", async () => {
   expect(fakeApi.getRequests("setPin")[0].body).toEqual({ pin: "583920", currentPin: TEST_PIN });
 });
 
+test("cancelling at the new PIN leaves without saving", async () => {
+  fakeApi.on("verifyPin");
+  await renderScreen(ChangePinScreen);
+  await enterPin(TEST_PIN);
+  await screen.findByText("Create a new PIN");
+
+  await pressButton("Cancel");
+
+  expect(screen.queryByText("Create a new PIN")).toBeNull();
+  expect(fakeApi.getRequests("setPin")).toEqual([]);
+});
+
 test("a PIN change whose response was lost can be repeated", async () => {
   fakeApi.on("verifyPin");
   fakeApi.on("setPin", buildNetworkError());

@@ -87,6 +87,14 @@ describe("balance", () => {
   });
 });
 
+test("shows how long payouts stay blocked after a PIN reset", async () => {
+  fakeApi.on("getWallet", { payoutsBlockedForSeconds: 7200 });
+
+  await renderHistory();
+
+  expect(await screen.findByText(/After your PIN reset, .* work again in 2 h/)).toBeOnTheScreen();
+});
+
 describe("freeze", () => {
   test("shows the end time", async () => {
     fakeApi.on("getWallet", { status: "frozen", frozenForSeconds: 1800 });

@@ -6,7 +6,7 @@ import { resolveMediaUrl } from "../../api/client";
 import { colors, radii, shadows, spacing, typography } from "../../constants/theme";
 import { useIsNarrow } from "../../hooks/useIsNarrow";
 import { Text } from "../ui";
-import { describeTitleFacts } from "./describeTitle";
+import { listTitleFacts } from "./describeTitle";
 import Poster, { POSTER_ASPECT_RATIO } from "./Poster";
 
 const POSTER_WIDTH_FRACTION = 0.34;
@@ -45,7 +45,7 @@ const TitleBanner = ({ title, overline, children }) => {
           {overline}
           {!isNarrow && name}
           <Text variant="caption" weight="medium" color="textInverse">
-            {describeTitleFacts(t, title)}
+            {listTitleFacts(t, title).join(isNarrow ? "\n" : " · ")}
           </Text>
           {children}
         </View>

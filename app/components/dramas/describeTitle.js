@@ -3,16 +3,14 @@ import { formatPosition, getCurrentEpisode, getStartPosition, isFinished } from 
 
 export const isFilm = (title) => title.episodes.length === 1;
 
-export const describeTitleFacts = (t, title) =>
+export const listTitleFacts = (t, title) =>
   [
     t(`dramas.genres.${title.genre}`),
     title.releaseYear,
     isFilm(title)
       ? formatDuration(title.episodes[0].durationS)
       : t("dramas.episodeCount", { count: title.episodes.length }),
-  ]
-    .filter(Boolean)
-    .join("\u00A0· ");
+  ].filter(Boolean);
 
 export const getEpisodeName = (t, { no, name }) => (name ? `${no}. ${name}` : t("dramas.episode", { no }));
 

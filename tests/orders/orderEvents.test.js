@@ -20,7 +20,7 @@ test("an event that is older than the response leaves one card at the newer vers
   await fakeSocketServer.emit("order:status", buildOrder("accepted"));
 
   expect(await findCards(/B 3821 KQZ/)).toHaveLength(1);
-  expect(screen.queryByText("Budi is on the way to you")).toBeNull();
+  expect(screen.queryByText("Budi is on the way")).toBeNull();
 });
 
 test("a response that is older than the event leaves one card at the newer version", async () => {
@@ -49,7 +49,7 @@ test("the user's job as a driver is neither a card nor a toast", async () => {
 
   await fakeSocketServer.emit("order:status", buildOrder("accepted", { role: "driver" }));
 
-  expect(screen.queryByText("Budi is on the way to you")).toBeNull();
+  expect(screen.queryByText("Budi is on the way")).toBeNull();
 });
 
 test("a status change outside Tracking shows a toast that opens it", async () => {

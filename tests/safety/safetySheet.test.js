@@ -55,7 +55,7 @@ test("points to 112 when an alert fails", async () => {
   fakeApi.on("raiseSafetyAlert", buildNetworkError());
   await openSheet();
 
-  await pressButtonWithoutWaiting("Send emergency alert");
+  await pressButtonWithoutWaiting("Emergency alert");
   await pressButton("Send");
 
   expect(await screen.findByText("The alert may not have gone out. Try again or call 112.")).toBeOnTheScreen();

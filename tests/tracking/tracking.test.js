@@ -22,7 +22,7 @@ describe("status", () => {
   test.each([
     ["Finding you a driver", buildOrder("searching")],
     ["Finding another driver", buildOrder("searching", { timeline: buildOrder("accepted").timeline })],
-    ["Budi is on the way to you", buildOrder("accepted")],
+    ["Budi is on the way", buildOrder("accepted")],
     ["Your parcel is on its way", buildOrder("picked_up", PARCEL_FIELDS)],
     ["Waiting for the restaurant", buildOrder("searching", { ...FOOD_FIELDS, restaurantStatus: "pending" })],
     ["We're reviewing your order", buildOrder("picked_up", { isUnderReview: true })],

@@ -16,6 +16,6 @@ export const describeRouteStep = ({ maneuverType, maneuverModifier, streetName }
   const maneuver = MANEUVERS_BY_TYPE[maneuverType] ?? MANEUVERS_BY_MODIFIER[maneuverModifier] ?? "straight";
   const action = i18n.t(`driver.route.maneuvers.${maneuver}`);
   const hasStreet = Boolean(streetName) && maneuver !== "arrive";
-  const values = { action, streetName: streetName.replace(/^Jalan /, "Jl. "), context: maneuver };
+  const values = { action, streetName: streetName.replace(/^Jalan /, "Jl.\u00A0"), context: maneuver };
   return { maneuver, instruction: hasStreet ? i18n.t("driver.route.onStreet", values) : action };
 };

@@ -145,3 +145,14 @@ test("a pin far from any road cannot be confirmed", async () => {
   expect(await screen.findByText(/too far from the roads/)).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Use this point" })).toBeDisabled();
 });
+
+test("shows that the listed places are being replaced", async () => {
+  await renderSearch();
+  await enterText(SEARCH_LABEL, "monas");
+  await screen.findByText("Monumen Nasional");
+  fakeApi.on("searchPlaces", () => new Promise(() => {}));
+
+  await enterText(SEARCH_LABEL, "sarinah");
+
+  expect(await screen.findByLabelText("Loading")).toBeOnTheScreen();
+});

@@ -1,17 +1,21 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { colors, radii, spacing } from "../../constants/theme";
 import Icon from "./Icon";
 import IconButton from "./IconButton";
 import Input from "./Input";
 
-const SearchField = ({ value, onChangeText, placeholder, label = placeholder, style, ...inputProps }) => {
+const SearchField = ({ value, onChangeText, placeholder, label = placeholder, isLoading, style, ...inputProps }) => {
   const { t } = useTranslation();
 
   return (
     <View style={[styles.frame, style]}>
-      <Icon name="search" color="brand" />
+      {isLoading ? (
+        <ActivityIndicator aria-label={t("common.loading")} color={colors.brand} />
+      ) : (
+        <Icon name="search" color="brand" />
+      )}
       <Input
         role="searchbox"
         aria-label={label}

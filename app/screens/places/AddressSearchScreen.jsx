@@ -41,7 +41,13 @@ const AddressSearchScreen = ({ navigation, route }) => {
   return (
     <Screen title={t(`places.titles.${purpose}`)}>
       <View style={styles.controls}>
-        <SearchField autoFocus value={text} onChangeText={setText} placeholder={t("places.searchPlaceholder")} />
+        <SearchField
+          autoFocus
+          isLoading={isSearching && searchQuery.isPlaceholderData}
+          value={text}
+          onChangeText={setText}
+          placeholder={t("places.searchPlaceholder")}
+        />
         <View style={styles.shortcuts}>
           <Chip
             icon="locate"

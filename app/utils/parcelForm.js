@@ -19,7 +19,7 @@ export const createParcelForm = (courier, user) => ({
   recipientName: courier?.recipientName ?? "",
   recipientPhone: formatPhoneNumber(courier?.recipientPhone ?? ""),
   note: courier?.note ?? "",
-  hasHandoverCode: false,
+  hasHandoverCode: courier?.hasHandoverCode ?? false,
 });
 
 /** Returns the API's `contacts`, and the names of the contact fields that are invalid, in display order. */

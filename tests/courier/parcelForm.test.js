@@ -1,4 +1,4 @@
-import { parseWeightKg } from "../../app/utils/parcelForm";
+import { createParcelForm, parseWeightKg } from "../../app/utils/parcelForm";
 
 test.each([
   ["2,5", 2.5],
@@ -13,4 +13,8 @@ test.each([
 
 test.each(["", "0,5", "20,1", "-2", "1.000", "2,5,5", "1e1", "dua"])("refuses the weight %j", (text) => {
   expect(parseWeightKg(text)).toBeNull();
+});
+
+test("a repeated parcel keeps its delivery code", () => {
+  expect(createParcelForm({ hasHandoverCode: true }).hasHandoverCode).toBe(true);
 });

@@ -74,6 +74,7 @@ export const PARCEL_FIELDS = {
     size: "M",
     weightKg: 2.5,
     note: "",
+    hasHandoverCode: false,
   },
 };
 

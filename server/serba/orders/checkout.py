@@ -42,6 +42,7 @@ def build_courier_detail(quote: Quote, contacts: CourierContacts | None) -> Cour
         size=quote.parcel.size,
         weight_kg=quote.parcel.weight_kg,
         note=contacts.note or "",
+        has_handover_code=contacts.has_handover_code,
     )
 
 

@@ -94,3 +94,4 @@ class CourierDetail(ResponseModel):
     size: ParcelSize
     weight_kg: float
     note: str
+    has_handover_code: bool = False

@@ -131,3 +131,13 @@ async def test_recipient_gets_parcel_code_by_sms(coded_parcel, list_sms):
     [text] = await list_sms(RECIPIENT_PHONE)
 
     assert f"kode {coded_parcel['handover']['code']}" in text
+
+
+async def test_delivered_parcel_keeps_choice_of_code(customer, driver, advance_order):
+    parcel = await create_coded_parcel(customer)
+    await advance_order(parcel, driver, "picked_up")
+    await driver.send_location(DROPOFF)
+
+    await send_correct_code(driver, parcel, "delivered")
+
+    assert (await get_order(customer, parcel))["courier"]["hasHandoverCode"] is True

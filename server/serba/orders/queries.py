@@ -3,7 +3,7 @@ from functools import cache
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, TextClause, bindparam, select
+from sqlalchemy import ColumnElement, TextClause, bindparam, select, text
 from sqlalchemy.orm import joinedload
 
 from serba.geo.schemas import Location
@@ -12,7 +12,7 @@ from serba.infrastructure.pagination import PagedQuery, PageRequest
 from serba.infrastructure.unit_of_work import UnitOfWork
 from serba.orders.models import IS_ACTIVE_JOB, IS_ACTIVE_ORDER, IS_ORDER_PARTY, Order
 from serba.orders.schemas import FrequentDestination
-from serba.orders.values import ACTIVE_STATUSES, OrderRole, OrderStatus
+from serba.orders.values import OrderRole, OrderStatus
 from serba.pricing.schemas import OrderKind
 
 FREQUENT_DESTINATION_COUNT = 5
@@ -22,9 +22,11 @@ DESTINATION_DECIMALS = 3
 
 type OrderState = Literal["active", "past"]
 
+IS_PAST_ORDER = text(f"NOT {IS_ACTIVE_ORDER}")
 ORDERS_WITH_PARTIES = select(Order).options(joinedload(Order.customer, innerjoin=True), joinedload(Order.driver))
 ORDER_BY_ID = ORDERS_WITH_PARTIES.where(Order.id == bindparam("id")).execution_options(populate_existing=True)
 PARTY_ORDER_BY_ID = ORDER_BY_ID.where(IS_ORDER_PARTY)
+PARTY_ORDER_WITHOUT_USERS = select(Order).where(Order.id == bindparam("id"), IS_ORDER_PARTY)
 ACTIVE_JOB_BY_DRIVER = ORDERS_WITH_PARTIES.where(Order.driver_id == bindparam("driver_id"), IS_ACTIVE_JOB)
 
 RECENT_DROPOFFS = (
@@ -39,9 +41,10 @@ def get_role(order: Order, user_id: UUID) -> OrderRole:
     return OrderRole.CUSTOMER if order.user_id == user_id else OrderRole.DRIVER
 
 
-async def get_party_order(uow: UnitOfWork, *, order_id: UUID, user_id: UUID) -> Order:
+async def get_party_order(uow: UnitOfWork, *, order_id: UUID, user_id: UUID, include_users: bool = True) -> Order:
     """Return an order of which the user is the customer or the current driver."""
-    order = await uow.session.scalar(PARTY_ORDER_BY_ID, {"id": order_id, "user_id": user_id})
+    statement = PARTY_ORDER_BY_ID if include_users else PARTY_ORDER_WITHOUT_USERS
+    order = await uow.session.scalar(statement, {"id": order_id, "user_id": user_id})
     if order is None:
         raise NotFoundError(resource="order")
     return order
@@ -70,8 +73,8 @@ async def find_active_job(uow: UnitOfWork, driver_id: UUID) -> Order | None:
     return await uow.session.scalar(ACTIVE_JOB_BY_DRIVER, {"driver_id": driver_id})
 
 
-def match_state(state: OrderState) -> ColumnElement[bool] | TextClause:
-    return IS_ACTIVE_ORDER if state == "active" else Order.status.not_in(ACTIVE_STATUSES)
+def match_state(state: OrderState) -> TextClause:
+    return IS_ACTIVE_ORDER if state == "active" else IS_PAST_ORDER
 
 
 @cache

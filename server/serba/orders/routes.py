@@ -59,7 +59,7 @@ async def get_order(order_id: UUID, user: CurrentUser, uow: UnitOfWorkDep) -> Or
 @router.get("/orders/{order_id}/route")
 async def get_order_route(order_id: UUID, user: CurrentUser, uow: UnitOfWorkDep) -> OrderRoute:
     """The route from the driver's position to the next stop."""
-    order = await queries.get_party_order(uow, order_id=order_id, user_id=user.id)
+    order = await queries.get_party_order(uow, order_id=order_id, user_id=user.id, include_users=False)
     return await tracking.get_remaining_route(uow, order, queries.get_role(order, user.id))
 
 

@@ -93,7 +93,8 @@ def serialize_order(order: Order, role: OrderRole, now: datetime) -> OrderRespon
 
 async def build_order_responses(resources: Resources, orders: list[Order], role: OrderRole) -> list[OrderResponse]:
     locations = await get_driver_locations(resources, orders)
-    responses = [serialize_order(order, role, resources.clock.now()) for order in orders]
+    now = resources.clock.now()
+    responses = [serialize_order(order, role, now) for order in orders]
     for response in responses:
         response.driver_location = locations.get(response.id)
     return responses

@@ -2,10 +2,9 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
-
 from serba.infrastructure.unit_of_work import UnitOfWork
-from serba.orders.models import IS_ORDER_PARTY, Order
+from serba.orders.models import Order
+from serba.orders.queries import PARTY_ORDER_WITHOUT_USERS
 from serba.orders.settlement import describe_transaction
 from serba.support.models import TicketReason as Reason
 from serba.support.schemas import SupportSubject
@@ -27,8 +26,6 @@ CUSTOMER_REASONS = {
 DRIVER_REASONS = [Reason.WRONG_CHARGE, Reason.MONEY_NOT_RECEIVED, Reason.CUSTOMER_CONDUCT]
 WALLET_REASONS = [Reason.MONEY_NOT_RECEIVED, Reason.WRONG_CHARGE, Reason.UNRECOGNIZED]
 ACCOUNT_REASONS = [Reason.WALLET_FROZEN, Reason.UNRECOGNIZED, Reason.APP_PROBLEM]
-
-PARTY_ORDER = select(Order).where(Order.id == bindparam("id"), IS_ORDER_PARTY)
 
 
 def describe_account(uow: UnitOfWork, user_id: UUID) -> SupportSubject:
@@ -79,6 +76,6 @@ async def get_subject(uow: UnitOfWork, *, user_id: UUID, subject_id: UUID) -> Su
     """Describe the user's account, an order of which the user is a party, or one of the user's wallet transactions."""
     if subject_id == user_id:
         return describe_account(uow, user_id)
-    if order := await uow.session.scalar(PARTY_ORDER, {"id": subject_id, "user_id": user_id}):
+    if order := await uow.session.scalar(PARTY_ORDER_WITHOUT_USERS, {"id": subject_id, "user_id": user_id}):
         return describe_order(order, user_id)
     return describe_wallet_transaction(await get_transaction(uow, user_id=user_id, transaction_id=subject_id))

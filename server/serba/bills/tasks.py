@@ -26,7 +26,7 @@ async def check_pending_payments(resources: Resources) -> None:
         .order_by(BillPayment.next_check_at)
         .limit(CONCURRENT_CHECK_COUNT)
     )
-    async with resources.create_session() as session:
+    async with resources.create_read_session() as session:
         payment_ids = list(await session.scalars(statement))
     checks = [process_payment(resources, payment_id) for payment_id in payment_ids]
     for payment_id, error in zip(payment_ids, await asyncio.gather(*checks, return_exceptions=True), strict=True):

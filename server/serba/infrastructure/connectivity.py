@@ -13,8 +13,8 @@ REDIS_OUTAGE_ERRORS = (redis.exceptions.ConnectionError, redis.exceptions.Timeou
 async def check_connections(resources: Resources) -> None:
     """Raise an error that names the variable of the first unreachable server."""
     try:
-        async with resources.engine.connect() as connection:
-            await connection.execute(select(1))
+        async with resources.create_read_session() as session:
+            await session.execute(select(1))
     except DATABASE_OUTAGE_ERRORS as error:
         raise ServiceUnavailableError(dependency="DATABASE_URL") from error
     try:

@@ -45,7 +45,7 @@ async def process_due_rows(
 
     `process_row` locks its row with `skip_locked=True` and checks that it is still due.
     """
-    async with resources.create_session() as session:
+    async with resources.create_read_session() as session:
         row_ids = list(await session.scalars(due_ids.limit(BATCH_SIZE)))
     deadline = resources.clock.now() + MAX_BATCH_DURATION
     for row_id in row_ids:

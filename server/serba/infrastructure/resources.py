@@ -25,6 +25,7 @@ class Resources:
         self.engine = create_pool(pool_size=settings.database_pool_size)
         self.create_session = async_sessionmaker(self.engine, expire_on_commit=False)
         # Under READ COMMITTED each statement has its own snapshot, so BEGIN and COMMIT add nothing to a read.
+        # Closing such a session also sends no ROLLBACK, on which psycopg discards its prepared statements.
         read_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
         self.create_read_session = async_sessionmaker(read_engine, autoflush=False, expire_on_commit=False)
         # Attempt counters commit while the request holds a connection; sharing its pool could deadlock.

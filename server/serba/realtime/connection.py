@@ -86,7 +86,7 @@ class Connection:
 
     async def check_session(self) -> None:
         """Detect a revocation whose event was published between authentication and the subscription."""
-        async with self.resources.create_session() as session:
+        async with self.resources.create_read_session() as session:
             if await session.get(UserSession, self.session_id) is None:
                 raise SocketClosedError(CLOSE_UNAUTHORIZED)
 

@@ -2,6 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 
 import { useAvailability } from "../../hooks/driver/useAvailability";
 import { useOffer } from "../../hooks/driver/useOffer";
+import { useIsNarrow } from "../../hooks/useIsNarrow";
 import MapScreen from "../map/MapScreen";
 import { ErrorNotice, StaleDataNotice } from "../ui";
 import DebtNotice from "./DebtNotice";
@@ -20,12 +21,14 @@ const DriverStandby = ({ query }) => {
   const availability = useAvailability(driver);
   const openOffer = useOffer(driver);
   const offer = useIsFocused() ? openOffer : null;
+  // On a small phone the switch would cover the pickup pin in the map above the offer card.
+  const isSwitchHidden = useIsNarrow() && Boolean(offer);
 
   return (
     <MapScreen
       leading="menu"
       map={<StandbyMap offer={offer} vehicle={availability.vehicle ?? driver.vehicles[0].vehicle} />}
-      header={<OnlineSwitch isOnline={driver.online} availability={availability} />}
+      header={!isSwitchHidden && <OnlineSwitch isOnline={driver.online} availability={availability} />}
       updatedAt={dataUpdatedAt}
     >
       {!offer && (

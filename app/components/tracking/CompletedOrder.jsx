@@ -1,6 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
+import { spacing } from "../../constants/theme";
 import { useFeedback } from "../../hooks/tracking/useFeedback";
 import { showToast } from "../../stores/toastStore";
 import { triggerHaptic } from "../../utils/haptics";
@@ -28,7 +30,9 @@ const CompletedOrder = ({ query }) => {
   };
   const feedback = useFeedback(order, { onSubmitted: handleSubmitted });
   const closeScreen = () => navigation.goBack();
-  const skipButton = <Button variant="link" title={t("tracking.feedback.skip")} onPress={closeScreen} />;
+  const skipButton = (
+    <Button variant="link" title={t("tracking.feedback.skip")} onPress={closeScreen} style={styles.skipButton} />
+  );
 
   return (
     <Screen
@@ -66,5 +70,9 @@ const CompletedOrder = ({ query }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  skipButton: { marginRight: spacing.sm },
+});
 
 export default CompletedOrder;

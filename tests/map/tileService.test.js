@@ -23,6 +23,8 @@ const loadVersion = (version) => createTileService({ archiveModule: 1, manifest:
 const getTileFile = ({ urlTemplate }, tilePath) => new File(urlTemplate.replace("{z}/{x}/{y}", tilePath));
 
 beforeEach(() => {
+  // The extraction yields to the event loop through a timer after each chunk.
+  jest.useRealTimers();
   const directory = new Directory(Paths.cache, "map-tiles");
   if (directory.exists) directory.delete();
   bundleArchive(ARCHIVE);

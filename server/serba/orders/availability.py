@@ -2,7 +2,8 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, select
+from sqlalchemy import and_, bindparam, select
+from sqlalchemy.orm import joinedload
 
 from serba.drivers import errors
 from serba.drivers.debt import get_debt_level
@@ -25,14 +26,12 @@ from serba.wallet.freeze import require_no_deletion_request
 
 # One row per registered vehicle.
 DRIVER_STATE_BY_ID = (
-    select(
-        DriverProfile,
-        UserAccount.commission_debt,
-        exists().where(Order.driver_id == DriverProfile.user_id, IS_ACTIVE_JOB),
-        DriverVehicle,
-    )
+    select(DriverProfile, UserAccount.commission_debt, Order, DriverVehicle)
+    .select_from(DriverProfile)
     .join(UserAccount, UserAccount.user_id == DriverProfile.user_id)
     .join(DriverVehicle, DriverVehicle.driver_id == DriverProfile.user_id)
+    .outerjoin(Order, and_(Order.driver_id == DriverProfile.user_id, IS_ACTIVE_JOB))
+    .options(joinedload(Order.customer), joinedload(Order.driver))
     .where(DriverProfile.user_id == bindparam("id"))
     .order_by(DriverVehicle.vehicle.desc())
 )
@@ -42,8 +41,7 @@ async def get_driver_state(uow: UnitOfWork, user_id: UUID) -> DriverResponse:
     rows = (await uow.session.execute(DRIVER_STATE_BY_ID, {"id": user_id})).all()
     if not rows:
         return DriverResponse(vehicles=[])
-    profile, commission_debt, has_active_job, _ = rows[0]
-    job = await find_active_job(uow, user_id) if has_active_job else None
+    profile, commission_debt, job, _ = rows[0]
     return DriverResponse(
         vehicles=[VehicleResponse.model_validate(row.DriverVehicle) for row in rows],
         online=profile.online,

@@ -1,5 +1,6 @@
 """What an API process does once, before it serves requests."""
 
+import atexit
 import gc
 from contextlib import suppress
 
@@ -18,3 +19,5 @@ def prepare_api_process(settings: Settings) -> None:
     # in each full garbage collection.
     gc.collect()
     gc.freeze()
+    # The routing library reports objects that the final collection leaves as leaks.
+    atexit.register(gc.unfreeze)

@@ -14,10 +14,10 @@ router = APIRouter()
 @router.websocket("/ws")
 async def serve_socket(websocket: WebSocket, resources: ResourcesDep) -> None:
     await websocket.accept()
+    hub = websocket.app.state.event_hub
     close_code = CLOSE_TRY_AGAIN
     try:
-        user_session = await authenticate_socket(websocket, resources)
-        await Connection(websocket, websocket.app.state.event_hub, resources, user_session).run()
+        await Connection(websocket, hub, resources, await authenticate_socket(websocket, resources)).run()
     except* SocketClosedError as group:
         close_code = next(error.close_code for error in group.exceptions if isinstance(error, SocketClosedError))
     except* (WebSocketDisconnect, RedisError, TimeoutError, *DATABASE_OUTAGE_ERRORS):

@@ -16,7 +16,7 @@ from serba.geo.schemas import Coordinates, PlaceCategory
 class Place:
     category: PlaceCategory
     name: str
-    aliases: list[str]
+    aliases: Sequence[str]
     address: str
     lat: float
     lng: float
@@ -38,5 +38,9 @@ def write_places_file(path: Path, places: Sequence[Place], areas: Sequence[Named
 def read_places_file(path: Path) -> tuple[list[Place], list[NamedArea]]:
     # Repeated categories and addresses become one string each.
     content = from_json(path.read_bytes(), cache_strings=True)
-    places = [Place(PlaceCategory(category), *fields) for category, *fields in content["places"]]
+    # All empty tuples are one object.
+    places = [
+        Place(PlaceCategory(category), name, tuple(aliases), *fields)
+        for category, name, aliases, *fields in content["places"]
+    ]
     return places, [NamedArea(name, shapely.from_wkt(wkt)) for name, wkt in content["areas"]]

@@ -12,5 +12,3 @@ export {
   setSwitch,
 } from "./interactions";
 export { EmptyScreen, getCurrentRoute, renderApp, renderAppHook, renderScreen, TEST_SESSION } from "./render";
-export { buildApiError as apiError, buildNetworkError as networkError } from "./fakeApi";
-export { buildTimeoutError as timeoutError } from "./fakeApi";

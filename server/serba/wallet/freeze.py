@@ -67,11 +67,16 @@ async def require_no_deletion_request(uow: UnitOfWork, user_id: UUID) -> None:
         raise DeletionPendingError()
 
 
-async def require_active_wallet(uow: UnitOfWork, user_id: UUID) -> None:
-    deletion_requested_at, security = (await uow.session.execute(WALLET_STATE, {"id": user_id})).one()
+def check_wallet_state(deletion_requested_at: datetime | None, security: WalletSecurity | None, now: datetime) -> None:
+    """Check the columns of WALLET_STATE, which the caller read under the wallet lock."""
     if deletion_requested_at:
         raise DeletionPendingError()
-    check_wallet_active(security, uow.now)
+    check_wallet_active(security, now)
+
+
+async def require_active_wallet(uow: UnitOfWork, user_id: UUID) -> None:
+    deletion_requested_at, security = (await uow.session.execute(WALLET_STATE, {"id": user_id})).one()
+    check_wallet_state(deletion_requested_at, security, uow.now)
 
 
 async def set_operator_freeze(uow: UnitOfWork, *, user_id: UUID, is_frozen: bool) -> None:

@@ -34,11 +34,16 @@ async def get_open_hold(uow: UnitOfWork, hold_id: UUID) -> WalletTransaction:
     return hold
 
 
-async def create_hold(uow: UnitOfWork, *, user_id: UUID, amount: int, details: TransactionDetails) -> WalletTransaction:
-    await require_spendable_amount(uow, user_id, amount)
+async def record_hold(uow: UnitOfWork, *, user_id: UUID, amount: int, details: TransactionDetails) -> WalletTransaction:
+    """The caller has locked the wallet and checked that it can spend `amount`."""
     hold = add_transaction(uow, user_id, -amount, details, TransactionStatus.PENDING)
     await post_lines(uow, f"hold:{hold.id}", get_hold_lines(user_id, amount))
     return hold
+
+
+async def create_hold(uow: UnitOfWork, *, user_id: UUID, amount: int, details: TransactionDetails) -> WalletTransaction:
+    await require_spendable_amount(uow, user_id, amount)
+    return await record_hold(uow, user_id=user_id, amount=amount, details=details)
 
 
 async def adjust_hold(uow: UnitOfWork, hold: WalletTransaction, *, amount: int) -> None:

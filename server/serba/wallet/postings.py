@@ -1,6 +1,6 @@
 """Every change of a wallet: the ledger posting, the history row and the `wallet:update` event."""
 
-from dataclasses import asdict, dataclass
+from dataclasses import dataclass
 from uuid import UUID, uuid4
 
 from serba.infrastructure.unit_of_work import UnitOfWork
@@ -40,7 +40,7 @@ def add_transaction(
         is_credit=signed_amount > 0,
         status=status,
         created_at=uow.now,
-        **asdict(details),
+        **vars(details),
     )
     uow.session.add(transaction)
     return transaction
@@ -64,12 +64,16 @@ async def post_lines(uow: UnitOfWork, reference: str, lines: list[Line]) -> None
         uow.publish_event(account.user_id, WalletUpdateEvent(data=WalletTotals.model_validate(account)))
 
 
+def check_balance(account: UserAccount, amount: int) -> None:
+    if account.balance < amount:
+        raise InsufficientBalanceError(balance=account.balance, missing_amount=amount - account.balance)
+
+
 async def require_spendable_amount(uow: UnitOfWork, user_id: UUID, amount: int) -> None:
     """Lock the wallet, and refuse if it is frozen or its balance is below `amount`."""
     account = await lock_account(uow, user_id)
     await require_active_wallet(uow, user_id)
-    if account.balance < amount:
-        raise InsufficientBalanceError(balance=account.balance, missing_amount=amount - account.balance)
+    check_balance(account, amount)
 
 
 async def get_charge_lines(uow: UnitOfWork, user_id: UUID, amount: int) -> list[Line]:

@@ -12,9 +12,9 @@ from serba.notifications.models import NotificationChannel
 from serba.notifications.service import NotificationTemplate, format_rupiah, queue_notification
 from serba.users.models import User
 from serba.wallet.balance_cap import PENDING_TOPUP_AMOUNT, get_receivable_amount
-from serba.wallet.limits import require_transfer_limits
+from serba.wallet.limits import require_transferable_amount
 from serba.wallet.models import TransactionSource, TransactionType, WalletTransaction
-from serba.wallet.postings import TransactionDetails, add_transaction, post_lines, require_spendable_amount
+from serba.wallet.postings import TransactionDetails, add_transaction, post_lines
 from serba.wallet.transfers.errors import RecipientCapExceededError
 from serba.wallet.transfers.recipients import require_recipient
 from serba.wallet.transfers.schemas import ReceivedTransfer, TransferReceivedEvent
@@ -36,8 +36,7 @@ RECIPIENT_STATE = (
 async def lock_and_check_transfer(uow: UnitOfWork, sender: User, recipient: User | None, amount: int) -> User:
     await lock_accounts(uow, [sender.id, recipient.id] if recipient else [sender.id])
     # The sender's checks come first, so that a refused transfer cannot bypass the lookup's rate limit.
-    await require_transfer_limits(uow, sender.id, amount)
-    await require_spendable_amount(uow, sender.id, amount)
+    await require_transferable_amount(uow, sender.id, amount)
 
     pending_topup_amount = None
     if recipient:

@@ -12,8 +12,8 @@ from serba.notifications.models import NotificationChannel
 from serba.notifications.service import NotificationTemplate, format_rupiah, queue_notification
 from serba.providers.payment_gateway import PayoutStatus
 from serba.users.models import User
-from serba.wallet.holds import capture_hold, create_hold, get_open_hold, release_hold
-from serba.wallet.limits import require_transfer_limits
+from serba.wallet.holds import capture_hold, get_open_hold, record_hold, release_hold
+from serba.wallet.limits import require_transferable_amount
 from serba.wallet.models import TransactionSource, TransactionStatus, TransactionType
 from serba.wallet.postings import TransactionDetails
 from serba.wallet.withdrawals.bank_accounts import is_same_name
@@ -45,12 +45,12 @@ async def create_withdrawal(
     """Hold the amount. A periodic task calls the gateway, so no money leaves before the hold is committed."""
     if not is_same_name(account.holder_name, request.holder_name):
         raise HolderNameMismatchError()
-    await require_transfer_limits(uow, user.id, request.amount)
+    await require_transferable_amount(uow, user.id, request.amount)
 
     details = TransactionDetails(
         TransactionType.WITHDRAWAL, TransactionSource.WITHDRAWAL, ref_id=uuid4(), variant=account.bank
     )
-    hold = await create_hold(uow, user_id=user.id, amount=request.amount, details=details)
+    hold = await record_hold(uow, user_id=user.id, amount=request.amount, details=details)
     withdrawal = Withdrawal(
         id=details.ref_id,
         created_at=uow.now,

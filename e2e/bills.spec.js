@@ -105,7 +105,7 @@ test("a receipt that the phone never opened opens from the history offline", asy
   await setOffline(page);
   await pressButton(page, t("wallet.detail.openReceipt"));
 
-  await expect(page.getByText(/^(\d{4} ){4}\d{4}$/)).toBeVisible();
+  await expect(page.getByText(/^(\d{4}\s){4}\d{4}$/)).toBeVisible();
 });
 
 test("a receipt is shared as an image", async ({ page, t, createUser, openApp }) => {

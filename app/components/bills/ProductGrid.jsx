@@ -6,7 +6,7 @@ import { useBillProducts } from "../../hooks/bills/useBillCatalogue";
 import { formatRupiah } from "../../utils/money";
 import { BoundedText, Card, EmptyState, QueryView, SectionHeader, Skeleton, SkeletonGroup, Text } from "../ui";
 
-const CARD_HEIGHT = 76;
+const CARD_HEIGHT = 78;
 const SKELETON_CARD_COUNT = 6;
 
 const ProductCard = ({ product, isLoading, isDisabled, onPress }) => {
@@ -80,7 +80,7 @@ const ProductGrid = ({ provider, loadingProductCode, isDisabled, onSelect }) => 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", rowGap: spacing.md },
   cell: { width: "48.3%" },
-  card: { minHeight: CARD_HEIGHT, justifyContent: "center", gap: 2, padding: spacing.md, borderRadius: radii.lg },
+  card: { minHeight: CARD_HEIGHT, gap: 2, paddingHorizontal: spacing.md, borderRadius: radii.lg },
   selectedCard: { borderColor: colors.brand, backgroundColor: colors.brandSurface },
   disabledCard: { opacity: 0.5 },
   spinner: { alignSelf: "flex-start" },

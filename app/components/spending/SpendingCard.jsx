@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { spacing, typography } from "../../constants/theme";
 import { formatRupiah } from "../../utils/money";
@@ -29,6 +29,8 @@ const SpendingCard = ({ spendingQuery }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const summary = spendingQuery.data;
+  // The skeleton takes the height of the amount, so that the history below does not move when it loads.
+  const amountHeight = typography.title.lineHeight * useWindowDimensions().fontScale;
 
   return (
     <Card onPress={() => navigation.navigate("Spending")} style={styles.card}>
@@ -38,7 +40,7 @@ const SpendingCard = ({ spendingQuery }) => {
         </Text>
         <Icon name="chevron-forward" size={18} color="textSecondary" />
       </View>
-      <View style={styles.total}>
+      <View style={[styles.total, { minHeight: amountHeight }]}>
         <SpendingTotal spendingQuery={spendingQuery} />
       </View>
       <SpendingBar services={summary?.services ?? []} total={summary?.total} />
@@ -50,9 +52,7 @@ const styles = StyleSheet.create({
   card: { paddingTop: spacing.md },
   heading: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   title: { flex: 1 },
-  // The skeleton takes the height of the amount, so that the history below does not move when it loads.
   total: {
-    minHeight: typography.title.lineHeight,
     flexDirection: "row",
     flexWrap: "wrap",
     alignContent: "center",

@@ -36,6 +36,7 @@ REJECTION_NOTIFICATION = NotificationTemplate(
     english=("Your registration of {plate} needs a fix", "{reason}"),
 )
 
+INSERT_PROFILE = insert(DriverProfile).on_conflict_do_nothing().execution_options(dml_strategy="raw")
 LOCK_DRIVER = with_row_lock(select(DriverProfile).where(DriverProfile.user_id == bindparam("id")))
 DRIVER_VEHICLE = (
     select(DriverVehicle)
@@ -59,7 +60,7 @@ async def register_vehicle(uow: UnitOfWork, user: User, request: VehicleRegistra
     """Submit a first registration of the vehicle type, or replace a rejected one."""
     plate = normalize_plate(request.plate)
     await consume_rate_limit(uow.resources, REGISTRATION_LIMIT, user.id)
-    await uow.session.execute(insert(DriverProfile).values(user_id=user.id).on_conflict_do_nothing())
+    await uow.session.execute(INSERT_PROFILE, {"user_id": user.id})
     await lock_driver(uow, user.id)
     previous_registration = await find_vehicle(uow, user.id, request.vehicle)
     if previous_registration and previous_registration.approval != Approval.REJECTED:

@@ -44,7 +44,7 @@ test("an unpaid top-up reopens from the history", async ({ page, createUser, ope
   await pressButton(page, /Not paid yet/);
   await pressButton(page, "See how to pay");
 
-  await expect(page.getByText(new RegExp([...topup.instructions.paymentCode].join(" ?")))).toBeVisible();
+  await expect(page.getByText(new RegExp([...topup.instructions.paymentCode].join("\\s?")))).toBeVisible();
 });
 
 test("an open Wallet shows a confirmed top-up without a refresh", async ({ page, api, createUser, openApp }) => {

@@ -9,11 +9,11 @@ import TextField from "./TextField";
 const MIN_PRESET_WIDTH = 100;
 
 /** `value` is the text as displayed; read the amount from it with `parseAmount`. */
-const AmountField = ({ value, onChangeText, presets = [], style, ...fieldProps }) => {
+const AmountField = ({ value, onChangeText, presets = [], ...fieldProps }) => {
   const { fontScale } = useWindowDimensions();
 
   return (
-    <View style={[styles.field, style]}>
+    <View style={styles.field}>
       <TextField
         prefix="Rp"
         placeholder="0"

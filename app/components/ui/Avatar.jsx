@@ -12,8 +12,8 @@ const getInitials = (name) =>
     .map((word) => [...word][0].toUpperCase())
     .join("");
 
-const Avatar = ({ name, size = 48, style }) => (
-  <View aria-hidden style={[styles.avatar, { width: size, height: size }, style]}>
+const Avatar = ({ name, size = 48 }) => (
+  <View aria-hidden style={[styles.avatar, { width: size, height: size }]}>
     {name ? (
       <Text
         weight="bold"

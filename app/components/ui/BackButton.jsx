@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import IconButton from "./IconButton";
 
-const BackButton = ({ isFloating = false, onPress, style }) => {
+const BackButton = ({ isFloating = false, onPress }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -15,7 +15,6 @@ const BackButton = ({ isFloating = false, onPress, style }) => {
       variant={isFloating ? "floating" : "plain"}
       color={isFloating ? "text" : "brand"}
       onPress={onPress ?? (() => navigation.goBack())}
-      style={style}
     />
   );
 };

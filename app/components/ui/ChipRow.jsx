@@ -5,7 +5,7 @@ import { triggerHaptic } from "../../utils/haptics";
 import Chip from "./Chip";
 
 /** `value` is the selected option's value, or an array of them. Unless wrapped, the row scrolls across the page gutter. */
-const ChipRow = ({ options, value, onChange, isWrapped = false, style }) => {
+const ChipRow = ({ options, value, onChange, isWrapped = false }) => {
   const selectedValues = Array.isArray(value) ? value : [value];
 
   const handlePress = (option) => {
@@ -24,14 +24,14 @@ const ChipRow = ({ options, value, onChange, isWrapped = false, style }) => {
     />
   ));
 
-  if (isWrapped) return <View style={[styles.wrappedRow, style]}>{chips}</View>;
+  if (isWrapped) return <View style={styles.wrappedRow}>{chips}</View>;
 
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={[styles.scrollView, style]}
+      style={styles.scrollView}
       contentContainerStyle={styles.scrollContent}
     >
       {chips}

@@ -5,7 +5,7 @@ import FieldMessage from "./FieldMessage";
 import Text from "./Text";
 
 /** One transparent input lies over the boxes, so that paste, autofill and screen readers see a single field. */
-const CodeBoxes = ({ label, value, onChangeText, onComplete, length = 6, error, style, ...inputProps }) => {
+const CodeBoxes = ({ label, value, onChangeText, onComplete, length = 6, error, ...inputProps }) => {
   const handleChangeText = (text) => {
     const digits = text.replace(/\D/g, "").slice(0, length);
     onChangeText(digits);
@@ -13,7 +13,7 @@ const CodeBoxes = ({ label, value, onChangeText, onComplete, length = 6, error, 
   };
 
   return (
-    <View style={[styles.field, style]}>
+    <View style={styles.field}>
       <View>
         <View aria-hidden style={styles.boxes}>
           {Array.from({ length }, (_, index) => (

@@ -18,8 +18,8 @@ const joinHalves = (code) => {
 };
 
 /** Displays `value` and copies `copyText`, which defaults to it. */
-const CopyableCode = ({ label, value, copyText = value, copyTitle, style }) => (
-  <View style={[styles.box, style]}>
+const CopyableCode = ({ label, value, copyText = value, copyTitle }) => (
+  <View style={styles.box}>
     <Text variant="caption" color="textSecondary" align="center">
       {label}
     </Text>

@@ -8,7 +8,7 @@ import Text from "./Text";
 const STROKE_RATIO = 0.09;
 const MIN_LARGE_SIZE = 64;
 
-const CountdownRing = ({ remainingSeconds, totalSeconds, size = 76, style }) => {
+const CountdownRing = ({ remainingSeconds, totalSeconds, size = 76 }) => {
   const { t } = useTranslation();
   const seconds = Math.max(0, Math.ceil(remainingSeconds));
   const strokeWidth = Math.round(size * STROKE_RATIO);
@@ -21,7 +21,7 @@ const CountdownRing = ({ remainingSeconds, totalSeconds, size = 76, style }) => 
       accessible
       role="timer"
       aria-label={t("common.secondsLeft", { count: seconds })}
-      style={[styles.ring, { width: size, height: size }, style]}
+      style={[styles.ring, { width: size, height: size }]}
     >
       <View style={styles.track}>
         <Svg width={size} height={size}>

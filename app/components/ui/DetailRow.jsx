@@ -6,11 +6,11 @@ import Text from "./Text";
 
 const ROW_PADDING = 6;
 
-const DetailRow = ({ label, value, valueColor, isStrong = false, style }) => {
+const DetailRow = ({ label, value, valueColor, isStrong = false }) => {
   const [isStacked, setIsStacked] = useState(false);
 
   return (
-    <View accessible style={[styles.row, style]}>
+    <View accessible style={styles.row}>
       <Text variant={isStrong ? "subtitle" : "body"} color={isStrong ? "text" : "textSecondary"}>
         {label}
       </Text>

@@ -4,7 +4,7 @@ import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import EmptyState from "./EmptyState";
 
-const ErrorState = ({ error, onRetry, style }) => {
+const ErrorState = ({ error, onRetry }) => {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
@@ -16,7 +16,6 @@ const ErrorState = ({ error, onRetry, style }) => {
       message={isOffline || !error ? t("common.connectToLoad") : getErrorMessage(error)}
       actionTitle={onRetry && t("common.retry")}
       onActionPress={() => onRetry()}
-      style={style}
     />
   );
 };

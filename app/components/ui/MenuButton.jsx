@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import IconButton from "./IconButton";
 
-const MenuButton = ({ isFloating = false, style }) => {
+const MenuButton = ({ isFloating = false }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -15,7 +15,6 @@ const MenuButton = ({ isFloating = false, style }) => {
       variant={isFloating ? "floating" : "plain"}
       color={isFloating ? "text" : "brand"}
       onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
-      style={style}
     />
   );
 };

@@ -5,7 +5,7 @@ import { triggerHaptic } from "../../utils/haptics";
 import Icon from "./Icon";
 import ListRow from "./ListRow";
 
-const OptionRow = ({ isSelected = false, isDisabled = false, onPress, trailing, style, ...rowProps }) => {
+const OptionRow = ({ isSelected = false, isDisabled = false, onPress, trailing, ...rowProps }) => {
   const handlePress = () => {
     triggerHaptic("selection");
     onPress();
@@ -27,7 +27,7 @@ const OptionRow = ({ isSelected = false, isDisabled = false, onPress, trailing, 
           />
         </>
       }
-      style={[styles.row, isSelected && styles.selected, isDisabled && styles.disabled, style]}
+      style={[styles.row, isSelected && styles.selected, isDisabled && styles.disabled]}
       {...rowProps}
     />
   );

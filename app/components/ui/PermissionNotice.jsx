@@ -4,7 +4,7 @@ import { Linking } from "react-native";
 import Button from "./Button";
 import EmptyState from "./EmptyState";
 
-const PermissionNotice = ({ illustration = "lock", title, message, alternativeTitle, onAlternativePress, style }) => {
+const PermissionNotice = ({ illustration = "lock", title, message, alternativeTitle, onAlternativePress }) => {
   const { t } = useTranslation();
 
   return (
@@ -14,7 +14,6 @@ const PermissionNotice = ({ illustration = "lock", title, message, alternativeTi
       message={message}
       actionTitle={t("common.openSettings")}
       onActionPress={() => Linking.openSettings()}
-      style={style}
     >
       {alternativeTitle ? <Button variant="link" title={alternativeTitle} onPress={onAlternativePress} /> : null}
     </EmptyState>

@@ -21,8 +21,8 @@ const STATUS_STYLES = {
 };
 
 /** Belongs on a grouped Screen. `sections` is an array of arrays of DetailRow props; rows without a value are left out. */
-const ReceiptCard = ({ status, title, message, timestamp, amount, code, sections = [], style, children }) => (
-  <View style={[styles.card, style]}>
+const ReceiptCard = ({ status, title, message, timestamp, amount, code, sections = [], children }) => (
+  <View style={styles.card}>
     <Gradient
       name={STATUS_STYLES[status].gradient}
       start={{ x: 0.5, y: 0 }}

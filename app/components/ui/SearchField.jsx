@@ -6,11 +6,11 @@ import Icon from "./Icon";
 import IconButton from "./IconButton";
 import Input from "./Input";
 
-const SearchField = ({ value, onChangeText, placeholder, label = placeholder, isLoading, style, ...inputProps }) => {
+const SearchField = ({ value, onChangeText, placeholder, label = placeholder, isLoading, ...inputProps }) => {
   const { t } = useTranslation();
 
   return (
-    <View style={[styles.frame, style]}>
+    <View style={styles.frame}>
       {isLoading ? (
         <ActivityIndicator aria-label={t("common.loading")} color={colors.brand} />
       ) : (

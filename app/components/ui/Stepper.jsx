@@ -7,7 +7,7 @@ import IconButton from "./IconButton";
 import Text from "./Text";
 
 /** `label` names what is counted, for screen readers. */
-const Stepper = ({ value, onChange, min = 0, max = 99, label, style }) => {
+const Stepper = ({ value, onChange, min = 0, max = 99, label }) => {
   const { t } = useTranslation();
 
   const changeValue = (delta) => {
@@ -16,7 +16,7 @@ const Stepper = ({ value, onChange, min = 0, max = 99, label, style }) => {
   };
 
   return (
-    <View style={[styles.stepper, style]}>
+    <View style={styles.stepper}>
       <IconButton
         icon="remove"
         size={18}

@@ -115,6 +115,16 @@ test("Resend requests a new code after 60 s", async () => {
   expect(fakeApi.getRequests("requestCode")).toHaveLength(2);
 });
 
+test("Resend requests a new code at once when the code has expired", async () => {
+  fakeApi.on("verifyCode", buildApiError(409, "code_expired"));
+  await openCodeEntry();
+  await enterText("Verification code", "482913");
+
+  await pressButton("Resend code");
+
+  expect(fakeApi.getRequests("requestCode")).toHaveLength(2);
+});
+
 test("a pasted code with spaces is submitted as six digits", async () => {
   await openCodeEntry();
 

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { isRefusal } from "../../api/ApiError";
+import { useCodeRequestStore } from "../../stores/codeRequestStore";
 import { showToast } from "../../stores/toastStore";
 import { triggerHaptic } from "../../utils/haptics";
 import { useRequestCode } from "./useRequestCode";
@@ -25,6 +26,8 @@ export const useCodeForm = ({ phone, verification, fields, onVerified }) => {
     setError(verificationError);
     // After a network failure the code may be right, so it stays for another try.
     if (isRefusal(verificationError)) setCode("");
+    // A lost response can spend the code within the resend delay.
+    if (verificationError.code === "code_expired") useCodeRequestStore.setState({ resendAt: 0 });
   };
 
   const handleResent = () => {

@@ -1,4 +1,4 @@
-import { dropResponses, expect, failRequests, navigate, setOffline, test } from "./support";
+import { dropResponses, expect, failRequests, navigate, runBeforePosts, setOffline, test } from "./support";
 import { advanceServerClock } from "./support/clock";
 import {
   choosePlace,
@@ -121,13 +121,14 @@ test("an expired quote holds nothing until the user confirms again", async ({ pa
   const user = await createUser({ balance: 50_000 });
   await openApp(user, TRIP);
   await expect(getConfirmButton(page, t)).toBeEnabled();
-  await page.waitForLoadState("networkidle");
-  await advanceServerClock(api, 301);
+  // The app refetches its quote when the socket connects, so the clock moves only once the order is on its way.
+  const stopIntercepting = await runBeforePosts(page, "/orders", () => advanceServerClock(api, 301));
 
   await getConfirmButton(page, t).click();
   await expect(page.getByText(t("checkout.priceUpdated"))).toBeVisible();
   expect(await user.api.get("/wallet")).toMatchObject({ heldAmount: 0 });
 
+  await stopIntercepting();
   await page.getByRole("button", { name: t("common.ok"), exact: true }).click();
   await getConfirmButton(page, t).click();
   await waitForTrackingRoute(page);

@@ -4,5 +4,5 @@ export { navigate } from "./appPage";
 export { expectText, getButton, pressButton } from "./controls";
 export { test } from "./fixtures";
 export { enterPin } from "./keypad";
-export { dropResponses, failRequests, holdRequests, rewriteResponses, setOffline } from "./network";
+export { dropResponses, failRequests, holdRequests, rewriteResponses, runBeforePosts, setOffline } from "./network";
 export { createPhoneNumber, getBalance, getSmsCode, LONG_NAME, TEST_PIN } from "./users";

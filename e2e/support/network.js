@@ -15,6 +15,13 @@ export const holdRequests = (page, path) => interceptRequests(page, path, () => 
 
 export const failRequests = (page, path) => interceptRequests(page, path, (route) => route.abort());
 
+/** Holds each matching POST request until the promise of `action()` resolves. */
+export const runBeforePosts = (page, path, action) =>
+  interceptRequests(page, path, async (route) => {
+    if (route.request().method() === "POST") await action();
+    await route.continue();
+  });
+
 /** Lets the server process matching requests, then loses the response. */
 export const dropResponses = (page, path) =>
   interceptRequests(page, path, async (route) => {

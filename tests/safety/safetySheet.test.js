@@ -1,4 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { Modal } from "react-native";
 
 import {
   buildApiError,
@@ -57,6 +58,36 @@ test("points to 112 when an alert fails", async () => {
 
   await pressButtonWithoutWaiting("Emergency alert");
   await pressButton("Send");
+
+  expect(await screen.findByText("The alert may not have gone out. Try again or call 112.")).toBeOnTheScreen();
+});
+
+test("the contact form opens no second modal", async () => {
+  await openSheet();
+
+  await pressButton(/Emergency contact/);
+
+  expect(screen.getByLabelText("Contact's name")).toBeOnTheScreen();
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+});
+
+test("closing the contact form returns to the safety actions", async () => {
+  await openSheet();
+  await pressButton(/Emergency contact/);
+
+  await pressButton("Close");
+
+  expect(screen.getByRole("button", { name: "Call 112" })).toBeOnTheScreen();
+});
+
+test("an alert's failure still shows after the contact form closes", async () => {
+  fakeApi.on("raiseSafetyAlert", buildNetworkError());
+  await openSheet();
+  await pressButtonWithoutWaiting("Emergency alert");
+  await pressButton("Send");
+  await pressButton(/Emergency contact/);
+
+  await pressButton("Close");
 
   expect(await screen.findByText("The alert may not have gone out. Try again or call 112.")).toBeOnTheScreen();
 });

@@ -3,7 +3,6 @@ import { StyleSheet } from "react-native";
 
 import { colors } from "../../constants/theme";
 import { useEmergencyContact } from "../../hooks/safety/useEmergencyContact";
-import { useSafetyAlert } from "../../hooks/safety/useSafetyAlert";
 import { useServices } from "../../hooks/useServices";
 import { confirmAction } from "../../stores/dialogStore";
 import { showToast } from "../../stores/toastStore";
@@ -14,11 +13,11 @@ const EMERGENCY_NUMBER = "112";
 
 const getAudienceOptions = (name) => (name ? { context: "contact", name: getFirstName(name) } : {});
 
-const EmergencyActions = ({ orderId }) => {
+/** `alert` is the result of useSafetyAlert. */
+const EmergencyActions = ({ alert }) => {
   const { t } = useTranslation();
   const { externalApps } = useServices();
   const contact = useEmergencyContact().data?.contact;
-  const alert = useSafetyAlert(orderId);
 
   const handleAlertPress = async () => {
     const isConfirmed = await confirmAction({

@@ -1,11 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import { IconButton, ModalSheet } from "../ui";
-import EmergencyActions from "./EmergencyActions";
-import EmergencyContactRow from "./EmergencyContactRow";
-import ShareRows from "./ShareRows";
+import { IconButton } from "../ui";
+import SafetySheet from "./SafetySheet";
 
 /** The shield on the map of a ride or parcel, and the sheet that it opens. */
 const SafetyButton = ({ order }) => {
@@ -20,17 +17,7 @@ const SafetyButton = ({ order }) => {
         label={t("safety.title")}
         onPress={() => setIsOpen(true)}
       />
-      <ModalSheet
-        isVisible={isOpen}
-        title={t("safety.title")}
-        onClose={() => setIsOpen(false)}
-        footer={<EmergencyActions orderId={order.id} />}
-      >
-        <View>
-          {order.canShare && <ShareRows order={order} />}
-          <EmergencyContactRow />
-        </View>
-      </ModalSheet>
+      {isOpen && <SafetySheet order={order} onClose={() => setIsOpen(false)} />}
     </>
   );
 };

@@ -48,6 +48,7 @@ export { default as RemoteImage } from "./RemoteImage";
 export { default as Screen } from "./Screen";
 export { default as SearchField } from "./SearchField";
 export { default as SectionHeader } from "./SectionHeader";
+export { default as SheetBody } from "./SheetBody";
 export { default as Skeleton } from "./Skeleton";
 export { default as SkeletonGroup } from "./SkeletonGroup";
 export { default as SlideInView } from "./SlideInView";

@@ -6,7 +6,7 @@ import NotificationsRow from "../../components/account/NotificationsRow";
 import ProfileCard from "../../components/account/ProfileCard";
 import SettingsGroup from "../../components/account/SettingsGroup";
 import HelpRow from "../../components/help/HelpRow";
-import EmergencyContactRow from "../../components/safety/EmergencyContactRow";
+import EmergencyContactSetting from "../../components/safety/EmergencyContactSetting";
 import RideCodeSwitchRow from "../../components/safety/RideCodeSwitchRow";
 import BiometricSwitchRow from "../../components/security/BiometricSwitchRow";
 import { BlockSkeleton, Button, ListRow, QueryView, Screen } from "../../components/ui";
@@ -41,7 +41,7 @@ const AccountScreen = ({ navigation }) => {
           hasDivider
         />
         <BiometricSwitchRow hasDivider />
-        <EmergencyContactRow hasDivider />
+        <EmergencyContactSetting hasDivider />
         <RideCodeSwitchRow />
       </SettingsGroup>
       <SettingsGroup title={t("account.groups.helpAndData")}>

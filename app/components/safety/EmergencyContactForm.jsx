@@ -2,13 +2,16 @@ import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import { MAX_NAME_LENGTH } from "../../constants/names";
+import { useEmergencyContact } from "../../hooks/safety/useEmergencyContact";
 import { useEmergencyContactForm } from "../../hooks/safety/useEmergencyContactForm";
 import { confirmDeletion } from "../../stores/dialogStore";
 import { showToast } from "../../stores/toastStore";
-import { Button, ModalSheet, Notice, PhoneField, Text, TextField } from "../ui";
+import { Button, Notice, PhoneField, SheetBody, Text, TextField } from "../ui";
 
-const EmergencyContactSheet = ({ contact, onClose }) => {
+/** The `body` of a ModalSheet. Render it only once the contact has loaded. */
+const EmergencyContactForm = ({ onClose }) => {
   const { t } = useTranslation();
+  const { contact } = useEmergencyContact().data;
   const phoneRef = useRef(null);
 
   const closeWithToast = (message) => {
@@ -29,10 +32,7 @@ const EmergencyContactSheet = ({ contact, onClose }) => {
   };
 
   return (
-    <ModalSheet
-      isVisible
-      title={t("safety.contact.title")}
-      onClose={onClose}
+    <SheetBody
       footer={
         <>
           {form.errors.form && <Notice tone="error" message={form.errors.form} />}
@@ -70,8 +70,8 @@ const EmergencyContactSheet = ({ contact, onClose }) => {
           onPress={handleRemovePress}
         />
       )}
-    </ModalSheet>
+    </SheetBody>
   );
 };
 
-export default EmergencyContactSheet;
+export default EmergencyContactForm;

@@ -1,6 +1,8 @@
 import { createUserStore } from "./createUserStore";
 
-/** `jobOutcome` is null or `{type, earning?, orderId?}`; `type` is completed, cancelled, review, unassigned or ended. */
+/**
+ * `jobOutcome` is null or `{type, earning?, orderId?}`; `type` is completed, cancelled, review, unassigned or ended.
+ */
 export const useDriverModeStore = createUserStore(() => ({
   jobOutcome: null,
   offerCardHeight: 0,

@@ -42,8 +42,8 @@ const pollOutcome = async (key) => {
 };
 
 /**
- * Calls `sendWithKey(key)` and resolves to its response body. While an outcome is unknown, every later request in `scope`
- * reuses the key, so the server applies at most one of them.
+ * Calls `sendWithKey(key)` and resolves to its response body. While an outcome is unknown, every later request in
+ * `scope` reuses the key, so the server applies at most one of them.
  */
 export const sendIdempotentRequest = async ({ scope, sendWithKey, onChecking }) => {
   const record = createKeyRecord(scope);

@@ -17,8 +17,8 @@ const HEADING_POINTER_OUTLINE = "M32 2 40 14H24Z";
 const MAX_ANIMATION_SECONDS = 4;
 const ROTATION_DURATION_MS = 600;
 
-// An animation must end before the next position arrives, or the marker skips positions and Apple Maps drops the next move.
-// Apple Maps takes whole seconds.
+// An animation must end before the next position arrives, or the marker skips positions and Apple Maps drops the next
+// move. Apple Maps takes whole seconds.
 const getAnimationDurationMs = (intervalMs) =>
   clampValue(Math.floor(intervalMs / 1000), 1, MAX_ANIMATION_SECONDS) * 1000;
 

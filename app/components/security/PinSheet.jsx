@@ -27,8 +27,8 @@ export const PinSheetContent = ({ prompt, summary }) => {
 };
 
 /**
- * `prompt` is the `pinPrompt` of usePinPayment, or any `{ isOpen, authorizeAction, closePrompt }`. `summary` names the action.
- * A user without a PIN creates one here, and the action then continues.
+ * `prompt` is the `pinPrompt` of usePinPayment, or any `{ isOpen, authorizeAction, closePrompt }`. `summary` names the
+ * action. A user without a PIN creates one here, and the action then continues.
  */
 const PinSheet = ({ prompt, summary }) => (
   <ModalSheet isVisible={prompt.isOpen} isDismissible={!prompt.isPending} onClose={prompt.closePrompt}>

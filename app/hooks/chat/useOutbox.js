@@ -9,7 +9,9 @@ import { getOrderKey } from "../orders/orderCache";
 import { useErrorMessage } from "../useErrorMessage";
 import { cacheMessages } from "./messageCache";
 
-/** The order's unconfirmed messages. `resendMessage` keeps a message's `clientId`, so the server stores it at most once. */
+/**
+ * The order's unconfirmed messages. `resendMessage` keeps a message's `clientId`, so the server stores it at most once.
+ */
 export const useOutbox = (orderId) => {
   const queryClient = useQueryClient();
   const getErrorMessage = useErrorMessage();

@@ -5,7 +5,10 @@ import { useCurrentUser } from "../auth/useCurrentUser";
 
 const CHOICE_FIELDS = ["size", "hasHandoverCode"];
 
-/** The parcel's fields. Contact errors appear after the first `validateContacts()`, which also focuses the first of them. */
+/**
+ * The parcel's fields. Contact errors appear after the first `validateContacts()`, which also focuses the first of
+ * them.
+ */
 export const useParcelForm = (prefilledCourier) => {
   const { data: user } = useCurrentUser();
   const [changes, setChanges] = useState({});

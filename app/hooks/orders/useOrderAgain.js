@@ -15,7 +15,10 @@ const getBookingRoute = (order) => {
     : ["RideBooking", { ...trip, vehicle: order.vehicle, pickupNote: order.pickupNote }];
 };
 
-/** `openBookingForm` opens the booking form filled from `order`. The form quotes today's prices. `title` names the action. */
+/**
+ * `openBookingForm` opens the booking form filled from `order`. The form quotes today's prices. `title` names the
+ * action.
+ */
 export const useOrderAgain = (order) => {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -25,7 +25,9 @@ const useFreeze = () => {
   return { frozenSeconds: useRemainingSeconds(Math.max(refusedUntil, walletFrozenUntil)), startFreeze };
 };
 
-/** `authorizeAction({ pin })` or `authorizeAction({ biometricCredential })` performs the protected action, or rejects. */
+/**
+ * `authorizeAction({ pin })` or `authorizeAction({ biometricCredential })` performs the protected action, or rejects.
+ */
 export const usePinEntry = ({ authorizeAction, allowsBiometrics }) => {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();

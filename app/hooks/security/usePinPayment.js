@@ -13,8 +13,8 @@ const isShownInPinSheet = (error) => PIN_SHEET_ERROR_CODES.includes(error?.code)
 /**
  * useIdempotentMutation behind the PIN sheet. Render `<PinSheet prompt={payment.pinPrompt} />`.
  *
- * `startPayment(body)` opens the sheet, and `mutationFn` receives `body` with `pin` or `biometricCredential` added. The sheet
- * handles refusals of the PIN; any other refusal closes it and reaches `error` and `onError`.
+ * `startPayment(body)` opens the sheet, and `mutationFn` receives `body` with `pin` or `biometricCredential` added. The
+ * sheet handles refusals of the PIN; any other refusal closes it and reaches `error` and `onError`.
  */
 export const usePinPayment = ({ scope, mutationFn, onSuccess, onError, allowsBiometrics = false }) => {
   const queryClient = useQueryClient();

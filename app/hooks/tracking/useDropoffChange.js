@@ -12,7 +12,9 @@ import { usePickAddress } from "../places/usePickAddress";
 import { useIdempotentMutation } from "../useIdempotentMutation";
 import { WALLET_KEY } from "../wallet/useWallet";
 
-/** `chooseDropoff` opens the address search. While `dropoff` is set, `option` is its price, awaiting `confirmChange`. */
+/**
+ * `chooseDropoff` opens the address search. While `dropoff` is set, `option` is its price, awaiting `confirmChange`.
+ */
 export const useDropoffChange = (order) => {
   const { t } = useTranslation();
   const queryClient = useQueryClient();

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import and_, select
+from sqlalchemy import and_, bindparam, select
 
 from serba.drivers.errors import DriverOfflineError
 from serba.drivers.models import DriverProfile
@@ -24,6 +24,12 @@ from serba.orders.values import OrderRole, OrderStatus, Stop
 
 TRAVELLING_STATUSES = (OrderStatus.ACCEPTED, OrderStatus.PICKED_UP)
 OFF_ROAD_ERRORS = (NoRouteError, PointTooFarFromRoadError)
+ONLINE_DRIVER_BY_ID = (
+    select(DriverProfile.vehicle, Order)
+    .select_from(DriverProfile)
+    .outerjoin(Order, and_(Order.driver_id == DriverProfile.user_id, IS_ACTIVE_JOB))
+    .where(DriverProfile.user_id == bindparam("driver_id"), DriverProfile.online)
+)
 
 
 @dataclass(frozen=True)
@@ -80,13 +86,7 @@ async def get_driver_locations(resources: Resources, orders: list[Order]) -> dic
 
 
 async def load_online_driver(uow: UnitOfWork, driver_id: UUID) -> OnlineDriver:
-    statement = (
-        select(DriverProfile.vehicle, Order)
-        .select_from(DriverProfile)
-        .outerjoin(Order, and_(Order.driver_id == DriverProfile.user_id, IS_ACTIVE_JOB))
-        .where(DriverProfile.user_id == driver_id, DriverProfile.online)
-    )
-    vehicle, job = (await uow.session.execute(statement)).first() or (None, None)
+    vehicle, job = (await uow.session.execute(ONLINE_DRIVER_BY_ID, {"driver_id": driver_id})).first() or (None, None)
     if vehicle is None:
         raise DriverOfflineError()
     return OnlineDriver(driver_id, vehicle, job)

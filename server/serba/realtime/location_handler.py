@@ -34,7 +34,7 @@ class LocationHandler:
     async def load_driver(self) -> OnlineDriver:
         # Set before the query, so that an event during the query still marks its result as outdated.
         self.driver, self.loaded_at = None, self.resources.clock.now()
-        async with open_unit_of_work(self.resources) as uow:
+        async with open_unit_of_work(self.resources, self.resources.create_read_session) as uow:
             self.driver = await load_online_driver(uow, self.user_id)
         return self.driver
 

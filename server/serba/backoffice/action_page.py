@@ -39,9 +39,7 @@ class ActionPage:
 
     @property
     def fields(self) -> list[forms.FormField]:
-        fields = {
-            field.name: field for field in forms.list_form_fields(self.action.form_model, self.action.field_labels)
-        }
+        fields = {field.name: field for field in forms.list_form_fields(self.action.form_model)}
         return [fields[name] for name in dict.fromkeys([*self.action.leading_fields, *fields])]
 
     @property

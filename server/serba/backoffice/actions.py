@@ -40,8 +40,6 @@ class Action:
     is_destructive: bool = False
     # Texts for the domain's error codes. The error's details fill the placeholders.
     error_messages: Mapping[str, str] = field(default_factory=dict)
-    # Replace the labels that the form model's field names and titles give.
-    field_labels: Mapping[str, str] = field(default_factory=dict)
     # Shown first, in this order. The other fields follow in the model's order.
     leading_fields: tuple[str, ...] = ()
     # The form starts with the record's values, and `locked_fields` cannot be changed.

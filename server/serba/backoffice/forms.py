@@ -11,7 +11,7 @@ from pydantic.fields import FieldInfo
 from sqlalchemy import ColumnElement, exists, select
 from starlette import datastructures
 
-from serba.backoffice.formatting import format_label
+from serba.backoffice.formatting import MONEY_FIELDS, format_field_name
 from serba.catalogue_import.fields import (
     create_field_parser,
     describe_validation_error,
@@ -79,11 +79,11 @@ def select_widget(field: FieldInfo) -> str:
     return WIDGETS.get(value_type, "text")
 
 
-def list_form_fields(form_model: type[BaseModel], labels: Mapping[str, str]) -> list[FormField]:
+def list_form_fields(form_model: type[BaseModel]) -> list[FormField]:
     return [
         FormField(
             name=name,
-            label=labels.get(name) or field.title or format_label(name.removeprefix("is_")),
+            label=field.title or format_field_name(name) + (" (Rp)" if name in MONEY_FIELDS else ""),
             hint=field.description,
             widget=select_widget(field),
             is_required=field.is_required(),

@@ -38,6 +38,19 @@ async def test_created_promo_reaches_app(operator, payee):
     assert (promo["code"], promo["maxDiscount"], promo["services"]) == ("BARU15", 10_000, ["food", "ride"])
 
 
+@pytest.mark.parametrize("expected_text", ["Maximum discount: Rp10.000", "Discount (%): 15", "Services: Food, Ride"])
+async def test_audit_log_formats_promo_fields(operator, expected_text):
+    response = await operator.run_action("promos", "create", **PROMO)
+
+    assert expected_text in response.visible_text
+
+
+async def test_audit_log_formats_boolean_field(operator):
+    response = await operator.run_action("restaurants", "create", is_listed="yes", **RESTAURANT)
+
+    assert "Listed in the app: Yes" in response.visible_text
+
+
 async def test_create_does_not_overwrite_promo(operator):
     await operator.run_action("promos", "create", **PROMO)
 

@@ -86,6 +86,10 @@ h1 {
 .form-check-input {
   border-color: var(--input-border);
 }
+/* The default cross in an invalid field looks like a button that clears it. */
+.form-control.is-invalid {
+  background-image: none;
+}
 .form-control::placeholder {
   color: var(--text-secondary);
 }

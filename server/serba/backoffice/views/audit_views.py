@@ -1,7 +1,7 @@
 from sqlalchemy import func, select
 
 from serba.backoffice.columns import Column
-from serba.backoffice.formatting import format_label, format_short_id
+from serba.backoffice.formatting import MONEY_FIELDS, format_field_name, format_label, format_money, format_short_id
 from serba.backoffice.models import AuditEntry, Operator
 from serba.backoffice.record_view import MenuSection, RecordView, RelatedList
 from serba.backoffice.urls import get_details_url
@@ -17,10 +17,21 @@ def get_target_url(entry: AuditEntry) -> str | None:
     return get_details_url(entry.view_slug, entry.target_id) if entry.target_id else None
 
 
+def format_field_value(name: str, value: object) -> str:
+    match value:
+        case bool():
+            return "Yes" if value else "No"
+        case int() if name in MONEY_FIELDS:
+            return format_money(value)
+        case list():
+            return ", ".join(map(format_label, value))
+        case _:
+            return str(value)
+
+
 def describe_details(entry: AuditEntry) -> str:
     return " · ".join(
-        f"{format_label(name)}: {', '.join(value) if isinstance(value, list) else value}"
-        for name, value in entry.details.items()
+        f"{format_field_name(name)}: {format_field_value(name, value)}" for name, value in entry.details.items()
     )
 
 

@@ -18,7 +18,6 @@ from serba.wallet.qr.models import QrMerchant, QrPayment
 from serba.wallet.qr.schemas import MerchantInput
 
 OWED_AMOUNT = select_balance(AccountType.MERCHANT, QrMerchant.id).scalar_subquery()
-MERCHANT_LABELS = {"nmid": "NMID", "is_active": "Accepts Serba"}
 
 
 async def add_merchant(uow: UnitOfWork, record: None, form: MerchantInput) -> QrMerchant:
@@ -78,7 +77,6 @@ class MerchantView(RecordView, model=QrMerchant):
             "The merchant is added.",
             description="The NMID is printed on the merchant's QRIS code, in capital letters and digits.",
             form_model=MerchantInput,
-            field_labels=MERCHANT_LABELS,
         ),
     )
     record_actions = (
@@ -87,7 +85,6 @@ class MerchantView(RecordView, model=QrMerchant):
             "Edit",
             lambda uow, merchant, form: upsert_merchant(uow, form),
             form_model=MerchantInput,
-            field_labels=MERCHANT_LABELS,
             is_prefilled=True,
             locked_fields=("nmid",),
         ),

@@ -14,15 +14,6 @@ from serba.promos.models import IS_UNUSED, REDEMPTION_COUNT, Promo
 from serba.promos.schemas import PromoInput
 from serba.promos.service import delete_unused_promo, upsert_promo
 
-PROMO_LABELS = {
-    "valid_date": "Valid on",
-    "discount_pct": "Discount (%)",
-    "max_discount": "Maximum discount (Rp)",
-    "min_spend": "Minimum spend (Rp)",
-    "per_user_limit": "Uses per user",
-    "total_quota": "Uses in total",
-}
-
 
 class RepeatForm(RequestModel):
     valid_date: date
@@ -73,9 +64,7 @@ class PromoView(ImportableView, model=Promo):
         Column("Uses per user", Promo.per_user_limit),
     )
     list_actions = (
-        Action(
-            "create", "Add promo", add_promo, "The promo is added.", form_model=PromoInput, field_labels=PROMO_LABELS
-        ),
+        Action("create", "Add promo", add_promo, "The promo is added.", form_model=PromoInput),
         create_import_action(ImportKind.PROMOS),
     )
     record_actions = (
@@ -85,7 +74,6 @@ class PromoView(ImportableView, model=Promo):
             lambda uow, promo, form: upsert_promo(uow, form),
             description="To stop a promo that is in use, set its uses in total to 0.",
             form_model=PromoInput,
-            field_labels=PROMO_LABELS,
             is_prefilled=True,
             locked_fields=("code", "valid_date"),
         ),
@@ -95,7 +83,6 @@ class PromoView(ImportableView, model=Promo):
             repeat_promo,
             "The promo is repeated.",
             form_model=RepeatForm,
-            field_labels=PROMO_LABELS,
         ),
         Action(
             "delete",

@@ -24,9 +24,7 @@ from serba.restaurants.schemas import MenuItemInput, RestaurantInput
 OWED_AMOUNT = select_balance(AccountType.RESTAURANT, Restaurant.id).scalar_subquery()
 DISH_COUNT = select(func.count()).where(MenuItem.restaurant_id == Restaurant.id).scalar_subquery()
 RESTAURANT_NAME = select(Restaurant.name).where(Restaurant.id == MenuItem.restaurant_id).scalar_subquery()
-RESTAURANT_LABELS = {"lat": "Latitude", "lng": "Longitude", "is_listed": "Listed in the app"}
 RESTAURANT_LEADING_FIELDS = ("code", "name", "cuisine", "address")
-DISH_LABELS = {"price": "Price (Rp)"}
 
 
 class RestaurantForm(RestaurantInput):
@@ -109,7 +107,6 @@ class DishView(RecordView, model=MenuItem):
             "Edit",
             lambda uow, dish, form: save_dish(uow, dish.restaurant_id, form),
             form_model=DishForm,
-            field_labels=DISH_LABELS,
             is_prefilled=True,
             locked_fields=("code",),
         ),
@@ -170,7 +167,6 @@ class RestaurantView(ImportableView, model=Restaurant):
             "The restaurant is added. Now add its dishes and create a partner key.",
             description="Equal opening and closing times mean open all day.",
             form_model=RestaurantForm,
-            field_labels=RESTAURANT_LABELS,
             leading_fields=RESTAURANT_LEADING_FIELDS,
         ),
         create_import_action(ImportKind.RESTAURANTS),
@@ -181,12 +177,11 @@ class RestaurantView(ImportableView, model=Restaurant):
             "Edit",
             save_restaurant,
             form_model=RestaurantForm,
-            field_labels=RESTAURANT_LABELS,
             leading_fields=RESTAURANT_LEADING_FIELDS,
             is_prefilled=True,
             locked_fields=("code",),
         ),
-        Action("add-dish", "Add dish", add_dish, "The dish is added.", form_model=DishForm, field_labels=DISH_LABELS),
+        Action("add-dish", "Add dish", add_dish, "The dish is added.", form_model=DishForm),
         *PAYEE_ACTIONS,
         Action(
             "create-key",

@@ -17,7 +17,6 @@ from serba.infrastructure.unit_of_work import UnitOfWork
 
 EPISODE_COUNT = select(func.count()).where(Episode.title_id == Title.id).scalar_subquery()
 TITLE_NAME = select(Title.name).where(Title.id == Episode.title_id).scalar_subquery()
-EPISODE_LABELS = {"no": "Number", "duration_s": "Duration (seconds)", "hls_url": "HLS address"}
 EPISODE_ERROR_MESSAGES = {
     "invalid_video": "The file is not an MP4 video.",
     "invalid_episode_source": "Give either a video file or an HLS address, not both.",
@@ -76,7 +75,6 @@ class EpisodeView(RecordView, model=Episode):
             lambda uow, episode, form: save_episode(uow, episode.title_id, form),
             description="Without a new file or address, the episode keeps its video.",
             form_model=EpisodeForm,
-            field_labels=EPISODE_LABELS,
             error_messages=EPISODE_ERROR_MESSAGES,
             is_prefilled=True,
             locked_fields=("no",),
@@ -141,7 +139,6 @@ class TitleView(ImportableView, model=Title):
             add_episode,
             "The episode is added.",
             form_model=EpisodeForm,
-            field_labels=EPISODE_LABELS,
             error_messages=EPISODE_ERROR_MESSAGES,
         ),
         Action(

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { expectText, failRequests, holdRequests, LONG_NAME, rewriteResponses, setOffline, test } from "../support";
+import { buyElectricityToken } from "../support/bills";
 
 const HOUR_MS = 60 * 60 * 1000;
 const WALLET_PATHS = /^\/wallet/;
@@ -58,6 +59,14 @@ test("wallet with history", async ({ page, t, isExtreme, createUser, openApp, ca
   await page.getByText(isExtreme ? "Patungan kopi" : "Grand Indonesia").click();
   await expectText(page, t("wallet.detail.title"));
   await capture("transaction");
+});
+
+test("wallet with a pending bill", async ({ page, t, createUser, openApp, capture }) => {
+  const user = await createUser({ balance: 248_500 });
+  await buyElectricityToken(user, { suffix: "8888" });
+  await openApp(user, { route: "Wallet" });
+  await page.getByText(t("bills.statuses.pending")).scrollIntoViewIfNeeded();
+  await capture("wallet-pending-bill");
 });
 
 test("wallet empty and frozen", async ({ page, t, createUser, openApp, capture }) => {

@@ -6,7 +6,7 @@ import { formatDateTime } from "../../utils/dates";
 import { formatPhoneNumber } from "../../utils/phone";
 import { AmountText, Badge, Card, DetailRow, IconBox, ModalSheet, Text } from "../ui";
 import BillStatusBadge from "./BillStatusBadge";
-import { describeTransaction } from "./describeTransaction";
+import { describeTransaction, isBillDebit } from "./describeTransaction";
 import TransactionActions from "./TransactionActions";
 
 const TransactionSheet = ({ transaction, onClose }) => {
@@ -32,7 +32,7 @@ const TransactionSheet = ({ transaction, onClose }) => {
           {description.title}
         </Text>
         <AmountText color={description.amountColor}>{description.amountText}</AmountText>
-        {transaction.type === "payment" && transaction.source === "bill" ? (
+        {isBillDebit(transaction) ? (
           <BillStatusBadge paymentId={transaction.refId} style={styles.badge} />
         ) : (
           <Badge label={description.statusText} tone={description.statusTone} style={styles.badge} />

@@ -21,6 +21,8 @@ const DEFAULT_ICON = { icon: "wallet", tone: "neutral" };
 // A payment is identified by what it paid for, and any other transaction by its type.
 const getKind = ({ type, source }) => (type === "payment" ? source : type);
 
+export const isBillDebit = (transaction) => getKind(transaction) === "bill";
+
 const getIcon = (transaction) => {
   const kind = getKind(transaction);
   if (kind === "bill") return { icon: BILL_CATEGORIES[transaction.variant]?.icon ?? "receipt", tone: "bills" };

@@ -30,6 +30,15 @@ export const getBillPaymentQuery = (paymentId) => ({
 
 export const useBillPayment = (paymentId) => usePolledPayment(getBillPaymentQuery(paymentId));
 
+/** Reads the receipt that the wallet's history prefetches, and refetches it only while it is pending. */
+export const useIsBillPending = (paymentId) => {
+  const { data } = useQuery({
+    ...getBillPaymentQuery(paymentId),
+    enabled: ({ state }) => state.data?.status === "pending",
+  });
+  return data?.status === "pending";
+};
+
 export const useRecentBillPayments = () =>
   useQuery({
     queryKey: RECENT_PAYMENTS_KEY,

@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { colors, radii, spacing } from "../../constants/theme";
 import { useBillProducts } from "../../hooks/bills/useBillCatalogue";
 import { formatRupiah } from "../../utils/money";
-import { BoundedText, Card, EmptyState, QueryView, SectionHeader, Skeleton, SkeletonGroup, Text } from "../ui";
+import { BoundedText, Card, EmptyState, QueryView, SectionHeader, Skeleton, SkeletonGroup } from "../ui";
 
 const CARD_HEIGHT = 78;
 const SKELETON_CARD_COUNT = 6;
@@ -25,9 +25,9 @@ const ProductCard = ({ product, isLoading, isDisabled, onPress }) => {
       {isLoading ? (
         <ActivityIndicator color={colors.brand} style={styles.spinner} />
       ) : (
-        <Text variant="caption" weight="medium" color="brandText">
+        <BoundedText variant="caption" weight="medium" color="brandText">
           {priceText}
-        </Text>
+        </BoundedText>
       )}
     </Card>
   );

@@ -1,16 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
-import { spacing } from "../../constants/theme";
 import { setCartLine } from "../../stores/cartStore";
-import { Notice, SectionHeader } from "../ui";
+import { SectionHeader } from "../ui";
 import CartLineRow from "./CartLineRow";
 import DishSheet from "./DishSheet";
 
 /** The editable lines of Checkout. Each of `entries` is `{line, dish, isSoldOut}`. */
-const CartLines = ({ restaurant, entries, isRestaurantClosed }) => {
+const CartLines = ({ restaurant, entries }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [openDishId, setOpenDishId] = useState(null);
@@ -28,7 +27,6 @@ const CartLines = ({ restaurant, entries, isRestaurantClosed }) => {
         actionTitle={t("food.checkout.addMore")}
         onActionPress={() => navigation.popTo("Menu", { restaurantId: restaurant.id })}
       />
-      {isRestaurantClosed && <Notice tone="error" message={t("food.checkout.closed")} style={styles.notice} />}
       {entries.map(({ line, dish, isSoldOut }) => (
         <CartLineRow
           key={dish.id}
@@ -51,9 +49,5 @@ const CartLines = ({ restaurant, entries, isRestaurantClosed }) => {
     </View>
   );
 };
-
-const styles = StyleSheet.create({
-  notice: { marginTop: spacing.md },
-});
 
 export default CartLines;

@@ -27,6 +27,7 @@ const FoodCheckoutForm = () => {
     : undefined;
 
   const getBlockingReason = () => {
+    if (quoteQuery.error?.code === "restaurant_closed") return t("food.checkout.closed");
     if (hasCartError) return getErrorMessage(quoteQuery.error);
     if (!delivery.address && !delivery.isLocating) return t("food.checkout.needsAddress");
     return checkout.paymentMethod === "cash" ? cashDisabledReason : undefined;
@@ -61,11 +62,7 @@ const FoodCheckoutForm = () => {
       <DriverNoteField value={foodCheckout.dropoffNote} onChangeText={foodCheckout.setDropoffNote} />
       <Divider />
       <View style={checkout.isPending && styles.locked}>
-        <CartLines
-          restaurant={foodCheckout.restaurant}
-          entries={foodCheckout.entries}
-          isRestaurantClosed={quoteQuery.error?.code === "restaurant_closed"}
-        />
+        <CartLines restaurant={foodCheckout.restaurant} entries={foodCheckout.entries} />
         <PaymentRow checkout={checkout} cashDisabledReason={cashDisabledReason} />
         <PromoRow service="food" promoCode={foodCheckout.promoCode} option={option} onChange={setCartPromoCode} />
       </View>

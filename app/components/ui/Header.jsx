@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { isValidElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing, TOUCH_TARGET } from "../../constants/theme";
@@ -15,6 +16,7 @@ const getDefaultLeading = (navigation) => {
   return navigation.canGoBack() ? "back" : "none";
 };
 
+/** `leading` is "menu", "back", "none" or an element. */
 const Header = ({ title, leading, onBack, trailing }) => {
   const navigation = useNavigation();
   const leadingType = leading ?? (onBack ? "back" : getDefaultLeading(navigation));
@@ -24,6 +26,7 @@ const Header = ({ title, leading, onBack, trailing }) => {
       <View style={styles.side}>
         {leadingType === "menu" && <MenuButton />}
         {leadingType === "back" && <BackButton onPress={onBack} />}
+        {isValidElement(leading) && leading}
       </View>
       {title ? (
         <Text

@@ -45,7 +45,7 @@ const PhoneEntryScreen = ({ navigation }) => {
   );
 
   return (
-    <Screen leading="none" headerRight={<LanguageButton style={styles.languageButton} />} isScrollable footer={footer}>
+    <Screen leading={<LanguageButton style={styles.languageButton} />} isScrollable footer={footer}>
       <StepHeading illustration="wave" title={t("auth.phone.title")}>
         {t("auth.phone.message")}
       </StepHeading>
@@ -68,7 +68,7 @@ const PhoneEntryScreen = ({ navigation }) => {
 };
 
 const styles = StyleSheet.create({
-  languageButton: { marginRight: spacing.sm },
+  languageButton: { alignSelf: "flex-start", marginLeft: spacing.sm },
 });
 
 export default PhoneEntryScreen;

@@ -30,7 +30,7 @@ export const biometricsService = {
     }
   },
 
-  /** Resolves to `{ status, credential }`. `status` is "matched", "failed", or "invalidated" after an enrolment change. */
+  /** Resolves to `{ status, credential }`. `status` is "matched", "failed" or "invalidated" (enrolment changed). */
   readCredential: async (authenticationPrompt) => {
     try {
       const credential = await SecureStore.getItemAsync(CREDENTIAL_KEY, { ...OPTIONS, authenticationPrompt });

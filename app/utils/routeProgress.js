@@ -25,7 +25,7 @@ const getRemainingSteps = ([currentStep, ...laterSteps], travelledMeters) => {
   return [{ ...currentStep, maneuverType: "depart", distanceMeters: Math.max(distanceMeters, 0) }, ...laterSteps];
 };
 
-/** Returns the part of a driver's `route` that lies ahead of `position`, or all of it when `position` is off the route. */
+/** Returns the part of a driver's `route` ahead of `position`, or all of it when `position` is off the route. */
 export const getRemainingRoute = (route, position) => {
   const locations = decodePolyline(route.polyline);
   const match = matchPosition(locations, position);

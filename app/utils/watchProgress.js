@@ -27,7 +27,7 @@ export const getStartPosition = (episode) => (isFinished(episode) ? 0 : (episode
 
 export const getNextEpisode = (title, episode) => title.episodes.find(({ no }) => no > episode.no);
 
-/** Returns the episode that was watched last or, if that is finished, the next. Undefined once the title is finished. */
+/** Returns the last watched episode or, if that is finished, the next. Undefined once the title is finished. */
 export const getCurrentEpisode = (title) => {
   const lastEpisode = title.episodes.find(({ no }) => no === title.progress?.episodeNo);
   if (!lastEpisode) return title.episodes[0];

@@ -8,7 +8,7 @@ import { Badge, SectionHeader, Skeleton, Text, Touchable } from "../ui";
 import ContinueWatchingCard from "./ContinueWatchingCard";
 import TitleBanner, { getBannerHeight } from "./TitleBanner";
 
-/** The featured title and Continue watching. If `query` fails they are left out, since the grid still offers every title. */
+/** The featured title and Continue watching. Both are omitted if `query` fails, since the grid lists every title. */
 const TitleHighlights = ({ query }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();

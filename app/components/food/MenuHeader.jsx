@@ -35,7 +35,7 @@ const RestaurantSummary = ({ menu: { restaurant, minDeliveryFee } }) => {
   );
 };
 
-/** The cover, which extends `topInset` under the status bar, and the restaurant's card. `menu` is undefined while it loads. */
+/** The cover, extended by `topInset` under the status bar, and the restaurant's card. Without `menu`, a skeleton. */
 const MenuHeader = ({ menu, topInset }) => {
   const { t } = useTranslation();
   const height = COVER_HEIGHT + topInset;

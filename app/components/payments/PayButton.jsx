@@ -9,7 +9,7 @@ const getWalletError = ({ balance, payoutsBlockedForSeconds }, total) => {
   return balance < total ? { code: "insufficient_balance", details: { missingAmount: total - balance } } : null;
 };
 
-/** The button of a review, under the notice of `payment`. A payout block or a low balance is reported before the PIN. */
+/** A review's button, under the notice of `payment`. A payout block or a low balance is reported before the PIN. */
 const PayButton = ({ title, total, payment, onPress, onNavigate }) => {
   const isOffline = useIsOffline();
   const wallet = useWallet().data;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { colors, spacing } from "../../constants/theme";
 import { Wordmark } from "../ui";
 
-/** The part of a grouped Screen that ReceiptActions shares as an image. It spans the gutter to give the image a margin. */
+/** The part of a grouped Screen that ReceiptActions shares as an image. It spans the gutter, for a margin. */
 const ShareableView = ({ ref, children }) => (
   <View ref={ref} collapsable={false} style={styles.frame}>
     {children}

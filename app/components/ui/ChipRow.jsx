@@ -4,7 +4,7 @@ import { spacing } from "../../constants/theme";
 import { triggerHaptic } from "../../utils/haptics";
 import Chip from "./Chip";
 
-/** `value` is the selected option's value, or an array of them. Unless wrapped, the row scrolls across the page gutter. */
+/** `value` is the selected option's value, or an array of them. Unless wrapped, the row scrolls across the gutter. */
 const ChipRow = ({ options, value, onChange, isWrapped = false }) => {
   const selectedValues = Array.isArray(value) ? value : [value];
 

@@ -20,7 +20,7 @@ const STATUS_STYLES = {
   refunded: { icon: "arrow-undo", gradient: "blue" },
 };
 
-/** Belongs on a grouped Screen. `sections` is an array of arrays of DetailRow props; rows without a value are left out. */
+/** Belongs on a grouped Screen. `sections` holds arrays of DetailRow props; rows without a value are omitted. */
 const ReceiptCard = ({ status, title, message, timestamp, amount, code, sections = [], children }) => (
   <View style={styles.card}>
     <Gradient

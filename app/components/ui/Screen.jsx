@@ -8,7 +8,7 @@ import Header from "./Header";
 import OfflineBanner from "./OfflineBanner";
 import useRefreshControl from "./useRefreshControl";
 
-/** The frame of a page. Scrollable content gets the page gutter and a gap between children; other content gets neither. */
+/** The frame of a page. Only scrollable content gets the page gutter and a gap between children. */
 const Screen = ({
   title,
   leading,

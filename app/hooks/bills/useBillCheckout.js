@@ -15,7 +15,7 @@ const STALE_BILL_ERROR_CODES = [
   "not_found",
 ];
 
-/** Resolves to what the user reviews: the inquiry of a postpaid account, or the chosen product with the holder's name. */
+/** Resolves to what the user reviews: a postpaid account's inquiry, or the chosen product with the holder's name. */
 const fetchBill = async ({ account, product, monthCount }) => {
   const { provider, customerNumber, secondaryId } = account;
   const body = { providerCode: provider.code, customerNumber, secondaryId };

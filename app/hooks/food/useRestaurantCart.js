@@ -18,7 +18,7 @@ const mergeOrderItems = (items) => {
 const isSameLine = (first, second) =>
   first.menuItemId === second.menuItemId && first.qty === second.qty && first.note === second.note;
 
-/** The cart's lines at `restaurant`. Both changes ask before discarding lines, and resolve to whether they were made. */
+/** The cart's lines at `restaurant`. Both changes ask before discarding lines, and resolve to true if applied. */
 export const useRestaurantCart = (restaurant) => {
   const { t } = useTranslation();
   const cartRestaurant = useCartStore((cart) => cart.restaurant);

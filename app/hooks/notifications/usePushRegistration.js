@@ -7,7 +7,7 @@ const REGISTRATION_KEY = ["pushRegistration"];
 
 export const isPushRegistered = (queryClient) => queryClient.getQueryData(REGISTRATION_KEY) === true;
 
-/** As a query, the registration repeats after a failure and after each reconnect, which also reports a changed token. */
+/** As a query, the registration repeats after a failure and after each reconnect, which also reports a new token. */
 export const usePushRegistration = () => {
   const { push } = useServices();
   const permission = usePushPermission();

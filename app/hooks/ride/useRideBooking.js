@@ -8,7 +8,7 @@ import { useLocationNote } from "../places/useLocationNote";
 
 const selectOption = (options, vehicle) => options?.find((option) => option.vehicle === vehicle) ?? options?.[0];
 
-/** The state of a ride booking. `prefill` may hold pickup, dropoff, vehicle, promoCode, paymentMethod and pickupNote. */
+/** A ride booking's state. `prefill` may hold pickup, dropoff, vehicle, promoCode, paymentMethod and pickupNote. */
 export const useRideBooking = (prefill = {}) => {
   const stops = useRouteStops(prefill);
   const [preferredVehicle, setVehicle] = useState(prefill.vehicle ?? "motorcycle");

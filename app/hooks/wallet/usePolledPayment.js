@@ -7,7 +7,7 @@ import { WALLET_KEY } from "./useWallet";
 const POLLING_INTERVAL_MS = 3000;
 const POLLING_DURATION_MS = 10 * 60 * 1000;
 
-/** Polls a pending payment for 10 minutes. It then stays pending until a socket event or `restartPolling` finds otherwise. */
+/** Polls a pending payment for 10 minutes. After that, a socket event or `restartPolling` updates it. */
 export const usePolledPayment = ({ queryKey, queryFn }) => {
   const queryClient = useQueryClient();
   const [isPolling, setIsPolling] = useState(true);

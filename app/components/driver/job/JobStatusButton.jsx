@@ -11,7 +11,7 @@ import DistanceOverrideSheet from "./DistanceOverrideSheet";
 // After a fast response, the second tap of a double tap would set the next status, which cannot be undone.
 const MIN_TAP_INTERVAL_MS = 1_000;
 
-/** The one button that moves the job to its next status. It asks for a handover code, and far from the stop a reason. */
+/** Moves the job to its next status. It asks for a handover code, and far from the stop for a reason. */
 const JobStatusButton = ({ order }) => {
   const { t } = useTranslation();
   const isOffline = useIsOffline();

@@ -1,20 +1,18 @@
 import { expect, test } from "../support";
-import { GAMBIR_STATION, GRAND_INDONESIA, waitForMap } from "../support/location";
+import { GAMBIR_STATION, GRAND_INDONESIA } from "../support/location";
 
-test("empty form", async ({ page, t, createUser, openApp, capture }) => {
+test("empty form", async ({ page, t, createUser, openApp, captureMap }) => {
   await openApp(await createUser(), { route: "CourierBooking" });
   await expect(page.getByRole("img", { name: t("map.markers.parcel") })).toBeVisible();
-  await waitForMap(page);
-  await capture("start");
+  await captureMap("start");
 });
 
-test("estimate, errors and total", async ({ page, t, createUser, openApp, capture, isExtreme }) => {
+test("estimate, errors and total", async ({ page, t, createUser, openApp, capture, captureMap, isExtreme }) => {
   const user = await createUser({ balance: isExtreme ? 20_000_000 : 248_500 });
   await openApp(user, { route: "CourierBooking", params: { pickup: GAMBIR_STATION, dropoff: GRAND_INDONESIA } });
   const confirmButton = page.getByRole("button", { name: t("courier.confirm") });
   await expect(confirmButton).toBeEnabled();
-  await waitForMap(page);
-  await capture("estimate");
+  await captureMap("estimate");
 
   await page.getByLabel(t("courier.weight")).scrollIntoViewIfNeeded();
   await capture("parcel");

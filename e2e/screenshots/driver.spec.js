@@ -9,16 +9,11 @@ import {
   test,
 } from "../support";
 import { chooseLicencePhoto, getOnlineSwitch, goOffline, goOnline, waitForOffer } from "../support/driver";
-import { setDeviceLocation, waitForMap } from "../support/location";
+import { setDeviceLocation } from "../support/location";
 import { advanceOrder, createDriver, placeFoodOrder, placeParcel, placeRide } from "../support/orders";
 
 const APPROACH_POSITION = { lat: -6.1815, lng: 106.824, heading: 60 };
 const REJECTION_REASON = "Foto SIM buram, nomornya tidak terbaca.";
-
-const captureMap = async ({ page, capture }, name) => {
-  await waitForMap(page);
-  await capture(name);
-};
 
 const closeSheet = (page, t) => getButton(page, t("common.close")).last().click();
 
@@ -30,7 +25,7 @@ const placeConfirmedFoodOrder = async (api, customer) => {
 
 test.beforeEach(({ page }) => setDeviceLocation(page, APPROACH_POSITION));
 
-test("registration", async ({ page, t, api, createUser, openApp, capture }) => {
+test("registration", async ({ page, t, api, createUser, openApp, capture, captureMap }) => {
   const user = await createUser();
   await openApp(user, { route: "DriverMode" });
   await expect(page.getByText(t("driver.intro.title"))).toBeVisible();
@@ -52,7 +47,7 @@ test("registration", async ({ page, t, api, createUser, openApp, capture }) => {
   await expect(page.getByText(t("driver.registration.submitted.title"))).toBeVisible();
   await capture("04-registration-sent");
   await getButton(page, t("common.done")).click();
-  await captureMap({ page, capture }, "05-pending");
+  await captureMap("05-pending");
 
   const rejection = {
     phone: user.phone,
@@ -64,13 +59,13 @@ test("registration", async ({ page, t, api, createUser, openApp, capture }) => {
   await page.reload();
   await navigate(page, "DriverMode");
   await expect(page.getByText(REJECTION_REASON)).toBeVisible();
-  await captureMap({ page, capture }, "06-rejected");
+  await captureMap("06-rejected");
 });
 
-test("standby and offers", async ({ page, t, api, createUser, openApp, capture }) => {
+test("standby and offers", async ({ page, t, api, createUser, openApp, capture, captureMap }) => {
   const [customer, driver] = [await createUser({ balance: 100_000 }), await createDriver()];
   await openApp(driver, { route: "DriverMode" });
-  await captureMap({ page, capture }, "07-offline");
+  await captureMap("07-offline");
 
   await setDeviceLocation(page, { permission: "denied" });
   await getOnlineSwitch(page, t).click();
@@ -80,7 +75,7 @@ test("standby and offers", async ({ page, t, api, createUser, openApp, capture }
 
   await setDeviceLocation(page, { permission: "granted" });
   await goOnline(page, t);
-  await captureMap({ page, capture }, "09-online");
+  await captureMap("09-online");
 
   await navigate(page, "Home");
   await expect(page.getByText(t("home.driverOnline"))).toBeVisible();
@@ -90,7 +85,7 @@ test("standby and offers", async ({ page, t, api, createUser, openApp, capture }
   const ride = await placeRide(customer);
   await waitForOffer(driver, customer);
   await expect(page.getByTestId("offer-card")).toBeVisible();
-  await captureMap({ page, capture }, "10-offer");
+  await captureMap("10-offer");
   await customer.api.post(`/orders/${ride.id}/cancel`, {});
   await expect(page.getByTestId("offer-card")).toBeHidden();
   await expect(page.getByText(t("driver.acceptedServices"))).toBeInViewport();
@@ -102,20 +97,20 @@ test("standby and offers", async ({ page, t, api, createUser, openApp, capture }
   await capture("11-offer-over-wallet");
   await getButton(page, t("driver.offer.accept")).click();
   await expect(getButton(page, t("driver.route.title"))).toBeVisible();
-  await captureMap({ page, capture }, "11-offer-then-accepted");
+  await captureMap("11-offer-then-accepted");
   await customer.api.post(`/orders/${foodOrder.id}/cancel`, {});
   await expect(page.getByText(t("driver.outcomes.cancelled.message"))).toBeVisible();
-  await captureMap({ page, capture }, "11-offer-then-cancelled");
+  await captureMap("11-offer-then-cancelled");
   await goOffline(driver);
 });
 
-test("ride", async ({ page, t, createUser, openApp, capture }) => {
+test("ride", async ({ page, t, createUser, openApp, capture, captureMap }) => {
   const [customer, driver] = [await createUser(), await createDriver()];
   const order = await placeRide(customer, { paymentMethod: "cash", pickupNote: "pintu selatan" });
   await advanceOrder(order, driver, "accepted");
   await openApp(driver);
   await expect(getButton(page, t("driver.route.title"))).toBeVisible();
-  await captureMap({ page, capture }, "12-ride-accepted");
+  await captureMap("12-ride-accepted");
 
   await getButton(page, t("driver.route.title")).click();
   await capture("13-directions");
@@ -132,26 +127,32 @@ test("ride", async ({ page, t, createUser, openApp, capture }) => {
   await closeSheet(page, t);
 
   await advanceOrder(order, driver, "delivered");
+  await setDeviceLocation(page, order.dropoff);
+  await openApp(driver);
   await expect(getButton(page, t("driver.job.actions.completed"))).toBeEnabled();
-  await captureMap({ page, capture }, "16-collect-cash");
+  await captureMap("16-collect-cash");
   await getButton(page, t("driver.job.actions.completed")).click();
   await expect(page.getByText(t("driver.debt.owing"))).toBeVisible();
-  await captureMap({ page, capture }, "17-completed");
+  await captureMap("17-completed");
   await goOffline(driver);
 });
 
-test("food order and parcel", async ({ page, t, api, createUser, openApp, capture }) => {
+test("food order and parcel", async ({ page, t, api, createUser, openApp, capture, captureMap }) => {
   const [customer, driver] = [await createUser({ balance: 100_000 }), await createDriver()];
   const foodOrder = await placeConfirmedFoodOrder(api, customer);
   await advanceOrder(foodOrder, driver, "arrived_pickup");
+  await setDeviceLocation(page, foodOrder.pickup);
   await openApp(driver);
   await expect(page.getByText(t("driver.job.foodPreparing"))).toBeVisible();
-  await captureMap({ page, capture }, "18-food-preparing");
+  await captureMap("18-food-preparing");
   await advanceOrder(foodOrder, driver, "completed");
 
-  await advanceOrder(await placeParcel(customer), driver, "picked_up");
+  const parcel = await placeParcel(customer);
+  await advanceOrder(parcel, driver, "picked_up");
+  await setDeviceLocation(page, parcel.pickup);
+  await openApp(driver);
   await expect(getButton(page, t("driver.route.title"))).toBeVisible();
-  await captureMap({ page, capture }, "19-parcel");
+  await captureMap("19-parcel");
   await getButton(page, t("driver.problem.action")).dispatchEvent("click");
   await expect(page.getByText(t("driver.problem.title"))).toBeVisible();
   await capture("20-problem");
@@ -159,7 +160,7 @@ test("food order and parcel", async ({ page, t, api, createUser, openApp, captur
 
   await setOffline(page);
   await expect(page.getByText(t("common.offline")).last()).toBeVisible();
-  await capture("21-job-no-network");
+  await captureMap("21-job-no-network");
 });
 
 test("no earnings", async ({ page, t, openApp, capture }) => {
@@ -192,11 +193,10 @@ test("earnings", async ({ page, t, createUser, openApp, capture, isExtreme }) =>
   await capture("25-earnings-jobs");
 });
 
-test("loading and failure", async ({ page, t, openApp, capture }) => {
+test("loading and failure", async ({ page, t, openApp, capture, captureMap }) => {
   const releaseRequests = await holdRequests(page, /^\/driver/);
   await openApp(await createDriver(), { route: "DriverMode" });
-  await waitForMap(page);
-  await capture("26-loading");
+  await captureMap("26-loading");
   await navigate(page, "Earnings");
   await capture("27-earnings-loading");
 

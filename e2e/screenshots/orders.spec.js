@@ -1,10 +1,9 @@
 import { expect, failRequests, holdRequests, LONG_NAME, navigate, setOffline, test } from "../support";
-import { waitForMap } from "../support/location";
 import { advanceOrder, createDriver, placeFoodOrder, placeParcel, placeRide, sendChatMessage } from "../support/orders";
 
 const expectVisibleText = (page, text) => expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 
-test("history and details", async ({ page, t, api, createUser, openApp, capture, isExtreme }) => {
+test("history and details", async ({ page, t, api, createUser, openApp, capture, captureMap, isExtreme }) => {
   const user = await createUser({ balance: 500_000 });
   const driver = await createDriver(isExtreme ? LONG_NAME : undefined);
   const parcel = await placeParcel(user);
@@ -24,8 +23,7 @@ test("history and details", async ({ page, t, api, createUser, openApp, capture,
 
   for (const order of [food, parcel]) {
     await navigate(page, "OrderDetail", { orderId: order.id });
-    await waitForMap(page);
-    await capture(`detail-${order.kind}-1`);
+    await captureMap(`detail-${order.kind}-1`);
     await page.getByText(t("checkout.paymentMethod")).evaluate((row) => row.scrollIntoView({ block: "center" }));
     await capture(`detail-${order.kind}-2`);
     await page.getByRole("button", { name: t("common.back") }).click();

@@ -1,12 +1,5 @@
 import { expect, failRequests, holdRequests, test } from "../support";
-import {
-  choosePlace,
-  dragMap,
-  GAMBIR_STATION,
-  GRAND_INDONESIA,
-  setDeviceLocation,
-  waitForMap,
-} from "../support/location";
+import { choosePlace, dragMap, GAMBIR_STATION, GRAND_INDONESIA, setDeviceLocation } from "../support/location";
 
 const LONG_ADDRESS =
   "Apartemen Thamrin Residences Tower Daisy Lantai 38, Jalan Kebon Kacang Raya, Tanah Abang, Jakarta";
@@ -56,19 +49,17 @@ test("address search without location", async ({ page, t, createUser, openApp, c
   await capture("permission");
 });
 
-test("pin on the map", async ({ page, t, createUser, openApp, capture }) => {
+test("pin on the map", async ({ page, t, createUser, openApp, captureMap }) => {
   await openApp(await createUser(), {
     route: "AddressPin",
     params: { purpose: "pickup", initialLocation: GAMBIR_STATION },
   });
   await expect(page.getByRole("button", { name: t("places.confirmPin") })).toBeEnabled();
-  await waitForMap(page);
-  await capture("pin");
+  await captureMap("pin");
 
   await holdRequests(page, "/places/reverse");
   await dragMap(page, 100);
-  await waitForMap(page);
-  await capture("pin-loading");
+  await captureMap("pin-loading");
 });
 
 test("saved addresses", async ({ page, t, createUser, openApp, capture, isExtreme }) => {

@@ -1,5 +1,4 @@
 import { expect, failRequests, getButton, LONG_NAME, setOffline, test } from "../support";
-import { waitForMap } from "../support/location";
 import { runAsOperator, runRecordAction } from "../support/operator";
 import { advanceOrder, createDriver, placeParcel, placeRide, sendDriverLocation } from "../support/orders";
 import { enterHandoverCode, getWrongCode } from "../support/safety";
@@ -11,14 +10,13 @@ const scenario = test.extend({
   driver: async ({ isExtreme }, use) => use(await createDriver(isExtreme ? LONG_NAME : undefined)),
 });
 
-scenario("safety sheet", async ({ page, browser, t, user, driver, openApp, capture, isExtreme }) => {
+scenario("safety sheet", async ({ page, browser, t, user, driver, openApp, capture, captureMap, isExtreme }) => {
   await user.api.patch("/me", { isRideCodeEnabled: true });
   const order = await placeRide(user);
   await advanceOrder(order, driver, "accepted");
   await openApp(user, { route: "Tracking", params: { orderId: order.id } });
-  await expect(page.getByText(order.handover.code, { exact: true })).toBeVisible();
-  await waitForMap(page);
-  await capture("01-ride-code");
+  await expect(page.getByText(order.handover.code, { exact: true })).toBeInViewport({ ratio: 1 });
+  await captureMap("01-ride-code");
 
   await getButton(page, t("safety.title")).click();
   await expect(page.getByText(t("safety.contact.none"))).toBeVisible();

@@ -126,12 +126,11 @@ scenario("another driver, then none", async ({ t, api, user, driver, openTrackin
   await captureText("no-driver", t("tracking.causes.no_driver"));
 });
 
-scenario("loading and failure", async ({ page, t, openTracking, capture, captureText }) => {
+scenario("loading and failure", async ({ page, t, openTracking, captureMap, captureText }) => {
   const order = { id: crypto.randomUUID() };
   await holdRequests(page, `/orders/${order.id}`);
   await openTracking(order);
-  await waitForMap(page);
-  await capture("loading");
+  await captureMap("loading");
 
   await failRequests(page, `/orders/${order.id}`);
   await openTracking(order);

@@ -8,6 +8,7 @@ import { loadApp } from "./appPage";
 import { skipImminentMidnight } from "./clock";
 import { writeContactSheets } from "./contactSheets";
 import { emulateFontScale } from "./fontScale";
+import { waitForMap } from "./location";
 import { collectErrors, expectNamedControls } from "./pageChecks";
 import { APP_URL } from "./servers";
 import { deactivateUsers, LONG_NAME, registerUser } from "./users";
@@ -99,4 +100,11 @@ export const test = base.extend({
       capturedDirectories.add(directory);
     });
   },
+
+  /** `captureMap(name)` captures the page once its map has settled. */
+  captureMap: ({ page, capture }, use) =>
+    use(async (name) => {
+      await waitForMap(page);
+      await capture(name);
+    }),
 });

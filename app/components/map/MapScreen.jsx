@@ -20,9 +20,10 @@ const useLayoutHeight = (initialHeight) => {
 /**
  * A full-screen `map` under a draggable sheet of `children`. `header` floats beside the `leading` button ("back" or
  * "menu"), and `footer` stays at the foot of the screen at every sheet position. `maxInitialHeight` opens a long
- * sheet lower than the default.
+ * sheet lower than the default, and `minInitialHeight` limits how low it opens on a short screen.
  */
-const MapScreen = ({ map, leading = "back", header, footer, updatedAt, maxInitialHeight = Infinity, children }) => {
+const MapScreen = (props) => {
+  const { map, leading = "back", header, footer, updatedAt, minInitialHeight, maxInitialHeight, children } = props;
   const safeArea = useSafeAreaInsets();
   const [screenHeight, handleScreenLayout] = useLayoutHeight(useWindowDimensions().height);
   const [headerHeight, handleHeaderLayout] = useLayoutHeight(0);
@@ -31,8 +32,9 @@ const MapScreen = ({ map, leading = "back", header, footer, updatedAt, maxInitia
   const [snapIndex, setSnapIndex] = useState(INITIAL_SNAP_INDEX);
 
   const snapPoints = useMemo(
-    () => getSnapPoints({ screenHeight, headerHeight, contentHeight, footerHeight, maxInitialHeight }),
-    [screenHeight, headerHeight, contentHeight, footerHeight, maxInitialHeight],
+    () =>
+      getSnapPoints({ screenHeight, headerHeight, contentHeight, footerHeight, minInitialHeight, maxInitialHeight }),
+    [screenHeight, headerHeight, contentHeight, footerHeight, minInitialHeight, maxInitialHeight],
   );
   const mapInsets = useMemo(
     () => ({

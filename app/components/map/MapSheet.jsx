@@ -9,21 +9,28 @@ export const HANDLE_HEIGHT = 24;
 const COLLAPSED_HEIGHT = 88;
 // The sheet and the footer together initially cover at most this share of the screen.
 const MAX_INITIAL_COVERAGE = 0.6;
-// On a short screen the sheet opens lower, down to MIN_INITIAL_HEIGHT, so that a route stays readable.
+// On a short screen the sheet opens lower, down to `minInitialHeight`, so that a route stays readable.
 const MIN_INITIAL_MAP_HEIGHT = 210;
-const MIN_INITIAL_HEIGHT = 208;
+const DEFAULT_MIN_INITIAL_HEIGHT = 208;
 const MIN_VISIBLE_MAP_HEIGHT = 64;
 export const INITIAL_SNAP_INDEX = 1;
 
 /** Returns the sheet's collapsed, initial and fully open heights. The library needs them strictly increasing. */
-export const getSnapPoints = ({ screenHeight, headerHeight, contentHeight, footerHeight, maxInitialHeight }) => {
+export const getSnapPoints = ({
+  screenHeight,
+  headerHeight,
+  contentHeight,
+  footerHeight,
+  minInitialHeight = DEFAULT_MIN_INITIAL_HEIGHT,
+  maxInitialHeight = Infinity,
+}) => {
   const availableHeight = screenHeight - headerHeight - footerHeight;
   const maxHeight = availableHeight - MIN_VISIBLE_MAP_HEIGHT;
   const fullHeight = Math.max(Math.min(contentHeight + HANDLE_HEIGHT, maxHeight), HANDLE_HEIGHT + 2);
   const initialHeight = Math.min(
     fullHeight - 1,
     Math.round(screenHeight * MAX_INITIAL_COVERAGE) - footerHeight,
-    Math.max(availableHeight - MIN_INITIAL_MAP_HEIGHT, MIN_INITIAL_HEIGHT),
+    Math.max(availableHeight - MIN_INITIAL_MAP_HEIGHT, minInitialHeight),
     maxInitialHeight,
   );
   return [Math.min(COLLAPSED_HEIGHT, initialHeight - 1), initialHeight, fullHeight];

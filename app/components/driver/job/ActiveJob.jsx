@@ -20,6 +20,8 @@ import TurnBanner from "./TurnBanner";
 
 // A driver needs the map more than the rows below the contact and the chat.
 const INITIAL_SHEET_HEIGHT = 300;
+// The height of the heading, which is all that fits a short screen below the banners and the map.
+const MIN_INITIAL_SHEET_HEIGHT = 120;
 
 const ActiveJob = ({ query }) => {
   const { t } = useTranslation();
@@ -34,6 +36,7 @@ const ActiveJob = ({ query }) => {
       header={<TurnBanner order={order} />}
       footer={<JobStatusButton order={order} />}
       updatedAt={dataUpdatedAt}
+      minInitialHeight={MIN_INITIAL_SHEET_HEIGHT}
       maxInitialHeight={INITIAL_SHEET_HEIGHT}
     >
       <JobHeading order={order} />

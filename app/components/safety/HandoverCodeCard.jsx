@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { colors, radii, spacing } from "../../constants/theme";
-import { Notice, Text } from "../ui";
+import { BoundedText, Notice, Text } from "../ui";
 
 /** The customer's view of an outstanding handover code. */
 const HandoverCodeCard = ({ order: { kind, handover } }) => {
@@ -16,14 +16,16 @@ const HandoverCodeCard = ({ order: { kind, handover } }) => {
 
   return (
     <View accessible aria-label={`${title}: ${[...handover.code].join(" ")}. ${hint}`} style={styles.card}>
-      <View style={styles.texts}>
-        <Text variant="bodyStrong">{title}</Text>
-        <Text variant="caption" color="textSecondary">
-          {hint}
+      <View style={styles.row}>
+        <Text variant="bodyStrong" style={styles.title}>
+          {title}
         </Text>
+        <BoundedText variant="heading" color="brandText" style={styles.code}>
+          {handover.code}
+        </BoundedText>
       </View>
-      <Text variant="heading" color="brandText" style={styles.code}>
-        {handover.code}
+      <Text variant="caption" color="textSecondary">
+        {hint}
       </Text>
     </View>
   );
@@ -31,17 +33,16 @@ const HandoverCodeCard = ({ order: { kind, handover } }) => {
 
 const styles = StyleSheet.create({
   card: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
     borderWidth: 1,
     borderColor: colors.brand,
     borderRadius: radii.xl,
     backgroundColor: colors.brandSurface,
   },
-  texts: { flex: 1 },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  title: { flex: 1 },
   code: { letterSpacing: spacing.xs },
 });
 

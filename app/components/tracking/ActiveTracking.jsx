@@ -1,3 +1,4 @@
+import { useIsNarrow } from "../../hooks/useIsNarrow";
 import { hasActiveJob } from "../../utils/orders";
 import ChatEntryRow from "../chat/ChatEntryRow";
 import ReportProblemLink from "../help/ReportProblemLink";
@@ -22,6 +23,9 @@ const INITIAL_SHEET_HEIGHT = 400;
 
 const ActiveTracking = ({ query }) => {
   const { data: order, dataUpdatedAt } = query;
+  const hasHandoverCode = Boolean(order.driver && order.handover);
+  // A narrow sheet opens with room for the plate and either the progress or the code.
+  const isProgressHidden = (useIsNarrow() && hasHandoverCode) || order.isUnderReview;
   const stops = <OrderStops order={order} variant="filled" />;
 
   return (
@@ -32,11 +36,11 @@ const ActiveTracking = ({ query }) => {
       maxInitialHeight={INITIAL_SHEET_HEIGHT}
     >
       <StatusHeading order={order} updatedAt={dataUpdatedAt} />
-      {!order.isUnderReview && <OrderProgress order={order} />}
+      {!isProgressHidden && <OrderProgress order={order} />}
       <StaleDataNotice query={query} />
       <TrackingNotices order={order} />
       {order.driver && <DriverCard driver={order.driver} />}
-      {order.driver && order.handover && <HandoverCodeCard order={order} />}
+      {hasHandoverCode && <HandoverCodeCard order={order} />}
       {hasActiveJob(order) && <ChatEntryRow orderId={order.id} name={order.driver.name} />}
       {!order.driver && stops}
       <PaymentLine order={order} />

@@ -65,7 +65,7 @@ test("Home keeps the balance and dates it while offline", async ({ page, createU
 
   await setOffline(page);
 
-  await expect(page.getByText(/You're offline\. Updated at \d\d:\d\d\./)).toBeVisible();
+  await expect(page.getByText(/No internet\. Updated at \d\d:\d\d\./)).toBeVisible();
   await expect(page.getByText("Rp248.500")).toBeVisible();
 });
 

@@ -39,7 +39,7 @@ test("a tip above the limit is refused beside the field", async () => {
   await enterText("Tip amount", "100001");
   await pressButton(/^Send with tip/);
 
-  expect(screen.getByText("Enter a tip from Rp1.000 to Rp100.000.")).toBeOnTheScreen();
+  expect(screen.getByText("Enter Rp1.000 to Rp100.000.")).toBeOnTheScreen();
   expect(fakeApi.getRequests("tipOrder")).toEqual([]);
 });
 

@@ -83,7 +83,7 @@ describe("balance", () => {
 
     await setOffline(true);
 
-    expect(screen.getByText("You're offline. Updated at 09:41.")).toBeOnTheScreen();
+    expect(screen.getByText("No internet. Updated at 09:41.")).toBeOnTheScreen();
   });
 });
 

@@ -41,7 +41,11 @@ const ParcelFields = ({ form }) => {
         error={form.weightKg === null ? t("courier.weightInvalid", WEIGHT_LIMITS) : undefined}
         {...form.getFieldProps("weight")}
       />
-      <DriverNoteField placeholder={t("courier.notePlaceholder")} {...form.getFieldProps("note")} />
+      <DriverNoteField
+        label={t("courier.noteLabel")}
+        placeholder={t("courier.notePlaceholder")}
+        {...form.getFieldProps("note")}
+      />
     </View>
   );
 };

@@ -14,7 +14,7 @@ const PastOrderCard = ({ order }) => {
   const navigation = useNavigation();
   const { title, openBookingForm } = useOrderAgain(order);
   const { pickup, dropoff, food } = order;
-  const dishNames = food?.items.map(({ qty, name }) => `${qty}× ${name}`).join(", ");
+  const dishNames = food?.items.map(({ qty, name }) => `${qty}×\u00a0${name}`).join(", ");
 
   return (
     <Card style={styles.card}>

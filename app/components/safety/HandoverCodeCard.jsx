@@ -34,8 +34,7 @@ const HandoverCodeCard = ({ order: { kind, handover } }) => {
 const styles = StyleSheet.create({
   card: {
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.sm,
+    paddingVertical: spacing.sm,
     borderWidth: 1,
     borderColor: colors.brand,
     borderRadius: radii.xl,

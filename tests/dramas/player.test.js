@@ -132,6 +132,16 @@ test("the next episode starts after a countdown", async () => {
   expect(getSavedPositions()).toEqual([600]);
 });
 
+test("the next episode does not start after its countdown is cancelled", async () => {
+  await openPlayer();
+  await emitEvent("playToEnd");
+
+  await pressButton("Cancel");
+  await advanceTime(9000);
+
+  expect(getCurrentRoute().params.episodeNo).toBe(1);
+});
+
 test("the next episode does not start beneath another screen", async () => {
   await openPlayer();
   await emitEvent("playToEnd");

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "../../constants/theme";
 import { Button, Text } from "../ui";
 
-const PlayerMessage = ({ title, message, actionIcon, actionTitle, onActionPress }) => (
+const PlayerMessage = ({ title, message, actionIcon, actionTitle, onActionPress, children }) => (
   <View style={styles.message}>
     <Text role="heading" aria-live="polite" variant="title" color="textInverse" align="center" numberOfLines={2}>
       {title}
@@ -14,12 +14,13 @@ const PlayerMessage = ({ title, message, actionIcon, actionTitle, onActionPress 
       </Text>
     ) : null}
     <Button icon={actionIcon} title={actionTitle} onPress={onActionPress} style={styles.action} />
+    {children}
   </View>
 );
 
 const styles = StyleSheet.create({
   message: { alignItems: "center", gap: spacing.xs, paddingHorizontal: spacing.xxl },
-  action: { marginTop: spacing.md, paddingHorizontal: spacing.xxxl },
+  action: { marginTop: spacing.md, marginBottom: spacing.xs, paddingHorizontal: spacing.xxxl },
 });
 
 export default PlayerMessage;

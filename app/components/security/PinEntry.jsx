@@ -36,6 +36,7 @@ const PinEntry = ({ prompt, title, message, isCompact, unlocksApp = false, onFor
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const entry = usePinEntry(prompt);
+  const titleKey = prompt.isChecking ? "security.pin.checkingTitle" : "security.pin.title";
   const hintKey = (prompt.isChecking && "payments.checking") || (isOffline && "security.pin.offline");
 
   return (
@@ -49,7 +50,7 @@ const PinEntry = ({ prompt, title, message, isCompact, unlocksApp = false, onFor
         </>
       ) : (
         <>
-          <PinHeading title={title ?? t("security.pin.title")} message={message} isCompact={isCompact} />
+          <PinHeading title={title ?? t(titleKey)} message={message} isCompact={isCompact} />
           <PinPad
             error={isOffline ? null : entry.errorMessage}
             hint={hintKey && t(hintKey)}

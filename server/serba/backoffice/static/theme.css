@@ -121,6 +121,9 @@ h1 {
 .table-fixed {
   table-layout: fixed;
 }
+.column-code .value-code {
+  overflow-wrap: break-word;
+}
 .column-thumbnail {
   width: 1%;
 }

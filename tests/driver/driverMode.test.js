@@ -111,6 +111,16 @@ test("the customer's cancellation ends the job", async () => {
   expect(await screen.findByText("Order cancelled")).toBeOnTheScreen();
 });
 
+test("a cancellation shows no toast above its own card", async () => {
+  await renderJob("accepted");
+  stubDriver(ONLINE_FIELDS);
+
+  await fakeSocketServer.emit("order:status", buildJob("cancelled", { version: 3, cancelCause: "customer" }));
+
+  await screen.findByText("Order cancelled");
+  expect(screen.queryByText("The order was cancelled.")).not.toBeOnTheScreen();
+});
+
 test("an older event does not move the job back", async () => {
   await renderJob("picked_up");
 

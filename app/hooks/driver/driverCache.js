@@ -31,7 +31,10 @@ export const mergeLatestJob = (queryClient, driver) => {
   const previousJob = getActiveJob(queryClient);
   if (previousJob && !activeJob) {
     setJobOutcome({ type: "ended" });
-    fetchJobOutcome(previousJob.id).then(setJobOutcome);
+    fetchJobOutcome(previousJob.id).then((outcome) => {
+      // The driver may have dismissed the card or taken another job during the request.
+      if (useDriverModeStore.getState().jobOutcome?.type === "ended") setJobOutcome(outcome);
+    });
   }
   return { ...driver, activeJob };
 };

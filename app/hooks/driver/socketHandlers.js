@@ -1,5 +1,7 @@
+import { AccessibilityInfo } from "react-native";
+
 import i18n from "../../locales";
-import { navigateToDrawer } from "../../navigation/navigationRef";
+import { findCurrentRoute, navigateToDrawer } from "../../navigation/navigationRef";
 import { showToast } from "../../stores/toastStore";
 import { triggerHaptic } from "../../utils/haptics";
 import {
@@ -31,7 +33,12 @@ const handleOrderStatus = (data, { queryClient }) => {
   const tone = eventName === "foodReady" ? "success" : "warning";
   const message = i18n.t(`driver.events.${eventName}`, { dropoff: order.dropoff.text });
   triggerHaptic(tone);
-  showToast({ tone, message, onPress: () => navigateToDrawer("DriverMode") });
+  // Driver mode shows a cancellation in a card of its own.
+  if (eventName === "cancelled" && findCurrentRoute()?.name === "DriverMode") {
+    AccessibilityInfo.announceForAccessibility(message);
+  } else {
+    showToast({ tone, message, onPress: () => navigateToDrawer("DriverMode") });
+  }
 };
 
 // A tip changes the earnings, and any credit repays commission debt.

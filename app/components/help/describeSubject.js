@@ -17,6 +17,6 @@ export const describeSubject = (t, { source, variant, title, amount, occurredAt 
     ...(ARTWORK_BY_SOURCE[source] ?? WALLET_ARTWORK),
     ...(variant === "car" && { illustration: "car" }),
     title: [t([`wallet.kinds.${source}`, `wallet.${source}`]), title].filter(Boolean).join(" · "),
-    subtitle: `${formatDateTime(occurredAt)} · ${formatRupiah(amount)}`,
+    subtitle: `${formatDateTime(occurredAt)}\n${formatRupiah(amount)}`,
   };
 };

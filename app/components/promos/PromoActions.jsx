@@ -30,7 +30,7 @@ const PromoActions = ({ promo, isProminent = false, onUse }) => {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  action: { flexGrow: 1, minWidth: "45%" },
+  action: { flexGrow: 1, minWidth: "48%" },
   primaryAction: { width: "100%" },
 });
 
